@@ -1,0 +1,70 @@
+import { normalizeLongitude, type Coordinates } from "./geo-cell";
+
+export interface MapRegion extends Coordinates {
+  latitudeDelta: number;
+  longitudeDelta: number;
+}
+
+/** `west > east` means that the bounds cross the antimeridian. */
+export interface MapBounds {
+  south: number;
+  west: number;
+  north: number;
+  east: number;
+}
+
+/** About three cells: a closer view would suggest a precision that the data does not have. */
+export const MIN_LONGITUDE_DELTA = 0.3;
+export const MAX_LATITUDE = 85;
+/** Width of the world at zoom 0, in points. */
+export const TILE_SIZE = 256;
+
+/** react-native-maps reports a negative `longitudeDelta` while the view spans the antimeridian. */
+export function normalizeRegion(region: MapRegion): MapRegion {
+  const longitudeDelta =
+    region.longitudeDelta < 0 ? region.longitudeDelta + 360 : region.longitudeDelta;
+  return {
+    ...region,
+    longitude: normalizeLongitude(region.longitude),
+    longitudeDelta: Math.min(longitudeDelta, 360),
+  };
+}
+
+export function createRegion(center: Coordinates, longitudeDelta: number): MapRegion {
+  const clampedDelta = Math.min(Math.max(longitudeDelta, MIN_LONGITUDE_DELTA), 360);
+  return {
+    latitude: center.latitude,
+    longitude: center.longitude,
+    // A flat region makes the width decide the zoom, and keeps both edges short of the poles.
+    latitudeDelta: Math.min(clampedDelta / 4, 90 - Math.abs(center.latitude)),
+    longitudeDelta: clampedDelta,
+  };
+}
+
+export function getZoomLevel(region: MapRegion, mapWidth: number): number {
+  return Math.max(0, Math.log2((360 * mapWidth) / (TILE_SIZE * region.longitudeDelta)));
+}
+
+export function getLongitudeDelta(zoomLevel: number, mapWidth: number): number {
+  return (360 * mapWidth) / (TILE_SIZE * 2 ** zoomLevel);
+}
+
+/**
+ * Returns bounds that contain the region with a margin, snapped outward to a power-of-two grid so
+ * that small pans reuse one request and the edges reveal nothing finer than the grid.
+ */
+export function getRequestBounds(region: MapRegion): MapBounds {
+  const step = 2 ** Math.max(-1, Math.ceil(Math.log2(region.longitudeDelta / 2)));
+  const snapDown = (degrees: number) => Math.floor(degrees / step) * step;
+  const snapUp = (degrees: number) => Math.ceil(degrees / step) * step;
+
+  // Mercator puts the centre nearer to the polar edge, so half of latitudeDelta is not enough.
+  const latitudeMargin = Math.max(region.latitudeDelta * 0.75, region.longitudeDelta / 2);
+  const south = Math.max(-90, snapDown(region.latitude - latitudeMargin));
+  const north = Math.min(90, snapUp(region.latitude + latitudeMargin));
+  const west = snapDown(region.longitude - region.longitudeDelta * 0.6);
+  const east = snapUp(region.longitude + region.longitudeDelta * 0.6);
+
+  if (east - west >= 360) return { south, west: -180, north, east: 180 };
+  return { south, west: normalizeLongitude(west), north, east: -normalizeLongitude(-east) + 0 };
+}
