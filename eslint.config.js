@@ -125,6 +125,11 @@ module.exports = defineConfig([
     languageOptions: { globals: { __dirname: "readonly" } },
   },
   {
+    // Node reads the environment at run time; only Metro needs static access.
+    files: ["dev/scripts/**", "e2e/**"],
+    rules: { "expo/no-dynamic-env-var": "off" },
+  },
+  {
     // Playwright names a fixture's callback `use` and requires a destructured first parameter.
     files: ["e2e/**"],
     rules: { "no-empty-pattern": "off", "react-hooks/rules-of-hooks": "off" },
