@@ -1,7 +1,7 @@
-export interface Coordinates {
+export type Coordinates = {
   latitude: number;
   longitude: number;
-}
+};
 
 export const CELLS_PER_DEGREE = 10;
 const ROW_COUNT = 180 * CELLS_PER_DEGREE;

@@ -1,17 +1,17 @@
 import { normalizeLongitude, type Coordinates } from "./geo-cell";
 
-export interface MapRegion extends Coordinates {
+export type MapRegion = Coordinates & {
   latitudeDelta: number;
   longitudeDelta: number;
-}
+};
 
 /** `west > east` means that the bounds cross the antimeridian. */
-export interface MapBounds {
+export type MapBounds = {
   south: number;
   west: number;
   north: number;
   east: number;
-}
+};
 
 /** About three cells: a closer view would suggest a precision that the data does not have. */
 export const MIN_LONGITUDE_DELTA = 0.3;

@@ -3,16 +3,16 @@ import { geoMercator, type GeoProjection } from "d3-geo";
 import { normalizeLongitude, type Coordinates } from "@/utils/geo-cell";
 import { MAX_LATITUDE, MIN_LONGITUDE_DELTA, type MapRegion } from "@/utils/map-region";
 
-export interface Camera extends Coordinates {
+export type Camera = Coordinates & {
   longitudeDelta: number;
-}
+};
 
-export interface Viewport {
+export type Viewport = {
   width: number;
   height: number;
   /** The y at which the camera's centre is drawn. */
   centerY: number;
-}
+};
 
 export function createProjection(camera: Camera, viewport: Viewport): GeoProjection {
   return geoMercator()

@@ -5,15 +5,15 @@ import { feature } from "topojson-client";
 import coarseAtlas from "world-atlas/countries-110m.json";
 import detailedAtlas from "world-atlas/countries-50m.json";
 
-import { MAP_COLORS } from "@/platform/map-view/map-style";
-import type { MapViewProps } from "@/platform/map-view/types";
+import { MAP_COLORS } from "@/constants/map-style";
+import type { MapViewProps } from "@/platform/map-view-types";
 
-interface CountriesLayerProps {
+type CountriesLayerProps = {
   projection: GeoProjection;
   colorScheme: MapViewProps["colorScheme"];
   /** The detailed outlines take too long to project on every frame of a gesture. */
   isDetailed: boolean;
-}
+};
 
 export function CountriesLayer({ projection, colorScheme, isDetailed }: CountriesLayerProps) {
   const atlas = isDetailed ? detailedAtlas : coarseAtlas;

@@ -1,0 +1,45 @@
+import { extractQueryFilters } from "../extract-query-filters";
+import { getApplicableFilters, listActiveFilters, removeFilter } from "../filters";
+
+test("each trait is its own chip", () => {
+  expect(listActiveFilters({ traits: ["red", "portholes"], sex: "male" })).toEqual([
+    { key: "traits", value: "red" },
+    { key: "traits", value: "portholes" },
+    { key: "sex", value: "male" },
+  ]);
+});
+
+test("removing one trait keeps the other filters", () => {
+  const filters = { traits: ["red", "portholes"], country: "KR" };
+
+  expect(removeFilter(filters, { key: "traits", value: "red" })).toEqual({
+    traits: ["portholes"],
+    country: "KR",
+  });
+});
+
+test("distance does not apply without a location", () => {
+  expect(getApplicableFilters({ country: "KR", distanceKm: 25 }, "geckos", false)).toEqual({
+    country: "KR",
+  });
+});
+
+test("gecko filters do not apply to posts", () => {
+  expect(getApplicableFilters({ morph: "tiger", distanceKm: 25 }, "posts", true)).toEqual({
+    distanceKm: 25,
+  });
+});
+
+test.each([
+  [
+    "find me a female Lilly White listed for breeding within 500 km",
+    "Lilly White",
+    { sex: "female", forBreeding: true, distanceKm: 500 },
+  ],
+  ["1.0 harley near me", "harley", { sex: "male", distanceKm: 100 }],
+  ["릴리 암컷 50km 이내", "릴리", { sex: "female", distanceKm: 50 }],
+  ["tiger 100 miles", "tiger", { distanceKm: 161 }],
+  ["Tamale MK-1.0", "Tamale MK-1.0", {}],
+])("the query %p becomes the text %p with filters", (query, text, filters) => {
+  expect(extractQueryFilters(query)).toEqual({ text, filters });
+});
