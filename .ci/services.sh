@@ -39,7 +39,7 @@ install_node() {
 }
 
 install_chromium() {
-  has_command chromium || install_debian_packages chromium fonts-noto-cjk
+  has_command chromium || install_debian_packages chromium fonts-roboto-unhinted fonts-noto-cjk
 }
 
 is_postgres_ready() {
