@@ -21,7 +21,7 @@ export type UploadRequest = {
   fileName: string;
   url: string;
   headers: Record<string, string>;
-  signal: AbortSignal;
+  signal?: AbortSignal;
   /** Receives the sent fraction, from 0 to 1. */
   onProgress?: (fraction: number) => void;
 };
@@ -115,6 +115,8 @@ export type PlatformServices = {
   pickDocument: (mimeTypes: string[]) => Promise<PickedDocument | null>;
   openSystemSettings: () => Promise<void>;
   clearImageCaches: () => Promise<void>;
+  /** Applies the appearance setting to native chrome: dialogs, keyboard, tab bar. */
+  setColorScheme: (appearance: "system" | "light" | "dark") => void;
   /** Calls `listener` with the current state and on each change. Returns the unsubscribe function. */
   subscribeToConnectivity: (listener: (isConnected: boolean) => void) => () => void;
   reportError: (error: unknown) => void;

@@ -1,0 +1,94 @@
+const { version } = require("./package.json");
+
+const APPLICATION_ID = "app.crestkin";
+const BRAND_COLOR = "#2F6141";
+const LINK_PATH_PREFIXES = ["/posts/", "/geckos/", "/keepers/"];
+
+const { GOOGLE_MAPS_API_KEY, SENTRY_AUTH_TOKEN, EXPO_PUBLIC_API_URL } = process.env;
+
+// Universal links need an https origin; the server hosts their association files.
+const linkHost = EXPO_PUBLIC_API_URL?.startsWith("https://")
+  ? new URL(EXPO_PUBLIC_API_URL).hostname
+  : undefined;
+
+const permissionTexts = require("./assets/locales/en.json").ios;
+
+/** @type {import("expo/config").ExpoConfig} */
+module.exports = {
+  name: "Crestkin",
+  slug: "crestkin",
+  scheme: "crestkin",
+  version,
+  platforms: ["ios", "android"],
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  icon: "./assets/icon.png",
+  locales: { en: "./assets/locales/en.json", ko: "./assets/locales/ko.json" },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+    associatedDomains: linkHost && [`applinks:${linkHost}`],
+  },
+  android: {
+    package: APPLICATION_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: "./assets/adaptive-icon.png",
+      monochromeImage: "./assets/adaptive-icon-monochrome.png",
+      backgroundColor: BRAND_COLOR,
+    },
+    blockedPermissions: [
+      "android.permission.ACCESS_FINE_LOCATION",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+    ],
+    intentFilters: linkHost && [
+      {
+        action: "VIEW",
+        autoVerify: true,
+        category: ["BROWSABLE", "DEFAULT"],
+        data: LINK_PATH_PREFIXES.map((pathPrefix) => ({
+          scheme: "https",
+          host: linkHost,
+          pathPrefix,
+        })),
+      },
+    ],
+  },
+  plugins: [
+    ["expo-router", { sitemap: false }],
+    ["expo-localization", { supportedLocales: ["en", "ko"] }],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/splash-icon.png",
+        imageWidth: 160,
+        backgroundColor: "#FAF6EC",
+        dark: { image: "./assets/splash-icon.png", backgroundColor: "#0F130E" },
+      },
+    ],
+    [
+      "expo-image-picker",
+      {
+        cameraPermission: permissionTexts.NSCameraUsageDescription,
+        photosPermission: permissionTexts.NSPhotoLibraryUsageDescription,
+        microphonePermission: false,
+      },
+    ],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission: permissionTexts.NSLocationWhenInUseUsageDescription,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+        isIosReducedAccuracyByDefault: true,
+      },
+    ],
+    ["expo-secure-store", { faceIDPermission: false }],
+    ["expo-notifications", { icon: "./assets/notification-icon.png", color: BRAND_COLOR }],
+    ["react-native-maps", { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
+    ["@sentry/react-native/expo", { disableAutoUpload: !SENTRY_AUTH_TOKEN }],
+  ],
+  extra: { hasGoogleMapsKey: Boolean(GOOGLE_MAPS_API_KEY) },
+  experiments: { typedRoutes: true, reactCompiler: true },
+};

@@ -1,0 +1,9 @@
+const appConfig = require("../app.config");
+
+module.exports = {
+  ...appConfig,
+  platforms: ["web"],
+  web: { output: "single", favicon: "../assets/icon.png" },
+  plugins: [],
+  experiments: { ...appConfig.experiments, typedRoutes: false },
+};

@@ -1,0 +1,62 @@
+import createClient, { type Client } from "openapi-fetch";
+
+import { createNetworkError, createResponseError } from "./api-error";
+import { API_URL } from "./api-url";
+import type { paths } from "./schema";
+
+const DEFAULT_TIMEOUT_MS = 30_000;
+
+export type ApiClient = Client<paths>;
+
+export type Credentials = { token: string; onUnauthorized: () => void };
+
+export function createAuthorizationHeader(token: string) {
+  return { Authorization: `Bearer ${token}` };
+}
+
+/** React Native's HTTP stack has no timeout of its own on Android. */
+async function fetchWithTimeout(request: Request, timeoutMs: number): Promise<Response> {
+  const controller = new AbortController();
+  const abortRequest = () => controller.abort();
+  const timer = setTimeout(abortRequest, timeoutMs);
+  request.signal.addEventListener("abort", abortRequest);
+  if (request.signal.aborted) abortRequest();
+  try {
+    return await fetch(request, { signal: controller.signal });
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+export function createApiClient({
+  credentials,
+  timeoutMs = DEFAULT_TIMEOUT_MS,
+}: { credentials?: Credentials; timeoutMs?: number } = {}): ApiClient {
+  return createClient<paths>({
+    baseUrl: API_URL,
+    headers: credentials && createAuthorizationHeader(credentials.token),
+    fetch: async (request) => {
+      const response = await fetchWithTimeout(request, timeoutMs);
+      if (response.status === 401) credentials?.onUnauthorized();
+      return response;
+    },
+  });
+}
+
+type ApiResult<Data> =
+  | { data: Data; error?: never; response: Response }
+  | { data?: never; error: unknown; response: Response };
+
+function isSuccess<Data>(result: ApiResult<Data>): result is { data: Data; response: Response } {
+  return result.response.ok;
+}
+
+/** Resolves to the response body, or rejects with an `ApiError`. */
+export async function unwrapResponse<Data>(request: Promise<ApiResult<Data>>): Promise<Data> {
+  const result = await request.catch((cause: unknown) => {
+    throw createNetworkError(cause);
+  });
+  if (isSuccess(result)) return result.data;
+  const { status, headers } = result.response;
+  throw createResponseError(status, result.error, headers.get("Retry-After"));
+}

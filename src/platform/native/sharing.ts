@@ -1,0 +1,35 @@
+import { Directory, File, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+import { Platform, Share } from "react-native";
+
+import type { SharingService } from "../platform-services";
+
+/**
+ * The receiving app can read a shared file after the share sheet closes, so each file is deleted
+ * when the next one is shared.
+ */
+export function createOutgoingFile(fileName: string): File {
+  const directory = new Directory(Paths.cache, "outgoing");
+  if (directory.exists) directory.delete();
+  directory.create();
+  return new File(directory, fileName.replace(/[\\/:*?"<>|%#]/g, "_"));
+}
+
+export const nativeSharing: SharingService = {
+  async shareLink({ url, title }) {
+    // Android ignores `url`.
+    await Share.share(Platform.OS === "ios" ? { url, title } : { message: url, title });
+  },
+
+  async shareFile({ fileName, mimeType, content }) {
+    const file = createOutgoingFile(fileName);
+    file.create();
+    await file.write(content);
+    await shareAsync(file.uri, { mimeType });
+  },
+
+  async shareDownload({ fileName, mimeType, url, headers }) {
+    const file = await File.downloadFileAsync(url, createOutgoingFile(fileName), { headers });
+    await shareAsync(file.uri, { mimeType });
+  },
+};

@@ -1,0 +1,92 @@
+import { createMMKV } from "react-native-mmkv";
+import { createStore, type StoreApi } from "zustand";
+
+import type { PlatformServices } from "@/platform/platform-services";
+import { readJson, writeJson } from "@/state/json-storage";
+
+import { createUserSession, type CurrentUser, type UserSession } from "./user-session";
+
+const SIGNED_IN_USER_KEY = "signed-in-user";
+
+export type SessionEndReason = "signedOut" | "expired" | "accountDeleted";
+
+export type SessionState = {
+  isRestoring: boolean;
+  session: UserSession | null;
+  endReason: SessionEndReason | null;
+  restoreSession: () => Promise<void>;
+  startSession: (token: string, user: CurrentUser) => Promise<void>;
+  /** "expired" keeps the user's queue and drafts for their next sign-in; the others erase them. */
+  endSession: (reason: SessionEndReason) => Promise<void>;
+};
+
+export type SessionStore = StoreApi<SessionState>;
+
+export function createSessionStore(services: PlatformServices): SessionStore {
+  const { tokenStore, photoFiles, notifications, reportError } = services;
+  const deviceStorage = createMMKV({ id: "session" });
+  let sessionController = new AbortController();
+
+  return createStore<SessionState>((set, get) => {
+    function openSession(token: string, user: CurrentUser) {
+      sessionController.abort();
+      sessionController = new AbortController();
+      const { signal } = sessionController;
+      // A late 401 for an earlier session's token must not end the current session.
+      const onUnauthorized = () => {
+        if (!signal.aborted) void get().endSession("expired");
+      };
+      const session = createUserSession({ token, user, photoFiles, signal, onUnauthorized });
+      writeJson(deviceStorage, SIGNED_IN_USER_KEY, user);
+      session.store.subscribe((state, previousState) => {
+        if (state.user === previousState.user) return;
+        writeJson(deviceStorage, SIGNED_IN_USER_KEY, state.user);
+      });
+      set({ session, endReason: null });
+    }
+
+    async function eraseUserData({ userId, storage }: UserSession) {
+      storage.clearAll();
+      storage.trim();
+      photoFiles.deleteUserFiles(userId);
+      await services.clearImageCaches();
+    }
+
+    return {
+      isRestoring: true,
+      session: null,
+      endReason: null,
+
+      async restoreSession() {
+        try {
+          // iOS keeps the keychain across a reinstall; a token without a stored user is discarded.
+          const user = readJson<CurrentUser>(deviceStorage, SIGNED_IN_USER_KEY);
+          const token = await tokenStore.getToken();
+          if (token && user) openSession(token, user);
+          else if (token) await tokenStore.deleteToken();
+        } catch (error) {
+          reportError(error);
+        }
+        set({ isRestoring: false });
+      },
+
+      async startSession(token, user) {
+        await tokenStore.setToken(token);
+        openSession(token, user);
+      },
+
+      async endSession(reason) {
+        const { session } = get();
+        if (!session) return;
+        sessionController.abort();
+        deviceStorage.remove(SIGNED_IN_USER_KEY);
+        set({ session: null, endReason: reason });
+        await Promise.all([
+          tokenStore.deleteToken(),
+          notifications.clearNotifications(),
+          reason === "expired" ? undefined : eraseUserData(session),
+        ]).catch(reportError);
+      },
+    };
+  });
+}
