@@ -1,0 +1,66 @@
+import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import { useLayoutEffect, type ReactNode } from "react";
+import { useColorScheme, useWindowDimensions } from "react-native";
+
+import { colorsByScheme } from "@/constants/theme";
+import { koreanFontFamilies, largeTextFontScale, latinFontFamilies } from "@/constants/typography";
+import { FormattersContext } from "@/hooks/use-formatters";
+import { useLocale } from "@/hooks/use-locale";
+import { ThemeContext, type Theme } from "@/hooks/use-theme";
+import { i18n } from "@/i18n";
+import type { Language } from "@/i18n/languages";
+import { useDisplayPreferences } from "@/state/display-preferences";
+import { createFormatters } from "@/utils/formatters";
+
+function useResolvedTheme(language: Language): Theme {
+  const appearance = useDisplayPreferences((preferences) => preferences.appearance);
+  const textScale = useDisplayPreferences((preferences) => preferences.textScale);
+  const systemColorScheme = useColorScheme() === "dark" ? "dark" : "light";
+  const fontScale = useWindowDimensions().fontScale * textScale;
+  const colorScheme = appearance === "system" ? systemColorScheme : appearance;
+
+  return {
+    colorScheme,
+    colors: colorsByScheme[colorScheme],
+    fontFamilies: language === "ko" ? koreanFontFamilies : latinFontFamilies,
+    textScale,
+    fontScale,
+    isLargeText: fontScale >= largeTextFontScale,
+  };
+}
+
+function toNavigationTheme({ colorScheme, colors }: Theme) {
+  return {
+    ...(colorScheme === "dark" ? DarkTheme : DefaultTheme),
+    colors: {
+      primary: colors.accent,
+      background: colors.background,
+      card: colors.background,
+      text: colors.text,
+      border: colors.border,
+      notification: colors.highlight,
+    },
+  };
+}
+
+/** Applies the display preferences: colours, text size, language and formats. */
+export function DesignSystemProvider({ children }: { children: ReactNode }) {
+  const { language, languageTag } = useLocale();
+  const theme = useResolvedTheme(language);
+
+  useLayoutEffect(() => {
+    if (i18n.language !== language) void i18n.changeLanguage(language);
+  }, [language]);
+
+  return (
+    <ThemeContext value={theme}>
+      <FormattersContext value={createFormatters(languageTag, i18n.getFixedT(language))}>
+        <NavigationThemeProvider value={toNavigationTheme(theme)}>
+          <StatusBar style={theme.colorScheme === "dark" ? "light" : "dark"} />
+          {children}
+        </NavigationThemeProvider>
+      </FormattersContext>
+    </ThemeContext>
+  );
+}

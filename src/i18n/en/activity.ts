@@ -1,0 +1,4 @@
+export default {
+  activity: {},
+  errors: {},
+} as const;

@@ -1,0 +1,4 @@
+export default {
+  auth: {},
+  errors: {},
+} as const;

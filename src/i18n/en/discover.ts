@@ -1,0 +1,4 @@
+export default {
+  discover: {},
+  errors: {},
+} as const;

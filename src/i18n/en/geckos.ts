@@ -1,0 +1,4 @@
+export default {
+  geckos: {},
+  errors: {},
+} as const;

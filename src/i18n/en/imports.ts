@@ -1,0 +1,4 @@
+export default {
+  imports: {},
+  errors: {},
+} as const;

@@ -1,0 +1,4 @@
+export default {
+  lineage: {},
+  errors: {},
+} as const;

@@ -1,0 +1,4 @@
+export default {
+  moderation: {},
+  errors: {},
+} as const;

@@ -1,0 +1,4 @@
+export default {
+  queue: {},
+  errors: {},
+} as const;

@@ -1,0 +1,4 @@
+export default {
+  safety: {},
+  errors: {},
+} as const;

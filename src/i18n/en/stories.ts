@@ -1,0 +1,4 @@
+export default {
+  stories: {},
+  errors: {},
+} as const;

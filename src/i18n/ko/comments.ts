@@ -1,0 +1,4 @@
+export default {
+  comments: {},
+  errors: {},
+} as const;

@@ -1,0 +1,4 @@
+export default {
+  growth: {},
+  errors: {},
+} as const;

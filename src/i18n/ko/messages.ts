@@ -1,0 +1,4 @@
+export default {
+  messages: {},
+  errors: {},
+} as const;

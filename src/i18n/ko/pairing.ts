@@ -1,0 +1,4 @@
+export default {
+  pairing: {},
+  errors: {},
+} as const;
