@@ -1,0 +1,48 @@
+import { useStore } from "zustand";
+import { useShallow } from "zustand/shallow";
+
+import type { OperationItem, OperationType } from "@/state/offline-queue/operation";
+
+import { useOfflineQueue } from "./use-offline-queue";
+
+function hasOperationType<Type extends OperationType>(
+  item: OperationItem,
+  types: readonly Type[],
+): item is OperationItem & OperationItem<Type> {
+  return types.some((type) => type === item.operation.type);
+}
+
+/** Every item of `types`, rejected ones included, oldest first. Other types cause no render. */
+export function useQueueItems<Type extends OperationType>(...types: Type[]): OperationItem<Type>[] {
+  return useStore(
+    useOfflineQueue().store,
+    useShallow(({ items }) => items.filter((item) => hasOperationType(item, types))),
+  );
+}
+
+/** The pending and failed items of `types`, oldest first, to apply over server data. */
+export function usePendingOperations<Type extends OperationType>(
+  ...types: Type[]
+): OperationItem<Type>[] {
+  return useStore(
+    useOfflineQueue().store,
+    useShallow(({ items }) =>
+      items
+        .filter((item) => item.status !== "rejected")
+        .filter((item) => hasOperationType(item, types)),
+    ),
+  );
+}
+
+/** The refused item that an editor's `draftId` parameter names. */
+export function useRejectedOperation<Type extends OperationType>(
+  draftId: string | undefined,
+  ...types: Type[]
+): OperationItem<Type> | undefined {
+  return useQueueItems(...types).find(({ id, status }) => id === draftId && status === "rejected");
+}
+
+/** Counts everything that has not reached the server, refused drafts included. */
+export function useUnsentItemCount() {
+  return useStore(useOfflineQueue().store, ({ items }) => items.length);
+}

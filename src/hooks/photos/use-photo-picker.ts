@@ -1,0 +1,64 @@
+import { launchCameraAsync, launchImageLibraryAsync } from "expo-image-picker";
+import { useState } from "react";
+
+import { useUserSession } from "@/hooks/session/use-user-session";
+import { usePlatformServices } from "@/platform/platform-context";
+import { importPhotos } from "@/state/photos/import-photos";
+import type { LocalPhoto } from "@/state/photos/local-photo";
+
+export type PhotoSource = "camera" | "gallery";
+
+export type PhotoPickerProblem =
+  | { type: "cameraDenied" }
+  | { type: "unavailable" }
+  | { type: "skipped"; tooLargeCount: number; unreadableCount: number };
+
+type PhotoPickerOptions = {
+  /** How many more photos the caller can take. */
+  maxCount?: number;
+  onPick: (photos: LocalPhoto[]) => void;
+};
+
+function launchPicker(source: PhotoSource, maxCount: number) {
+  if (source === "camera") return launchCameraAsync({ mediaTypes: "images" });
+  return launchImageLibraryAsync({
+    mediaTypes: "images",
+    allowsMultipleSelection: maxCount > 1,
+    selectionLimit: maxCount,
+    orderedSelection: true,
+  });
+}
+
+/**
+ * Picks, resizes and stores photos. Render `PhotoPickerNotice` to show `problem`. Callers never
+ * delete the files: those that no draft or queued operation mentions are removed automatically.
+ */
+export function usePhotoPicker({ maxCount = 1, onPick }: PhotoPickerOptions) {
+  const session = useUserSession();
+  const { camera, photoFiles } = usePlatformServices();
+  const [importingCount, setImportingCount] = useState(0);
+  const [problem, setProblem] = useState<PhotoPickerProblem | null>(null);
+
+  async function pickPhotos(source: PhotoSource) {
+    if (maxCount < 1 || importingCount > 0) return;
+    setProblem(null);
+    if (source === "camera" && (await camera.requestPermission()) !== "granted") {
+      return setProblem({ type: "cameraDenied" });
+    }
+    const result = await launchPicker(source, maxCount).catch(() => null);
+    if (!result) return setProblem({ type: "unavailable" });
+    if (result.canceled) return;
+
+    // Some Android pickers ignore selectionLimit.
+    const assets = result.assets.slice(0, maxCount);
+    setImportingCount(assets.length);
+    const { photos, ...skippedCounts } = await importPhotos(assets, session, photoFiles);
+    setImportingCount(0);
+    if (photos.length < assets.length) setProblem({ type: "skipped", ...skippedCounts });
+    if (photos.length > 0) onPick(photos);
+  }
+
+  return { pickPhotos, importingCount, problem, dismissProblem: () => setProblem(null) };
+}
+
+export type PhotoPicker = ReturnType<typeof usePhotoPicker>;

@@ -1,0 +1,51 @@
+import type { TFunction } from "i18next";
+
+import type { OperationHandlers, SendContext } from "./operation-handler";
+import { commentHandlers, type CommentPayloads } from "./operations/comments";
+import { geckoHandlers, type GeckoPayloads } from "./operations/geckos";
+import { messageHandlers, type MessagePayloads } from "./operations/messages";
+import { postHandlers, type PostPayloads } from "./operations/posts";
+import { weightHandlers, type WeightPayloads } from "./operations/weights";
+import type { QueueItem } from "./queue-item";
+
+type Payloads = PostPayloads & CommentPayloads & GeckoPayloads & WeightPayloads & MessagePayloads;
+
+export type OperationType = keyof Payloads;
+
+export type Operation<TType extends OperationType = OperationType> = {
+  [Type in TType]: { type: Type; payload: Payloads[Type] };
+}[TType];
+
+export type OperationItem<TType extends OperationType = OperationType> = QueueItem<
+  Operation<TType>
+>;
+
+const handlers: OperationHandlers<Payloads> = {
+  ...postHandlers,
+  ...commentHandlers,
+  ...geckoHandlers,
+  ...weightHandlers,
+  ...messageHandlers,
+};
+
+export function getOperationDependencies<Type extends OperationType>(operation: Operation<Type>) {
+  return handlers[operation.type].getDependencies(operation.payload);
+}
+
+export function getOperationPhotos<Type extends OperationType>(operation: Operation<Type>) {
+  return handlers[operation.type].getPhotos?.(operation.payload) ?? [];
+}
+
+export function sendOperation<Type extends OperationType>(
+  operation: Operation<Type>,
+  context: SendContext,
+) {
+  return handlers[operation.type].send(operation.payload, context);
+}
+
+export function summarizeOperation<Type extends OperationType>(
+  operation: Operation<Type>,
+  context: { t: TFunction; itemId: string },
+) {
+  return handlers[operation.type].summarize(operation.payload, context);
+}

@@ -1,0 +1,5 @@
+import type { OperationHandlers } from "../operation-handler";
+
+export type CommentPayloads = Record<never, never>;
+
+export const commentHandlers: OperationHandlers<CommentPayloads> = {};

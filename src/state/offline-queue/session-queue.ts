@@ -1,0 +1,74 @@
+import { createContext } from "react";
+
+import type { PlatformServices } from "@/platform/platform-services";
+import type { LocalPhoto } from "@/state/photos/local-photo";
+import { deleteUnusedPhotoFiles, getRegisteredFileNames } from "@/state/photos/photo-cleanup";
+import { createPhotoUploader } from "@/state/photos/photo-uploader";
+import type { UserSession } from "@/state/session/user-session";
+
+import { createOfflineQueue } from "./create-offline-queue";
+import {
+  getOperationDependencies,
+  getOperationPhotos,
+  sendOperation,
+  type Operation,
+} from "./operation";
+import type { RejectionReason } from "./queue-item";
+
+/** The queue and the uploader of one signed-in user. */
+export function createSessionQueue(
+  session: UserSession,
+  { photoFiles, reportError }: Pick<PlatformServices, "photoFiles" | "reportError">,
+) {
+  const { storage } = session;
+  const photoUploader = createPhotoUploader(session.uploadMedia);
+
+  async function uploadAndSend(operation: Operation, signal: AbortSignal) {
+    const photoKeys = await photoUploader.uploadPhotos(getOperationPhotos(operation));
+    if (signal.aborted) return;
+
+    function getPhotoKey(photo: LocalPhoto) {
+      const photoKey = photoKeys.get(photo.id);
+      if (photoKey === undefined) {
+        throw new Error(`getPhotos of "${operation.type}" did not return photo ${photo.id}`);
+      }
+      return photoKey;
+    }
+    await sendOperation(operation, { ...session, getPhotoKey });
+  }
+
+  function deleteOperationPhotos(operation: Operation) {
+    const fileNames = getOperationPhotos(operation).map(({ fileName }) => fileName);
+    deleteUnusedPhotoFiles(storage, photoFiles, fileNames);
+  }
+
+  const queue = createOfflineQueue<Operation>({
+    storage,
+    getDependencies: getOperationDependencies,
+    sendOperation: uploadAndSend,
+    isServerReachable: () => !session.store.getState().isServerUnreachable,
+    onRelease: deleteOperationPhotos,
+    reportError,
+  });
+
+  function start(onReject: (reason: RejectionReason) => void) {
+    // No form is open yet, so a file outside the drafts and the queue has been abandoned.
+    deleteUnusedPhotoFiles(storage, photoFiles, getRegisteredFileNames(storage));
+    const stopQueue = queue.start(onReject);
+    session.socket.on("connect", queue.resumeSending);
+    session.signal.addEventListener("abort", stop);
+
+    function stop() {
+      session.socket.off("connect", queue.resumeSending);
+      session.signal.removeEventListener("abort", stop);
+      stopQueue();
+    }
+    return stop;
+  }
+
+  return { ...queue, photoUploader, start };
+}
+
+export type SessionQueue = ReturnType<typeof createSessionQueue>;
+
+export const SessionQueueContext = createContext<SessionQueue | null>(null);

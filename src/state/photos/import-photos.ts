@@ -1,0 +1,58 @@
+import { randomUUID } from "expo-crypto";
+import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import type { ImagePickerAsset } from "expo-image-picker";
+
+import type { PhotoFileService } from "@/platform/platform-services";
+import type { UserSession } from "@/state/session/user-session";
+
+import type { LocalPhoto } from "./local-photo";
+import { registerPhotoFile } from "./photo-cleanup";
+
+export const MAX_PHOTO_MEGABYTES = 15;
+const MAX_PHOTO_BYTES = MAX_PHOTO_MEGABYTES * 1024 * 1024;
+const MAX_EDGE_PIXELS = 2048;
+const JPEG_QUALITY = 0.85;
+
+/** Always re-encodes, which converts HEIC, applies the orientation and drops the metadata. */
+async function resizeToJpeg(sourceUri: string) {
+  const context = ImageManipulator.manipulate(sourceUri, {
+    maxWidth: MAX_EDGE_PIXELS,
+    maxHeight: MAX_EDGE_PIXELS,
+  });
+  try {
+    const image = await context.renderAsync();
+    return await image
+      .saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })
+      .finally(() => image.release());
+  } finally {
+    context.release();
+  }
+}
+
+/** Copies picked images into the user's storage, in order, and counts those that it had to skip. */
+export async function importPhotos(
+  assets: readonly ImagePickerAsset[],
+  { userId, storage }: Pick<UserSession, "userId" | "storage">,
+  photoFiles: PhotoFileService,
+) {
+  const photos: LocalPhoto[] = [];
+  let tooLargeCount = 0;
+  let unreadableCount = 0;
+
+  // One at a time: each decoded image takes tens of megabytes.
+  for (const asset of assets) {
+    try {
+      if ((asset.fileSize ?? (await photoFiles.getByteCount(asset.uri))) > MAX_PHOTO_BYTES) {
+        tooLargeCount += 1;
+        continue;
+      }
+      const { uri, width, height } = await resizeToJpeg(asset.uri);
+      const fileName = await photoFiles.saveFile(userId, uri);
+      registerPhotoFile(storage, fileName);
+      photos.push({ id: randomUUID(), fileName, width, height });
+    } catch {
+      unreadableCount += 1;
+    }
+  }
+  return { photos, tooLargeCount, unreadableCount };
+}
