@@ -1,0 +1,36 @@
+import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
+import pg from "pg";
+import type { Logger } from "pino";
+
+export type Database = NodePgDatabase & { $client: pg.Pool };
+export type Transaction = Parameters<Parameters<Database["transaction"]>[0]>[0];
+/** For functions that run both inside and outside a caller's transaction. */
+export type QueryExecutor = Database | Transaction;
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+export function createPool(databaseUrl: string, poolSize: number, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: poolSize,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // JIT compilation costs more than any query here takes to run.
+    options: "-c jit=off -c timezone=UTC",
+  });
+  // An "error" event without a listener ends the process, on idle and checked-out clients alike.
+  const logConnectionError = (error: Error) => logger.warn({ error }, "Database connection lost");
+  pool.on("error", logConnectionError);
+  pool.on("connect", (client) => client.on("error", logConnectionError));
+  return pool;
+}
+
+export function createDatabase(databaseUrl: string, poolSize: number, logger: Logger): Database {
+  return drizzle(createPool(databaseUrl, poolSize, logger), { casing: "snake_case" });
+}
+
+/** For statements that always return a row, such as an unconditional INSERT … RETURNING. */
+export function getFirstRow<Row>(rows: Row[]): Row {
+  const [row] = rows;
+  if (row === undefined) throw new Error("Query returned 0 rows, expected at least 1");
+  return row;
+}

@@ -1,0 +1,61 @@
+import { sql } from "drizzle-orm";
+import {
+  boolean,
+  date,
+  index,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+  type AnyPgColumn,
+} from "drizzle-orm/pg-core";
+import { createModerationColumns, createTimestampColumn } from "../columns.ts";
+import { users } from "./users.ts";
+
+export const GECKO_SEXES = ["male", "female", "unsexed"] as const;
+export const GECKO_STATUSES = ["active", "forBreeding", "sold", "deceased"] as const;
+export const GECKO_VISIBILITIES = ["public", "private"] as const;
+
+export const geckos = pgTable(
+  "geckos",
+  {
+    id: uuid().primaryKey(),
+    /** Null once the owner's account is erased and the gecko stays as an anonymised ancestor. */
+    ownerId: uuid().references(() => users.id),
+    idCode: text().notNull(),
+    name: text().notNull(),
+    sex: text({ enum: GECKO_SEXES }).notNull(),
+    hatchDate: date({ mode: "string" }),
+    hatchApprox: boolean().notNull().default(false),
+    morph: text().notNull().default(""),
+    traits: text().array().notNull().default([]),
+    photoKeys: uuid().array().notNull().default([]),
+    sireId: uuid().references((): AnyPgColumn => geckos.id),
+    damId: uuid().references((): AnyPgColumn => geckos.id),
+    hasVerifiedBloodline: boolean().notNull().default(false),
+    status: text({ enum: GECKO_STATUSES }).notNull().default("active"),
+    visibility: text({ enum: GECKO_VISIBILITIES }).notNull().default("private"),
+    notes: text().notNull().default(""),
+    /** An ancestor that is not on Crestkin, stated by `ownerId`. */
+    isExternal: boolean().notNull().default(false),
+    breederName: text(),
+    /** The owner's cell while the owner is discoverable, otherwise null. */
+    geoCell: text(),
+    searchText: text().notNull().default(""),
+    ...createModerationColumns(),
+    /** A deleted gecko keeps an emptied row: the "removed ancestor" of its descendants. */
+    deletedAt: createTimestampColumn(),
+    createdAt: createTimestampColumn().notNull(),
+    updatedAt: createTimestampColumn().notNull(),
+  },
+  (table) => [
+    uniqueIndex("geckos_id_code_unique")
+      .on(table.ownerId, sql`lower(${table.idCode})`)
+      .where(sql`${table.deletedAt} is null and not ${table.isExternal}`),
+    index("geckos_owner_index").on(table.ownerId, table.createdAt, table.id),
+    index("geckos_sire_index").on(table.sireId),
+    index("geckos_dam_index").on(table.damId),
+  ],
+);
+
+export type GeckoRow = typeof geckos.$inferSelect;

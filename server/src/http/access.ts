@@ -1,0 +1,42 @@
+import type { Context } from "../context.ts";
+import type { UserRow } from "../db/schema/users.ts";
+import { findSession, type Session } from "../modules/auth/sessions.ts";
+import { ApiError } from "./api-error.ts";
+
+/**
+ * - `authenticated`: any session, a suspended user's and one before Profile setup included.
+ * - `active`: Profile setup is complete and the account is not suspended.
+ * - `moderator`: an active moderator.
+ */
+export type UserAccessLevel = "authenticated" | "active" | "moderator";
+export type AccessLevel = "anonymous" | UserAccessLevel;
+
+export function assertNotSuspended(user: UserRow): void {
+  if (user.status === "suspended") {
+    throw new ApiError("account_suspended", `User ${user.id} is suspended`);
+  }
+}
+
+export async function authorizeSession(
+  context: Context,
+  token: string | undefined,
+  access: UserAccessLevel,
+): Promise<Session> {
+  const session = token ? await findSession(context, token) : undefined;
+  if (!session)
+    throw new ApiError("unauthenticated", "Bearer token is missing, unknown or expired");
+  if (access === "authenticated") return session;
+
+  const { user } = session;
+  assertNotSuspended(user);
+  if (!user.termsAcceptedAt) {
+    throw new ApiError("profile_incomplete", `User ${user.id} has not completed POST /me/setup`);
+  }
+  if (access === "moderator" && user.role !== "moderator") {
+    throw new ApiError(
+      "forbidden",
+      `User ${user.id} has role "${user.role}", expected "moderator"`,
+    );
+  }
+  return session;
+}

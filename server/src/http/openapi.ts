@@ -1,0 +1,86 @@
+import {
+  OpenAPIRegistry,
+  OpenApiGeneratorV31,
+  type RouteConfig,
+} from "@asteasolutions/zod-to-openapi";
+import { z } from "zod";
+import { LIMITS } from "../limits.ts";
+import { serverEventsSchema } from "../realtime/server-events.ts";
+import type { Api, Route } from "./add-route.ts";
+import { problemSchema } from "./problem.ts";
+import { noContentSchema } from "./schemas.ts";
+
+const BINARY_SCHEMA = { type: "string", format: "binary" } as const;
+
+function describeBody({ request, bodyFormat }: Route) {
+  if (!request.body) return undefined;
+  const type = bodyFormat?.type ?? "json";
+  const [contentType, schema] =
+    type === "binary"
+      ? ["application/octet-stream", BINARY_SCHEMA]
+      : [type === "form" ? "application/x-www-form-urlencoded" : "application/json", request.body];
+  return { required: true, content: { [contentType]: { schema } } };
+}
+
+function describeSuccess({ status, contentType, response }: Route): RouteConfig["responses"] {
+  if (status === 303) return { 303: { description: "Redirect" } };
+  if (contentType) {
+    return { 200: { description: "OK", content: { [contentType]: { schema: BINARY_SCHEMA } } } };
+  }
+  if (response === noContentSchema) return { 204: { description: "No content" } };
+  return {
+    [status ?? 200]: { description: "OK", content: { "application/json": { schema: response } } },
+  };
+}
+
+function describeRoute(route: Route): RouteConfig {
+  return {
+    method: route.method,
+    path: route.path.replace(/:(\w+)/g, "{$1}"),
+    operationId: route.operationId,
+    summary: route.summary,
+    "x-access": route.access,
+    security: route.access === "anonymous" ? [] : [{ bearerToken: [] }],
+    request: {
+      params: route.request.params,
+      query: route.request.query,
+      body: describeBody(route),
+    },
+    responses: {
+      ...describeSuccess(route),
+      default: {
+        description: "Error",
+        content: { "application/problem+json": { schema: problemSchema } },
+      },
+    },
+  };
+}
+
+function createClientEventsSchema({ socketEvents }: Api) {
+  const entries = socketEvents.map(({ name, payload, response }) => {
+    const acknowledgement = z.union([
+      z.object({ data: response === noContentSchema ? z.null() : response }),
+      z.object({ error: problemSchema }),
+    ]);
+    return [name, z.object({ payload, acknowledgement })] as const;
+  });
+  return z.object(Object.fromEntries(entries)).meta({ id: "ClientEvents" });
+}
+
+function createLimitsSchema() {
+  const entries = Object.entries(LIMITS).map(([name, value]) => [name, z.literal(value)] as const);
+  return z.object(Object.fromEntries(entries)).meta({ id: "Limits" });
+}
+
+export function buildOpenApiDocument(api: Api) {
+  const registry = new OpenAPIRegistry();
+  registry.registerComponent("securitySchemes", "bearerToken", { type: "http", scheme: "bearer" });
+  for (const route of api.routes) registry.registerPath(describeRoute(route));
+
+  return new OpenApiGeneratorV31([
+    ...registry.definitions,
+    serverEventsSchema,
+    createClientEventsSchema(api),
+    createLimitsSchema(),
+  ]).generateDocument({ openapi: "3.1.0", info: { title: "Crestkin API", version: "1.0.0" } });
+}

@@ -1,0 +1,1 @@
+export const DISCOVER_ERRORS = {} as const;

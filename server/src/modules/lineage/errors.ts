@@ -1,0 +1,1 @@
+export const LINEAGE_ERRORS = {} as const;

@@ -1,0 +1,54 @@
+import { z } from "zod";
+import { assertNotSuspended } from "../../http/access.ts";
+import { addRoute, binaryBodySchema, type Api } from "../../http/add-route.ts";
+import { createNotFoundError } from "../../http/api-error.ts";
+import { idSchema, noContentSchema } from "../../http/schemas.ts";
+import { LIMITS } from "../../limits.ts";
+import { PHOTO_SIZES, uploadedMediaSchema } from "./schemas.ts";
+import { getMediaFileName, uploadMedia } from "./service.ts";
+import { isSignatureValid } from "./signed-urls.ts";
+
+export function addMediaRoutes(api: Api): void {
+  addRoute(api, {
+    method: "post",
+    path: "/media",
+    operationId: "uploadMedia",
+    summary: "Stores a JPEG, PNG or WebP photo, sent as the raw body",
+    // Not "active": Profile setup uploads the avatar before it completes.
+    access: "authenticated",
+    rateLimit: "upload",
+    bodyFormat: { type: "binary", maxBytes: LIMITS.photoMaxBytes },
+    request: { query: z.object({ id: idSchema }), body: binaryBodySchema },
+    status: 201,
+    response: uploadedMediaSchema,
+    handle({ context, user, query, body }) {
+      assertNotSuspended(user);
+      return uploadMedia(context, user.id, query.id, body);
+    },
+  });
+
+  addRoute(api, {
+    method: "get",
+    path: "/media/:key/:size",
+    operationId: "getMediaFile",
+    summary: "A photo file, by signed URL",
+    access: "anonymous",
+    request: {
+      params: z.object({ key: idSchema, size: z.enum(PHOTO_SIZES) }),
+      query: z.object({ expires: z.coerce.number().int(), signature: z.string() }),
+    },
+    contentType: "image/jpeg",
+    response: noContentSchema,
+    async handle({ context, params, query, httpResponse }) {
+      const file = isSignatureValid(context, params.key, query)
+        ? await context.storage.readFile(getMediaFileName(params.key, params.size))
+        : undefined;
+      if (!file) throw createNotFoundError("Photo", params.key);
+      httpResponse
+        .set("Cache-Control", "private, max-age=43200, immutable")
+        .set("Cross-Origin-Resource-Policy", "cross-origin")
+        .type("image/jpeg")
+        .send(file);
+    },
+  });
+}

@@ -1,0 +1,54 @@
+import { eq } from "drizzle-orm";
+import type { Context } from "../../context.ts";
+import { getFirstRow } from "../../db/database.ts";
+import { media } from "../../db/schema/media.ts";
+import { createIdConflictError } from "../../http/api-error.ts";
+import { processImage, type ProcessedImage } from "./image-processing.ts";
+import { PHOTO_SIZES, type PhotoSize, type UploadedMedia } from "./schemas.ts";
+
+export function getMediaFileName(key: string, size: PhotoSize): string {
+  return `${key}-${size}.jpg`;
+}
+
+/**
+ * The row is inserted first and committed last. A concurrent upload with the same key waits for
+ * that commit and then writes no file, so that nobody can overwrite another user's photo.
+ */
+export async function storeImage(
+  { database, storage, clock }: Pick<Context, "database" | "storage" | "clock">,
+  ownerId: string,
+  key: string,
+  { files, ...image }: ProcessedImage,
+): Promise<void> {
+  await database.transaction(async (transaction) => {
+    const [insertedRow] = await transaction
+      .insert(media)
+      .values({ ...image, key, ownerId, createdAt: clock.now() })
+      .onConflictDoNothing()
+      .returning({ key: media.key });
+    if (!insertedRow) return;
+    await Promise.all(
+      PHOTO_SIZES.map((size) => storage.writeFile(getMediaFileName(key, size), files[size])),
+    );
+  });
+}
+
+export async function uploadMedia(
+  context: Context,
+  ownerId: string,
+  key: string,
+  upload: Buffer,
+): Promise<UploadedMedia> {
+  await storeImage(context, ownerId, key, await processImage(upload));
+  const row = getFirstRow(await context.database.select().from(media).where(eq(media.key, key)));
+  if (row.ownerId !== ownerId) throw createIdConflictError("Media", key);
+  return { key, width: row.width, height: row.height, thumbhash: row.thumbhash };
+}
+
+/** Deletes files before their row, so that a failure leaves a row for the retry to find. */
+export async function deleteMedia({ database, storage }: Context, keys: string[]): Promise<void> {
+  for (const key of keys) {
+    await Promise.all(PHOTO_SIZES.map((size) => storage.deleteFile(getMediaFileName(key, size))));
+    await database.delete(media).where(eq(media.key, key));
+  }
+}

@@ -1,0 +1,1 @@
+export const POST_ERRORS = {} as const;

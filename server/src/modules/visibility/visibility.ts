@@ -1,0 +1,90 @@
+/**
+ * Who can see what, as SQL conditions. Every query that returns another user's data uses them.
+ *
+ * Each takes the tables that the query has in scope, or aliases of them. A record's condition needs
+ * its author or owner joined.
+ */
+import { sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import { comments } from "../../db/schema/comments.ts";
+import { geckos } from "../../db/schema/geckos.ts";
+import { posts } from "../../db/schema/posts.ts";
+import { users } from "../../db/schema/users.ts";
+import { isNotBlocked } from "./blocks.ts";
+import type { SqlViewer } from "./viewer.ts";
+
+type Columns<Name extends string> = Record<Name, SQLWrapper>;
+type UserColumns = Columns<"id" | "status" | "hidden" | "discoverable" | "termsAcceptedAt">;
+type PostColumns = Columns<"hidden" | "deletedAt" | "expiresAt">;
+type CommentColumns = Columns<"hidden" | "deletedAt">;
+type GeckoColumns = Columns<"visibility" | "hidden" | "deletedAt" | "isExternal">;
+
+/** A hidden record stays visible to its author and to moderators. */
+export function isNotHiddenFrom(viewer: SqlViewer, hidden: SQLWrapper, authorId: SQLWrapper): SQL {
+  return sql`(not ${hidden} or ${authorId} = ${viewer.viewerId} or ${viewer.isModerator})`;
+}
+
+export function canSeeUser(viewer: SqlViewer, user: UserColumns = users): SQL {
+  return sql`(${user.status} <> 'deleted'
+    and (${user.termsAcceptedAt} is not null or ${user.id} = ${viewer.viewerId})
+    and ${isNotHiddenFrom(viewer, user.hidden, user.id)}
+    and ${isNotBlocked(viewer, user.id)})`;
+}
+
+/** For nearby and worldwide posts, search, the map and other keepers' pairing suggestions. */
+export function canDiscoverUser(viewer: SqlViewer, user: UserColumns = users): SQL {
+  return sql`(${user.discoverable} and ${user.status} = 'active' and not ${user.hidden}
+    and ${isNotBlocked(viewer, user.id)})`;
+}
+
+/** Posts and stories. */
+export function canSeePost(
+  viewer: SqlViewer,
+  post: PostColumns = posts,
+  author: UserColumns = users,
+): SQL {
+  return sql`(${post.deletedAt} is null
+    and (${post.expiresAt} is null or ${post.expiresAt} > ${viewer.now})
+    and ${isNotHiddenFrom(viewer, post.hidden, author.id)}
+    and ${canSeeUser(viewer, author)})`;
+}
+
+/** The comment's post must pass `canSeePost` too. */
+export function canSeeComment(
+  viewer: SqlViewer,
+  comment: CommentColumns = comments,
+  author: UserColumns = users,
+): SQL {
+  return sql`(${comment.deletedAt} is null
+    and ${isNotHiddenFrom(viewer, comment.hidden, author.id)}
+    and ${canSeeUser(viewer, author)})`;
+}
+
+/** A gecko in someone's collection: neither deleted nor an external ancestor. */
+export function isInCollection(gecko: GeckoColumns = geckos): SQL {
+  return sql`(${gecko.deletedAt} is null and not ${gecko.isExternal})`;
+}
+
+/** A hidden gecko acts as private, except to moderators. */
+export function canSeeGecko(
+  viewer: SqlViewer,
+  gecko: GeckoColumns = geckos,
+  owner: UserColumns = users,
+): SQL {
+  return sql`(${isInCollection(gecko)}
+    and (${gecko.visibility} = 'public' or ${owner.id} = ${viewer.viewerId})
+    and ${isNotHiddenFrom(viewer, gecko.hidden, owner.id)}
+    and ${canSeeUser(viewer, owner)})`;
+}
+
+/** The gecko's own half of `canDiscoverGecko`, which partial indexes repeat. */
+export function isPublicGecko(gecko: GeckoColumns = geckos): SQL {
+  return sql`(${isInCollection(gecko)} and ${gecko.visibility} = 'public' and not ${gecko.hidden})`;
+}
+
+export function canDiscoverGecko(
+  viewer: SqlViewer,
+  gecko: GeckoColumns = geckos,
+  owner: UserColumns = users,
+): SQL {
+  return sql`(${isPublicGecko(gecko)} and ${canDiscoverUser(viewer, owner)})`;
+}

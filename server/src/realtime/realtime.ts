@@ -1,0 +1,35 @@
+import type { Server } from "socket.io";
+import { getBlockedRoom, getUserRoom } from "./rooms.ts";
+import type { ServerEvents } from "./server-events.ts";
+
+interface Audience {
+  rooms: string[];
+  /** The user who caused the event. Nobody on either side of a block with them receives it. */
+  actorId?: string;
+}
+
+/** Reaches the sockets of every server process. Call it after the transaction has committed. */
+export interface Realtime {
+  emit<Name extends keyof ServerEvents>(
+    name: Name,
+    payload: ServerEvents[Name],
+    audience: Audience,
+  ): void;
+  joinRoom(userId: string, room: string): void;
+  leaveRoom(userId: string, room: string): void;
+  disconnectRoom(room: string): void;
+}
+
+export function createRealtime(socketServer: Server): Realtime {
+  return {
+    emit(name, payload, { rooms, actorId }) {
+      // Socket.IO reads an empty room list as "everyone".
+      if (rooms.length === 0) return;
+      const excludedRooms = actorId ? [getBlockedRoom(actorId)] : [];
+      socketServer.to(rooms).except(excludedRooms).emit<string>(name, payload);
+    },
+    joinRoom: (userId, room) => socketServer.in(getUserRoom(userId)).socketsJoin(room),
+    leaveRoom: (userId, room) => socketServer.in(getUserRoom(userId)).socketsLeave(room),
+    disconnectRoom: (room) => socketServer.in(room).disconnectSockets(true),
+  };
+}

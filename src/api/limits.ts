@@ -1,0 +1,30 @@
+import type { components } from "./schema";
+
+/** The server's input limits. The compiler refuses a value that differs from the server's. */
+export const LIMITS = {
+  handleMinLength: 3,
+  handleMaxLength: 20,
+  displayNameMaxLength: 50,
+  bioMaxLength: 300,
+  postTextMaxLength: 2000,
+  commentTextMaxLength: 1000,
+  photoDescriptionMaxLength: 1000,
+  taggedGeckoMaxCount: 20,
+  photoMaxCount: 10,
+  photoMaxBytes: 15_728_640,
+  photoLongEdgePixels: 2048,
+  geckoNameMaxLength: 60,
+  idCodeMaxLength: 40,
+  traitMaxLength: 60,
+  traitMaxCount: 30,
+  notesMaxLength: 2000,
+  weightMinGrams: 0.5,
+  weightMaxGrams: 150,
+  weightNoteMaxLength: 300,
+  messageTextMaxLength: 4000,
+  reportDetailMaxLength: 1000,
+  searchQueryMinLength: 2,
+  searchQueryMaxLength: 100,
+  importMaxBytes: 5_242_880,
+  importMaxRowCount: 5000,
+} as const satisfies components["schemas"]["Limits"];
