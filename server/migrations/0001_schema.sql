@@ -72,6 +72,18 @@ CREATE TABLE "geckos" (
 	"updated_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "imports" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"created_count" integer NOT NULL,
+	"updated_count" integer NOT NULL,
+	"unchanged_count" integer NOT NULL,
+	"skipped_count" integer NOT NULL,
+	"external_ancestor_count" integer NOT NULL,
+	"weight_count" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "media" (
 	"key" uuid PRIMARY KEY NOT NULL,
 	"owner_id" uuid NOT NULL,
@@ -94,6 +106,13 @@ CREATE TABLE "posts" (
 	"expires_at" timestamp (3) with time zone,
 	"deleted_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "share_links" (
+	"gecko_id" uuid PRIMARY KEY NOT NULL,
+	"token" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "share_links_token_unique" UNIQUE("token")
 );
 --> statement-breakpoint
 CREATE TABLE "blocks" (
@@ -138,8 +157,10 @@ ALTER TABLE "comments" ADD CONSTRAINT "comments_author_id_users_id_fk" FOREIGN K
 ALTER TABLE "geckos" ADD CONSTRAINT "geckos_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "geckos" ADD CONSTRAINT "geckos_sire_id_geckos_id_fk" FOREIGN KEY ("sire_id") REFERENCES "public"."geckos"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "geckos" ADD CONSTRAINT "geckos_dam_id_geckos_id_fk" FOREIGN KEY ("dam_id") REFERENCES "public"."geckos"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imports" ADD CONSTRAINT "imports_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "posts" ADD CONSTRAINT "posts_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "share_links" ADD CONSTRAINT "share_links_gecko_id_geckos_id_fk" FOREIGN KEY ("gecko_id") REFERENCES "public"."geckos"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_follower_id_users_id_fk" FOREIGN KEY ("follower_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -152,6 +173,7 @@ CREATE UNIQUE INDEX "geckos_id_code_unique" ON "geckos" USING btree ("owner_id",
 CREATE INDEX "geckos_owner_index" ON "geckos" USING btree ("owner_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "geckos_sire_index" ON "geckos" USING btree ("sire_id");--> statement-breakpoint
 CREATE INDEX "geckos_dam_index" ON "geckos" USING btree ("dam_id");--> statement-breakpoint
+CREATE INDEX "imports_owner_index" ON "imports" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "media_owner_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "media_created_index" ON "media" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "posts_author_index" ON "posts" USING btree ("author_id","kind","created_at","id");--> statement-breakpoint
