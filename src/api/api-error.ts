@@ -1,6 +1,6 @@
 export type ErrorValues = Record<string, string | number>;
 
-export type FieldError = { field: string; code: string; values?: ErrorValues };
+export type FieldError = { field: string; code: string };
 
 type Problem = { code: string; detail?: string; values?: ErrorValues; errors?: FieldError[] };
 

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { ApiError, type ErrorValues } from "@/api/api-error";
+import type { ErrorValues } from "@/api/api-error";
 
 type CodedError = { code: string; values?: ErrorValues };
 
@@ -17,8 +17,6 @@ export function useErrorMessage(): (error: unknown) => string {
   return (error) => {
     const genericMessage = t("errors.unknown");
     if (!isCodedError(error)) return genericMessage;
-    const defaultValue =
-      error instanceof ApiError && error.status >= 500 ? t("errors.server") : genericMessage;
-    return t(`errors.${error.code}`, { replace: error.values, defaultValue });
+    return t(`errors.${error.code}`, { replace: error.values, defaultValue: genericMessage });
   };
 }

@@ -1,3 +1,4 @@
+import { onlineManager } from "@tanstack/react-query";
 import { useEffect, useEffectEvent } from "react";
 
 import { useUserSession } from "./session/use-user-session";
@@ -11,7 +12,7 @@ export function useSocketReconnect(handler: () => void): void {
   const handleReconnect = useEffectEvent(handler);
 
   useEffect(() => {
-    let hasGap = store.getState().isServerUnreachable;
+    let hasGap = store.getState().isServerUnreachable || !onlineManager.isOnline();
     const recordGap = () => {
       hasGap = true;
     };

@@ -1,6 +1,6 @@
 import type { NativeStackNavigationOptions } from "expo-router";
 import type { AndroidSymbol, SFSymbol } from "expo-symbols";
-import type { ComponentType, ReactElement } from "react";
+import type { ComponentType, ReactElement, ReactNode } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 
 export type TabDefinition = {
@@ -17,6 +17,8 @@ export type TabNavigatorProps = {
 };
 
 export type NavigationService = {
+  /** Wraps the whole app, inside the theme and the safe-area provider. */
+  AppFrame: ComponentType<{ children: ReactNode }>;
   TabNavigator: ComponentType<TabNavigatorProps>;
   stackOptions: NativeStackNavigationOptions;
   sheetOptions: NativeStackNavigationOptions;

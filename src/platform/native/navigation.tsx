@@ -1,4 +1,5 @@
 import { NativeTabs } from "expo-router/native-tabs";
+import { Fragment } from "react";
 import { Platform } from "react-native";
 
 import type { NavigationService, TabNavigatorProps } from "../view-types";
@@ -30,6 +31,7 @@ function TabNavigator({ tabs, colors }: TabNavigatorProps) {
 }
 
 export const nativeNavigation: NavigationService = {
+  AppFrame: Fragment,
   TabNavigator,
   stackOptions: { headerBackButtonDisplayMode: "minimal" },
   // An Android form sheet has no native header, which these screens need for Close and Save.

@@ -1,5 +1,6 @@
 import * as Notifications from "expo-notifications";
-import { t } from "i18next";
+
+import { i18n } from "@/i18n";
 
 import type { LocalNotification, NotificationService } from "../platform-services";
 import { toPermissionState } from "./permission-state";
@@ -21,7 +22,7 @@ export function enableForegroundNotifications(): void {
 /** Android 13 shows its permission prompt only after a channel exists. Does nothing on iOS. */
 async function createChannel() {
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-    name: t("notifications.channelName"),
+    name: i18n.t("notifications.channelName"),
     importance: Notifications.AndroidImportance.HIGH,
   });
 }

@@ -1,6 +1,8 @@
 import { createMMKV } from "react-native-mmkv";
 import { createStore, type StoreApi } from "zustand";
 
+import { ApiError } from "@/api/api-error";
+import { createApiClient, unwrapResponse } from "@/api/client";
 import type { PlatformServices } from "@/platform/platform-services";
 import { readJson, writeJson } from "@/state/json-storage";
 
@@ -45,6 +47,13 @@ export function createSessionStore(services: PlatformServices): SessionStore {
       set({ session, endReason: null });
     }
 
+    async function loadUser(token: string): Promise<CurrentUser> {
+      const storedUser = readJson<CurrentUser>(deviceStorage, SIGNED_IN_USER_KEY);
+      if (storedUser) return storedUser;
+      const credentials = { token, onUnauthorized: () => void tokenStore.deleteToken() };
+      return unwrapResponse(createApiClient({ credentials }).GET("/me"));
+    }
+
     async function eraseUserData({ userId, storage }: UserSession) {
       storage.clearAll();
       storage.trim();
@@ -59,13 +68,10 @@ export function createSessionStore(services: PlatformServices): SessionStore {
 
       async restoreSession() {
         try {
-          // iOS keeps the keychain across a reinstall; a token without a stored user is discarded.
-          const user = readJson<CurrentUser>(deviceStorage, SIGNED_IN_USER_KEY);
           const token = await tokenStore.getToken();
-          if (token && user) openSession(token, user);
-          else if (token) await tokenStore.deleteToken();
+          if (token) openSession(token, await loadUser(token));
         } catch (error) {
-          reportError(error);
+          if (!(error instanceof ApiError)) reportError(error);
         }
         set({ isRestoring: false });
       },

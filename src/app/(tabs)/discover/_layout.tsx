@@ -1,0 +1,5 @@
+import { TabStack } from "@/screens/shell/tab-stack";
+
+export default function DiscoverLayout() {
+  return <TabStack tab="discover" />;
+}

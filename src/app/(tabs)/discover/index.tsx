@@ -1,0 +1,5 @@
+import { ScrollView } from "react-native";
+
+export default function DiscoverRoute() {
+  return <ScrollView contentInsetAdjustmentBehavior="automatic" />;
+}

@@ -1,0 +1,5 @@
+import { ScrollView } from "react-native";
+
+export default function GeckosRoute() {
+  return <ScrollView contentInsetAdjustmentBehavior="automatic" />;
+}

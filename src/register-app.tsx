@@ -1,0 +1,19 @@
+import { registerRootComponent } from "expo";
+import { ExpoRoot } from "expo-router";
+import { preventAutoHideAsync } from "expo-splash-screen";
+
+import { PlatformContext } from "@/platform/platform-context";
+import type { PlatformServices } from "@/platform/platform-services";
+
+export function registerApp(services: PlatformServices): void {
+  function App() {
+    return (
+      <PlatformContext value={services}>
+        <ExpoRoot context={require.context("./app", true, /\.tsx?$/)} />
+      </PlatformContext>
+    );
+  }
+
+  void preventAutoHideAsync();
+  registerRootComponent(App);
+}
