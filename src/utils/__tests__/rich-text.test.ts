@@ -1,0 +1,43 @@
+import { completeEntity, findPartialEntity, tokenizeText } from "../rich-text";
+
+const getEntities = (text) =>
+  tokenizeText(text).flatMap((token) => token.handle ?? token.tag ?? []);
+
+describe("tokenizeText", () => {
+  test.each([
+    ["Thanks @tom_k! #LillyWhite", ["tom_k", "lillywhite"]],
+    ["#크레스티드게코 #睫角守宫 #Häutung #गेको", ["크레스티드게코", "睫角守宫", "häutung", "गेको"]],
+    ["今日の＃クレス", ["クレス"]],
+    ["@mossy님 감사합니다", ["mossy"]],
+    ["mail tom@example.com or see example.com/#care", []],
+    ["Clutch #2 and @ab", []],
+    ["@a_handle_of_21_letters", []],
+  ])("finds the entities of %s", (text, expectedEntities) => {
+    expect(getEntities(text)).toEqual(expectedEntities);
+  });
+
+  test("keeps every character", () => {
+    const text = "#1 <b>@tom_k</b> 👨‍👩‍👧‍👦 #shed.\n";
+
+    expect(
+      tokenizeText(text)
+        .map((token) => token.text)
+        .join(""),
+    ).toBe(text);
+  });
+});
+
+describe("autocomplete", () => {
+  test("finds nothing once the word has ended", () => {
+    expect(findPartialEntity("Hi @tom ", 8)).toBeUndefined();
+  });
+
+  test("replaces the whole word around the caret", () => {
+    const entity = findPartialEntity("Ask @fen about it", 7);
+
+    expect(completeEntity("Ask @fen about it", entity, "fernhouse")).toEqual({
+      text: "Ask @fernhouse about it",
+      caretIndex: 15,
+    });
+  });
+});

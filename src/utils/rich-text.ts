@@ -1,0 +1,65 @@
+export type TextToken =
+  | { type: "text"; text: string }
+  | { type: "mention"; text: string; handle: string }
+  | { type: "hashtag"; text: string; tag: string };
+
+const MAX_HASHTAG_LENGTH = 100;
+
+// The server extracts with the same rules. The lookbehind excludes e-mail addresses and URLs but
+// allows scripts without spaces. ZWNJ and ZWJ occur inside Persian and Indic words.
+const ENTITY_PATTERN =
+  /(?<![\w&/])(?:@(\w{3,20})(?!\w)|[#＃]((?:[\p{L}\p{M}\p{N}_]|\u200C|\u200D)+))/gu;
+const PARTIAL_ENTITY_PATTERN = /(?<![\w&/])(?:@\w{0,20}|[#＃][\p{L}\p{M}\p{N}_]*)$/u;
+
+export function normalizeHashtag(tag: string) {
+  return tag.normalize("NFKC").toLowerCase();
+}
+
+function isHashtag(tag: string) {
+  return tag.length <= MAX_HASHTAG_LENGTH && /\p{L}/u.test(tag);
+}
+
+/** Splits `text` into tokens whose `text` values concatenate to the input. */
+export function tokenizeText(text: string): TextToken[] {
+  const tokens: TextToken[] = [];
+  let offset = 0;
+  for (const match of text.matchAll(ENTITY_PATTERN)) {
+    const [entityText, handle, tag = ""] = match;
+    if (!handle && !isHashtag(tag)) continue;
+    if (match.index > offset) tokens.push({ type: "text", text: text.slice(offset, match.index) });
+    tokens.push(
+      handle
+        ? { type: "mention", text: entityText, handle }
+        : { type: "hashtag", text: entityText, tag: normalizeHashtag(tag) },
+    );
+    offset = match.index + entityText.length;
+  }
+  if (offset < text.length) tokens.push({ type: "text", text: text.slice(offset) });
+  return tokens;
+}
+
+export type PartialEntity = {
+  type: "mention" | "hashtag";
+  query: string;
+  start: number;
+  end: number;
+};
+
+/** The mention or hashtag that is being typed directly before `caretIndex`. */
+export function findPartialEntity(text: string, caretIndex: number): PartialEntity | undefined {
+  const match = PARTIAL_ENTITY_PATTERN.exec(text.slice(0, caretIndex));
+  if (!match) return undefined;
+  const remainderLength = /^\w*/.exec(text.slice(caretIndex))?.[0].length ?? 0;
+  return {
+    type: match[0].startsWith("@") ? "mention" : "hashtag",
+    query: match[0].slice(1),
+    start: match.index,
+    end: caretIndex + remainderLength,
+  };
+}
+
+/** Replaces `entity` with the chosen handle or tag, followed by one space. */
+export function completeEntity(text: string, entity: PartialEntity, value: string) {
+  const head = `${text.slice(0, entity.start)}${entity.type === "mention" ? "@" : "#"}${value} `;
+  return { text: head + text.slice(entity.end).replace(/^ /, ""), caretIndex: head.length };
+}
