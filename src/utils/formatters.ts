@@ -4,6 +4,11 @@ import { differenceInMonths } from "date-fns/differenceInMonths";
 import { parseISO } from "date-fns/parseISO";
 import type { TFunction } from "i18next";
 
+import { i18n } from "@/i18n";
+import type { Language } from "@/i18n/languages";
+
+import { getCountryName } from "./countries";
+
 /** An ISO timestamp, a calendar date (`YYYY-MM-DD`, read in the device's zone) or a `Date`. */
 type DateInput = string | Date;
 
@@ -100,7 +105,7 @@ function createDateFormatters(languageTag: string, t: TFunction) {
   };
 }
 
-function createNumberFormatters(languageTag: string) {
+function createNumberFormatters(languageTag: string, language: Language) {
   const numberFormats = new Map<string, Intl.NumberFormat>();
 
   /** "2,000", with at most `maximumFractionDigits` decimals. */
@@ -115,8 +120,7 @@ function createNumberFormatters(languageTag: string) {
 
   /** "180", "1.2k", "34k". Rounds down, so a count is never overstated. */
   function formatCount(count: number) {
-    const units = languageTag.startsWith("ko") ? compactUnits.ko : compactUnits.en;
-    const unit = units.find(({ size }) => count >= size);
+    const unit = compactUnits[language].find(({ size }) => count >= size);
     if (!unit) return formatNumber(count);
     const tenths = Math.floor((count * 10) / unit.size);
     return `${formatNumber(tenths < 100 ? tenths / 10 : Math.floor(tenths / 10))}${unit.suffix}`;
@@ -140,8 +144,12 @@ function createNumberFormatters(languageTag: string) {
   };
 }
 
-export function createFormatters(languageTag: string, t: TFunction) {
-  return { ...createDateFormatters(languageTag, t), ...createNumberFormatters(languageTag) };
+export function createFormatters(language: Language, languageTag: string = language) {
+  return {
+    ...createDateFormatters(languageTag, i18n.getFixedT(language)),
+    ...createNumberFormatters(languageTag, language),
+    formatCountry: (countryCode: string) => getCountryName(countryCode, language),
+  };
 }
 
 export type Formatters = ReturnType<typeof createFormatters>;

@@ -13,6 +13,8 @@ import type { Language } from "@/i18n/languages";
 import { useDisplayPreferences } from "@/state/display-preferences";
 import { createFormatters } from "@/utils/formatters";
 
+import { ToastHost } from "./toast-host";
+
 function useResolvedTheme(language: Language): Theme {
   const appearance = useDisplayPreferences((preferences) => preferences.appearance);
   const textScale = useDisplayPreferences((preferences) => preferences.textScale);
@@ -55,10 +57,11 @@ export function DesignSystemProvider({ children }: { children: ReactNode }) {
 
   return (
     <ThemeContext value={theme}>
-      <FormattersContext value={createFormatters(languageTag, i18n.getFixedT(language))}>
+      <FormattersContext value={createFormatters(language, languageTag)}>
         <NavigationThemeProvider value={toNavigationTheme(theme)}>
           <StatusBar style={theme.colorScheme === "dark" ? "light" : "dark"} />
           {children}
+          <ToastHost />
         </NavigationThemeProvider>
       </FormattersContext>
     </ThemeContext>

@@ -1,8 +1,7 @@
-import { i18n } from "@/i18n";
 import { createFormatters } from "@/utils/formatters";
 
-const english = createFormatters("en-US", i18n.getFixedT("en"));
-const korean = createFormatters("ko-KR", i18n.getFixedT("ko"));
+const english = createFormatters("en");
+const korean = createFormatters("ko");
 const now = new Date(2027, 0, 10, 12, 0);
 
 describe("date formatters", () => {

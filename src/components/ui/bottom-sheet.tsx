@@ -1,0 +1,206 @@
+import GorhomBottomSheet, {
+  BottomSheetScrollView,
+  useBottomSheetScrollableCreator,
+  type BottomSheetBackgroundProps,
+} from "@gorhom/bottom-sheet";
+import { useEffect, useEffectEvent, useRef, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Modal, Pressable, StyleSheet, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { SafeAreaProvider, useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { minTouchTarget, radii, screenPadding, spacing } from "@/constants/theme";
+import { createStyles } from "@/hooks/use-theme";
+
+import { PagedList, type PagedListProps } from "./paged-list";
+import { Text } from "./text";
+
+const fullHeightSnapPoints = ["100%"];
+
+export type BottomSheetProps = {
+  isOpen: boolean;
+  /** The backdrop, a swipe down or Android Back closed the sheet: set `isOpen` to false. */
+  onClose: () => void;
+  /** The sheet has left the screen, so another modal can be presented. */
+  onDismiss?: () => void;
+  title?: string;
+  /** A button opposite the title. */
+  headerAction?: ReactNode;
+  /**
+   * `content` fits the sheet to its children, pads them and scrolls them when they overflow.
+   * `list` fills the screen and leaves padding and scrolling to a `BottomSheetList` child.
+   */
+  layout?: "content" | "list";
+  /** The primary action, below the children. */
+  footer?: ReactNode;
+  children: ReactNode;
+};
+
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function SheetHandle() {
+  return <View style={useStyles().handle} />;
+}
+
+function SheetHeader({ title, headerAction }: Pick<BottomSheetProps, "title" | "headerAction">) {
+  const styles = useStyles();
+  if (!title) return null;
+  return (
+    <View style={styles.header}>
+      <Text role="heading" variant="title" style={styles.title}>
+        {title}
+      </Text>
+      {headerAction}
+    </View>
+  );
+}
+
+function SheetBody({ layout = "content", footer, children, ...header }: BottomSheetProps) {
+  const styles = useStyles();
+  const bottomPadding = { paddingBottom: useSafeAreaInsets().bottom + spacing.lg };
+
+  if (layout === "list") {
+    return (
+      <View style={styles.fill}>
+        <View style={styles.listHeader}>
+          <SheetHeader {...header} />
+        </View>
+        {children}
+        {footer ? <View style={[styles.listFooter, bottomPadding]}>{footer}</View> : null}
+      </View>
+    );
+  }
+  return (
+    <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <View style={[styles.content, bottomPadding]}>
+        <SheetHeader {...header} />
+        {children}
+        {footer}
+      </View>
+    </BottomSheetScrollView>
+  );
+}
+
+function Sheet(props: BottomSheetProps) {
+  const { isOpen, onClose, onDismiss, layout } = props;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const topInset = useSafeAreaInsets().top + spacing.xl;
+  const sheetRef = useRef<GorhomBottomSheet>(null);
+
+  // The modal keeps its children mounted until its exit animation has ended.
+  const handleUnmount = useEffectEvent(() => onDismiss?.());
+  useEffect(() => () => handleUnmount(), []);
+
+  useEffect(() => {
+    if (isOpen) sheetRef.current?.expand();
+    else sheetRef.current?.close();
+  }, [isOpen]);
+
+  return (
+    <GestureHandlerRootView style={styles.fill} onAccessibilityEscape={onClose}>
+      <Pressable
+        role="button"
+        aria-label={t("common.close")}
+        style={styles.backdrop}
+        onPress={() => onClose()}
+      />
+      <KeyboardAvoidingView behavior="padding" style={styles.passThrough}>
+        <View style={styles.passThrough}>
+          <GorhomBottomSheet
+            ref={sheetRef}
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            enablePanDownToClose
+            enableDynamicSizing={layout !== "list"}
+            snapPoints={layout === "list" ? fullHeightSnapPoints : undefined}
+            topInset={topInset}
+            backgroundComponent={SheetBackground}
+            handleComponent={SheetHandle}
+            onClose={isOpen ? onClose : undefined}
+          >
+            <SheetBody {...props} />
+          </GorhomBottomSheet>
+        </View>
+      </KeyboardAvoidingView>
+    </GestureHandlerRootView>
+  );
+}
+
+/** A native modal hosts the sheet, which puts it above modal screens and handles Android Back. */
+export function BottomSheet(props: BottomSheetProps) {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={props.title}
+      visible={props.isOpen}
+      onRequestClose={() => props.onClose()}
+    >
+      {/* The screen's own insets include the tab bar, which the modal covers. */}
+      <SafeAreaProvider>
+        <Sheet {...props} />
+      </SafeAreaProvider>
+    </Modal>
+  );
+}
+
+const loadedQuery = { isPending: false, error: null, retry: () => undefined };
+
+type BottomSheetListProps<Item> = Omit<PagedListProps<Item>, "query"> &
+  Partial<Pick<PagedListProps<Item>, "query">>;
+
+/** A `PagedList` inside a sheet with `layout="list"`. Local data needs no `query`. */
+export function BottomSheetList<Item>({
+  query = loadedQuery,
+  ...props
+}: BottomSheetListProps<Item>) {
+  const ScrollComponent = useBottomSheetScrollableCreator();
+  return (
+    <PagedList
+      query={query}
+      endText={null}
+      onRefresh={null}
+      maintainVisibleContentPosition={{ disabled: true }}
+      {...props}
+      renderScrollComponent={ScrollComponent}
+    />
+  );
+}
+
+const useStyles = createStyles(({ colors, colorScheme }) => ({
+  fill: { flex: 1 },
+  passThrough: { flex: 1, pointerEvents: "box-none" },
+  backdrop: { ...StyleSheet.absoluteFill, backgroundColor: "rgba(0, 0, 0, 0.5)" },
+  background: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.background,
+    boxShadow: colorScheme === "dark" ? `0 -1px 0 ${colors.border}` : undefined,
+  },
+  handle: {
+    alignSelf: "center",
+    width: 38,
+    height: 5,
+    marginVertical: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.border,
+  },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    minHeight: minTouchTarget,
+    marginBottom: -spacing.sm,
+  },
+  title: { flex: 1 },
+  content: { gap: spacing.lg, paddingHorizontal: screenPadding, paddingTop: spacing.xs },
+  listHeader: { paddingHorizontal: screenPadding, paddingBottom: spacing.md },
+  listFooter: { paddingHorizontal: screenPadding, paddingTop: spacing.sm },
+}));

@@ -1,0 +1,52 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+
+import { radii, spacing, toneColors, type Tone } from "@/constants/theme";
+import { useTheme } from "@/hooks/use-theme";
+
+import { Icon, type IconName } from "./icon";
+import { Text } from "./text";
+
+type NoticeProps = {
+  message: string;
+  title?: string;
+  tone?: Tone;
+  icon?: IconName;
+  /** Actions below the message. */
+  children?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+};
+
+/** An inline explanation, warning or form-level error. */
+export function Notice({ message, title, tone = "neutral", icon, children, style }: NoticeProps) {
+  const { colors } = useTheme();
+  const { background, foreground } = toneColors[tone];
+  const isProblem = tone === "danger" || tone === "warning";
+
+  return (
+    <View
+      role={tone === "danger" ? "alert" : undefined}
+      aria-live={tone === "danger" ? "polite" : undefined}
+      style={[styles.notice, { backgroundColor: colors[background] }, style]}
+    >
+      <Icon name={icon ?? (isProblem ? "warning" : "info")} size={18} color={foreground} />
+      <View style={styles.body}>
+        {title ? (
+          <Text variant="label" weight="semibold" color={foreground}>
+            {title}
+          </Text>
+        ) : null}
+        <Text variant="caption" color={foreground}>
+          {message}
+        </Text>
+        {children ? <View style={styles.actions}>{children}</View> : null}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: "row", gap: 10, padding: spacing.md, borderRadius: radii.medium },
+  body: { flex: 1, gap: 2 },
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm, marginTop: 6 },
+});
