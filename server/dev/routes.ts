@@ -1,0 +1,40 @@
+import { z } from "zod";
+import { addRoute, type Api } from "../src/http/add-route.ts";
+import { noContentSchema } from "../src/http/schemas.ts";
+import { sessionSchema } from "../src/modules/auth/schemas.ts";
+import { createSession } from "../src/modules/auth/sessions.ts";
+import { handleSchema } from "../src/modules/users/schemas.ts";
+import { getCurrentUser } from "../src/modules/users/service.ts";
+import type { AdjustableClock } from "./adjustable-clock.ts";
+import { findOrInsertUserId } from "./test-users.ts";
+
+export function addDevRoutes(api: Api, clock: AdjustableClock): void {
+  addRoute(api, {
+    method: "post",
+    path: "/dev/sessions",
+    operationId: "createDevSession",
+    summary: "Signs in as a test user, creating a discoverable one if needed",
+    access: "anonymous",
+    request: { body: z.object({ handle: handleSchema }) },
+    status: 201,
+    response: sessionSchema,
+    async handle({ context, body }) {
+      const userId = await findOrInsertUserId(context.database, body.handle, clock.now());
+      return {
+        token: await createSession(context, userId),
+        user: await getCurrentUser(context, userId),
+      };
+    },
+  });
+
+  addRoute(api, {
+    method: "post",
+    path: "/dev/clock",
+    operationId: "setDevClock",
+    summary: "Sets the server clock's distance from the system time",
+    access: "anonymous",
+    request: { body: z.object({ offsetMs: z.int32() }) },
+    response: noContentSchema,
+    handle: ({ body }) => clock.setOffset(body.offsetMs),
+  });
+}
