@@ -76,6 +76,10 @@ CREATE TABLE "geckos" (
 	"status" text DEFAULT 'active' NOT NULL,
 	"visibility" text DEFAULT 'private' NOT NULL,
 	"notes" text DEFAULT '' NOT NULL,
+	"listed_at" timestamp (3) with time zone,
+	"latest_weight_date" date,
+	"latest_weight_tenths" smallint,
+	"previous_weight_tenths" smallint,
 	"is_external" boolean DEFAULT false NOT NULL,
 	"breeder_name" text,
 	"geo_cell" text,
@@ -195,6 +199,19 @@ CREATE TABLE "users" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "weight_entries" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"gecko_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"tenths" smallint NOT NULL,
+	"note" text DEFAULT '' NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "weight_entry_tombstones" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"gecko_id" uuid NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "activities" ADD CONSTRAINT "activities_recipient_id_users_id_fk" FOREIGN KEY ("recipient_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activities" ADD CONSTRAINT "activities_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activities" ADD CONSTRAINT "activities_moderation_action_id_moderation_actions_id_fk" FOREIGN KEY ("moderation_action_id") REFERENCES "public"."moderation_actions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -221,6 +238,8 @@ ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY 
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_follower_id_users_id_fk" FOREIGN KEY ("follower_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_followee_id_users_id_fk" FOREIGN KEY ("followee_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "weight_entries" ADD CONSTRAINT "weight_entries_gecko_id_geckos_id_fk" FOREIGN KEY ("gecko_id") REFERENCES "public"."geckos"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "weight_entry_tombstones" ADD CONSTRAINT "weight_entry_tombstones_gecko_id_geckos_id_fk" FOREIGN KEY ("gecko_id") REFERENCES "public"."geckos"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "activities_recipient_index" ON "activities" USING btree ("recipient_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "activities_unread_index" ON "activities" USING btree ("recipient_id") WHERE not "activities"."is_read";--> statement-breakpoint
 CREATE INDEX "activities_like_index" ON "activities" USING btree (coalesce("comment_id", "post_id"),"created_at","id") WHERE "activities"."kind" in ('postLike', 'commentLike');--> statement-breakpoint
@@ -250,4 +269,6 @@ CREATE INDEX "posts_story_expiry_index" ON "posts" USING btree ("expires_at") WH
 CREATE INDEX "blocks_blocked_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE INDEX "follows_followee_index" ON "follows" USING btree ("followee_id","created_at","follower_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_handle_unique" ON "users" USING btree (lower("handle"));--> statement-breakpoint
-CREATE INDEX "users_search_index" ON "users" USING gin (text_bigrams("search_text"));
+CREATE INDEX "users_search_index" ON "users" USING gin (text_bigrams("search_text"));--> statement-breakpoint
+CREATE UNIQUE INDEX "weight_entries_date_unique" ON "weight_entries" USING btree ("gecko_id","date");--> statement-breakpoint
+CREATE INDEX "weight_entry_tombstones_gecko_index" ON "weight_entry_tombstones" USING btree ("gecko_id");

@@ -4,6 +4,7 @@ import {
   date,
   index,
   pgTable,
+  smallint,
   text,
   uniqueIndex,
   uuid,
@@ -36,6 +37,12 @@ export const geckos = pgTable(
     status: text({ enum: GECKO_STATUSES }).notNull().default("active"),
     visibility: text({ enum: GECKO_VISIBILITIES }).notNull().default("private"),
     notes: text().notNull().default(""),
+    /** When the gecko last became both public and for breeding. Null while it is not both. */
+    listedAt: createTimestampColumn(),
+    /** Copies of the two latest weight entries. Only `refreshLatestWeights` writes them. */
+    latestWeightDate: date({ mode: "string" }),
+    latestWeightTenths: smallint(),
+    previousWeightTenths: smallint(),
     /** An ancestor that is not on Crestkin, stated by `ownerId`. */
     isExternal: boolean().notNull().default(false),
     breederName: text(),

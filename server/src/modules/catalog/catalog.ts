@@ -1,4 +1,4 @@
-import { catalogSchema, type Trait } from "./schemas.js";
+import { catalogSchema, type Trait } from "./schemas.ts";
 import catalogJson from "./trait-catalog.json" with { type: "json" };
 
 export const catalog = catalogSchema.parse(catalogJson);

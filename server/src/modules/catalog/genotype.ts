@@ -1,5 +1,5 @@
-import { catalog, findTrait, listTraitValues, type TraitSelection } from "./catalog.js";
-import type { GenotypeRisk, Locus } from "./schemas.js";
+import { catalog, findTrait, listTraitValues, type TraitSelection } from "./catalog.ts";
+import type { GenotypeRisk, Locus } from "./schemas.ts";
 
 /** Returns the id in `traitIds` that holds two copies of the allele of `traitId`, or `traitId`. */
 export function getTwoCopyForm(traitId: string, traitIds: string[]): string {

@@ -1,4 +1,4 @@
-import { catalog, getTraitSearchTerms } from "./catalog.js";
+import { catalog, getTraitSearchTerms } from "./catalog.ts";
 
 /** A run of words from free text. `traitIds` is empty for a word that is not in the catalog. */
 export type TraitPhrase = { text: string; traitIds: string[] };

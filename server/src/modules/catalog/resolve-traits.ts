@@ -4,12 +4,12 @@ import {
   getTraitName,
   listTraitValues,
   type TraitSelection,
-} from "./catalog.js";
-import { getLocusAlleles, getTwoCopyForm } from "./genotype.js";
-import { findTraitIds, matchTraitPhrases, toPhraseKey } from "./match-traits.js";
+} from "./catalog.ts";
+import { getLocusAlleles, getTwoCopyForm } from "./genotype.ts";
+import { findTraitIds, matchTraitPhrases, toPhraseKey } from "./match-traits.ts";
 
 /** `names` lists the English names of the genotype or of the conflicting traits. */
-export type GenotypeViolation = { code: "lethalGenotype" | "tooManyAlleles"; names: string };
+export type GenotypeViolation = { code: "lethal_genotype" | "too_many_alleles"; names: string };
 
 export type ResolvedTraits = TraitSelection & { violation: GenotypeViolation | null };
 
@@ -42,14 +42,14 @@ function findGenotypeViolation(selection: TraitSelection): GenotypeViolation | n
   const values = listTraitValues(selection);
   const valueKeys = values.map(toPhraseKey);
   const lethal = lethalGenotypes.find(({ keys }) => keys.some((key) => valueKeys.includes(key)));
-  if (lethal) return { code: "lethalGenotype", names: lethal.name };
+  if (lethal) return { code: "lethal_genotype", names: lethal.name };
 
   const locus = catalog.loci.find((candidate) => getLocusAlleles(selection, candidate).length > 2);
   if (!locus) return null;
   const conflictingIds = values.filter((value) =>
     findTrait(value)?.alleles.some((allele) => locus.alleles.includes(allele)),
   );
-  return { code: "tooManyAlleles", names: conflictingIds.map(getTraitName).join(", ") };
+  return { code: "too_many_alleles", names: conflictingIds.map(getTraitName).join(", ") };
 }
 
 /**

@@ -1,5 +1,16 @@
-import type { Api } from "../../http/add-route.ts";
+import { addRoute, type Api } from "../../http/add-route.ts";
+import { catalog } from "./catalog.ts";
+import { catalogSchema } from "./schemas.ts";
 
 export function addCatalogRoutes(api: Api): void {
-  void api;
+  addRoute(api, {
+    method: "get",
+    path: "/catalog",
+    operationId: "getCatalog",
+    summary: "Morphs, traits, combinations, loci and genotype risks",
+    access: "authenticated",
+    request: {},
+    response: catalogSchema,
+    handle: () => catalog,
+  });
 }

@@ -1,5 +1,120 @@
-import type { Api } from "../../http/add-route.ts";
+import { addRoute, type Api } from "../../http/add-route.ts";
+import { createPageSchema, timePageQuerySchema } from "../../http/pagination.ts";
+import { idParamsSchema, noContentSchema } from "../../http/schemas.ts";
+import {
+  getGeckoDetail,
+  getSavedGecko,
+  listOwnGeckos,
+  listOwnGeckoVersions,
+  listPublicGeckos,
+} from "./records.ts";
+import {
+  geckoChangesSchema,
+  geckoDetailSchema,
+  geckoSchema,
+  geckoSummarySchema,
+  geckoVersionListSchema,
+  idListQuerySchema,
+  newGeckoSchema,
+} from "./schemas.ts";
+import { createGecko, deleteGecko, emitGeckoChanged, updateGecko } from "./service.ts";
 
 export function addGeckoRoutes(api: Api): void {
-  void api;
+  addRoute(api, {
+    method: "get",
+    path: "/geckos",
+    operationId: "listOwnGeckos",
+    summary: "The caller's geckos, newest first",
+    access: "authenticated",
+    request: { query: timePageQuerySchema.extend({ ids: idListQuerySchema.optional() }) },
+    response: createPageSchema(geckoSchema),
+    handle: ({ context, viewer, query }) => listOwnGeckos(context, viewer, query),
+  });
+
+  addRoute(api, {
+    method: "get",
+    path: "/gecko-versions",
+    operationId: "listOwnGeckoVersions",
+    summary: "The id and version of each of the caller's geckos, to synchronize a device",
+    access: "authenticated",
+    request: {},
+    response: geckoVersionListSchema,
+    handle: async ({ context, user }) => ({ items: await listOwnGeckoVersions(context, user.id) }),
+  });
+
+  addRoute(api, {
+    method: "get",
+    path: "/geckos/:id",
+    operationId: "getGecko",
+    summary: "A gecko with its weights",
+    access: "authenticated",
+    request: { params: idParamsSchema },
+    response: geckoDetailSchema,
+    handle: ({ context, viewer, params }) => getGeckoDetail(context, viewer, params.id),
+  });
+
+  addRoute(api, {
+    method: "get",
+    path: "/users/:id/geckos",
+    operationId: "listPublicGeckos",
+    summary: "A keeper's public geckos, newest first",
+    access: "authenticated",
+    request: { params: idParamsSchema, query: timePageQuerySchema },
+    response: createPageSchema(geckoSummarySchema),
+    handle: ({ context, viewer, params, query }) =>
+      listPublicGeckos(context, viewer, params.id, query),
+  });
+
+  addRoute(api, {
+    method: "post",
+    path: "/geckos",
+    operationId: "createGecko",
+    summary: "Adds a gecko to the caller's collection",
+    access: "active",
+    request: { body: newGeckoSchema },
+    response: geckoSchema,
+    status: 201,
+    async handle({ context, user, viewer, body }) {
+      const gecko = await context.database.transaction(async (transaction) => {
+        await createGecko(transaction, user, body, viewer.now);
+        return getSavedGecko(context, transaction, viewer, body.id);
+      });
+      emitGeckoChanged(context, user.id, gecko.id);
+      return gecko;
+    },
+  });
+
+  addRoute(api, {
+    method: "patch",
+    path: "/geckos/:id",
+    operationId: "updateGecko",
+    summary: "Changes the given fields of an own gecko",
+    access: "active",
+    request: { params: idParamsSchema, body: geckoChangesSchema },
+    response: geckoSchema,
+    async handle({ context, user, viewer, params, body }) {
+      const gecko = await context.database.transaction(async (transaction) => {
+        await updateGecko(transaction, user, params.id, body, viewer.now);
+        return getSavedGecko(context, transaction, viewer, params.id);
+      });
+      emitGeckoChanged(context, user.id, gecko.id);
+      return gecko;
+    },
+  });
+
+  addRoute(api, {
+    method: "delete",
+    path: "/geckos/:id",
+    operationId: "deleteGecko",
+    summary: "Deletes an own gecko; its descendants keep a removed ancestor",
+    access: "active",
+    request: { params: idParamsSchema },
+    response: noContentSchema,
+    async handle({ context, user, viewer, params }) {
+      await context.database.transaction((transaction) =>
+        deleteGecko(transaction, user.id, params.id, viewer.now),
+      );
+      emitGeckoChanged(context, user.id, params.id);
+    },
+  });
 }

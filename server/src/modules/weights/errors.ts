@@ -1,1 +1,3 @@
-export const WEIGHT_ERRORS = {} as const;
+export const WEIGHT_ERRORS = {
+  weight_date_taken: 409,
+} as const;
