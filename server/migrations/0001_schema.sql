@@ -103,6 +103,29 @@ CREATE TABLE "imports" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "parent_links" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"child_id" uuid NOT NULL,
+	"parent_id" uuid NOT NULL,
+	"role" text NOT NULL,
+	"state" text NOT NULL,
+	"is_recorded_by_owner" boolean NOT NULL,
+	"requested_by" uuid,
+	"decided_by" uuid,
+	"decided_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "transfers" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"gecko_id" uuid NOT NULL,
+	"sender_id" uuid,
+	"recipient_id" uuid,
+	"state" text NOT NULL,
+	"decided_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "media" (
 	"key" uuid PRIMARY KEY NOT NULL,
 	"owner_id" uuid NOT NULL,
@@ -224,6 +247,13 @@ ALTER TABLE "geckos" ADD CONSTRAINT "geckos_owner_id_users_id_fk" FOREIGN KEY ("
 ALTER TABLE "geckos" ADD CONSTRAINT "geckos_sire_id_geckos_id_fk" FOREIGN KEY ("sire_id") REFERENCES "public"."geckos"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "geckos" ADD CONSTRAINT "geckos_dam_id_geckos_id_fk" FOREIGN KEY ("dam_id") REFERENCES "public"."geckos"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "imports" ADD CONSTRAINT "imports_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "parent_links" ADD CONSTRAINT "parent_links_child_id_geckos_id_fk" FOREIGN KEY ("child_id") REFERENCES "public"."geckos"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "parent_links" ADD CONSTRAINT "parent_links_parent_id_geckos_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."geckos"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "parent_links" ADD CONSTRAINT "parent_links_requested_by_users_id_fk" FOREIGN KEY ("requested_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "parent_links" ADD CONSTRAINT "parent_links_decided_by_users_id_fk" FOREIGN KEY ("decided_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transfers" ADD CONSTRAINT "transfers_gecko_id_geckos_id_fk" FOREIGN KEY ("gecko_id") REFERENCES "public"."geckos"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transfers" ADD CONSTRAINT "transfers_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transfers" ADD CONSTRAINT "transfers_recipient_id_users_id_fk" FOREIGN KEY ("recipient_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "moderation_actions" ADD CONSTRAINT "moderation_actions_moderator_id_users_id_fk" FOREIGN KEY ("moderator_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "moderation_actions" ADD CONSTRAINT "moderation_actions_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -252,6 +282,16 @@ CREATE INDEX "geckos_owner_index" ON "geckos" USING btree ("owner_id","created_a
 CREATE INDEX "geckos_sire_index" ON "geckos" USING btree ("sire_id");--> statement-breakpoint
 CREATE INDEX "geckos_dam_index" ON "geckos" USING btree ("dam_id");--> statement-breakpoint
 CREATE INDEX "imports_owner_index" ON "imports" USING btree ("owner_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "parent_links_role_unique" ON "parent_links" USING btree ("child_id","role") WHERE "parent_links"."state" <> 'rejected';--> statement-breakpoint
+CREATE INDEX "parent_links_child_index" ON "parent_links" USING btree ("child_id");--> statement-breakpoint
+CREATE INDEX "parent_links_parent_index" ON "parent_links" USING btree ("parent_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "parent_links_pending_index" ON "parent_links" USING btree ("parent_id") WHERE "parent_links"."state" = 'pending';--> statement-breakpoint
+CREATE INDEX "parent_links_requester_index" ON "parent_links" USING btree ("requested_by");--> statement-breakpoint
+CREATE INDEX "parent_links_decider_index" ON "parent_links" USING btree ("decided_by");--> statement-breakpoint
+CREATE UNIQUE INDEX "transfers_pending_unique" ON "transfers" USING btree ("gecko_id") WHERE "transfers"."state" = 'pending';--> statement-breakpoint
+CREATE INDEX "transfers_gecko_index" ON "transfers" USING btree ("gecko_id");--> statement-breakpoint
+CREATE INDEX "transfers_sender_index" ON "transfers" USING btree ("sender_id");--> statement-breakpoint
+CREATE INDEX "transfers_recipient_index" ON "transfers" USING btree ("recipient_id");--> statement-breakpoint
 CREATE INDEX "media_owner_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "media_created_index" ON "media" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "moderation_actions_created_index" ON "moderation_actions" USING btree ("created_at","id");--> statement-breakpoint

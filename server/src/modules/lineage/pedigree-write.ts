@@ -1,0 +1,37 @@
+import type { Context } from "../../context.ts";
+import { runAfterCommit } from "../../db/after-commit.ts";
+import type { Transaction } from "../../db/database.ts";
+import { getUserRoom } from "../../realtime/rooms.ts";
+import type { Viewer } from "../visibility/viewer.ts";
+import { lockPedigree } from "./pedigree-queries.ts";
+
+/** A transaction that holds the pedigree lock, and the user who acts in it. */
+export interface PedigreeWrite {
+  context: Context;
+  transaction: Transaction;
+  viewer: Viewer;
+}
+
+export async function beginPedigreeWrite(
+  context: Context,
+  transaction: Transaction,
+  viewer: Viewer,
+): Promise<PedigreeWrite> {
+  await lockPedigree(transaction);
+  return { context, transaction, viewer };
+}
+
+export function runPedigreeWrite<Result>(
+  context: Context,
+  viewer: Viewer,
+  run: (write: PedigreeWrite) => Promise<Result>,
+): Promise<Result> {
+  return context.database.transaction(async (transaction) =>
+    run(await beginPedigreeWrite(context, transaction, viewer)),
+  );
+}
+
+export function emitLineageChanged({ context }: PedigreeWrite, userIds: (string | null)[]): void {
+  const rooms = [...new Set(userIds)].flatMap((userId) => (userId ? [getUserRoom(userId)] : []));
+  runAfterCommit(() => context.realtime.emit("lineage:changed", {}, { rooms }));
+}

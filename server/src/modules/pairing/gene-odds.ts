@@ -1,0 +1,50 @@
+import { catalog, type TraitSelection } from "../catalog/catalog.ts";
+import { findGenotypeRisk, getLocusAlleles } from "../catalog/genotype.ts";
+import type { Locus } from "../catalog/schemas.ts";
+import type { GeneOutcome, LocusOdds } from "./schemas.ts";
+
+/** Returns the two equally likely gametes; an empty one carries the wild-type allele. */
+function listGametes(parent: TraitSelection, locus: Locus): string[][] {
+  const alleles = getLocusAlleles(parent, locus);
+  return [alleles.slice(0, 1), alleles.slice(1, 2)];
+}
+
+function calculateOutcomes(male: TraitSelection, female: TraitSelection, locus: Locus) {
+  const outcomes = new Map<string, GeneOutcome>();
+  for (const maleGamete of listGametes(male, locus)) {
+    for (const femaleGamete of listGametes(female, locus)) {
+      const alleles = [...maleGamete, ...femaleGamete].sort();
+      const probability = (outcomes.get(alleles.join())?.probability ?? 0) + 0.25;
+      const risk = findGenotypeRisk(alleles)?.risk ?? null;
+      outcomes.set(alleles.join(), { alleles, probability, risk });
+    }
+  }
+  return [...outcomes.values()].sort((a, b) => b.alleles.length - a.alleles.length);
+}
+
+/** Returns a Punnett square for each catalog locus at which either parent carries an allele. */
+export function calculateGeneOdds(male: TraitSelection, female: TraitSelection): LocusOdds[] {
+  return catalog.loci
+    .map((locus) => ({
+      locusId: locus.id,
+      isDisputed: locus.isDisputed,
+      outcomes: calculateOutcomes(male, female, locus),
+    }))
+    .filter(({ outcomes }) => outcomes.some(({ alleles }) => alleles.length > 0));
+}
+
+export function listRiskOutcomes(geneOdds: LocusOdds[]): GeneOutcome[] {
+  return geneOdds.flatMap(({ outcomes }) => outcomes).filter(({ risk }) => risk !== null);
+}
+
+/** Lists the catalog traits that give a mate of `gecko` a chance of lethal or sick offspring. */
+export function listHarmfulMateTraitIds(gecko: TraitSelection): string[] {
+  return catalog.traits
+    .filter(({ alleles }) => alleles.length > 0)
+    .map(({ id }) => id)
+    .filter((traitId) =>
+      listRiskOutcomes(calculateGeneOdds(gecko, { morph: traitId, traits: [] })).some(
+        ({ risk }) => risk !== "unconfirmed",
+      ),
+    );
+}

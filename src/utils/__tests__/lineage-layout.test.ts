@@ -1,0 +1,43 @@
+import { layOutTree, TREE_NODE_HEIGHT, TREE_NODE_WIDTH } from "@/utils/lineage-layout";
+
+const FULL_TREE = new Set(Array.from({ length: 31 }, (_, index) => index + 1));
+
+function findOverlaps({ positions }) {
+  return positions.flatMap((first, index) =>
+    positions
+      .slice(index + 1)
+      .filter(
+        (second) =>
+          Math.abs(first.x - second.x) < TREE_NODE_WIDTH &&
+          Math.abs(first.y - second.y) < TREE_NODE_HEIGHT,
+      )
+      .map((second) => [first.slot, second.slot]),
+  );
+}
+
+describe("layOutTree", () => {
+  it("collapses an unknown branch to one slot", () => {
+    const layout = layOutTree(new Set([1, 2]), 5);
+
+    expect(layout.positions.map(({ slot }) => slot)).toEqual([1, 2, 4, 5, 3]);
+  });
+
+  it("stops at the requested generation", () => {
+    expect(layOutTree(FULL_TREE, 2).positions).toHaveLength(7);
+    expect(layOutTree(FULL_TREE, 5).positions).toHaveLength(63);
+  });
+
+  it("puts the sire above the gecko and the dam below it", () => {
+    const [gecko, sire, dam] = layOutTree(new Set([1]), 5).positions;
+
+    expect([sire.y, gecko.y, dam.y]).toEqual([0, 64, 128]);
+  });
+
+  it.each([
+    ["full", FULL_TREE],
+    ["sire-line", new Set([1, 2, 4, 8, 16])],
+    ["zigzag", new Set([1, 2, 3, 5, 6, 11, 12, 23, 24])],
+  ])("overlaps no nodes in a %s tree", (_name, expandedSlots) => {
+    expect(findOverlaps(layOutTree(expandedSlots, 5))).toEqual([]);
+  });
+});
