@@ -1,6 +1,7 @@
 import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
 import pg from "pg";
 import type { Logger } from "pino";
+import { enableAfterCommit } from "./after-commit.ts";
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 export type Transaction = Parameters<Parameters<Database["transaction"]>[0]>[0];
@@ -25,7 +26,8 @@ export function createPool(databaseUrl: string, poolSize: number, logger: Logger
 }
 
 export function createDatabase(databaseUrl: string, poolSize: number, logger: Logger): Database {
-  return drizzle(createPool(databaseUrl, poolSize, logger), { casing: "snake_case" });
+  const pool = createPool(databaseUrl, poolSize, logger);
+  return enableAfterCommit(drizzle(pool, { casing: "snake_case" }));
 }
 
 /** For statements that always return a row, such as an unconditional INSERT … RETURNING. */

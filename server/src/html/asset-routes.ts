@@ -17,6 +17,10 @@ const ASSET_PATHS: Record<z.output<typeof assetNameSchema>, string> = {
   ),
 };
 
+export function readAsset(name: z.output<typeof assetNameSchema>): Promise<Buffer> {
+  return readFile(ASSET_PATHS[name]);
+}
+
 export function addAssetRoutes(api: Api): void {
   addRoute(api, {
     method: "get",
@@ -30,11 +34,8 @@ export function addAssetRoutes(api: Api): void {
     async handle({ params, httpResponse }) {
       httpResponse
         .set("Cache-Control", "public, max-age=604800")
-        // A document that the phone prints has another origin.
-        .set("Access-Control-Allow-Origin", "*")
-        .set("Cross-Origin-Resource-Policy", "cross-origin")
         .type(path.extname(params.name))
-        .send(await readFile(ASSET_PATHS[params.name]));
+        .send(await readAsset(params.name));
     },
   });
 }

@@ -6,6 +6,8 @@ interface Audience {
   rooms: string[];
   /** The user who caused the event. Nobody on either side of a block with them receives it. */
   actorId?: string;
+  /** The owner of the record that the event is about, whose blocks apply in the same way. */
+  ownerId?: string;
 }
 
 /** Reaches the sockets of every server process. Call it after the transaction has committed. */
@@ -22,10 +24,10 @@ export interface Realtime {
 
 export function createRealtime(socketServer: Server): Realtime {
   return {
-    emit(name, payload, { rooms, actorId }) {
+    emit(name, payload, { rooms, actorId, ownerId }) {
       // Socket.IO reads an empty room list as "everyone".
       if (rooms.length === 0) return;
-      const excludedRooms = actorId ? [getBlockedRoom(actorId)] : [];
+      const excludedRooms = [actorId, ownerId].filter((id) => id !== undefined).map(getBlockedRoom);
       socketServer.to(rooms).except(excludedRooms).emit<string>(name, payload);
     },
     joinRoom: (userId, room) => socketServer.in(getUserRoom(userId)).socketsJoin(room),

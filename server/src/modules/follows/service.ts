@@ -11,6 +11,7 @@ import {
   type TimePageQuery,
 } from "../../http/pagination.ts";
 import { getAuthorRoom } from "../../realtime/rooms.ts";
+import { recordActivity, removeActivity } from "../activity/record-activity.ts";
 import { assertCanSeeUser } from "../users/profile.ts";
 import type { Keeper } from "../users/schemas.ts";
 import { selectKeeperFields, toKeeper } from "../users/summary.ts";
@@ -27,6 +28,10 @@ export async function lockUserPair(
   await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${pairKey}, 0))`);
 }
 
+function toActivity(followerId: string, followeeId: string) {
+  return { kind: "follow", actorId: followerId, recipientId: followeeId } as const;
+}
+
 export async function followUser(context: Context, viewer: Viewer, followeeId: string) {
   const followerId = viewer.viewerId;
   if (followeeId === followerId) {
@@ -39,14 +44,18 @@ export async function followUser(context: Context, viewer: Viewer, followeeId: s
       .insert(follows)
       .values({ followerId, followeeId, createdAt: viewer.now })
       .onConflictDoNothing();
+    await recordActivity(context, transaction, toActivity(followerId, followeeId));
   });
   context.realtime.joinRoom(followerId, getAuthorRoom(followeeId));
 }
 
 export async function unfollowUser(context: Context, followerId: string, followeeId: string) {
-  await context.database
-    .delete(follows)
-    .where(and(eq(follows.followerId, followerId), eq(follows.followeeId, followeeId)));
+  await context.database.transaction(async (transaction) => {
+    await transaction
+      .delete(follows)
+      .where(and(eq(follows.followerId, followerId), eq(follows.followeeId, followeeId)));
+    await removeActivity(context, transaction, toActivity(followerId, followeeId));
+  });
   context.realtime.leaveRoom(followerId, getAuthorRoom(followeeId));
 }
 
