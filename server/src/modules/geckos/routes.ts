@@ -76,7 +76,7 @@ export function addGeckoRoutes(api: Api): void {
     status: 201,
     async handle({ context, user, viewer, body }) {
       const gecko = await context.database.transaction(async (transaction) => {
-        await createGecko(transaction, user, body, viewer.now);
+        await createGecko(context, transaction, user, body, viewer.now);
         return getSavedGecko(context, transaction, viewer, body.id);
       });
       emitGeckoChanged(context, user.id, gecko.id);
@@ -94,7 +94,7 @@ export function addGeckoRoutes(api: Api): void {
     response: geckoSchema,
     async handle({ context, user, viewer, params, body }) {
       const gecko = await context.database.transaction(async (transaction) => {
-        await updateGecko(transaction, user, params.id, body, viewer.now);
+        await updateGecko(context, transaction, user, params.id, body, viewer.now);
         return getSavedGecko(context, transaction, viewer, params.id);
       });
       emitGeckoChanged(context, user.id, gecko.id);
@@ -112,7 +112,7 @@ export function addGeckoRoutes(api: Api): void {
     response: noContentSchema,
     async handle({ context, user, viewer, params }) {
       await context.database.transaction((transaction) =>
-        deleteGecko(transaction, user.id, params.id, viewer.now),
+        deleteGecko(context, transaction, viewer, params.id),
       );
       emitGeckoChanged(context, user.id, params.id);
     },

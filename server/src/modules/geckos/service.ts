@@ -6,17 +6,25 @@ import type { UserRow } from "../../db/schema/users.ts";
 import { weightEntries } from "../../db/schema/weights.ts";
 import { ApiError, createIdConflictError } from "../../http/api-error.ts";
 import { getUserRoom } from "../../realtime/rooms.ts";
+import { assertEditKeepsLinksValid } from "../lineage/link-conflicts.ts";
+import { lockPedigree } from "../lineage/pedigree-queries.ts";
+import { releaseGeckoLinks } from "../lineage/release-links.ts";
+import { setParents } from "../lineage/set-parents.ts";
 import { releaseMedia } from "../media/jobs.ts";
 import { assertOwnsMedia } from "../media/queries.ts";
 import { revokeShareLink } from "../sharing/revoke-share-link.ts";
 import { getListedGeoCell } from "../users/location.ts";
+import { createViewer, type Viewer } from "../visibility/viewer.ts";
 import { refreshLatestWeights } from "../weights/queries.ts";
 import { getFirstIdCode } from "./id-codes.ts";
 import { findFreeIdCode, findIdCodeHolderName, lockCollection, lockOwnGecko } from "./queries.ts";
 import { applyGeckoChanges, EMPTY_GECKO_FIELDS } from "./rules.ts";
 import type { GeckoChanges, NewGecko } from "./schemas.ts";
 
-export type GeckoOwner = Pick<UserRow, "id" | "handle" | "discoverable" | "geoCell">;
+export type GeckoOwner = Pick<
+  UserRow,
+  "id" | "handle" | "role" | "status" | "discoverable" | "geoCell"
+>;
 
 export function emitGeckoChanged(context: Context, ownerId: string, geckoId: string): void {
   context.realtime.emit("gecko:changed", { geckoId }, { rooms: [getUserRoom(ownerId)] });
@@ -51,11 +59,15 @@ async function assignIdCode(
 
 /** A replay by the owner changes nothing, even after the gecko was deleted. */
 export async function createGecko(
+  context: Context,
   transaction: Transaction,
   owner: GeckoOwner,
   input: NewGecko,
   now: Date,
 ): Promise<void> {
+  const { sireId, damId } = input;
+  const hasParent = Boolean(sireId ?? damId);
+  if (hasParent) await lockPedigree(transaction);
   await lockCollection(transaction, owner.id);
   const [existing] = await transaction.select().from(geckos).where(eq(geckos.id, input.id));
   if (existing?.ownerId === owner.id && !existing.isExternal) return;
@@ -76,15 +88,23 @@ export async function createGecko(
     })
     .onConflictDoNothing({ target: geckos.id });
   if (rowCount === 0) throw createIdConflictError("Gecko", input.id);
+  if (hasParent) {
+    const viewer = createViewer(owner, now);
+    await setParents(context, transaction, viewer, [{ geckoId: input.id, sireId, damId }]);
+  }
 }
 
 export async function updateGecko(
+  context: Context,
   transaction: Transaction,
   owner: GeckoOwner,
   geckoId: string,
   changes: GeckoChanges,
   now: Date,
 ): Promise<void> {
+  const { sireId, damId, sex, hatchDate } = changes;
+  const canAffectLinks = [sireId, damId, sex, hatchDate].some((value) => value !== undefined);
+  if (canAffectLinks) await lockPedigree(transaction);
   await lockCollection(transaction, owner.id);
   const current = await lockOwnGecko(transaction, owner.id, geckoId);
   const fields = applyGeckoChanges(current, changes, now);
@@ -98,6 +118,11 @@ export async function updateGecko(
     .update(geckos)
     .set({ ...fields, updatedAt: now })
     .where(eq(geckos.id, geckoId));
+  if (canAffectLinks) {
+    const viewer = createViewer(owner, now);
+    await setParents(context, transaction, viewer, [{ geckoId, sireId, damId }]);
+    await assertEditKeepsLinksValid(context, transaction, viewer, [geckoId]);
+  }
   await releaseMedia(transaction, removedKeys);
   if (changes.visibility === "private") await revokeShareLink(transaction, geckoId);
 }
@@ -107,15 +132,18 @@ export async function updateGecko(
  * so that a replayed create cannot revive it. A repeated delete succeeds.
  */
 export async function deleteGecko(
+  context: Context,
   transaction: Transaction,
-  ownerId: string,
+  viewer: Viewer,
   geckoId: string,
-  now: Date,
 ): Promise<void> {
+  const { viewerId: ownerId, now } = viewer;
+  await lockPedigree(transaction);
   const [existing] = await transaction.select().from(geckos).where(eq(geckos.id, geckoId));
   if (existing?.ownerId === ownerId && existing.deletedAt) return;
 
   const { sex, visibility, photoKeys } = await lockOwnGecko(transaction, ownerId, geckoId);
+  await releaseGeckoLinks(context, transaction, viewer, geckoId);
   await transaction
     .update(geckos)
     .set({ ...EMPTY_GECKO_FIELDS, sex, visibility, deletedAt: now, updatedAt: now })
