@@ -2,7 +2,6 @@ const { version } = require("./package.json");
 
 const APPLICATION_ID = "app.crestkin";
 const BRAND_COLOR = "#2F6141";
-const LINK_PATH_PREFIXES = ["/posts/", "/geckos/", "/keepers/"];
 
 const { GOOGLE_MAPS_API_KEY, SENTRY_AUTH_TOKEN, EXPO_PUBLIC_API_URL } = process.env;
 
@@ -46,11 +45,7 @@ module.exports = {
         action: "VIEW",
         autoVerify: true,
         category: ["BROWSABLE", "DEFAULT"],
-        data: LINK_PATH_PREFIXES.map((pathPrefix) => ({
-          scheme: "https",
-          host: linkHost,
-          pathPrefix,
-        })),
+        data: [{ scheme: "https", host: linkHost, pathPrefix: "/open/" }],
       },
     ],
   },

@@ -18,3 +18,14 @@ export function showPhoneFrame(): void {
   document.body.style.background = "#CFCAB8";
   document.body.append(frame);
 }
+
+/** As on a phone, multiline inputs grow with their text and scroll bars take no width. */
+export function addPhoneStyles(): void {
+  const style = document.createElement("style");
+  style.textContent = `
+    textarea { field-sizing: content; }
+    * { scrollbar-width: none; }
+    html { word-break: keep-all; }
+  `;
+  document.head.append(style);
+}

@@ -40,10 +40,7 @@ function HeaderRow({ options, back, navigation }: NativeStackHeaderProps) {
               <Text
                 role="heading"
                 numberOfLines={1}
-                style={[
-                  styles.title,
-                  isLarge ? options.headerLargeTitleStyle : options.headerTitleStyle,
-                ]}
+                style={isLarge ? styles.largeTitle : styles.title}
               >
                 {title}
               </Text>
@@ -89,7 +86,7 @@ export function SheetHeader(props: NativeStackHeaderProps) {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, fontFamilies }) => ({
   opaque: { backgroundColor: colors.background },
   clear: { pointerEvents: "box-none" },
   row: {
@@ -107,7 +104,8 @@ const useStyles = createStyles(({ colors }) => ({
   growingSide: { flexGrow: 1, flexBasis: 0, minWidth: "auto" },
   rightSide: { justifyContent: "flex-end" },
   titleSlot: { flexShrink: 1 },
-  title: { color: colors.text },
+  title: { color: colors.text, fontFamily: fontFamilies.title, fontSize: 17 },
+  largeTitle: { color: colors.text, fontFamily: fontFamilies.largeTitle, fontSize: 32 },
   backdrop: { backgroundColor: "rgba(0, 0, 0, 0.45)" },
   sheet: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
   grabber: {

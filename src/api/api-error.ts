@@ -1,6 +1,6 @@
 export type ErrorValues = Record<string, string | number>;
 
-export type FieldError = { field: string; code: string };
+export type FieldError = { field: string; code: string; values?: ErrorValues };
 
 type Problem = { code: string; detail?: string; values?: ErrorValues; errors?: FieldError[] };
 

@@ -43,16 +43,17 @@ export function createApiClient({
   });
 }
 
-type ApiResult<Data> =
-  | { data: Data; error?: never; response: Response }
-  | { data?: never; error: unknown; response: Response };
+type ApiResult = { data?: unknown; error?: unknown; response: Response };
+type Success<Result> = Extract<Result, { data: unknown }>;
 
-function isSuccess<Data>(result: ApiResult<Data>): result is { data: Data; response: Response } {
+function isSuccess<Result extends ApiResult>(result: Result): result is Success<Result> {
   return result.response.ok;
 }
 
 /** Resolves to the response body, or rejects with an `ApiError`. */
-export async function unwrapResponse<Data>(request: Promise<ApiResult<Data>>): Promise<Data> {
+export async function unwrapResponse<Result extends ApiResult>(
+  request: Promise<Result>,
+): Promise<Success<Result>["data"]> {
   const result = await request.catch((cause: unknown) => {
     throw createNetworkError(cause);
   });

@@ -17,6 +17,9 @@ type PagedQueryOptions<Result> = {
   fetchPage: (request: { cursor: string | undefined; signal: AbortSignal }) => Promise<Result>;
   enabled?: boolean;
   staleTime?: number;
+  refetchOnMount?: boolean | "always";
+  refetchOnReconnect?: boolean | "always";
+  refetchOnWindowFocus?: boolean | "always";
   /** Keeps the previous key's items on screen while a new key loads, as in a search. */
   keepsPreviousItems?: boolean;
   /** With `persist`, only the first page is stored unless `persistedPageCount` says otherwise. */

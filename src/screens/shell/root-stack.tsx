@@ -2,7 +2,7 @@ import { router, type NativeStackNavigationOptions } from "expo-router";
 import { Stack } from "expo-router/stack";
 import { useTranslation } from "react-i18next";
 
-import { IconButton } from "@/components/ui/icon-button";
+import { HeaderButton, HeaderButtons } from "@/components/ui/header-buttons";
 import { useAuthStatus } from "@/hooks/session/use-auth-status";
 import { usePlatformServices } from "@/platform/platform-context";
 
@@ -11,12 +11,9 @@ import { useStackOptions } from "./use-stack-options";
 function CloseButton() {
   const { t } = useTranslation();
   return (
-    <IconButton
-      icon="close"
-      variant="floating"
-      label={t("common.close")}
-      onPress={() => router.back()}
-    />
+    <HeaderButtons>
+      <HeaderButton icon="close" label={t("common.close")} onPress={() => router.back()} />
+    </HeaderButtons>
   );
 }
 
