@@ -135,6 +135,31 @@ CREATE TABLE "media" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "conversations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"first_member_id" uuid NOT NULL,
+	"second_member_id" uuid NOT NULL,
+	"last_sequence_number" integer NOT NULL,
+	"last_message_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "conversations_member_order" CHECK ("conversations"."first_member_id" < "conversations"."second_member_id")
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"sequence_number" integer NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"recipient_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"photo_key" uuid,
+	"subject_type" text,
+	"subject_id" uuid,
+	"hidden" boolean DEFAULT false NOT NULL,
+	"under_review" boolean DEFAULT false NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	"read_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "moderation_actions" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"type" text NOT NULL,
@@ -255,6 +280,11 @@ ALTER TABLE "transfers" ADD CONSTRAINT "transfers_gecko_id_geckos_id_fk" FOREIGN
 ALTER TABLE "transfers" ADD CONSTRAINT "transfers_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transfers" ADD CONSTRAINT "transfers_recipient_id_users_id_fk" FOREIGN KEY ("recipient_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_first_member_id_users_id_fk" FOREIGN KEY ("first_member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_second_member_id_users_id_fk" FOREIGN KEY ("second_member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_recipient_id_users_id_fk" FOREIGN KEY ("recipient_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "moderation_actions" ADD CONSTRAINT "moderation_actions_moderator_id_users_id_fk" FOREIGN KEY ("moderator_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "moderation_actions" ADD CONSTRAINT "moderation_actions_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "moderation_actions" ADD CONSTRAINT "moderation_actions_report_id_reports_id_fk" FOREIGN KEY ("report_id") REFERENCES "public"."reports"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -294,6 +324,11 @@ CREATE INDEX "transfers_sender_index" ON "transfers" USING btree ("sender_id");-
 CREATE INDEX "transfers_recipient_index" ON "transfers" USING btree ("recipient_id");--> statement-breakpoint
 CREATE INDEX "media_owner_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "media_created_index" ON "media" USING btree ("created_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "conversations_members_unique" ON "conversations" USING btree ("first_member_id","second_member_id");--> statement-breakpoint
+CREATE INDEX "conversations_second_member_index" ON "conversations" USING btree ("second_member_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_sequence_unique" ON "messages" USING btree ("conversation_id","sequence_number");--> statement-breakpoint
+CREATE INDEX "messages_sender_index" ON "messages" USING btree ("sender_id","photo_key");--> statement-breakpoint
+CREATE INDEX "messages_recipient_index" ON "messages" USING btree ("recipient_id","read_at","conversation_id");--> statement-breakpoint
 CREATE INDEX "moderation_actions_created_index" ON "moderation_actions" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "moderation_actions_target_index" ON "moderation_actions" USING btree ("target_id","created_at");--> statement-breakpoint
 CREATE INDEX "moderation_actions_author_index" ON "moderation_actions" USING btree ("author_id");--> statement-breakpoint

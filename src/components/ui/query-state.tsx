@@ -1,12 +1,8 @@
 import type { ReactNode } from "react";
 
-import { ApiError } from "@/api/api-error";
+import { isNotFoundError } from "@/api/api-error";
 
 import { ErrorState, NotFoundState, OfflineState } from "./error-state";
-
-function isNotFoundError(error: unknown): boolean {
-  return error instanceof ApiError && error.status === 404;
-}
 
 type QueryFallbackProps = {
   error: unknown;

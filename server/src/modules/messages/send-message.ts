@@ -1,0 +1,145 @@
+import { and, eq, sql } from "drizzle-orm";
+import type { Context } from "../../context.ts";
+import { getFirstRow, type Transaction } from "../../db/database.ts";
+import { definePreparedQuery } from "../../db/prepared-query.ts";
+import { conversations, messages } from "../../db/schema/messages.ts";
+import { users, type UserRow } from "../../db/schema/users.ts";
+import { ApiError, createIdConflictError } from "../../http/api-error.ts";
+import { getUserRoom } from "../../realtime/rooms.ts";
+import { lockUserPair } from "../follows/service.ts";
+import { assertOwnsMedia } from "../media/queries.ts";
+import { selectUserSummary, toUserSummary } from "../users/summary.ts";
+import { createViewer, VIEWER_PLACEHOLDERS, type Viewer } from "../visibility/viewer.ts";
+import { canSeeUser } from "../visibility/visibility.ts";
+import { selectMessageFields, toMessage } from "./fields.ts";
+import type { MessageWithPeer, SendMessage } from "./schemas.ts";
+
+const getMessageWithPeerQuery = definePreparedQuery((database) =>
+  database
+    .select({ message: selectMessageFields(VIEWER_PLACEHOLDERS), peer: selectUserSummary() })
+    .from(messages)
+    .innerJoin(users, eq(users.id, sql.placeholder("peerId")))
+    .where(and(eq(messages.id, sql.placeholder("messageId")), canSeeUser(VIEWER_PLACEHOLDERS)))
+    .prepare("get_message_with_peer"),
+);
+
+/** Each member gets their own copy, because they may not both see the subject, or each other. */
+async function findMessageWithPeer(
+  context: Context,
+  viewer: Viewer,
+  messageId: string,
+  peerId: string,
+): Promise<MessageWithPeer | undefined> {
+  const query = getMessageWithPeerQuery(context.database);
+  const [row] = await query.execute({ ...viewer, messageId, peerId });
+  return (
+    row && { message: toMessage(context, row.message), peer: toUserSummary(context, row.peer) }
+  );
+}
+
+function createRecipientNotFoundError(recipientId: string): ApiError {
+  return new ApiError("recipient_not_found", `recipientId ${recipientId} was not found`);
+}
+
+async function getRecipient(transaction: Transaction, sender: Viewer, recipientId: string) {
+  const [recipient] = await transaction
+    .select()
+    .from(users)
+    .where(and(eq(users.id, recipientId), canSeeUser(sender)));
+  if (!recipient) throw createRecipientNotFoundError(recipientId);
+  return recipient;
+}
+
+async function isReplay(transaction: Transaction, senderId: string, input: SendMessage) {
+  const [existing] = await transaction.select().from(messages).where(eq(messages.id, input.id));
+  if (!existing) return false;
+  if (existing.senderId === senderId && existing.recipientId === input.recipientId) return true;
+  throw createIdConflictError("Message", input.id);
+}
+
+/** The conversation's row stays locked until the commit, so numbers follow commit order. */
+async function allocateSequenceNumber(
+  transaction: Transaction,
+  [userId, otherUserId]: [string, string],
+  sentAt: Date,
+) {
+  const [firstMemberId, secondMemberId] =
+    userId < otherUserId ? [userId, otherUserId] : [otherUserId, userId];
+  const rows = await transaction
+    .insert(conversations)
+    .values({ firstMemberId, secondMemberId, lastSequenceNumber: 1, lastMessageAt: sentAt })
+    .onConflictDoUpdate({
+      target: [conversations.firstMemberId, conversations.secondMemberId],
+      set: {
+        lastSequenceNumber: sql`${conversations.lastSequenceNumber} + 1`,
+        lastMessageAt: sentAt,
+      },
+    })
+    .returning({
+      conversationId: conversations.id,
+      sequenceNumber: conversations.lastSequenceNumber,
+    });
+  return getFirstRow(rows);
+}
+
+/** Returns the recipient, or undefined for a replay. */
+function storeMessage(context: Context, sender: Viewer, input: SendMessage) {
+  const { id, recipientId, text = "", photoKey, subject } = input;
+  const senderId = sender.viewerId;
+
+  return context.database.transaction(async (transaction): Promise<UserRow | undefined> => {
+    await lockUserPair(transaction, senderId, recipientId);
+    const recipient = await getRecipient(transaction, sender, recipientId);
+    if (await isReplay(transaction, senderId, input)) return undefined;
+    await assertOwnsMedia(transaction, senderId, photoKey ? [photoKey] : [], "photoKey");
+
+    const position = await allocateSequenceNumber(transaction, [senderId, recipientId], sender.now);
+    const { rowCount } = await transaction
+      .insert(messages)
+      .values({
+        ...position,
+        id,
+        senderId,
+        recipientId,
+        text,
+        photoKey,
+        subjectType: subject?.type,
+        subjectId: subject?.id,
+        sentAt: sender.now,
+      })
+      .onConflictDoNothing({ target: messages.id });
+    if (!rowCount) throw createIdConflictError("Message", id);
+    return recipient;
+  });
+}
+
+export async function sendMessage(
+  context: Context,
+  sender: Viewer,
+  input: SendMessage,
+): Promise<MessageWithPeer> {
+  const { id, recipientId } = input;
+  const senderId = sender.viewerId;
+  if (recipientId === senderId) {
+    throw new ApiError("cannot_message_self", `recipientId ${recipientId} is the caller`);
+  }
+  if (!input.text && !input.photoKey) {
+    throw new ApiError("message_empty", "text and photoKey are both empty", { field: "text" });
+  }
+
+  const recipient = await storeMessage(context, sender, input);
+  const [sendersCopy, recipientsCopy] = await Promise.all([
+    findMessageWithPeer(context, sender, id, recipientId),
+    recipient && findMessageWithPeer(context, createViewer(recipient, sender.now), id, senderId),
+  ]);
+  if (!sendersCopy) throw createRecipientNotFoundError(recipientId);
+
+  if (recipient) {
+    context.realtime.emit("message:new", sendersCopy, { rooms: [getUserRoom(senderId)] });
+  }
+  if (recipientsCopy) {
+    const audience = { rooms: [getUserRoom(recipientId)], actorId: senderId };
+    context.realtime.emit("message:new", recipientsCopy, audience);
+  }
+  return sendersCopy;
+}
