@@ -17,7 +17,7 @@ const messageSubjectSchema = z
   .object({
     type: subjectTypeSchema,
     preview: z
-      .object({ id: z.uuid(), title: z.string(), photo: photoSchema.nullable() })
+      .object({ id: z.uuid(), title: z.string(), photo: z.union([photoSchema, z.null()]) })
       .nullable()
       .meta({ description: "Null when the viewer cannot see the gecko or story." }),
   })
@@ -32,7 +32,7 @@ export const messageSchema = z
     recipientId: z.uuid(),
     text: z.string(),
     photoKey: z.uuid().nullable(),
-    photo: photoSchema.nullable(),
+    photo: z.union([photoSchema, z.null()]),
     subject: z.union([messageSubjectSchema, z.null()]),
     hidden: z.boolean().meta({ description: "Hidden from the recipient by a moderator." }),
     sentAt: timestampSchema,
