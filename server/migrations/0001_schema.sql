@@ -237,6 +237,9 @@ CREATE TABLE "users" (
 	"bio" text DEFAULT '' NOT NULL,
 	"country" text,
 	"geo_cell" text,
+	"geo_row" smallint GENERATED ALWAYS AS (split_part(geo_cell, ':', 1)::smallint) STORED,
+	"geo_column" smallint GENERATED ALWAYS AS (split_part(geo_cell, ':', 2)::smallint) STORED,
+	"geo_point" "cube" GENERATED ALWAYS AS (coalesce(geo_cell_point(geo_cell), '(0, 0, 100000)')) STORED NOT NULL,
 	"discoverable" boolean DEFAULT false NOT NULL,
 	"role" text DEFAULT 'keeper' NOT NULL,
 	"status" text DEFAULT 'active' NOT NULL,
@@ -345,5 +348,9 @@ CREATE INDEX "blocks_blocked_index" ON "blocks" USING btree ("blocked_id","block
 CREATE INDEX "follows_followee_index" ON "follows" USING btree ("followee_id","created_at","follower_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_handle_unique" ON "users" USING btree (lower("handle"));--> statement-breakpoint
 CREATE INDEX "users_search_index" ON "users" USING gin (text_bigrams("search_text"));--> statement-breakpoint
+CREATE INDEX "users_newest_index" ON "users" USING btree ("created_at","id") WHERE "users"."discoverable" and "users"."status" = 'active' and not "users"."hidden";--> statement-breakpoint
+CREATE INDEX "users_country_index" ON "users" USING btree ("country","created_at","id") WHERE "users"."discoverable" and "users"."status" = 'active' and not "users"."hidden";--> statement-breakpoint
+CREATE INDEX "users_map_index" ON "users" USING btree ("geo_row","geo_column","id") WHERE "users"."discoverable" and "users"."status" = 'active' and not "users"."hidden";--> statement-breakpoint
+CREATE INDEX "users_distance_index" ON "users" USING gist ("geo_point") WHERE "users"."discoverable" and "users"."status" = 'active' and not "users"."hidden";--> statement-breakpoint
 CREATE UNIQUE INDEX "weight_entries_date_unique" ON "weight_entries" USING btree ("gecko_id","date");--> statement-breakpoint
 CREATE INDEX "weight_entry_tombstones_gecko_index" ON "weight_entry_tombstones" USING btree ("gecko_id");

@@ -5,11 +5,12 @@ import {
   index,
   pgTable,
   primaryKey,
+  smallint,
   text,
   uniqueIndex,
   uuid,
 } from "drizzle-orm/pg-core";
-import { createModerationColumns, createTimestampColumn } from "../columns.ts";
+import { createCubeColumn, createModerationColumns, createTimestampColumn } from "../columns.ts";
 
 export const USER_ROLES = ["keeper", "moderator"] as const;
 export const USER_STATUSES = ["active", "suspended", "deleted"] as const;
@@ -24,6 +25,12 @@ export const users = pgTable(
     bio: text().notNull().default(""),
     country: text(),
     geoCell: text(),
+    geoRow: smallint().generatedAlwaysAs(sql`split_part(geo_cell, ':', 1)::smallint`),
+    geoColumn: smallint().generatedAlwaysAs(sql`split_part(geo_cell, ':', 2)::smallint`),
+    /** Without a cell it is far above the Earth, so that such users sort last by distance. */
+    geoPoint: createCubeColumn()
+      .notNull()
+      .generatedAlwaysAs(sql`coalesce(geo_cell_point(geo_cell), '(0, 0, 100000)')`),
     discoverable: boolean().notNull().default(false),
     role: text({ enum: USER_ROLES }).notNull().default("keeper"),
     status: text({ enum: USER_STATUSES }).notNull().default("active"),
@@ -34,10 +41,20 @@ export const users = pgTable(
     termsAcceptedAt: createTimestampColumn(),
     createdAt: createTimestampColumn().notNull(),
   },
-  (table) => [
-    uniqueIndex("users_handle_unique").on(sql`lower(${table.handle})`),
-    index("users_search_index").using("gin", sql`text_bigrams(${table.searchText})`),
-  ],
+  (table) => {
+    // Partial indexes repeat the conditions of `canDiscoverUser`.
+    const isDiscoverable = sql`${table.discoverable} and ${table.status} = 'active' and not ${table.hidden}`;
+    return [
+      uniqueIndex("users_handle_unique").on(sql`lower(${table.handle})`),
+      index("users_search_index").using("gin", sql`text_bigrams(${table.searchText})`),
+      index("users_newest_index").on(table.createdAt, table.id).where(isDiscoverable),
+      index("users_country_index")
+        .on(table.country, table.createdAt, table.id)
+        .where(isDiscoverable),
+      index("users_map_index").on(table.geoRow, table.geoColumn, table.id).where(isDiscoverable),
+      index("users_distance_index").using("gist", table.geoPoint).where(isDiscoverable),
+    ];
+  },
 );
 
 export type UserRow = typeof users.$inferSelect;

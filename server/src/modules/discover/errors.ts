@@ -1,1 +1,3 @@
-export const DISCOVER_ERRORS = {} as const;
+export const DISCOVER_ERRORS = {
+  location_required: 422,
+} as const;

@@ -1,5 +1,5 @@
-import { catalog, getTraitSearchTerms } from "../catalog/catalog.js";
-import { findTraitIds, matchTraitPhrases, toPhraseKey } from "../catalog/match-traits.js";
+import { catalog, getTraitSearchTerms } from "../catalog/catalog.ts";
+import { findTraitIds, matchTraitPhrases, toPhraseKey } from "../catalog/match-traits.ts";
 
 /**
  * One required part of a query. A gecko matches when its own text contains `text`, or when it has
@@ -7,6 +7,7 @@ import { findTraitIds, matchTraitPhrases, toPhraseKey } from "../catalog/match-t
  */
 export type SearchTerm = { text: string; traitGroups: string[][] };
 
+const MIN_PREFIX_LENGTH = 3;
 const PLAIN_WORD_PATTERN = /^[\p{L}\p{M}\p{N}]+$/u;
 const HYPHENATED_WORD_PATTERN = /^[\p{L}\p{M}]+(-[\p{L}\p{M}]+)+$/u;
 
@@ -45,17 +46,23 @@ function isWord(token: string): boolean {
   return HYPHENATED_WORD_PATTERN.test(token) && findTraitIds(token).length > 0;
 }
 
-/** Splits a query into terms. A token with punctuation, such as an ID code, stays literal. */
-export function parseSearchTerms(query: string): SearchTerm[] {
-  const tokens = query
+export function splitQuery(query: string): string[] {
+  return query
     .normalize("NFKC")
     .split(/[\s,]+/)
     .filter((token) => token !== "");
+}
+
+/** Splits a query into terms. A token with punctuation, such as an ID code, stays literal. */
+export function parseSearchTerms(query: string): SearchTerm[] {
+  const tokens = splitQuery(query);
   const wordTerms = matchTraitPhrases(tokens.filter(isWord).join(" ")).map(
-    ({ text, traitIds }) => ({
-      text,
-      traitGroups: traitIds.length > 0 ? traitIds.map(listTraitVariants) : getPrefixGroups(text),
-    }),
+    ({ text, traitIds }, index) => {
+      if (traitIds.length > 0) return { text, traitGroups: traitIds.map(listTraitVariants) };
+      // A short first word would stand for too many traits; after "lilly", "w" only narrows.
+      const isPrefix = index > 0 || text.length >= MIN_PREFIX_LENGTH;
+      return { text, traitGroups: isPrefix ? getPrefixGroups(text) : [] };
+    },
   );
   const literalTerms = tokens
     .filter((token) => !isWord(token))

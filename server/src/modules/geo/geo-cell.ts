@@ -1,17 +1,17 @@
 import { z } from "zod";
 
-const CELLS_PER_DEGREE = 10;
+export const CELLS_PER_DEGREE = 10;
 const ROW_COUNT = 180 * CELLS_PER_DEGREE;
-const COLUMN_COUNT = 360 * CELLS_PER_DEGREE;
+export const COLUMN_COUNT = 360 * CELLS_PER_DEGREE;
 const EARTH_RADIUS_KM = 6371;
 const DISTANCE_STEP_KM = 10;
-const NEARBY_RADIUS_KM = 50;
+export const NEARBY_RADIUS_KM = 50;
 /** A row is 11.1 km tall, so 50 km spans four rows each way. */
 const NEARBY_ROW_SPAN = 4;
 /** Columns narrow towards the poles; this covers 50 km up to latitude 77°. */
 const NEARBY_COLUMN_SPAN = 20;
 
-function parseGeoCell(geoCell: string): { row: number; column: number } {
+export function parseGeoCell(geoCell: string): { row: number; column: number } {
   const [row, column] = geoCell.split(":");
   return { row: Number(row), column: Number(column) };
 }

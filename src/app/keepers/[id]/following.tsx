@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from "expo-router";
+
+import { FollowListScreen } from "@/screens/keepers/follow-list-screen";
+
+export default function FollowingRoute() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <FollowListScreen userId={id} direction="following" />;
+}

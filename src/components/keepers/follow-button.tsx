@@ -1,0 +1,42 @@
+import { useTranslation } from "react-i18next";
+
+import { Button } from "@/components/ui/button";
+import { useFollowToggle } from "@/hooks/keepers/use-follow-toggle";
+import { useIsReadOnly } from "@/hooks/session/use-is-read-only";
+import { useUserSession } from "@/hooks/session/use-user-session";
+import { playHaptic } from "@/utils/haptics";
+
+type FollowButtonProps = {
+  /** Must come from a cached query, which a press updates in place. */
+  keeper: { id: string; displayName: string; isFollowing: boolean; followsViewer?: boolean };
+  /** `medium` is a screen's primary action; `small` fits in a row. */
+  size?: "small" | "medium";
+};
+
+/** Renders nothing for the signed-in user. */
+export function FollowButton({ keeper, size = "small" }: FollowButtonProps) {
+  const { t } = useTranslation();
+  const { userId } = useUserSession();
+  const isReadOnly = useIsReadOnly();
+  const changeFollow = useFollowToggle();
+  if (keeper.id === userId) return null;
+
+  const followLabel = keeper.followsViewer ? t("keepers.followBack") : t("keepers.follow");
+  const followVariant = size === "small" ? "tonal" : "primary";
+
+  return (
+    <Button
+      size={size}
+      variant={keeper.isFollowing ? "secondary" : followVariant}
+      label={keeper.isFollowing ? t("keepers.following") : followLabel}
+      aria-label={t(keeper.isFollowing ? "keepers.followingName" : "keepers.followName", {
+        name: keeper.displayName,
+      })}
+      isDisabled={isReadOnly}
+      onPress={() => {
+        playHaptic("light");
+        changeFollow({ userId: keeper.id, isFollowing: !keeper.isFollowing });
+      }}
+    />
+  );
+}
