@@ -48,13 +48,23 @@ CREATE TABLE "sign_in_codes" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "comment_likes" (
+	"comment_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "comment_likes_comment_id_user_id_pk" PRIMARY KEY("comment_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "comments" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"post_id" uuid NOT NULL,
+	"parent_id" uuid,
 	"author_id" uuid NOT NULL,
 	"text" text NOT NULL,
+	"mentions" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"hidden" boolean DEFAULT false NOT NULL,
 	"under_review" boolean DEFAULT false NOT NULL,
+	"edited_at" timestamp (3) with time zone,
 	"deleted_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
@@ -191,19 +201,44 @@ CREATE TABLE "reports" (
 	CONSTRAINT "reports_reporter_unique" UNIQUE("target_id","target_type","reporter_id")
 );
 --> statement-breakpoint
+CREATE TABLE "post_hashtags" (
+	"post_id" uuid NOT NULL,
+	"tag" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "post_hashtags_post_id_tag_pk" PRIMARY KEY("post_id","tag")
+);
+--> statement-breakpoint
+CREATE TABLE "post_likes" (
+	"post_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "post_likes_user_id_post_id_pk" PRIMARY KEY("user_id","post_id")
+);
+--> statement-breakpoint
 CREATE TABLE "posts" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"author_id" uuid NOT NULL,
 	"kind" text NOT NULL,
 	"text" text NOT NULL,
+	"search_text" text DEFAULT '' NOT NULL,
+	"mentions" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"photo_keys" uuid[] NOT NULL,
+	"photo_descriptions" text[] DEFAULT '{}' NOT NULL,
 	"gecko_ids" uuid[] DEFAULT '{}' NOT NULL,
 	"geo_cell" text,
 	"hidden" boolean DEFAULT false NOT NULL,
 	"under_review" boolean DEFAULT false NOT NULL,
 	"expires_at" timestamp (3) with time zone,
+	"edited_at" timestamp (3) with time zone,
 	"deleted_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "saved_posts" (
+	"post_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "saved_posts_post_id_user_id_pk" PRIMARY KEY("post_id","user_id")
 );
 --> statement-breakpoint
 CREATE TABLE "share_links" (
@@ -269,7 +304,10 @@ ALTER TABLE "activities" ADD CONSTRAINT "activities_moderation_action_id_moderat
 ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_in_codes" ADD CONSTRAINT "sign_in_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comment_likes" ADD CONSTRAINT "comment_likes_comment_id_comments_id_fk" FOREIGN KEY ("comment_id") REFERENCES "public"."comments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comment_likes" ADD CONSTRAINT "comment_likes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_parent_id_comments_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."comments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "geckos" ADD CONSTRAINT "geckos_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "geckos" ADD CONSTRAINT "geckos_sire_id_geckos_id_fk" FOREIGN KEY ("sire_id") REFERENCES "public"."geckos"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -295,7 +333,12 @@ ALTER TABLE "moderation_actions" ADD CONSTRAINT "moderation_actions_undone_by_id
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_action_id_moderation_actions_id_fk" FOREIGN KEY ("action_id") REFERENCES "public"."moderation_actions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "post_hashtags" ADD CONSTRAINT "post_hashtags_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "post_likes" ADD CONSTRAINT "post_likes_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "post_likes" ADD CONSTRAINT "post_likes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "posts" ADD CONSTRAINT "posts_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_posts" ADD CONSTRAINT "saved_posts_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_posts" ADD CONSTRAINT "saved_posts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "share_links" ADD CONSTRAINT "share_links_gecko_id_geckos_id_fk" FOREIGN KEY ("gecko_id") REFERENCES "public"."geckos"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -308,7 +351,9 @@ CREATE INDEX "activities_unread_index" ON "activities" USING btree ("recipient_i
 CREATE INDEX "activities_like_index" ON "activities" USING btree (coalesce("comment_id", "post_id"),"created_at","id") WHERE "activities"."kind" in ('postLike', 'commentLike');--> statement-breakpoint
 CREATE INDEX "identities_user_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "comment_likes_user_index" ON "comment_likes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "comments_post_index" ON "comments" USING btree ("post_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "comments_parent_index" ON "comments" USING btree ("parent_id","created_at","id") WHERE "comments"."parent_id" is not null;--> statement-breakpoint
 CREATE INDEX "comments_author_index" ON "comments" USING btree ("author_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "geckos_id_code_unique" ON "geckos" USING btree ("owner_id",lower("id_code")) WHERE "geckos"."deleted_at" is null and not "geckos"."is_external";--> statement-breakpoint
 CREATE INDEX "geckos_owner_index" ON "geckos" USING btree ("owner_id","created_at","id");--> statement-breakpoint
@@ -341,9 +386,14 @@ CREATE INDEX "reports_reporter_index" ON "reports" USING btree ("reporter_id");-
 CREATE INDEX "reports_author_index" ON "reports" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "reports_action_index" ON "reports" USING btree ("action_id");--> statement-breakpoint
 CREATE INDEX "reports_photo_index" ON "reports" USING gin ("photo_keys");--> statement-breakpoint
+CREATE INDEX "post_hashtags_tag_index" ON "post_hashtags" USING btree ("tag","created_at","post_id");--> statement-breakpoint
+CREATE INDEX "post_hashtags_created_index" ON "post_hashtags" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "post_likes_post_index" ON "post_likes" USING btree ("post_id","created_at","user_id");--> statement-breakpoint
 CREATE INDEX "posts_author_index" ON "posts" USING btree ("author_id","kind","created_at","id");--> statement-breakpoint
 CREATE INDEX "posts_geo_cell_index" ON "posts" USING btree ("geo_cell","created_at","id") WHERE "posts"."kind" = 'post' and "posts"."geo_cell" is not null;--> statement-breakpoint
+CREATE INDEX "posts_gecko_index" ON "posts" USING gin ("gecko_ids") WHERE "posts"."gecko_ids" <> '{}';--> statement-breakpoint
 CREATE INDEX "posts_story_expiry_index" ON "posts" USING btree ("expires_at") WHERE "posts"."kind" = 'story';--> statement-breakpoint
+CREATE INDEX "saved_posts_user_index" ON "saved_posts" USING btree ("user_id","created_at","post_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE INDEX "follows_followee_index" ON "follows" USING btree ("followee_id","created_at","follower_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_handle_unique" ON "users" USING btree (lower("handle"));--> statement-breakpoint

@@ -19,7 +19,6 @@ export default {
     emptyMessage: "연결이 없을 때 작성한 게시물, 체중, 메시지가 여기에서 기다려요.",
     discardTitle: "삭제할까요?",
     discardMessage: "아직 전송되지 않아 글과 사진이 사라져요.",
-    attentionCount_one: "{{count}}개 항목이 전송되지 않았어요",
     attentionCount_other: "{{count}}개 항목이 전송되지 않았어요",
   },
   photoPicker: {
@@ -39,9 +38,7 @@ export default {
     cameraDenied: "카메라를 사용할 수 없어요. 갤러리에서 고르거나 설정에서 허용해 주세요.",
     useGallery: "갤러리에서 고르기",
     unavailable: "사진 선택 화면을 열지 못했어요. 다시 시도해 주세요.",
-    tooLarge_one: "사진 {{count}}장이 {{limit}}MB를 넘어 추가하지 못했어요.",
     tooLarge_other: "사진 {{count}}장이 {{limit}}MB를 넘어 추가하지 못했어요.",
-    unreadable_one: "사진 {{count}}장을 읽을 수 없어 추가하지 못했어요.",
     unreadable_other: "사진 {{count}}장을 읽을 수 없어 추가하지 못했어요.",
   },
   errors: {

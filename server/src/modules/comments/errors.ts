@@ -1,1 +1,1 @@
-export const COMMENT_ERRORS = {} as const;
+export const COMMENT_ERRORS = { parent_comment_not_found: 422 } as const;

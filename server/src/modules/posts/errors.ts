@@ -1,1 +1,1 @@
-export const POST_ERRORS = {} as const;
+export const POST_ERRORS = { tagged_gecko_not_owned: 422 } as const;

@@ -4,4 +4,9 @@ const postEventSchema = z
   .object({ postId: z.uuid(), authorId: z.uuid() })
   .meta({ id: "PostEvent" });
 
-export const POST_EVENTS = { "feed:new": postEventSchema, "story:new": postEventSchema };
+export const POST_EVENTS = {
+  "feed:new": postEventSchema,
+  "story:new": postEventSchema,
+  "post:changed": postEventSchema,
+  "post:deleted": postEventSchema,
+};

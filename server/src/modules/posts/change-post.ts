@@ -1,0 +1,91 @@
+import { and, eq, isNull } from "drizzle-orm";
+import type { Context } from "../../context.ts";
+import type { Transaction } from "../../db/database.ts";
+import { comments } from "../../db/schema/comments.ts";
+import { postLikes, posts, savedPosts } from "../../db/schema/posts.ts";
+import { createNotFoundError } from "../../http/api-error.ts";
+import { normalizeSearchText } from "../../text/search-text.ts";
+import { deleteHashtags, insertHashtags } from "../hashtags/service.ts";
+import { releaseMedia } from "../media/jobs.ts";
+import { recordMentions, resolveMentions } from "../mentions/service.ts";
+import type { Viewer } from "../visibility/viewer.ts";
+import { emitPostEvent } from "./audience.ts";
+import { getPost } from "./queries.ts";
+import type { Post, UpdatePost } from "./schemas.ts";
+
+type StoredPost = typeof posts.$inferSelect;
+
+async function lockOwnPost(transaction: Transaction, viewer: Viewer, postId: string) {
+  const [post] = await transaction
+    .select()
+    .from(posts)
+    .where(and(eq(posts.id, postId), eq(posts.authorId, viewer.viewerId)))
+    .for("no key update");
+  if (!post) throw createNotFoundError("Post", postId);
+  return post;
+}
+
+async function replaceText(
+  context: Context,
+  transaction: Transaction,
+  viewer: Viewer,
+  post: StoredPost,
+  text: string,
+) {
+  const mentions = await resolveMentions(transaction, viewer, text, post.mentions);
+  await transaction
+    .update(posts)
+    .set({ text, mentions, searchText: normalizeSearchText(text), editedAt: viewer.now })
+    .where(eq(posts.id, post.id));
+  await deleteHashtags(transaction, post.id);
+  await insertHashtags(transaction, { ...post, text });
+
+  const notifiedUserIds = post.mentions.map(({ userId }) => userId);
+  const source = { actorId: post.authorId, postId: post.id };
+  await recordMentions(context, transaction, source, mentions, notifiedUserIds);
+}
+
+/** Only a changed text marks the post as edited. Stories cannot be edited. */
+export async function updatePost(
+  context: Context,
+  viewer: Viewer,
+  postId: string,
+  { text, photoDescriptions }: UpdatePost,
+): Promise<Post> {
+  const post = await context.database.transaction(async (transaction) => {
+    const post = await lockOwnPost(transaction, viewer, postId);
+    if (post.deletedAt || post.kind === "story") throw createNotFoundError("Post", postId);
+    if (text !== undefined && text !== post.text)
+      await replaceText(context, transaction, viewer, post, text);
+    if (photoDescriptions) {
+      await transaction.update(posts).set({ photoDescriptions }).where(eq(posts.id, postId));
+    }
+    return post;
+  });
+  emitPostEvent(context, "post:changed", post);
+  return getPost(context, viewer, postId);
+}
+
+/** Empties a post or story and its comments. Deleting it again changes nothing. */
+export async function deletePost(context: Context, viewer: Viewer, postId: string): Promise<void> {
+  const post = await context.database.transaction(async (transaction) => {
+    const post = await lockOwnPost(transaction, viewer, postId);
+    if (post.deletedAt) return post;
+
+    const emptiedText = { text: "", mentions: [], deletedAt: viewer.now };
+    await transaction
+      .update(posts)
+      .set({ ...emptiedText, searchText: "", photoKeys: [], photoDescriptions: [], geckoIds: [] })
+      .where(eq(posts.id, postId));
+    await transaction
+      .update(comments)
+      .set(emptiedText)
+      .where(and(eq(comments.postId, postId), isNull(comments.deletedAt)));
+    await transaction.delete(postLikes).where(eq(postLikes.postId, postId));
+    await transaction.delete(savedPosts).where(eq(savedPosts.postId, postId));
+    await deleteHashtags(transaction, postId);
+    await releaseMedia(transaction, post.photoKeys);
+    return post;
+  });
+  if (!post.deletedAt) emitPostEvent(context, "post:deleted", post);
+}

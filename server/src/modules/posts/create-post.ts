@@ -1,0 +1,138 @@
+import { addHours } from "date-fns/addHours";
+import { and, eq, sql } from "drizzle-orm";
+import type { Context } from "../../context.ts";
+import { getFirstRow } from "../../db/database.ts";
+import { definePreparedQuery } from "../../db/prepared-query.ts";
+import { geckos } from "../../db/schema/geckos.ts";
+import { media } from "../../db/schema/media.ts";
+import { posts } from "../../db/schema/posts.ts";
+import { users } from "../../db/schema/users.ts";
+import { selectSubquery } from "../../db/sql.ts";
+import { ApiError, createIdConflictError } from "../../http/api-error.ts";
+import { getUserRoom } from "../../realtime/rooms.ts";
+import { normalizeSearchText } from "../../text/search-text.ts";
+import type { Session } from "../auth/sessions.ts";
+import { insertHashtags } from "../hashtags/service.ts";
+import { createPhotoNotFoundError } from "../media/queries.ts";
+import { recordMentions, resolveMentions } from "../mentions/service.ts";
+import { getListedGeoCell } from "../users/location.ts";
+import { VIEWER_PLACEHOLDERS, type Viewer } from "../visibility/viewer.ts";
+import { isInCollection } from "../visibility/visibility.ts";
+import { emitPostEvent } from "./audience.ts";
+import { selectPostFields, toPost } from "./queries.ts";
+import type { CreatedPost, CreatePost } from "./schemas.ts";
+
+const STORY_LIFETIME_HOURS = 24;
+
+export type Author = Pick<Session, "user" | "viewer">;
+
+const getPreconditionsQuery = definePreparedQuery((database) =>
+  database
+    .select({
+      isIdTaken: selectSubquery<boolean>(
+        sql`exists (select from ${posts} where ${posts.id} = ${sql.placeholder("postId")})`,
+      ),
+      ownedPhotoKeys: selectSubquery<string[]>(sql`array(select ${media.key} from ${media}
+        where ${media.key} = any(${sql.placeholder("photoKeys")}) and ${media.ownerId} = ${users.id})`),
+      ownedGeckoIds: selectSubquery<string[]>(sql`array(select ${geckos.id} from ${geckos}
+        where ${geckos.id} = any(${sql.placeholder("geckoIds")}) and ${geckos.ownerId} = ${users.id}
+          and ${isInCollection()})`),
+    })
+    .from(users)
+    .where(eq(users.id, sql.placeholder("authorId")))
+    .prepare("post_preconditions"),
+);
+
+// No visibility condition: a replay also returns a post that has since expired or been deleted.
+const getCreatedPostQuery = definePreparedQuery((database) =>
+  database
+    .select({
+      ...selectPostFields(VIEWER_PLACEHOLDERS),
+      isDeleted: sql<boolean>`${posts.deletedAt} is not null`,
+    })
+    .from(posts)
+    .innerJoin(users, eq(users.id, posts.authorId))
+    .where(
+      and(
+        eq(posts.id, sql.placeholder("postId")),
+        eq(posts.authorId, VIEWER_PLACEHOLDERS.viewerId),
+      ),
+    )
+    .prepare("get_created_post"),
+);
+
+async function getCreatedPost(context: Context, viewer: Viewer, postId: string) {
+  const [row] = await getCreatedPostQuery(context.database).execute({ ...viewer, postId });
+  if (!row) throw createIdConflictError("Post", postId);
+  return { ...toPost(context, row), isDeleted: row.isDeleted };
+}
+
+function assertOwnsAttachments(
+  { photoKeys, geckoIds = [] }: CreatePost,
+  { ownedPhotoKeys, ownedGeckoIds }: { ownedPhotoKeys: string[]; ownedGeckoIds: string[] },
+): void {
+  const foreignPhotoKey = photoKeys.find((key) => !ownedPhotoKeys.includes(key));
+  if (foreignPhotoKey) throw createPhotoNotFoundError("photoKeys", foreignPhotoKey);
+
+  const foreignGeckoId = geckoIds.find((id) => !ownedGeckoIds.includes(id));
+  if (foreignGeckoId) {
+    const detail = `geckoIds ${foreignGeckoId} is not in the caller's collection`;
+    throw new ApiError("tagged_gecko_not_owned", detail, { field: "geckoIds" });
+  }
+}
+
+/** Inserts and announces the post, unless a concurrent request with its id does so first. */
+async function publishPost(context: Context, { user, viewer }: Author, input: CreatePost) {
+  const { kind = "post", text = "" } = input;
+  const isStory = kind === "story";
+  const post = {
+    ...input,
+    kind,
+    text,
+    authorId: user.id,
+    searchText: normalizeSearchText(text),
+    mentions: await resolveMentions(context.database, viewer, text),
+    geoCell: getListedGeoCell(user),
+    expiresAt: isStory ? addHours(viewer.now, STORY_LIFETIME_HOURS) : null,
+    createdAt: viewer.now,
+  };
+
+  const isInserted = await context.database.transaction(async (transaction) => {
+    const { rowCount } = await transaction.insert(posts).values(post).onConflictDoNothing();
+    if (rowCount === 0) return false;
+    if (!isStory) {
+      await insertHashtags(transaction, post);
+      await recordMentions(
+        context,
+        transaction,
+        { actorId: user.id, postId: post.id },
+        post.mentions,
+      );
+    }
+    return true;
+  });
+  if (!isInserted) return;
+
+  const rooms = user.hidden ? [getUserRoom(user.id)] : undefined;
+  emitPostEvent(context, isStory ? "story:new" : "feed:new", post, rooms);
+}
+
+export async function createPost(
+  context: Context,
+  author: Author,
+  input: CreatePost,
+): Promise<CreatedPost> {
+  const preconditions = getFirstRow(
+    await getPreconditionsQuery(context.database).execute({
+      postId: input.id,
+      authorId: author.user.id,
+      photoKeys: input.photoKeys,
+      geckoIds: input.geckoIds ?? [],
+    }),
+  );
+  if (!preconditions.isIdTaken) {
+    assertOwnsAttachments(input, preconditions);
+    await publishPost(context, author, input);
+  }
+  return getCreatedPost(context, author.viewer, input.id);
+}
