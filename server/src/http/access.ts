@@ -17,6 +17,12 @@ export function assertNotSuspended(user: UserRow): void {
   }
 }
 
+export function assertSetupComplete(user: UserRow): void {
+  if (!user.termsAcceptedAt) {
+    throw new ApiError("profile_incomplete", `User ${user.id} has not completed POST /me/setup`);
+  }
+}
+
 export async function authorizeSession(
   context: Context,
   token: string | undefined,
@@ -29,9 +35,7 @@ export async function authorizeSession(
 
   const { user } = session;
   assertNotSuspended(user);
-  if (!user.termsAcceptedAt) {
-    throw new ApiError("profile_incomplete", `User ${user.id} has not completed POST /me/setup`);
-  }
+  assertSetupComplete(user);
   if (access === "moderator" && user.role !== "moderator") {
     throw new ApiError(
       "forbidden",

@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { startTestServer } from "./support/test-server.ts";
+import { startTestServer } from "../support/test-server.ts";
 
 const server = await startTestServer();
 const FAMILY_EMOJI = "👨‍👩‍👧‍👦";
