@@ -1,0 +1,12 @@
+import { randomUUID } from "expo-crypto";
+
+import { useOfflineQueue } from "@/hooks/offline-queue/use-offline-queue";
+import type { OutgoingMessage } from "@/state/offline-queue/operations/messages";
+
+/** Queues a message and returns at once, online or not. */
+export function useSendMessage() {
+  const { enqueue } = useOfflineQueue();
+  return ({ text, ...message }: Omit<OutgoingMessage, "id">) => {
+    enqueue({ type: "sendMessage", payload: { ...message, id: randomUUID(), text: text.trim() } });
+  };
+}
