@@ -1,4 +1,5 @@
-import { differenceInCalendarDays, parseISO } from "date-fns";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { parseISO } from "date-fns/parseISO";
 
 export type Weighing = { date: string; grams: number };
 
@@ -30,8 +31,13 @@ export function getWeightChange(previousGrams: number, grams: number): WeightCha
   };
 }
 
-export function sortByDate<Entry extends Weighing>(entries: Entry[]): Entry[] {
-  return [...entries].sort((first, second) => (first.date < second.date ? -1 : 1));
+/** Adds `entry` in place of any other with its id or its date, and sorts by date. */
+export function upsertEntry<Entry extends Weighing & { id: string }>(
+  entries: Entry[],
+  entry: Entry,
+) {
+  const otherEntries = entries.filter(({ id, date }) => id !== entry.id && date !== entry.date);
+  return [...otherEntries, entry].sort((first, second) => (first.date < second.date ? -1 : 1));
 }
 
 /** `entries` must be in ascending date order, here and in the functions below. */

@@ -1,13 +1,16 @@
-export const MIN_GRAMS = 0.5;
-export const MAX_GRAMS = 150;
+type GramsLimits = { weightMinGrams: number; weightMaxGrams: number };
 
 export type GramsError = "required" | "format" | "range";
 
 /** Accepts a point or a comma, one decimal at most, and full-width digits. */
-export function parseGrams(text: string): { grams: number } | { error: GramsError } {
+export function parseGrams(
+  text: string,
+  limits: GramsLimits,
+): { grams: number } | { error: GramsError } {
   const normalizedText = text.normalize("NFKC").trim().replace(",", ".");
   if (normalizedText === "") return { error: "required" };
   if (!/^(\d+(\.\d?)?|\.\d)$/.test(normalizedText)) return { error: "format" };
   const grams = Number(normalizedText);
-  return grams < MIN_GRAMS || grams > MAX_GRAMS ? { error: "range" } : { grams };
+  const isInRange = grams >= limits.weightMinGrams && grams <= limits.weightMaxGrams;
+  return isInRange ? { grams } : { error: "range" };
 }
