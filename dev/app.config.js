@@ -5,5 +5,6 @@ module.exports = {
   platforms: ["web"],
   web: { output: "single", favicon: "../assets/icon.png" },
   plugins: [],
+  locales: {},
   experiments: { ...appConfig.experiments, typedRoutes: false },
 };

@@ -46,6 +46,7 @@ export function RootStack() {
         <Stack.Screen name="stories/[userId]" options={storyOptions} />
         <Stack.Screen name="activity" />
         <Stack.Screen name="moderation" />
+        <Stack.Screen name="report" options={sheetOptions} />
 
         <Stack.Screen name="gecko-editor" options={modalOptions} />
         <Stack.Screen name="geckos/[id]/index" />
