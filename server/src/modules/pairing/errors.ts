@@ -1,1 +1,3 @@
-export const PAIRING_ERRORS = {} as const;
+export const PAIRING_ERRORS = {
+  pairing_sex: 422,
+} as const;

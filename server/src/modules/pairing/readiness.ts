@@ -1,11 +1,16 @@
 import { differenceInMonths, formatISO, parseISO, subMonths } from "date-fns";
 
+import { convertTenthsToGrams } from "../weights/rules.ts";
 import type { Readiness } from "./schemas.ts";
 
 export const MIN_BREEDING_WEIGHT_TENTHS = 400;
 const MIN_BREEDING_AGE_MONTHS = 18;
 
 type Female = { hatchDate: string | null; latestWeightTenths: number | null };
+
+export function getUtcDate(now: Date): string {
+  return now.toISOString().slice(0, 10);
+}
 
 /** Returns the last hatch date that is old enough on the calendar date `today`. */
 export function getLatestMatureHatchDate(today: string): string {
@@ -18,9 +23,13 @@ export function assessReadiness(
   today: string,
 ): Readiness {
   return {
-    grams: latestWeightTenths === null ? null : latestWeightTenths / 10,
+    grams: latestWeightTenths === null ? null : convertTenthsToGrams(latestWeightTenths),
     ageMonths: hatchDate === null ? null : differenceInMonths(parseISO(today), parseISO(hatchDate)),
     isUnderweight: latestWeightTenths !== null && latestWeightTenths < MIN_BREEDING_WEIGHT_TENTHS,
     isUnderage: hatchDate !== null && hatchDate > getLatestMatureHatchDate(today),
   };
+}
+
+export function isUnready({ isUnderweight, isUnderage }: Readiness): boolean {
+  return isUnderweight || isUnderage;
 }

@@ -1,0 +1,99 @@
+import { and, eq } from "drizzle-orm";
+import type { Context } from "../../context.ts";
+import { transfers, type TransferRow } from "../../db/schema/lineage.ts";
+import { users, type UserRow } from "../../db/schema/users.ts";
+import { ApiError, createIdConflictError, createNotFoundError } from "../../http/api-error.ts";
+import { recordActivity } from "../activity/record-activity.ts";
+import { lockOwnGecko } from "../geckos/queries.ts";
+import {
+  emitLineageChanged,
+  runPedigreeWrite,
+  type PedigreeWrite,
+} from "../lineage/pedigree-write.ts";
+import { hasHandle } from "../users/handles.ts";
+import type { Viewer } from "../visibility/viewer.ts";
+import { canSeeUser } from "../visibility/visibility.ts";
+import { closePendingTransfers } from "./close-transfers.ts";
+import { moveGecko } from "./move-gecko.ts";
+import type { NewTransfer, Transfer } from "./schemas.ts";
+
+function toTransfer({ id, geckoId, state }: Pick<TransferRow, keyof Transfer>): Transfer {
+  return { id, geckoId, state };
+}
+
+async function getRecipientId({ transaction, viewer }: PedigreeWrite, handle: string) {
+  const [recipient] = await transaction
+    .select({ id: users.id })
+    .from(users)
+    .where(and(hasHandle(handle), canSeeUser(viewer)));
+  const options = { field: "handle", values: { handle } };
+  if (!recipient) {
+    throw new ApiError("transfer_recipient_not_found", `handle "${handle}" was not found`, options);
+  }
+  if (recipient.id === viewer.viewerId) {
+    throw new ApiError("transfer_to_self", `handle "${handle}" is the caller's`, options);
+  }
+  return recipient.id;
+}
+
+export function createTransfer(
+  context: Context,
+  viewer: Viewer,
+  { id, geckoId, handle }: NewTransfer,
+): Promise<Transfer> {
+  const senderId = viewer.viewerId;
+  return runPedigreeWrite(context, viewer, async (write) => {
+    const { transaction } = write;
+    const [existing] = await transaction.select().from(transfers).where(eq(transfers.id, id));
+    if (existing?.senderId === senderId) return toTransfer(existing);
+    if (existing) throw createIdConflictError("Transfer", id);
+
+    await lockOwnGecko(transaction, senderId, geckoId);
+    const recipientId = await getRecipientId(write, handle);
+    const [transfer] = await transaction
+      .insert(transfers)
+      .values({ id, geckoId, senderId, recipientId, state: "pending", createdAt: viewer.now })
+      .onConflictDoNothing()
+      .returning();
+    if (!transfer) {
+      throw new ApiError("transfer_pending", `geckoId ${geckoId} already has a pending transfer`);
+    }
+
+    const request = { kind: "transferRequest", actorId: senderId, recipientId, geckoId } as const;
+    await recordActivity(context, transaction, request);
+    emitLineageChanged(write, [senderId, recipientId]);
+    return toTransfer(transfer);
+  });
+}
+
+/** The recipient accepts or declines, and the sender cancels. Repeating the same answer succeeds. */
+export function closeTransfer(
+  context: Context,
+  { user, viewer }: { user: UserRow; viewer: Viewer },
+  id: string,
+  state: "accepted" | "declined" | "cancelled",
+): Promise<Transfer> {
+  const callerColumn = state === "cancelled" ? transfers.senderId : transfers.recipientId;
+  return runPedigreeWrite(context, viewer, async (write) => {
+    const [transfer] = await write.transaction
+      .select()
+      .from(transfers)
+      .where(and(eq(transfers.id, id), eq(callerColumn, user.id)));
+    if (!transfer?.senderId) throw createNotFoundError("Transfer", id);
+    if (transfer.state === state) return toTransfer(transfer);
+    if (transfer.state !== "pending") {
+      const detail = `Transfer ${id} has state "${transfer.state}", expected "pending"`;
+      throw new ApiError("transfer_closed", detail);
+    }
+
+    const { geckoId, senderId } = transfer;
+    await closePendingTransfers(write, eq(transfers.id, id), state);
+    if (state === "accepted") await moveGecko(write, geckoId, senderId, user);
+    if (state !== "cancelled") {
+      const kind = state === "accepted" ? "transferAccepted" : "transferDeclined";
+      const activity = { kind, actorId: user.id, recipientId: senderId, geckoId } as const;
+      await recordActivity(context, write.transaction, activity);
+    }
+    return toTransfer({ ...transfer, state });
+  });
+}
