@@ -1,4 +1,4 @@
-import { execFileSync } from "node:child_process";
+import { spawnSync } from "node:child_process";
 import { existsSync, readdirSync, statSync, utimesSync } from "node:fs";
 import { createServer } from "node:http";
 import path from "node:path";
@@ -34,11 +34,12 @@ function isExportCurrent(): boolean {
 function exportPreview(): void {
   const startedAt = new Date();
   const modeArgument = options.dev ? "--dev" : "--no-minify";
-  execFileSync(
+  const { status } = spawnSync(
     "expo",
     ["export", "--platform", "web", modeArgument, "--output-dir", outputDirectory],
     { cwd: "dev", stdio: "inherit", env: { ...process.env, EXPO_PUBLIC_API_URL: apiUrl } },
   );
+  if (status !== 0) process.exit(1);
   // A file saved during the export must count as newer than it.
   utimesSync(indexPath, startedAt, startedAt);
 }

@@ -172,6 +172,7 @@ CREATE TABLE "messages" (
 --> statement-breakpoint
 CREATE TABLE "moderation_actions" (
 	"id" uuid PRIMARY KEY NOT NULL,
+	"sequence" integer GENERATED ALWAYS AS IDENTITY (sequence name "moderation_actions_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
 	"type" text NOT NULL,
 	"moderator_id" uuid,
 	"target_type" text NOT NULL,
@@ -378,7 +379,7 @@ CREATE UNIQUE INDEX "messages_sequence_unique" ON "messages" USING btree ("conve
 CREATE INDEX "messages_sender_index" ON "messages" USING btree ("sender_id","photo_key");--> statement-breakpoint
 CREATE INDEX "messages_recipient_index" ON "messages" USING btree ("recipient_id","read_at","conversation_id");--> statement-breakpoint
 CREATE INDEX "moderation_actions_created_index" ON "moderation_actions" USING btree ("created_at","id");--> statement-breakpoint
-CREATE INDEX "moderation_actions_target_index" ON "moderation_actions" USING btree ("target_id","created_at");--> statement-breakpoint
+CREATE INDEX "moderation_actions_target_index" ON "moderation_actions" USING btree ("target_id","sequence");--> statement-breakpoint
 CREATE INDEX "moderation_actions_author_index" ON "moderation_actions" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "moderation_actions_report_index" ON "moderation_actions" USING btree ("report_id");--> statement-breakpoint
 CREATE INDEX "reports_open_index" ON "reports" USING btree ("created_at","id") WHERE "reports"."state" = 'open';--> statement-breakpoint

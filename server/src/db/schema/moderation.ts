@@ -1,5 +1,14 @@
 import { sql } from "drizzle-orm";
-import { index, jsonb, pgTable, text, unique, uuid, type AnyPgColumn } from "drizzle-orm/pg-core";
+import {
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  unique,
+  uuid,
+  type AnyPgColumn,
+} from "drizzle-orm/pg-core";
 import { createTimestampColumn } from "../columns.ts";
 import { createUserIdColumn, users } from "./users.ts";
 
@@ -64,6 +73,8 @@ export const moderationActions = pgTable(
   "moderation_actions",
   {
     id: uuid().primaryKey(),
+    /** Orders the actions on one target, whatever the clocks of the server processes say. */
+    sequence: integer().generatedAlwaysAsIdentity(),
     type: text({ enum: MODERATION_ACTION_TYPES }).notNull(),
     moderatorId: createLoggedUserIdColumn(),
     targetType: text({ enum: TARGET_TYPES }).notNull(),
@@ -80,7 +91,7 @@ export const moderationActions = pgTable(
   },
   (table) => [
     index("moderation_actions_created_index").on(table.createdAt, table.id),
-    index("moderation_actions_target_index").on(table.targetId, table.createdAt),
+    index("moderation_actions_target_index").on(table.targetId, table.sequence),
     index("moderation_actions_author_index").on(table.authorId),
     index("moderation_actions_report_index").on(table.reportId),
   ],

@@ -1,1 +1,6 @@
-export const SAFETY_EVENTS = {};
+import { z } from "zod";
+
+export const SAFETY_EVENTS = {
+  /** Sent to both sides of a block or unblock, without saying which side acted. */
+  "user:visibility": z.object({ userId: z.uuid(), isVisible: z.boolean() }),
+};

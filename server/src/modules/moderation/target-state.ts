@@ -1,0 +1,85 @@
+import { and, desc, eq, isNull, sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import type { Context } from "../../context.ts";
+import { runAfterCommit } from "../../db/after-commit.ts";
+import type { Transaction } from "../../db/database.ts";
+import { comments } from "../../db/schema/comments.ts";
+import { geckos } from "../../db/schema/geckos.ts";
+import { messages } from "../../db/schema/messages.ts";
+import { moderationActions, reports, type TargetType } from "../../db/schema/moderation.ts";
+import { posts } from "../../db/schema/posts.ts";
+import { users } from "../../db/schema/users.ts";
+import { MODERATORS_ROOM } from "../../realtime/rooms.ts";
+import type { Target } from "../safety/schemas.ts";
+import { announceTargetVisibility } from "./announcements.ts";
+
+const REPORT_THRESHOLD = 3;
+
+export const TARGET_TABLES = {
+  post: posts,
+  comment: comments,
+  user: users,
+  gecko: geckos,
+  message: messages,
+} satisfies Record<TargetType, unknown>;
+
+type TargetColumns = Record<keyof Target, SQLWrapper>;
+
+export function hasTarget(table: TargetColumns, target: Target | TargetColumns): SQL {
+  return sql`(${table.targetId} = ${target.targetId} and ${table.targetType} = ${target.targetType})`;
+}
+
+/** Orders the reports and decisions on one target, so that concurrent reports count each other. */
+export async function lockTarget(transaction: Transaction, { targetId }: Target): Promise<void> {
+  await transaction.execute(
+    sql`select pg_advisory_xact_lock(hashtextextended(${`report:${targetId}`}, 0))`,
+  );
+}
+
+/** The latest action on the target that has not been undone. */
+export async function findStandingAction(transaction: Transaction, target: Target) {
+  const [action] = await transaction
+    .select({ id: moderationActions.id, type: moderationActions.type })
+    .from(moderationActions)
+    .where(and(hasTarget(moderationActions, target), isNull(moderationActions.undoneAt)))
+    .orderBy(desc(moderationActions.sequence))
+    .limit(1);
+  return action;
+}
+
+/**
+ * Derives `hidden` and `underReview` from the target's open reports and its standing action. The
+ * caller holds `lockTarget`. `isRestored` says that a hidden target became visible.
+ */
+export async function refreshTargetState(
+  context: Context,
+  transaction: Transaction,
+  target: Target,
+): Promise<{ isRestored: boolean }> {
+  runAfterCommit(() =>
+    context.realtime.emit("moderation:changed", {}, { rooms: [MODERATORS_ROOM] }),
+  );
+
+  const action = await findStandingAction(transaction, target);
+  const openReportCount = await transaction.$count(
+    reports,
+    and(hasTarget(reports, target), eq(reports.state, "open")),
+  );
+  const isHiddenByModerator = action !== undefined && action.type !== "dismiss";
+  const underReview = !isHiddenByModerator && openReportCount >= REPORT_THRESHOLD;
+  const hidden = isHiddenByModerator || underReview;
+
+  const table = TARGET_TABLES[target.targetType];
+  const isTargetRow = eq(table.id, target.targetId);
+  const [previous] = await transaction
+    .select({ hidden: table.hidden, underReview: table.underReview })
+    .from(table)
+    .where(isTargetRow);
+  // An expired story's row may be gone; its reports are still decided from their snapshot.
+  if (!previous || (previous.hidden === hidden && previous.underReview === underReview)) {
+    return { isRestored: false };
+  }
+
+  await transaction.update(table).set({ hidden, underReview }).where(isTargetRow);
+  await announceTargetVisibility(context, transaction, target, hidden);
+  return { isRestored: previous.hidden && !hidden };
+}

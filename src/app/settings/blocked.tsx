@@ -1,0 +1,1 @@
+export { BlockedUsersScreen as default } from "@/screens/safety/blocked-users-screen";

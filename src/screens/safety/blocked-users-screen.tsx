@@ -1,0 +1,80 @@
+import { Stack } from "expo-router/stack";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import type { Schemas } from "@/api/types";
+import { Avatar } from "@/components/ui/avatar";
+import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
+import { ListRow } from "@/components/ui/list-row";
+import { OfflineBar } from "@/components/ui/offline-bar";
+import { PagedList } from "@/components/ui/paged-list";
+import { Text } from "@/components/ui/text";
+import { screenPadding, spacing } from "@/constants/theme";
+import { useBlockedUsers, useUnblockUser } from "@/hooks/safety/use-blocked-users";
+import { createStyles } from "@/hooks/use-theme";
+
+function BlockedUserRow({ user }: { user: Schemas["UserSummary"] }) {
+  const { t } = useTranslation();
+  const { unblockUser, isUnblocking } = useUnblockUser(user);
+  return (
+    <ListRow
+      title={user.displayName}
+      subtitle={`@${user.handle}`}
+      leading={<Avatar user={user} size={46} />}
+      style={useStyles().row}
+      trailing={
+        <Button
+          size="small"
+          variant="secondary"
+          label={t("safety.unblock.confirm")}
+          aria-label={t("safety.unblock.action", { handle: user.handle })}
+          isLoading={isUnblocking}
+          onPress={unblockUser}
+        />
+      }
+    />
+  );
+}
+
+export function BlockedUsersScreen() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const query = useBlockedUsers();
+
+  const header = (
+    <View>
+      <OfflineBar />
+      {query.items.length > 0 && (
+        <Text variant="caption" color="textSecondary" style={styles.explanation}>
+          {t("safety.blockedList.explanation")}
+        </Text>
+      )}
+    </View>
+  );
+
+  return (
+    <>
+      <Stack.Screen options={{ title: t("safety.blockedList.title") }} />
+      <PagedList
+        query={query}
+        data={query.items}
+        keyExtractor={(user) => user.id}
+        renderItem={({ item }) => <BlockedUserRow user={item} />}
+        ListHeaderComponent={header}
+        empty={
+          <EmptyState
+            icon="block"
+            title={t("safety.blockedList.emptyTitle")}
+            message={t("safety.blockedList.emptyMessage")}
+          />
+        }
+      />
+    </>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  row: { paddingHorizontal: screenPadding },
+  explanation: { paddingHorizontal: screenPadding, paddingVertical: spacing.sm },
+}));

@@ -1,0 +1,44 @@
+import type { InfiniteData, Query, QueryClient } from "@tanstack/react-query";
+
+import type { Page } from "@/api/types";
+
+function containsId(value: unknown, id: string): boolean {
+  return JSON.stringify(value ?? null).includes(id);
+}
+
+function isPagedData(data: unknown): data is InfiniteData<Page<unknown>> {
+  if (typeof data !== "object" || data === null || !("pages" in data)) return false;
+  return Array.isArray(data.pages) && data.pages.every((page) => Array.isArray(page?.items));
+}
+
+export function findQueriesWithId(queryClient: QueryClient, id: string): Query[] {
+  return queryClient.getQueryCache().findAll({
+    predicate: ({ queryKey, state }) => containsId(queryKey, id) || containsId(state.data, id),
+  });
+}
+
+/**
+ * Drops everything that mentions a record from every query, stored ones included, so that no
+ * feature needs block or moderation handling of its own. A paged list loses only the affected rows
+ * and keeps its scroll position; any other query starts again.
+ */
+export function evictFromCache(queryClient: QueryClient, id: string): void {
+  for (const { queryKey, state } of findQueriesWithId(queryClient, id)) {
+    if (!isPagedData(state.data) || containsId(queryKey, id)) {
+      void queryClient.resetQueries({ queryKey, exact: true });
+      continue;
+    }
+    const pages = state.data.pages.map((page) => ({
+      ...page,
+      items: page.items.filter((item) => !containsId(item, id)),
+    }));
+    queryClient.setQueryData(queryKey, { ...state.data, pages });
+    void queryClient.invalidateQueries({ queryKey, exact: true });
+  }
+}
+
+/** A block also changes counts that do not mention the user, so every query is read again. */
+export function applyUserVisibility(queryClient: QueryClient, userId: string, isVisible: boolean) {
+  if (!isVisible) evictFromCache(queryClient, userId);
+  void queryClient.invalidateQueries();
+}
