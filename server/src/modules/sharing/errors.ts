@@ -1,1 +1,4 @@
-export const SHARING_ERRORS = {} as const;
+export const SHARING_ERRORS = {
+  share_link_needs_public_gecko: 409,
+  share_link_required: 409,
+} as const;

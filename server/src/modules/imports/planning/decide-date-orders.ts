@@ -1,0 +1,26 @@
+import { DATE_FIELDS, type DateField } from "../fields.ts";
+import type { DateQuestion, ImportOptions } from "../schemas.ts";
+import { detectDateOrder } from "../values/detect-date-order.ts";
+import type { DateOrder } from "../values/parse-date.ts";
+import type { MappedRow } from "./select-gecko-rows.ts";
+
+/** A field is absent while its order is ambiguous and the keeper has not answered. */
+export type DateOrders = Partial<Record<DateField, DateOrder>>;
+
+export function decideDateOrders(rows: MappedRow[], options: ImportOptions, latestDate: string) {
+  const dateOrders: DateOrders = {};
+  const dateQuestions: DateQuestion[] = [];
+  for (const field of DATE_FIELDS) {
+    const texts = rows.flatMap(({ cells }) => cells[field]?.text ?? []);
+    const detection = detectDateOrder(texts, latestDate);
+    if (detection.isAmbiguous) {
+      const { example, choices } = detection;
+      const answer = options[`${field}Order`];
+      dateQuestions.push({ field, example, choices, answer: answer ?? null });
+      dateOrders[field] = answer;
+    } else {
+      dateOrders[field] = detection.order;
+    }
+  }
+  return { dateOrders, dateQuestions };
+}

@@ -1,0 +1,31 @@
+import readExcelFile from "read-excel-file/node";
+
+import { ApiError } from "../../../http/api-error.ts";
+import { repackWorkbook } from "./repack-workbook.ts";
+import { cleanCell, countFilledCells, type Sheet } from "./sheet.ts";
+
+/** Spreadsheet programs show 15 significant digits; the rest is binary rounding noise. */
+const SIGNIFICANT_DIGIT_COUNT = 15;
+
+export async function readWorkbook(file: Buffer): Promise<Sheet[]> {
+  try {
+    const worksheets = await readExcelFile(repackWorkbook(file));
+    return worksheets.map(({ sheet, data }) => ({
+      name: cleanCell(sheet),
+      rows: data.flatMap((values, index) => {
+        const cells = values.map(formatCellValue);
+        return countFilledCells(cells) > 0 ? [{ rowNumber: index + 1, cells }] : [];
+      }),
+    }));
+  } catch (error) {
+    if (error instanceof ApiError) throw error;
+    throw new ApiError("import_unreadable_workbook", `File is not a valid XLSX workbook: ${error}`);
+  }
+}
+
+function formatCellValue(value: string | number | boolean | Date | null): string {
+  if (value === null) return "";
+  if (value instanceof Date) return value.toISOString().slice(0, "YYYY-MM-DD".length);
+  if (typeof value === "number") return String(Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT)));
+  return cleanCell(String(value));
+}

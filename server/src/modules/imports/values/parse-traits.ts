@@ -1,0 +1,47 @@
+import { findTrait, type TraitSelection } from "../../catalog/catalog.ts";
+import { matchTraitPhrases, type TraitPhrase } from "../../catalog/match-traits.ts";
+
+/** A quoted text, in which `""` is one quote, or a run up to the next list separator. */
+const LIST_ITEM = /\s*"((?:[^"]|"")+)"\s*(?=[,;]|$)|([^,;/|+&\n、，]+)/g;
+/** These change the meaning of the next trait: "poss het Axanthic" does not carry the gene. */
+const QUALIFIER = /^(pos|poss|possible|possibly|prob|probable|ph|het|super|no|non|not|\d{1,2}%)$/i;
+const CONNECTIVE = /^(and|with|w|x)$/i;
+
+/**
+ * Splits a morph or traits cell into catalog ids and custom text. Quoted text stays whole.
+ * Other text is matched longest phrase first, and each run of unknown words is one custom trait.
+ */
+export function parseTraitList(text: string): string[] {
+  return [...text.matchAll(LIST_ITEM)].flatMap(([, quotedItem, item = ""]) =>
+    quotedItem === undefined ? parseListItem(item.trim()) : [quotedItem.replaceAll('""', '"')],
+  );
+}
+
+/** Takes the first catalog morph among `values` as the morph, and the others as traits. */
+export function selectMorph(values: string[]): TraitSelection {
+  const morph = values.find((value) => findTrait(value)?.isMorph) ?? values[0] ?? "";
+  return { morph, traits: values.filter((value) => value !== morph) };
+}
+
+function parseListItem(item: string): string[] {
+  if (item === "") return [];
+  // A question mark states doubt, and matching would drop it with the other punctuation.
+  if (item.includes("?")) return [item];
+  const phrases = matchTraitPhrases(item);
+  if (phrases.every(({ traitIds }) => traitIds.length === 0)) return [item];
+
+  const values: string[] = [];
+  let customWords: string[] = [];
+  for (const phrase of phrases) {
+    const isQualified = QUALIFIER.test(customWords.at(-1) ?? "");
+    if (isQualified || isCustomWord(phrase)) customWords.push(phrase.text);
+    if (isCustomWord(phrase)) continue;
+    values.push(customWords.join(" "), ...(isQualified ? [] : phrase.traitIds));
+    customWords = [];
+  }
+  return [...values, customWords.join(" ")].filter((value) => value !== "");
+}
+
+function isCustomWord({ text, traitIds }: TraitPhrase): boolean {
+  return traitIds.length === 0 && !CONNECTIVE.test(text);
+}
