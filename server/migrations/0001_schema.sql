@@ -358,6 +358,8 @@ CREATE INDEX "comments_parent_index" ON "comments" USING btree ("parent_id","cre
 CREATE INDEX "comments_author_index" ON "comments" USING btree ("author_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "geckos_id_code_unique" ON "geckos" USING btree ("owner_id",lower("id_code")) WHERE "geckos"."deleted_at" is null and not "geckos"."is_external";--> statement-breakpoint
 CREATE INDEX "geckos_owner_index" ON "geckos" USING btree ("owner_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "geckos_public_id_code_index" ON "geckos" USING btree ((lower("id_code") collate "C")) WHERE "geckos"."deleted_at" is null and not "geckos"."is_external"
+          and "geckos"."visibility" = 'public' and not "geckos"."hidden";--> statement-breakpoint
 CREATE INDEX "geckos_sire_index" ON "geckos" USING btree ("sire_id");--> statement-breakpoint
 CREATE INDEX "geckos_dam_index" ON "geckos" USING btree ("dam_id");--> statement-breakpoint
 CREATE INDEX "imports_owner_index" ON "imports" USING btree ("owner_id");--> statement-breakpoint

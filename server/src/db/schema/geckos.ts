@@ -60,6 +60,12 @@ export const geckos = pgTable(
       .on(table.ownerId, sql`lower(${table.idCode})`)
       .where(sql`${table.deletedAt} is null and not ${table.isExternal}`),
     index("geckos_owner_index").on(table.ownerId, table.createdAt, table.id),
+    index("geckos_public_id_code_index")
+      .on(sql`(lower(${table.idCode}) collate "C")`)
+      .where(
+        sql`${table.deletedAt} is null and not ${table.isExternal}
+          and ${table.visibility} = 'public' and not ${table.hidden}`,
+      ),
     index("geckos_sire_index").on(table.sireId),
     index("geckos_dam_index").on(table.damId),
   ],

@@ -1,12 +1,11 @@
-import { and, desc, eq, sql, type SQL, type SQLWrapper } from "drizzle-orm";
-import { alias } from "drizzle-orm/pg-core";
+import { and, desc, eq, sql } from "drizzle-orm";
 import type { SelectResultFields } from "drizzle-orm/query-builders/select.types";
 import type { Context } from "../../context.ts";
 import { getFirstRow, type QueryExecutor } from "../../db/database.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
 import { geckos } from "../../db/schema/geckos.ts";
 import { users } from "../../db/schema/users.ts";
-import { equalsAny, selectSubquery } from "../../db/sql.ts";
+import { equalsAny } from "../../db/sql.ts";
 import { createNotFoundError } from "../../http/api-error.ts";
 import {
   getTimePosition,
@@ -15,6 +14,7 @@ import {
   type Page,
   type TimePageQuery,
 } from "../../http/pagination.ts";
+import { selectVisibleRelativeId } from "../lineage/relatives.ts";
 import { selectPhotos } from "../media/queries.ts";
 import { toPhoto } from "../media/signed-urls.ts";
 import { assertCanSeeUser } from "../users/profile.ts";
@@ -27,23 +27,12 @@ import { geckoSummaryColumns, toGeckoSummary } from "./summary.ts";
 /** PostgreSQL sets `xmin` on every update, so no writer of the row can forget to bump it. */
 const geckoVersion = sql<string>`${geckos}.xmin::text`;
 
-const parent = alias(geckos, "parent");
-const parentOwner = alias(users, "parent_owner");
-
-function selectVisibleParentId(viewer: SqlViewer, parentId: SQLWrapper): SQL<string | null> {
-  return selectSubquery(sql`
-    select ${parent.id} from ${geckos} as ${parent}
-    join ${users} as ${parentOwner} on ${parentOwner.id} = ${parent.ownerId}
-    where ${parent.id} = ${parentId} and ${parent.deletedAt} is null
-      and (${parent.ownerId} = ${viewer.viewerId} or ${canSeeGecko(viewer, parent, parentOwner)})`);
-}
-
 function selectGeckoFields(viewer: SqlViewer) {
   return {
     ...geckoSummaryColumns,
     photos: selectPhotos(geckos.photoKeys),
-    sireId: selectVisibleParentId(viewer, geckos.sireId),
-    damId: selectVisibleParentId(viewer, geckos.damId),
+    sireId: selectVisibleRelativeId(viewer, geckos.sireId),
+    damId: selectVisibleRelativeId(viewer, geckos.damId),
     notes: geckos.notes,
     hidden: geckos.hidden,
     underReview: geckos.underReview,
