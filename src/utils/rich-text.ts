@@ -1,3 +1,5 @@
+import { splitGraphemes } from "unicode-segmenter/grapheme";
+
 export type TextToken =
   | { type: "text"; text: string }
   | { type: "mention"; text: string; handle: string }
@@ -62,4 +64,32 @@ export function findPartialEntity(text: string, caretIndex: number): PartialEnti
 export function completeEntity(text: string, entity: PartialEntity, value: string) {
   const head = `${text.slice(0, entity.start)}${entity.type === "mention" ? "@" : "#"}${value} `;
   return { text: head + text.slice(entity.end).replace(/^ /, ""), caretIndex: head.length };
+}
+
+const FOLDED_CHARACTER_COUNT = 150;
+const FOLDED_LINE_COUNT = 3;
+/** Folding away fewer characters than this would save no space. */
+const MIN_HIDDEN_CHARACTER_COUNT = 25;
+
+/** The tokens shown before "more", or null when `text` is short enough to show whole. */
+export function foldText(text: string): TextToken[] | null {
+  const firstLines = text.split("\n").slice(0, FOLDED_LINE_COUNT).join("\n");
+  const characters = [...splitGraphemes(firstLines)];
+  const isLong = characters.length > FOLDED_CHARACTER_COUNT + MIN_HIDDEN_CHARACTER_COUNT;
+  if (!isLong && firstLines === text) return null;
+
+  // Ends at a word boundary when one is near; scripts without spaces are cut at the limit.
+  const excerpt = isLong
+    ? characters
+        .slice(0, FOLDED_CHARACTER_COUNT)
+        .join("")
+        .replace(/\s\S{0,20}$/, "")
+    : firstLines;
+  let remainingLength = excerpt.trimEnd().length;
+  return tokenizeText(text).flatMap((token) => {
+    if (remainingLength <= 0) return [];
+    const shownText = token.type === "text" ? token.text.slice(0, remainingLength) : token.text;
+    remainingLength -= token.text.length;
+    return { ...token, text: shownText };
+  });
 }

@@ -1,12 +1,12 @@
 import { launchCameraAsync, launchImageLibraryAsync } from "expo-image-picker";
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
 
 import { useUserSession } from "@/hooks/session/use-user-session";
 import { usePlatformServices } from "@/platform/platform-context";
 import { importPhotos } from "@/state/photos/import-photos";
 import type { LocalPhoto } from "@/state/photos/local-photo";
 
-export type PhotoSource = "camera" | "gallery";
+export type PhotoOrigin = "camera" | "gallery";
 
 export type PhotoPickerProblem =
   | { type: "cameraDenied" }
@@ -19,8 +19,8 @@ type PhotoPickerOptions = {
   onPick: (photos: LocalPhoto[]) => void;
 };
 
-function launchPicker(source: PhotoSource, maxCount: number) {
-  if (source === "camera") return launchCameraAsync({ mediaTypes: "images" });
+function launchPicker(origin: PhotoOrigin, maxCount: number) {
+  if (origin === "camera") return launchCameraAsync({ mediaTypes: "images" });
   return launchImageLibraryAsync({
     mediaTypes: "images",
     allowsMultipleSelection: maxCount > 1,
@@ -39,13 +39,19 @@ export function usePhotoPicker({ maxCount = 1, onPick }: PhotoPickerOptions) {
   const [importingCount, setImportingCount] = useState(0);
   const [problem, setProblem] = useState<PhotoPickerProblem | null>(null);
 
-  async function pickPhotos(source: PhotoSource) {
+  // The form can change while photos are imported, so the result goes to the latest callback.
+  const onPickRef = useRef(onPick);
+  useEffect(() => {
+    onPickRef.current = onPick;
+  });
+
+  async function pickPhotos(origin: PhotoOrigin) {
     if (maxCount < 1 || importingCount > 0) return;
     setProblem(null);
-    if (source === "camera" && (await camera.requestPermission()) !== "granted") {
+    if (origin === "camera" && (await camera.requestPermission()) !== "granted") {
       return setProblem({ type: "cameraDenied" });
     }
-    const result = await launchPicker(source, maxCount).catch(() => null);
+    const result = await launchPicker(origin, maxCount).catch(() => null);
     if (!result) return setProblem({ type: "unavailable" });
     if (result.canceled) return;
 
@@ -55,7 +61,7 @@ export function usePhotoPicker({ maxCount = 1, onPick }: PhotoPickerOptions) {
     const { photos, ...skippedCounts } = await importPhotos(assets, session, photoFiles);
     setImportingCount(0);
     if (photos.length < assets.length) setProblem({ type: "skipped", ...skippedCounts });
-    if (photos.length > 0) onPick(photos);
+    if (photos.length > 0) onPickRef.current(photos);
   }
 
   return { pickPhotos, importingCount, problem, dismissProblem: () => setProblem(null) };

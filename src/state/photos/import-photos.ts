@@ -2,22 +2,20 @@ import { randomUUID } from "expo-crypto";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import type { ImagePickerAsset } from "expo-image-picker";
 
+import { LIMITS } from "@/api/limits";
 import type { PhotoFileService } from "@/platform/platform-services";
 import type { UserSession } from "@/state/session/user-session";
 
 import type { LocalPhoto } from "./local-photo";
 import { registerPhotoFile } from "./photo-cleanup";
 
-export const MAX_PHOTO_MEGABYTES = 15;
-const MAX_PHOTO_BYTES = MAX_PHOTO_MEGABYTES * 1024 * 1024;
-const MAX_EDGE_PIXELS = 2048;
 const JPEG_QUALITY = 0.85;
 
 /** Always re-encodes, which converts HEIC, applies the orientation and drops the metadata. */
 async function resizeToJpeg(sourceUri: string) {
   const context = ImageManipulator.manipulate(sourceUri, {
-    maxWidth: MAX_EDGE_PIXELS,
-    maxHeight: MAX_EDGE_PIXELS,
+    maxWidth: LIMITS.photoLongEdgePixels,
+    maxHeight: LIMITS.photoLongEdgePixels,
   });
   try {
     const image = await context.renderAsync();
@@ -42,7 +40,7 @@ export async function importPhotos(
   // One at a time: each decoded image takes tens of megabytes.
   for (const asset of assets) {
     try {
-      if ((asset.fileSize ?? (await photoFiles.getByteCount(asset.uri))) > MAX_PHOTO_BYTES) {
+      if ((asset.fileSize ?? (await photoFiles.getByteCount(asset.uri))) > LIMITS.photoMaxBytes) {
         tooLargeCount += 1;
         continue;
       }

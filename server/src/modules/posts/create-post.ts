@@ -22,7 +22,7 @@ import { emitPostEvent } from "./audience.ts";
 import { selectPostFields, toPost } from "./queries.ts";
 import type { CreatedPost, CreatePost } from "./schemas.ts";
 
-const STORY_LIFETIME_HOURS = 24;
+export const STORY_LIFETIME_HOURS = 24;
 
 export type Author = Pick<Session, "user" | "viewer">;
 

@@ -74,14 +74,11 @@ export function selectPosts(executor: QueryExecutor, viewer: SqlViewer) {
 
 export type PostRow = Awaited<ReturnType<typeof selectPosts>>[number];
 
-export function toPost(context: Context, row: PostRow): Post {
+export function toPostAttachments(
+  context: Context,
+  row: Pick<PostRow, "photos" | "photoDescriptions" | "geckos">,
+): Pick<Post, "photos" | "geckos"> {
   return {
-    id: row.id,
-    kind: row.kind,
-    authorId: row.authorId,
-    author: toKeeper(context, row.author),
-    text: row.text,
-    mentions: row.mentions,
     photos: row.photos.map((media, index) => ({
       ...toPhoto(context, media),
       description: row.photoDescriptions[index] ?? "",
@@ -90,6 +87,18 @@ export function toPost(context: Context, row: PostRow): Post {
       ...gecko,
       coverPhoto: toOptionalPhoto(context, gecko.coverPhoto),
     })),
+  };
+}
+
+export function toPost(context: Context, row: PostRow): Post {
+  return {
+    id: row.id,
+    kind: row.kind,
+    authorId: row.authorId,
+    author: toKeeper(context, row.author),
+    text: row.text,
+    mentions: row.mentions,
+    ...toPostAttachments(context, row),
     likeCount: row.likeCount,
     commentCount: row.commentCount,
     isLiked: row.isLiked,

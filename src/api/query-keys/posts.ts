@@ -1,0 +1,16 @@
+const lists = ["posts", "list"] as const;
+const details = ["posts", "detail"] as const;
+
+export const postKeys = {
+  /** The prefix of every paged list of posts. Likes, edits and deletions reach all of them. */
+  lists,
+  feed: [...lists, "feed"],
+  saved: [...lists, "saved"],
+  userPosts: (userId: string) => [...lists, "user", userId],
+  geckoPosts: (geckoId: string) => [...lists, "gecko", geckoId],
+  hashtagPosts: (tag: string) => [...lists, "hashtag", tag],
+  details,
+  detail: (postId: string) => [...details, postId],
+  likers: (postId: string) => ["posts", "likers", postId],
+  toggleMutation: ["posts", "toggle"],
+} as const;

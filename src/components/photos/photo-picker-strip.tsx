@@ -1,0 +1,179 @@
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+
+import { LIMITS } from "@/api/limits";
+import { ActionSheet, type ActionSheetItem } from "@/components/ui/action-sheet";
+import { Chip, ChipGroup } from "@/components/ui/chip";
+import { FieldError } from "@/components/ui/field-error";
+import { Icon } from "@/components/ui/icon";
+import { Pressable } from "@/components/ui/pressable";
+import { Spinner } from "@/components/ui/spinner";
+import { Text } from "@/components/ui/text";
+import { radii, screenPadding, spacing } from "@/constants/theme";
+import { usePhotoPicker } from "@/hooks/photos/use-photo-picker";
+import { createStyles } from "@/hooks/use-theme";
+import type { LocalPhoto } from "@/state/photos/local-photo";
+
+import { PhotoPickerNotice } from "./photo-picker-notice";
+import { getPickerPhotoId, PickerPhotoTile, type PickerPhoto } from "./picker-photo-tile";
+
+export type { PickerPhoto };
+
+const TILE_SIZES = { regular: { width: 150, height: 188 }, compact: { width: 104, height: 104 } };
+
+type PhotoPickerStripProps<Item> = {
+  photos: readonly Item[];
+  onChange: (photos: (Item | { local: LocalPhoto })[]) => void;
+  maxCount?: number;
+  size?: keyof typeof TILE_SIZES;
+  /** Marks the first photo as the cover. */
+  hasCover?: boolean;
+  error?: string | null;
+  /** Drawn over the bottom of a photo. */
+  renderFooter?: (photo: Item, index: number) => ReactNode;
+};
+
+/** Adds, reorders and removes a form's photos. It expects a parent with the screen's padding. */
+export function PhotoPickerStrip<Item extends PickerPhoto>({
+  photos,
+  onChange,
+  maxCount = LIMITS.photoMaxCount,
+  size = "regular",
+  hasCover = false,
+  error,
+  renderFooter,
+}: PhotoPickerStripProps<Item>) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [menu, setMenu] = useState({ isOpen: false, index: 0 });
+  const picker = usePhotoPicker({
+    maxCount: maxCount - photos.length,
+    onPick: (pickedPhotos) => onChange([...photos, ...pickedPhotos.map((local) => ({ local }))]),
+  });
+  const tileSize = TILE_SIZES[size];
+  const canAdd = photos.length < maxCount && picker.importingCount === 0;
+
+  const removePhoto = (index: number) => onChange(photos.filter((_, other) => other !== index));
+
+  function movePhoto(toIndex: number) {
+    const reorderedPhotos = [...photos];
+    reorderedPhotos.splice(toIndex, 0, ...reorderedPhotos.splice(menu.index, 1));
+    onChange(reorderedPhotos);
+  }
+
+  const menuItems: (ActionSheetItem | false)[] = [
+    menu.index > 0 && {
+      label: t(hasCover ? "photoPicker.makeCover" : "photoPicker.moveFirst"),
+      icon: "star",
+      onPress: () => movePhoto(0),
+    },
+    menu.index > 1 && {
+      label: t("photoPicker.moveEarlier"),
+      icon: "arrowLeft",
+      onPress: () => movePhoto(menu.index - 1),
+    },
+    menu.index < photos.length - 1 && {
+      label: t("photoPicker.moveLater"),
+      icon: "arrowRight",
+      onPress: () => movePhoto(menu.index + 1),
+    },
+    {
+      label: t("common.remove"),
+      icon: "delete",
+      isDestructive: true,
+      onPress: () => removePhoto(menu.index),
+    },
+  ];
+
+  return (
+    <View style={styles.container}>
+      {photos.length + picker.importingCount === 0 ? (
+        <Pressable
+          aria-label={t("photoPicker.addPhotos")}
+          style={[styles.emptyTile, { minHeight: tileSize.height }]}
+          onPress={() => picker.pickPhotos("gallery")}
+        >
+          <Icon name="addPhoto" size={28} color="accent" />
+          <Text variant="headline" color="accent" align="center">
+            {t("photoPicker.addPhotos")}
+          </Text>
+        </Pressable>
+      ) : (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.scroller}
+          contentContainerStyle={styles.tiles}
+        >
+          {photos.map((photo, index) => (
+            <PickerPhotoTile
+              key={getPickerPhotoId(photo)}
+              photo={photo}
+              position={index + 1}
+              total={photos.length}
+              isCover={hasCover && index === 0}
+              size={tileSize}
+              footer={renderFooter?.(photo, index)}
+              onOpenMenu={() => setMenu({ isOpen: true, index })}
+              onRemove={() => removePhoto(index)}
+            />
+          ))}
+          {Array.from({ length: picker.importingCount }, (_, index) => (
+            <View key={index} style={[styles.importingTile, tileSize]}>
+              <Spinner />
+            </View>
+          ))}
+        </ScrollView>
+      )}
+      <ChipGroup style={styles.controls}>
+        {(["camera", "gallery"] as const).map((origin) => (
+          <Chip
+            key={origin}
+            icon={origin}
+            label={t(`photoPicker.${origin}`)}
+            isDisabled={!canAdd}
+            onPress={() => picker.pickPhotos(origin)}
+          />
+        ))}
+        <Text variant="caption" color="textSecondary" align="right" style={styles.count}>
+          {t("photoPicker.count", { count: photos.length, limit: maxCount })}
+        </Text>
+      </ChipGroup>
+      <FieldError message={error} />
+      <PhotoPickerNotice picker={picker} />
+      <ActionSheet
+        isOpen={menu.isOpen}
+        title={t("ui.photoPosition", { position: menu.index + 1, total: photos.length })}
+        items={menuItems.filter((item) => item !== false)}
+        onClose={() => setMenu({ ...menu, isOpen: false })}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  container: { gap: spacing.md },
+  scroller: { flexGrow: 0, marginHorizontal: -screenPadding },
+  tiles: { gap: 10, paddingHorizontal: screenPadding },
+  emptyTile: {
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.xs,
+    padding: spacing.md,
+    borderRadius: radii.medium,
+    borderWidth: 1.5,
+    borderStyle: "dashed",
+    borderColor: colors.accent,
+    backgroundColor: colors.accentSurface,
+  },
+  importingTile: {
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.medium,
+    backgroundColor: colors.surfaceMuted,
+  },
+  controls: { alignItems: "center" },
+  count: { flexGrow: 1 },
+}));

@@ -1,0 +1,101 @@
+import { router } from "expo-router";
+import { memo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import type { Schemas } from "@/api/types";
+import { ModerationBadge } from "@/components/safety/moderation-badge";
+import { Card } from "@/components/ui/card";
+import { IconButton } from "@/components/ui/icon-button";
+import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
+import { radii, spacing } from "@/constants/theme";
+import { useFormatters } from "@/hooks/use-formatters";
+
+import { PostActionBar } from "./post-action-bar";
+import { PostAuthor } from "./post-author";
+import { PostMenu } from "./post-menu";
+import { PostPhotos } from "./post-photos";
+import { PostTags } from "./post-tags";
+import { RichText } from "./rich-text";
+
+type PostCardProps = { post: Schemas["Post"] & { isNearby?: boolean } };
+
+/** A list row with its own outer margins. It renders again only when its `post` object changes. */
+export const PostCard = memo(function PostCard({ post }: PostCardProps) {
+  const { t } = useTranslation();
+  const { formatRelativeTime } = useFormatters();
+  // Undefined until the first opening, so that rows in a long list mount no menu.
+  const [isMenuOpen, setIsMenuOpen] = useState<boolean>();
+  const hasCaption = post.text !== "" || post.geckos.length > 0 || post.hidden;
+
+  return (
+    <Card role="article" isPadded={false} style={postCardStyles.card}>
+      <PostAuthor
+        author={post.author}
+        details={[
+          post.isNearby && !post.author.isFollowing && t("posts.nearby"),
+          formatRelativeTime(post.createdAt),
+          post.editedAt && t("posts.edited"),
+        ]}
+        trailing={
+          <IconButton
+            icon="more"
+            label={t("posts.options", { name: post.author.displayName })}
+            onPress={() => setIsMenuOpen(true)}
+          />
+        }
+        style={postCardStyles.header}
+      />
+      <PostPhotos post={post} />
+      <View style={postCardStyles.actions}>
+        <PostActionBar post={post} onComment={() => router.push(`/posts/${post.id}`)} />
+      </View>
+      {hasCaption && (
+        <View style={postCardStyles.caption}>
+          <ModerationBadge state={post} />
+          {post.text !== "" && <RichText isFoldable text={post.text} mentions={post.mentions} />}
+          <PostTags geckos={post.geckos} />
+        </View>
+      )}
+      {isMenuOpen !== undefined && (
+        <PostMenu post={post} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
+      )}
+    </Card>
+  );
+});
+
+export function PostCardSkeleton() {
+  return (
+    <SkeletonGroup>
+      {[0, 1].map((index) => (
+        <Card key={index} isPadded={false} style={postCardStyles.card}>
+          <View style={styles.skeletonHeader}>
+            <Skeleton width={38} height={38} radius={radii.pill} />
+            <View style={styles.skeletonLines}>
+              <Skeleton width="45%" />
+              <Skeleton width="30%" height={10} />
+            </View>
+          </View>
+          <Skeleton aspectRatio={1.15} radius={0} />
+          <View style={styles.skeletonCaption}>
+            <Skeleton width="90%" />
+            <Skeleton width="55%" />
+          </View>
+        </Card>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
+export const postCardStyles = StyleSheet.create({
+  card: { marginHorizontal: spacing.md, marginBottom: spacing.md },
+  header: { paddingLeft: spacing.md, paddingRight: spacing.xs, paddingVertical: 7 },
+  actions: { paddingHorizontal: 14 },
+  caption: { gap: spacing.sm, paddingHorizontal: 14, paddingBottom: 14 },
+});
+
+const styles = StyleSheet.create({
+  skeletonHeader: { flexDirection: "row", alignItems: "center", gap: 10, padding: 10 },
+  skeletonLines: { flex: 1, gap: spacing.sm },
+  skeletonCaption: { gap: 10, padding: spacing.lg },
+});
