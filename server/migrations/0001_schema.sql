@@ -362,6 +362,10 @@ CREATE INDEX "geckos_public_id_code_index" ON "geckos" USING btree ((lower("id_c
           and "geckos"."visibility" = 'public' and not "geckos"."hidden";--> statement-breakpoint
 CREATE INDEX "geckos_sire_index" ON "geckos" USING btree ("sire_id");--> statement-breakpoint
 CREATE INDEX "geckos_dam_index" ON "geckos" USING btree ("dam_id");--> statement-breakpoint
+CREATE INDEX "geckos_search_index" ON "geckos" USING gin (text_bigrams("search_text"));--> statement-breakpoint
+CREATE INDEX "geckos_traits_index" ON "geckos" USING gin (array_append("traits", "morph"));--> statement-breakpoint
+CREATE INDEX "geckos_newest_index" ON "geckos" USING btree ("created_at","id") WHERE "geckos"."visibility" = 'public';--> statement-breakpoint
+CREATE INDEX "geckos_listed_index" ON "geckos" USING btree ("listed_at") WHERE "geckos"."listed_at" is not null;--> statement-breakpoint
 CREATE INDEX "imports_owner_index" ON "imports" USING btree ("owner_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "parent_links_role_unique" ON "parent_links" USING btree ("child_id","role") WHERE "parent_links"."state" <> 'rejected';--> statement-breakpoint
 CREATE INDEX "parent_links_child_index" ON "parent_links" USING btree ("child_id");--> statement-breakpoint
@@ -394,6 +398,8 @@ CREATE INDEX "post_hashtags_created_index" ON "post_hashtags" USING btree ("crea
 CREATE INDEX "post_likes_post_index" ON "post_likes" USING btree ("post_id","created_at","user_id");--> statement-breakpoint
 CREATE INDEX "posts_author_index" ON "posts" USING btree ("author_id","kind","created_at","id");--> statement-breakpoint
 CREATE INDEX "posts_geo_cell_index" ON "posts" USING btree ("geo_cell","created_at","id") WHERE "posts"."kind" = 'post' and "posts"."geo_cell" is not null;--> statement-breakpoint
+CREATE INDEX "posts_newest_index" ON "posts" USING btree ("created_at","id") WHERE "posts"."kind" = 'post';--> statement-breakpoint
+CREATE INDEX "posts_search_index" ON "posts" USING gin (text_bigrams("search_text"));--> statement-breakpoint
 CREATE INDEX "posts_gecko_index" ON "posts" USING gin ("gecko_ids") WHERE "posts"."gecko_ids" <> '{}';--> statement-breakpoint
 CREATE INDEX "posts_story_expiry_index" ON "posts" USING btree ("expires_at") WHERE "posts"."kind" = 'story';--> statement-breakpoint
 CREATE INDEX "saved_posts_user_index" ON "saved_posts" USING btree ("user_id","created_at","post_id");--> statement-breakpoint

@@ -68,6 +68,15 @@ export const geckos = pgTable(
       ),
     index("geckos_sire_index").on(table.sireId),
     index("geckos_dam_index").on(table.damId),
+    // Not partial: the planner keeps statistics only for the expressions of full indexes.
+    index("geckos_search_index").using("gin", sql`text_bigrams(${table.searchText})`),
+    index("geckos_traits_index").using("gin", sql`array_append(${table.traits}, ${table.morph})`),
+    index("geckos_newest_index")
+      .on(table.createdAt, table.id)
+      .where(sql`${table.visibility} = 'public'`),
+    index("geckos_listed_index")
+      .on(table.listedAt)
+      .where(sql`${table.listedAt} is not null`),
   ],
 );
 

@@ -38,6 +38,10 @@ export const posts = pgTable(
     index("posts_geo_cell_index")
       .on(table.geoCell, table.createdAt, table.id)
       .where(sql`${table.kind} = 'post' and ${table.geoCell} is not null`),
+    index("posts_newest_index")
+      .on(table.createdAt, table.id)
+      .where(sql`${table.kind} = 'post'`),
+    index("posts_search_index").using("gin", sql`text_bigrams(${table.searchText})`),
     index("posts_gecko_index")
       .using("gin", table.geckoIds)
       .where(sql`${table.geckoIds} <> '{}'`),

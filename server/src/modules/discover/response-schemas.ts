@@ -1,7 +1,14 @@
 import { z } from "zod";
+import { geckoSummarySchema } from "../geckos/schemas.ts";
 import { keeperSchema } from "../users/schemas.ts";
 
 const distanceSchema = z.int().nullable().meta({ description: "Rounded to 10 km." });
+
+export const discoveredGeckoSchema = z
+  .object({ ...geckoSummarySchema.shape, distanceKm: distanceSchema })
+  .meta({ id: "DiscoveredGecko" });
+
+export type DiscoveredGecko = z.output<typeof discoveredGeckoSchema>;
 
 export const discoveredKeeperSchema = z
   .object({
@@ -35,3 +42,14 @@ export const keeperMapSchema = z
   .meta({ id: "KeeperMap" });
 
 export type KeeperMap = z.output<typeof keeperMapSchema>;
+
+export const browseSectionsSchema = z
+  .object({
+    nearbyKeepers: z.array(discoveredKeeperSchema),
+    breedingGeckos: z.array(discoveredGeckoSchema),
+    countries: z.array(z.object({ country: z.string(), keeperCount: z.int() })),
+    hashtags: z.array(z.string()),
+  })
+  .meta({ id: "BrowseSections" });
+
+export type BrowseSections = z.output<typeof browseSectionsSchema>;

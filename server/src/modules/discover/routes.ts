@@ -2,16 +2,30 @@ import { z } from "zod";
 import type { UserRow } from "../../db/schema/users.ts";
 import { addRoute, type Api } from "../../http/add-route.ts";
 import { createPageSchema } from "../../http/pagination.ts";
+import { postPageSchema } from "../posts/schemas.ts";
 import { keeperSchema } from "../users/schemas.ts";
+import { getBrowseSections } from "./browse.ts";
+import { countGeckos, searchGeckos } from "./geckos.ts";
 import { lookUpKeepers } from "./keeper-lookup.ts";
-import { searchKeepers } from "./keepers.ts";
+import { countKeepers, searchKeepers } from "./keepers.ts";
 import { getKeeperMap } from "./map.ts";
+import { searchPosts } from "./posts.ts";
 import {
+  countQuerySchema,
   keeperLookupQuerySchema,
   keeperPageQuerySchema,
   mapQuerySchema,
+  originQuerySchema,
+  postPageQuerySchema,
+  searchPageQuerySchema,
 } from "./request-schemas.ts";
-import { discoveredKeeperSchema, keeperMapSchema } from "./response-schemas.ts";
+import {
+  browseSectionsSchema,
+  discoveredGeckoSchema,
+  discoveredKeeperSchema,
+  keeperMapSchema,
+  resultCountSchema,
+} from "./response-schemas.ts";
 import { suggestKeepers } from "./suggestions.ts";
 
 function applyDefaultOrigin<Query extends { origin?: string }>(
@@ -24,6 +38,18 @@ function applyDefaultOrigin<Query extends { origin?: string }>(
 export function addDiscoverRoutes(api: Api): void {
   addRoute(api, {
     method: "get",
+    path: "/discover/geckos",
+    operationId: "searchGeckos",
+    summary: "The public geckos of discoverable keepers",
+    access: "authenticated",
+    request: { query: searchPageQuerySchema },
+    response: createPageSchema(discoveredGeckoSchema),
+    handle: ({ context, viewer, user, query }) =>
+      searchGeckos(context, viewer, applyDefaultOrigin(query, user)),
+  });
+
+  addRoute(api, {
+    method: "get",
     path: "/discover/keepers",
     operationId: "searchKeepers",
     summary: "Discoverable keepers; gecko filters select those who keep such a gecko",
@@ -32,6 +58,44 @@ export function addDiscoverRoutes(api: Api): void {
     response: createPageSchema(discoveredKeeperSchema),
     handle: ({ context, viewer, user, query }) =>
       searchKeepers(context, viewer, applyDefaultOrigin(query, user)),
+  });
+
+  addRoute(api, {
+    method: "get",
+    path: "/discover/posts",
+    operationId: "searchPosts",
+    summary: "The posts of discoverable keepers worldwide, newest first",
+    access: "authenticated",
+    request: { query: postPageQuerySchema },
+    response: postPageSchema,
+    handle: ({ context, viewer, user, query }) =>
+      searchPosts(context, viewer, applyDefaultOrigin(query, user)),
+  });
+
+  addRoute(api, {
+    method: "get",
+    path: "/discover/count",
+    operationId: "countSearchResults",
+    summary: "The number of geckos or keepers that a search finds, up to 1,000",
+    access: "authenticated",
+    request: { query: countQuerySchema },
+    response: resultCountSchema,
+    handle({ context, viewer, user, query }) {
+      const countResults = query.segment === "geckos" ? countGeckos : countKeepers;
+      return countResults(context, viewer, applyDefaultOrigin(query, user));
+    },
+  });
+
+  addRoute(api, {
+    method: "get",
+    path: "/discover/browse",
+    operationId: "getBrowseSections",
+    summary: "What Discover shows before any search",
+    access: "authenticated",
+    request: { query: originQuerySchema },
+    response: browseSectionsSchema,
+    handle: ({ context, viewer, user, query }) =>
+      getBrowseSections(context, viewer, applyDefaultOrigin(query, user).origin),
   });
 
   addRoute(api, {

@@ -3,6 +3,7 @@ import type { Context } from "../../context.ts";
 import { posts } from "../../db/schema/posts.ts";
 import { users, type UserRow } from "../../db/schema/users.ts";
 import { NEARBY_RADIUS_KM } from "../geo/geo-cell.ts";
+import { isRegularPost } from "../posts/queries.ts";
 import { isFollowing } from "../users/summary.ts";
 import type { Viewer } from "../visibility/viewer.ts";
 import { canDiscoverUser, canSeePost } from "../visibility/visibility.ts";
@@ -33,7 +34,7 @@ async function findRecentAuthorIds(context: Context, viewer: Viewer) {
     .select({ id: posts.authorId })
     .from(posts)
     .innerJoin(users, eq(users.id, posts.authorId))
-    .where(and(eq(posts.kind, "post"), canSeePost(viewer), isSuggestible(viewer)))
+    .where(and(isRegularPost, canSeePost(viewer), isSuggestible(viewer)))
     .orderBy(desc(posts.createdAt), desc(posts.id))
     .limit(RECENT_POST_LIMIT);
   return rows.map(({ id }) => id);
