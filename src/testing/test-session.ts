@@ -22,7 +22,7 @@ notifyManager.setScheduler(queueMicrotask);
 
 afterEach(async () => {
   await cleanup();
-  for (const store of sessionStores.splice(0)) await store.getState().endSession("expired");
+  for (const store of sessionStores.splice(0)) await store.getState().expireSession();
   jest.useRealTimers();
   onlineManager.setOnline(true);
   focusManager.setFocused(undefined);

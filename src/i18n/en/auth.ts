@@ -1,6 +1,7 @@
 export default {
   shell: {
     tabs: { feed: "Feed", geckos: "Geckos", discover: "Discover", messages: "Messages", me: "Me" },
+    goToFeed: "Go to Feed",
     discard: {
       title: "Discard your changes?",
       message: "What you entered here won’t be saved.",
@@ -26,7 +27,6 @@ export default {
     accountDeleted: "Your account has been deleted. Your data will be erased within 30 days.",
   },
   profileForm: {
-    setupTitle: "Your profile",
     editTitle: "Edit profile",
     welcome: "Welcome to Crestkin",
     intro: "This is how other keepers will know you. You can change it any time.",
@@ -63,7 +63,6 @@ export default {
     termsRequired: "Accept the Terms and Community rules to continue.",
     start: "Start keeping",
     otherAccount: "Use another account",
-    saved: "Profile saved",
   },
   errors: {
     unknown: "Something went wrong. Please try again.",

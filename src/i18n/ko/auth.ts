@@ -1,6 +1,7 @@
 export default {
   shell: {
     tabs: { feed: "피드", geckos: "게코", discover: "둘러보기", messages: "메시지", me: "내 정보" },
+    goToFeed: "피드로 이동",
     discard: {
       title: "변경 사항을 버릴까요?",
       message: "입력한 내용이 저장되지 않아요.",
@@ -25,7 +26,6 @@ export default {
     accountDeleted: "계정이 삭제되었어요. 데이터는 30일 안에 모두 지워져요.",
   },
   profileForm: {
-    setupTitle: "내 프로필",
     editTitle: "프로필 편집",
     welcome: "Crestkin에 오신 것을 환영해요",
     intro: "다른 사육자에게 보이는 정보예요. 언제든지 바꿀 수 있어요.",
@@ -62,7 +62,6 @@ export default {
     termsRequired: "계속하려면 이용약관과 커뮤니티 규칙에 동의해 주세요.",
     start: "시작하기",
     otherAccount: "다른 계정 사용",
-    saved: "프로필을 저장했어요",
   },
   errors: {
     unknown: "문제가 발생했어요. 다시 시도해 주세요.",

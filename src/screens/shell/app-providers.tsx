@@ -16,6 +16,7 @@ import { SessionStoreContext } from "@/state/session/session-context";
 import { createSessionStore } from "@/state/session/session-store";
 
 import { LiveUpdates } from "./live-updates";
+import { LocalNotifications } from "./local-notifications";
 import { UserSessionProvider } from "./user-session-provider";
 
 function CurrentUserRefresh() {
@@ -35,6 +36,7 @@ function SessionScope({ children }: { children: ReactNode }) {
       <CurrentUserRefresh />
       {isSignedIn && <LiveUpdates />}
       {children}
+      {isSignedIn && <LocalNotifications />}
     </UserSessionProvider>
   );
 }

@@ -1,13 +1,20 @@
 import { useTranslation } from "react-i18next";
 
+import { useUnreadMessageCount } from "@/hooks/messages/use-unread-message-count";
 import { useTheme } from "@/hooks/use-theme";
 import { usePlatformServices } from "@/platform/platform-context";
 import type { TabDefinition } from "@/platform/view-types";
+
+function formatBadge(count: number): string | undefined {
+  if (count === 0) return undefined;
+  return count > 99 ? "99+" : String(count);
+}
 
 export function AppTabs() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { TabNavigator } = usePlatformServices().navigation;
+  const unreadMessageCount = useUnreadMessageCount();
 
   const tabs: TabDefinition[] = [
     {
@@ -29,6 +36,7 @@ export function AppTabs() {
       name: "messages",
       label: t("shell.tabs.messages"),
       icon: { ios: "message", iosSelected: "message.fill", android: "chat_bubble" },
+      badge: formatBadge(unreadMessageCount),
     },
     {
       name: "me",

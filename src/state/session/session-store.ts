@@ -18,8 +18,10 @@ export type SessionState = {
   endReason: SessionEndReason | null;
   restoreSession: () => Promise<void>;
   startSession: (token: string, user: CurrentUser) => Promise<void>;
-  /** "expired" keeps the user's queue and drafts for their next sign-in; the others erase them. */
-  endSession: (reason: SessionEndReason) => Promise<void>;
+  /** Keeps the user's queue and drafts for their next sign-in. */
+  expireSession: () => Promise<void>;
+  /** Also erases the user's data from the device, even if `session` has expired meanwhile. */
+  endSession: (session: UserSession, reason: "signedOut" | "accountDeleted") => Promise<void>;
 };
 
 export type SessionStore = StoreApi<SessionState>;
@@ -36,7 +38,7 @@ export function createSessionStore(services: PlatformServices): SessionStore {
       const { signal } = sessionController;
       // A late 401 for an earlier session's token must not end the current session.
       const onUnauthorized = () => {
-        if (!signal.aborted) void get().endSession("expired");
+        if (!signal.aborted) void get().expireSession();
       };
       const session = createUserSession({ token, user, photoFiles, signal, onUnauthorized });
       writeJson(deviceStorage, SIGNED_IN_USER_KEY, user);
@@ -52,6 +54,13 @@ export function createSessionStore(services: PlatformServices): SessionStore {
       if (storedUser) return storedUser;
       const credentials = { token, onUnauthorized: () => void tokenStore.deleteToken() };
       return unwrapResponse(createApiClient({ credentials }).GET("/me"));
+    }
+
+    async function closeSession(endReason: SessionEndReason) {
+      sessionController.abort();
+      deviceStorage.remove(SIGNED_IN_USER_KEY);
+      set({ session: null, endReason });
+      await Promise.all([tokenStore.deleteToken(), notifications.clearNotifications()]);
     }
 
     async function eraseUserData({ userId, storage }: UserSession) {
@@ -81,17 +90,11 @@ export function createSessionStore(services: PlatformServices): SessionStore {
         openSession(token, user);
       },
 
-      async endSession(reason) {
-        const { session } = get();
-        if (!session) return;
-        sessionController.abort();
-        deviceStorage.remove(SIGNED_IN_USER_KEY);
-        set({ session: null, endReason: reason });
-        await Promise.all([
-          tokenStore.deleteToken(),
-          notifications.clearNotifications(),
-          reason === "expired" ? undefined : eraseUserData(session),
-        ]).catch(reportError);
+      expireSession: () => closeSession("expired").catch(reportError),
+
+      async endSession(session, reason) {
+        await closeSession(reason).catch(reportError);
+        await eraseUserData(session).catch(reportError);
       },
     };
   });

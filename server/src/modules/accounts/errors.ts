@@ -1,1 +1,3 @@
-export const ACCOUNT_ERRORS = {} as const;
+export const ACCOUNT_ERRORS = {
+  handle_mismatch: 422,
+} as const;
