@@ -2,8 +2,11 @@ import { Logger as WorkerLogger, parseCronItems, run, type RunnerOptions } from 
 import type { Context } from "../context.ts";
 import { createPool } from "../db/database.ts";
 import { ACCOUNT_JOBS } from "../modules/accounts/jobs.ts";
+import { deleteExpiredActivityJob } from "../modules/activity/jobs.ts";
 import { deleteExpiredSignInsJob } from "../modules/auth/jobs.ts";
 import { deleteAbandonedUploadsJob, deleteUnusedMediaJob } from "../modules/media/jobs.ts";
+import { eraseReportEvidenceJob } from "../modules/moderation/jobs.ts";
+import { deleteOldStoriesJob } from "../modules/stories/jobs.ts";
 import type { Job } from "./job.ts";
 
 const WORKER_CONCURRENCY = 2;
@@ -12,6 +15,9 @@ const JOBS: Job[] = [
   deleteExpiredSignInsJob,
   deleteUnusedMediaJob,
   deleteAbandonedUploadsJob,
+  deleteOldStoriesJob,
+  deleteExpiredActivityJob,
+  eraseReportEvidenceJob,
   ...ACCOUNT_JOBS,
 ];
 

@@ -1,4 +1,22 @@
 export default {
-  stories: {},
+  stories: {
+    title: "Stories",
+    yourStory: "Your story",
+    add: "Add to your story",
+    sending: "Sending…",
+    unseenLabel: "Story by {{handle}}, new",
+    seenLabel: "Story by {{handle}}, seen",
+    openProfile: "Open {{handle}}’s profile",
+    pause: "Pause",
+    play: "Play",
+    photoError: "Couldn’t load this photo.",
+    replyTo: "Reply to {{handle}}…",
+    replyQueued: "Your reply is on its way to {{handle}}.",
+    delete: "Delete story",
+    deleteTitle: "Delete this story?",
+    deleteMessage: "All of its photos will be removed for everyone.",
+    endedTitle: "This story has ended",
+    endedMessage: "Stories last for 24 hours.",
+  },
   errors: {},
 } as const;

@@ -1,4 +1,22 @@
 export default {
-  stories: {},
+  stories: {
+    title: "스토리",
+    yourStory: "내 스토리",
+    add: "내 스토리에 추가",
+    sending: "보내는 중…",
+    unseenLabel: "{{handle}}님의 새 스토리",
+    seenLabel: "{{handle}}님의 스토리, 확인함",
+    openProfile: "{{handle}}님의 프로필 열기",
+    pause: "일시 정지",
+    play: "재생",
+    photoError: "사진을 불러오지 못했어요.",
+    replyTo: "{{handle}}님에게 답장…",
+    replyQueued: "{{handle}}님에게 답장을 보내고 있어요.",
+    delete: "스토리 삭제",
+    deleteTitle: "이 스토리를 삭제할까요?",
+    deleteMessage: "스토리의 모든 사진이 모두에게서 사라져요.",
+    endedTitle: "종료된 스토리예요",
+    endedMessage: "스토리는 24시간 동안만 보여요.",
+  },
   errors: {},
 } as const;

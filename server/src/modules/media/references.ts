@@ -1,6 +1,7 @@
 import { sql, type SQL } from "drizzle-orm";
 import { geckos } from "../../db/schema/geckos.ts";
 import { media } from "../../db/schema/media.ts";
+import { messages } from "../../db/schema/messages.ts";
 import { reports } from "../../db/schema/moderation.ts";
 import { posts } from "../../db/schema/posts.ts";
 import { users } from "../../db/schema/users.ts";
@@ -13,5 +14,7 @@ export const isMediaUnused: SQL = sql`(
     where ${posts.authorId} = ${media.ownerId} and ${media.key} = any(${posts.photoKeys}))
   and not exists (select from ${geckos}
     where ${geckos.ownerId} = ${media.ownerId} and ${media.key} = any(${geckos.photoKeys}))
+  and not exists (select from ${messages}
+    where ${messages.senderId} = ${media.ownerId} and ${messages.photoKey} = ${media.key})
   and not exists (select from ${reports} where ${reports.photoKeys} @> array[${media.key}])
 )`;

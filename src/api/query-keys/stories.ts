@@ -1,0 +1,3 @@
+export const storyKeys = {
+  all: ["stories"] as const,
+};

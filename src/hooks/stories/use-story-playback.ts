@@ -1,0 +1,71 @@
+import { focusManager } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
+import { useEffect, useEffectEvent, useState, useSyncExternalStore } from "react";
+
+import { getStartFrameIndex, listFrames, type StoryGroup } from "@/state/story-groups";
+
+import { useRecordFrameView } from "./use-story-actions";
+
+export type StoryPlaybackOptions = {
+  group: StoryGroup;
+  /** False for the pages beside the current one, which are mounted for the swipe. */
+  isActive: boolean;
+  onNextKeeper: () => void;
+  onPreviousKeeper: () => void;
+};
+
+function useIsInForeground(): boolean {
+  return useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+}
+
+/** One keeper's frames: which one shows, and whether its five seconds are running. */
+export function useStoryPlayback({
+  group,
+  isActive,
+  onNextKeeper,
+  onPreviousKeeper,
+}: StoryPlaybackOptions) {
+  const recordFrameView = useRecordFrameView();
+  const isScreenFocused = useIsFocused();
+  const isInForeground = useIsInForeground();
+  const [selectedIndex, setSelectedIndex] = useState(() => getStartFrameIndex(group));
+  const [loadedFrameKey, setLoadedFrameKey] = useState<string | null>(null);
+  const [isPaused, setIsPaused] = useState(false);
+  const [isHeld, setIsHeld] = useState(false);
+  const [isReplying, setIsReplying] = useState(false);
+
+  const frames = listFrames(group);
+  // A story can be deleted or expire while it is on screen.
+  const frameIndex = Math.min(selectedIndex, frames.length - 1);
+  const frame = frames[frameIndex];
+  const frameKey = `${frame?.story.id}/${frame?.photoIndex}`;
+  const isShown = isActive && loadedFrameKey === frameKey;
+
+  const recordView = useEffectEvent(() => frame && recordFrameView(frame));
+  useEffect(() => {
+    if (isShown) recordView();
+  }, [isShown, frameKey]);
+
+  function showFrame(index: number) {
+    setIsPaused(false);
+    if (index < 0) onPreviousKeeper();
+    else if (index >= frames.length) onNextKeeper();
+    else setSelectedIndex(index);
+  }
+
+  return {
+    frame,
+    frameKey,
+    frameIndex,
+    frameCount: frames.length,
+    nextFrame: frames[frameIndex + 1],
+    isPaused,
+    isRunning: isShown && isScreenFocused && isInForeground && !isPaused && !isHeld && !isReplying,
+    setIsPaused,
+    setIsHeld,
+    setIsReplying,
+    handlePhotoLoad: () => setLoadedFrameKey(frameKey),
+    showNextFrame: () => showFrame(frameIndex + 1),
+    showPreviousFrame: () => showFrame(frameIndex - 1),
+  };
+}

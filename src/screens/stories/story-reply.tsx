@@ -1,0 +1,47 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
+
+import { LIMITS } from "@/api/limits";
+import type { Schemas } from "@/api/types";
+import { InputBar } from "@/components/ui/input-bar";
+import { useSendMessage } from "@/hooks/messages/use-send-message";
+import type { StoryFrame } from "@/state/story-groups";
+import { showToast } from "@/state/toast";
+
+type StoryReplyProps = {
+  author: Schemas["UserSummary"];
+  frame: StoryFrame;
+  /** True while the input has the focus or unsent text. */
+  onReplyingChange: (isReplying: boolean) => void;
+};
+
+export function StoryReply({ author, frame: { story, photo }, onReplyingChange }: StoryReplyProps) {
+  const { t } = useTranslation();
+  const sendMessage = useSendMessage();
+  const [text, setText] = useState("");
+
+  function sendReply() {
+    sendMessage({
+      recipient: author,
+      text: text.trim(),
+      subject: { type: "story", preview: { id: story.id, title: story.text, photo } },
+    });
+    setText("");
+    Keyboard.dismiss();
+    onReplyingChange(false);
+    showToast(t("stories.replyQueued", { handle: author.handle }));
+  }
+
+  return (
+    <InputBar
+      value={text}
+      onChangeText={setText}
+      onFocus={() => onReplyingChange(true)}
+      onEndEditing={({ nativeEvent }) => onReplyingChange(nativeEvent.text !== "")}
+      placeholder={t("stories.replyTo", { handle: author.handle })}
+      maxCharacters={LIMITS.messageTextMaxLength}
+      onSend={sendReply}
+    />
+  );
+}
