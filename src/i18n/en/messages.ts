@@ -1,7 +1,6 @@
 export default {
   messages: {
     newMessage: "New message",
-    searchConversations: "Search",
     emptyTitle: "No messages yet",
     emptyMessage: "Ask about a gecko, plan a pairing or just say hello.",
     noMatchesTitle: "No conversation found",
@@ -24,9 +23,6 @@ export default {
     chat: {
       placeholder: "Message",
       addPhoto: "Add a photo",
-      takePhoto: "Take a photo",
-      choosePhotos: "Choose from gallery",
-      removePhoto: "Remove photo {{position}}",
       viewProfile: "View profile",
       peerProfile: "{{name}}, view profile",
       copyText: "Copy text",

@@ -1,7 +1,6 @@
 export default {
   messages: {
     newMessage: "새 메시지",
-    searchConversations: "검색",
     emptyTitle: "아직 메시지가 없어요",
     emptyMessage: "게코에 대해 묻거나 페어링을 상의하고, 가볍게 인사도 건네 보세요.",
     noMatchesTitle: "대화를 찾지 못했어요",
@@ -23,9 +22,6 @@ export default {
     chat: {
       placeholder: "메시지",
       addPhoto: "사진 추가",
-      takePhoto: "사진 찍기",
-      choosePhotos: "갤러리에서 선택",
-      removePhoto: "{{position}}번째 사진 제거",
       viewProfile: "프로필 보기",
       peerProfile: "{{name}}, 프로필 보기",
       copyText: "텍스트 복사",

@@ -1,5 +1,5 @@
-import { ScrollView } from "react-native";
+import { ConversationsScreen } from "@/screens/messages/conversations-screen";
 
 export default function MessagesRoute() {
-  return <ScrollView contentInsetAdjustmentBehavior="automatic" />;
+  return <ConversationsScreen />;
 }

@@ -1,0 +1,99 @@
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { useEffect, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View, type ScrollViewProps } from "react-native";
+
+import type { PhotoSource } from "@/api/photo-source";
+import type { Schemas } from "@/api/types";
+import { IconButton } from "@/components/ui/icon-button";
+import { PageFooter } from "@/components/ui/paged-list";
+import { PhotoViewer } from "@/components/ui/photo-viewer";
+import { screenPadding, spacing } from "@/constants/theme";
+import type { ChatRow } from "@/hooks/messages/chat-rows";
+import type { Chat } from "@/hooks/messages/use-chat";
+
+import { MessageMenu } from "./message-menu";
+import { MessageRow, type MessageContent } from "./message-row";
+
+const scrollAnchoring = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
+
+function getRowType({ message, unsentItem }: ChatRow) {
+  return (message ?? unsentItem.operation.payload).photo ? "photo" : "text";
+}
+
+type MessageListProps = Pick<Chat, "rows" | "query"> & {
+  peer: Schemas["UserSummary"];
+  onBlocked: () => void;
+};
+
+export function MessageList({ rows, query, peer, onBlocked }: MessageListProps) {
+  const { t } = useTranslation();
+  const listRef = useRef<FlashListRef<ChatRow>>(null);
+  const [isFarFromEnd, setIsFarFromEnd] = useState(false);
+  const [menu, setMenu] = useState<{ content: MessageContent; isOpen: boolean } | null>(null);
+  const [openPhoto, setOpenPhoto] = useState<PhotoSource | null>(null);
+  const openMenu = (content: MessageContent) => setMenu({ content, isOpen: true });
+
+  // A received message leaves a reader of older history in place; writing one does not.
+  const lastUnsentId = rows.at(-1)?.unsentItem?.id;
+  useEffect(() => {
+    if (lastUnsentId) void listRef.current?.scrollToEnd({ animated: true });
+  }, [lastUnsentId]);
+
+  const handleScroll: ScrollViewProps["onScroll"] = ({ nativeEvent }) => {
+    const { contentSize, contentOffset, layoutMeasurement } = nativeEvent;
+    setIsFarFromEnd(contentSize.height - contentOffset.y > layoutMeasurement.height * 2);
+  };
+
+  return (
+    <View style={styles.container}>
+      <FlashList
+        ref={listRef}
+        data={rows}
+        keyExtractor={({ id }) => id}
+        getItemType={getRowType}
+        renderItem={({ item }) => (
+          <MessageRow
+            {...item}
+            peerName={peer.displayName}
+            onOpenMenu={openMenu}
+            onOpenPhoto={setOpenPhoto}
+          />
+        )}
+        maintainVisibleContentPosition={scrollAnchoring}
+        onStartReached={query.loadMore}
+        onStartReachedThreshold={1}
+        onScroll={handleScroll}
+        ListHeaderComponent={<PageFooter query={query} />}
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+      {isFarFromEnd && (
+        <IconButton
+          variant="floating"
+          icon="arrowDown"
+          label={t("messages.chat.scrollToLatest")}
+          style={styles.scrollButton}
+          onPress={() => listRef.current?.scrollToEnd({ animated: true })}
+        />
+      )}
+      {menu && (
+        <MessageMenu
+          {...menu}
+          peer={peer}
+          onClose={() => setMenu({ ...menu, isOpen: false })}
+          onOpenPhoto={setOpenPhoto}
+          onBlocked={onBlocked}
+        />
+      )}
+      {openPhoto && <PhotoViewer photos={[openPhoto]} onClose={() => setOpenPhoto(null)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  content: { paddingBottom: spacing.sm },
+  scrollButton: { position: "absolute", right: screenPadding, bottom: spacing.md },
+});

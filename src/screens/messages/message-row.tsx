@@ -1,0 +1,136 @@
+import { router } from "expo-router";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { getDisplayAspectRatio, type PhotoSource } from "@/api/photo-source";
+import type { Schemas } from "@/api/types";
+import { Photo } from "@/components/ui/photo";
+import { Pressable } from "@/components/ui/pressable";
+import { Text } from "@/components/ui/text";
+import { radii, screenPadding, spacing } from "@/constants/theme";
+import type { ChatRow } from "@/hooks/messages/chat-rows";
+import { useFormatters } from "@/hooks/use-formatters";
+import { createStyles } from "@/hooks/use-theme";
+import { usePlatformServices } from "@/platform/platform-context";
+import { playHaptic } from "@/utils/haptics";
+
+import { MessageStatus } from "./message-status";
+import { SubjectQuote } from "./subject-quote";
+
+export type MessageContent = Pick<ChatRow, "id" | "sentAt" | "isOwn"> & {
+  text: string;
+  photo?: PhotoSource | null;
+  subject?: Schemas["MessageSubject"] | null;
+};
+
+function useMessageContent({ id, sentAt, isOwn, message, unsentItem }: ChatRow): MessageContent {
+  const { photoFiles } = usePlatformServices();
+  if (message) return { ...message, isOwn };
+  const { text, subject, photo } = unsentItem.operation.payload;
+  const localPhoto = photo && { ...photo, uri: photoFiles.getFileUri(photo.fileName) };
+  return { id, sentAt, isOwn, text, subject, photo: localPhoto };
+}
+
+function SubjectLink({ subject }: { subject: Schemas["MessageSubject"] }) {
+  const styles = useStyles();
+  const geckoId = subject.type === "story" ? undefined : subject.preview?.id;
+  const quote = <SubjectQuote subject={subject} />;
+
+  return geckoId ? (
+    <Pressable style={styles.subject} onPress={() => router.push(`/geckos/${geckoId}`)}>
+      {quote}
+    </Pressable>
+  ) : (
+    <View accessible style={styles.subject}>
+      {quote}
+    </View>
+  );
+}
+
+type MessageRowProps = ChatRow & {
+  peerName: string;
+  onOpenMenu: (content: MessageContent) => void;
+  onOpenPhoto: (photo: PhotoSource) => void;
+};
+
+export const MessageRow = memo(function MessageRow(props: MessageRowProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatDay, formatTime } = useFormatters();
+  const content = useMessageContent(props);
+  const { text, photo, subject, sentAt, isOwn } = content;
+  const { peerName, onOpenMenu, onOpenPhoto } = props;
+
+  function getSpokenLabel(spokenText: string) {
+    const sender = isOwn ? t("common.you") : peerName;
+    return t("messages.chat.spokenMessage", { sender, time: formatTime(sentAt), text: spokenText });
+  }
+
+  function handleLongPress() {
+    playHaptic("light");
+    onOpenMenu(content);
+  }
+
+  return (
+    <View style={[styles.row, isOwn && styles.ownRow]}>
+      {props.isFirstOfDay && (
+        <Text role="heading" variant="caption" color="textSecondary" style={styles.day}>
+          {formatDay(sentAt)}
+        </Text>
+      )}
+      {subject && <SubjectLink subject={subject} />}
+      {photo && (
+        <Pressable
+          feedback="subtle"
+          aria-label={getSpokenLabel(t("messages.preview.photo"))}
+          accessibilityActions={[{ name: "longpress", label: t("common.more") }]}
+          onAccessibilityAction={() => onOpenMenu(content)}
+          style={styles.photoButton}
+          onPress={() => onOpenPhoto(photo)}
+          onLongPress={handleLongPress}
+        >
+          <Photo
+            photo={photo}
+            size="medium"
+            style={[styles.photo, { aspectRatio: getDisplayAspectRatio(photo) }]}
+          />
+        </Pressable>
+      )}
+      {text !== "" && (
+        <Pressable
+          feedback="subtle"
+          aria-label={getSpokenLabel(text)}
+          accessibilityHint={t("messages.chat.messageOptions")}
+          hitSlop={3}
+          style={[styles.bubble, isOwn ? styles.ownBubble : styles.peerBubble]}
+          onPress={() => onOpenMenu(content)}
+          onLongPress={handleLongPress}
+        >
+          <Text color={isOwn ? "onAccent" : "text"}>{text}</Text>
+        </Pressable>
+      )}
+      {isOwn && <MessageStatus row={props} />}
+    </View>
+  );
+});
+
+const useStyles = createStyles(({ colors, isLargeText }) => {
+  const maxWidth = isLargeText ? "94%" : "78%";
+  return {
+    row: {
+      alignItems: "flex-start",
+      gap: spacing.xs,
+      paddingHorizontal: screenPadding,
+      paddingVertical: 3,
+    },
+    ownRow: { alignItems: "flex-end" },
+    day: { alignSelf: "center", marginTop: spacing.md, marginBottom: spacing.xs },
+    subject: { maxWidth },
+    photoButton: { width: 230, maxWidth },
+    photo: { width: "100%", borderRadius: radii.card },
+    bubble: { maxWidth, paddingHorizontal: 14, paddingVertical: 9, borderRadius: radii.card },
+    ownBubble: { borderBottomRightRadius: 6, backgroundColor: colors.accent },
+    peerBubble: { borderBottomLeftRadius: 6, backgroundColor: colors.surfaceMuted },
+  };
+});

@@ -1,0 +1,108 @@
+import { isToday } from "date-fns/isToday";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { Icon, type IconName } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { spacing, type ColorName } from "@/constants/theme";
+import type { ChatRow, UnsentItem } from "@/hooks/messages/chat-rows";
+import { useOfflineQueue } from "@/hooks/offline-queue/use-offline-queue";
+import { useUploadProgress } from "@/hooks/photos/use-photo-upload";
+import { useConfirm } from "@/hooks/use-confirm";
+import { useErrorMessage } from "@/hooks/use-error-message";
+import { useFormatters } from "@/hooks/use-formatters";
+
+type StatusLineProps = { icon: IconName; text: string; color?: ColorName; iconColor?: ColorName };
+
+function StatusLine({ icon, text, color = "textSecondary", iconColor = color }: StatusLineProps) {
+  return (
+    <View style={styles.line}>
+      <Icon name={icon} size={14} color={iconColor} />
+      <Text variant="footnote" color={color} style={styles.text}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+function PendingStatus({ item }: { item: UnsentItem }) {
+  const { t } = useTranslation();
+  const { formatPercent } = useFormatters();
+  const { photo } = item.operation.payload;
+  const progress = useUploadProgress(photo ? [photo] : []);
+  const progressText = progress === undefined ? "" : ` · ${formatPercent(progress, 0)}`;
+  return <StatusLine icon="clock" text={`${t("common.pending")}${progressText}`} />;
+}
+
+function NotSentStatus({ item }: { item: UnsentItem }) {
+  const { t } = useTranslation();
+  const { retryItem, discardItem } = useOfflineQueue();
+  const confirm = useConfirm();
+  const getErrorMessage = useErrorMessage();
+  const reason = item.status === "rejected" ? ` · ${getErrorMessage(item.rejectionReason)}` : "";
+
+  async function confirmDiscard() {
+    const isConfirmed = await confirm({
+      title: t("messages.chat.discardTitle"),
+      message: t("messages.chat.discardMessage"),
+      confirmLabel: t("common.discard"),
+      isDestructive: true,
+    });
+    if (isConfirmed) discardItem(item.id);
+  }
+
+  return (
+    <>
+      <StatusLine icon="error" color="danger" text={`${t("common.notSent")}${reason}`} />
+      <View style={styles.actions}>
+        <Button
+          size="small"
+          variant="secondary"
+          label={t("common.discard")}
+          onPress={confirmDiscard}
+        />
+        <Button
+          size="small"
+          variant="tonal"
+          icon="retry"
+          label={t("common.retry")}
+          onPress={() => retryItem(item.id)}
+        />
+      </View>
+    </>
+  );
+}
+
+/** The delivery mark under one of the user's own messages. */
+export function MessageStatus({
+  row: { message, unsentItem, readAt, isDelivered },
+}: {
+  row: ChatRow;
+}) {
+  const { t } = useTranslation();
+  const { formatTime, formatDay } = useFormatters();
+
+  if (unsentItem?.status === "pending") return <PendingStatus item={unsentItem} />;
+  if (unsentItem) return <NotSentStatus item={unsentItem} />;
+  if (message.hidden) {
+    return <StatusLine icon="eyeOff" color="warning" text={t("messages.status.hidden")} />;
+  }
+  if (readAt) {
+    const time = isToday(readAt) ? formatTime(readAt) : formatDay(readAt);
+    return (
+      <StatusLine
+        icon="checkDouble"
+        iconColor="accent"
+        text={t("messages.status.read", { time })}
+      />
+    );
+  }
+  return isDelivered ? <StatusLine icon="check" text={t("messages.status.delivered")} /> : null;
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: "row", alignItems: "center", gap: spacing.xs, marginBottom: 2 },
+  text: { flexShrink: 1 },
+  actions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end", gap: spacing.sm },
+});
