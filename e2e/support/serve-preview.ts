@@ -33,10 +33,18 @@ function isExportCurrent(): boolean {
 
 function exportPreview(): void {
   const startedAt = new Date();
-  const modeArgument = options.dev ? "--dev" : "--no-minify";
+  const modeArguments = options.dev ? ["--dev"] : [];
   const { status } = spawnSync(
     "expo",
-    ["export", "--platform", "web", modeArgument, "--output-dir", outputDirectory],
+    [
+      "export",
+      "--platform",
+      "web",
+      "--no-minify",
+      ...modeArguments,
+      "--output-dir",
+      outputDirectory,
+    ],
     { cwd: "dev", stdio: "inherit", env: { ...process.env, EXPO_PUBLIC_API_URL: apiUrl } },
   );
   if (status !== 0) process.exit(1);
