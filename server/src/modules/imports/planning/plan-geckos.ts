@@ -16,6 +16,8 @@ import { readText, type ParsedRow } from "./parse-row.ts";
 /** Room for the most traits at their longest, each quoted and separated. */
 const MAX_TRAIT_CELL_LENGTH = LIMITS.traitMaxCount * (LIMITS.traitMaxLength + 4);
 
+const CODE_FIELDS = ["idCode", "sire", "sireIdCode", "dam", "damIdCode"] as const;
+
 /** The columns of a saved gecko that an import can change. */
 export const EDITABLE_FIELDS = [
   "name",
@@ -56,7 +58,8 @@ export function planGeckos(
 ): PlannedGecko[] {
   const allocateIdCode = createIdCodeAllocator([
     ...savedGeckos.map(({ idCode }) => idCode),
-    ...matches.flatMap(({ row }) => row.idCode ?? []),
+    // A generated code must not turn a gecko into the parent that another row names.
+    ...matches.flatMap(({ row }) => CODE_FIELDS.flatMap((field) => row.cells[field]?.text ?? [])),
   ]);
 
   function getIdCode({ row, existing }: MatchedRow): string {

@@ -44,7 +44,7 @@ export async function planImport(
 
   const readableTable = hasIdentifyingColumn(table) ? table : { ...table, rows: [] };
   const { rows, refusedRows } = selectGeckoRows(readableTable, report);
-  const { dateOrders, dateQuestions } = decideDateOrders(rows, options, latestDate);
+  const { dateOrders, dateQuestions } = decideDateOrders(readableTable, options, latestDate);
   const parsedRows = rows.flatMap((row) => parseRow(row, { dateOrders, latestDate, report }) ?? []);
 
   const weightDates = parsedRows.flatMap(({ weight }) => weight?.date ?? options.weightDate ?? []);

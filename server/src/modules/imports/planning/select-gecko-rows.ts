@@ -12,7 +12,7 @@ export type MappedRow = { label: Cell; cells: Partial<Record<ImportField, Cell>>
 const SPREADSHEET_ERROR = /^#(DIV\/0!|NAME\?|NULL!|NUM!|REF!|VALUE!|ERROR!|N\/A)$/;
 /** Crestkin's export, like other programs, puts an apostrophe before the start of a formula. */
 const FORMULA_GUARD = /^'(?=[=+\-@\t＝＋－＠])/;
-const SUMMARY_LABEL = /^((grand |sub ?)?totals?|sum|average|avg|count|summe|gesamt|합계|평균)$/;
+const SUMMARY_LABEL = /^((grand |sub ?)?totals?|sum|average|avg|summe|gesamt|합계|평균)$/;
 const UNIT_LABEL = /^(g|grams?|m f( u)?|(dd mm|mm dd) y+|y+ mm dd|)$/;
 const FREE_TEXT_FIELDS: ImportField[] = ["name", "notes"];
 const MIN_WIDE_TABLE_FIELD_COUNT = 4;
