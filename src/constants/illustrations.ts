@@ -7,7 +7,7 @@ export const illustrations = {
   cappuccino: require("@/assets/illustrations/cappuccino-portrait.jpg"),
   extremeHarlequin: require("@/assets/illustrations/dark-extreme-harlequin-portrait.jpg"),
   halloweenHarlequin: require("@/assets/illustrations/halloween-harlequin-portrait.jpg"),
-  halloweenHarlequinLeaf: require("@/assets/illustrations/halloween-harlequin-leaf.jpg"),
+  extremeHarlequinLeaf: require("@/assets/illustrations/dark-extreme-harlequin-leaf.jpg"),
   lavenderPinstripe: require("@/assets/illustrations/lavender-pinstripe-portrait.jpg"),
   lillyWhite: require("@/assets/illustrations/lilly-white-portrait.jpg"),
   oliveFlame: require("@/assets/illustrations/olive-flame-portrait.jpg"),

@@ -5,14 +5,14 @@ import GorhomBottomSheet, {
 } from "@gorhom/bottom-sheet";
 import { useEffect, useEffectEvent, useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, Pressable, StyleSheet, View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { Pressable, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
-import { SafeAreaProvider, useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { minTouchTarget, radii, screenPadding, spacing } from "@/constants/theme";
 import { createStyles } from "@/hooks/use-theme";
 
+import { OverlayModal } from "./overlay-modal";
 import { PagedList, type PagedListProps } from "./paged-list";
 import { Text } from "./text";
 
@@ -101,7 +101,7 @@ function Sheet(props: BottomSheetProps) {
   }, [isOpen]);
 
   return (
-    <GestureHandlerRootView style={styles.fill} onAccessibilityEscape={onClose}>
+    <>
       <Pressable
         role="button"
         aria-label={t("common.close")}
@@ -127,27 +127,20 @@ function Sheet(props: BottomSheetProps) {
           </GorhomBottomSheet>
         </View>
       </KeyboardAvoidingView>
-    </GestureHandlerRootView>
+    </>
   );
 }
 
-/** A native modal hosts the sheet, which puts it above modal screens and handles Android Back. */
 export function BottomSheet(props: BottomSheetProps) {
+  const { t } = useTranslation();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={props.title}
-      visible={props.isOpen}
-      onRequestClose={() => props.onClose()}
+    <OverlayModal
+      isVisible={props.isOpen}
+      label={props.title ?? t("ui.menu")}
+      onClose={props.onClose}
     >
-      {/* The screen's own insets include the tab bar, which the modal covers. */}
-      <SafeAreaProvider>
-        <Sheet {...props} />
-      </SafeAreaProvider>
-    </Modal>
+      <Sheet {...props} />
+    </OverlayModal>
   );
 }
 

@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider } fro
 import { StatusBar } from "expo-status-bar";
 import { useLayoutEffect, type ReactNode } from "react";
 import { useColorScheme, useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { colorsByScheme } from "@/constants/theme";
 import { koreanFontFamilies, largeTextFontScale, latinFontFamilies } from "@/constants/typography";
@@ -13,6 +14,7 @@ import type { Language } from "@/i18n/languages";
 import { useDisplayPreferences } from "@/state/display-preferences";
 import { createFormatters } from "@/utils/formatters";
 
+import { WindowInsetsContext } from "./overlay-modal";
 import { ToastHost } from "./toast-host";
 
 function useResolvedTheme(language: Language): Theme {
@@ -50,6 +52,7 @@ function toNavigationTheme({ colorScheme, colors }: Theme) {
 export function DesignSystemProvider({ children }: { children: ReactNode }) {
   const { language, languageTag } = useLocale();
   const theme = useResolvedTheme(language);
+  const windowInsets = useSafeAreaInsets();
 
   useLayoutEffect(() => {
     if (i18n.language !== language) void i18n.changeLanguage(language);
@@ -60,7 +63,7 @@ export function DesignSystemProvider({ children }: { children: ReactNode }) {
       <FormattersContext value={createFormatters(language, languageTag)}>
         <NavigationThemeProvider value={toNavigationTheme(theme)}>
           <StatusBar style={theme.colorScheme === "dark" ? "light" : "dark"} />
-          {children}
+          <WindowInsetsContext value={windowInsets}>{children}</WindowInsetsContext>
           <ToastHost />
         </NavigationThemeProvider>
       </FormattersContext>

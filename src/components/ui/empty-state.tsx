@@ -14,7 +14,7 @@ function IllustrationFan() {
   const styles = useStyles();
   const cards = [
     { source: illustrations.yellowDalmatianLeaf, style: styles.leftCard },
-    { source: illustrations.halloweenHarlequinLeaf, style: styles.rightCard },
+    { source: illustrations.extremeHarlequinLeaf, style: styles.rightCard },
     { source: illustrations.redHarlequin, style: styles.centerCard },
   ];
 
@@ -104,7 +104,7 @@ const useStyles = createStyles(({ colors }) => ({
   message: { maxWidth: 330 },
   action: { marginTop: spacing.lg, paddingHorizontal: spacing.xl },
   wideAction: { width: "100%", maxWidth: 322 },
-  fan: { width: 264, height: 176, marginBottom: spacing.lg },
+  fan: { width: 264, height: 176, marginTop: spacing.xl, marginBottom: spacing.lg },
   fanCard: {
     position: "absolute",
     padding: 4,

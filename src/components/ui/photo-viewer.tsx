@@ -1,9 +1,7 @@
 import { StatusBar } from "expo-status-bar";
-import { useState } from "react";
+import { use, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { SafeAreaProvider, SafeAreaView } from "react-native-safe-area-context";
+import { View } from "react-native";
 
 import { getPhotoKey, type PhotoSource } from "@/api/photo-source";
 import { radii, screenPadding, spacing } from "@/constants/theme";
@@ -12,6 +10,7 @@ import { usePlatformServices } from "@/platform/platform-context";
 
 import { Badge } from "./badge";
 import { IconButton } from "./icon-button";
+import { OverlayModal, WindowInsetsContext } from "./overlay-modal";
 import { Text } from "./text";
 import { ZoomablePhoto } from "./zoomable-photo";
 
@@ -51,72 +50,57 @@ export function PhotoViewer({ photos, initialIndex = 0, onClose }: PhotoViewerPr
   const { t } = useTranslation();
   const { Pager } = usePlatformServices();
   const styles = useStyles();
+  const insets = use(WindowInsetsContext);
   const [pageIndex, setPageIndex] = useState(initialIndex);
   const [isZoomed, setIsZoomed] = useState(false);
   const total = photos.length;
   const description = photos[pageIndex]?.description;
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={t("ui.photo")}
-      onRequestClose={() => onClose()}
-    >
+    <OverlayModal label={t("ui.photo")} onClose={onClose}>
       <StatusBar style="light" />
-      <SafeAreaProvider>
-        <GestureHandlerRootView style={styles.backdrop} onAccessibilityEscape={onClose}>
-          <Pager
-            pageIndex={pageIndex}
-            onPageChange={setPageIndex}
-            isSwipeEnabled={!isZoomed}
-            style={styles.fill}
-          >
-            {photos.map((photo, index) => (
-              <View key={getPhotoKey(photo)} collapsable={false} style={styles.fill}>
-                {Math.abs(index - pageIndex) <= 1 && (
-                  <ZoomablePhoto
-                    photo={photo}
-                    label={
-                      photo.description || t("ui.photoPosition", { position: index + 1, total })
-                    }
-                    onZoomChange={setIsZoomed}
-                    onDismiss={onClose}
-                  />
-                )}
-              </View>
-            ))}
-          </Pager>
-          <SafeAreaView edges={["top"]} style={styles.topControls}>
-            <IconButton
-              variant="overlay"
-              icon="close"
-              label={t("common.close")}
-              onPress={() => onClose()}
-            />
-          </SafeAreaView>
-          {!isZoomed && (
-            <SafeAreaView edges={["bottom"]} style={styles.bottomControls}>
-              {description ? (
-                <Text
-                  variant="caption"
-                  color="onPhoto"
-                  numberOfLines={6}
-                  style={styles.description}
-                >
-                  {description}
-                </Text>
-              ) : null}
-              {total > 1 && (
-                <PageControls pageIndex={pageIndex} total={total} onChange={setPageIndex} />
+      <View style={styles.backdrop}>
+        <Pager
+          pageIndex={pageIndex}
+          onPageChange={setPageIndex}
+          isSwipeEnabled={!isZoomed}
+          style={styles.fill}
+        >
+          {photos.map((photo, index) => (
+            <View key={getPhotoKey(photo)} collapsable={false} style={styles.fill}>
+              {Math.abs(index - pageIndex) <= 1 && (
+                <ZoomablePhoto
+                  photo={photo}
+                  label={photo.description || t("ui.photoPosition", { position: index + 1, total })}
+                  onZoomChange={setIsZoomed}
+                  onDismiss={onClose}
+                />
               )}
-            </SafeAreaView>
-          )}
-        </GestureHandlerRootView>
-      </SafeAreaProvider>
-    </Modal>
+            </View>
+          ))}
+        </Pager>
+        <View style={[styles.topControls, { marginTop: insets.top }]}>
+          <IconButton
+            variant="overlay"
+            icon="close"
+            label={t("common.close")}
+            onPress={() => onClose()}
+          />
+        </View>
+        {!isZoomed && (
+          <View style={[styles.bottomControls, { marginBottom: insets.bottom }]}>
+            {description ? (
+              <Text variant="caption" color="onPhoto" numberOfLines={6} style={styles.description}>
+                {description}
+              </Text>
+            ) : null}
+            {total > 1 && (
+              <PageControls pageIndex={pageIndex} total={total} onChange={setPageIndex} />
+            )}
+          </View>
+        )}
+      </View>
+    </OverlayModal>
   );
 }
 

@@ -43,6 +43,7 @@ export default {
     offlineMessage: "This loads as soon as you’re connected again.",
     readOnly: "Your account is suspended. You can read, but not post or make changes.",
     tooLong: "Use {{limit}} characters or fewer.",
+    menu: "Menu",
     photo: "Photo",
     photoPosition: "Photo {{position}} of {{total}}",
     nextPhoto: "Next photo",

@@ -2,7 +2,8 @@ export default {
   messages: {
     newMessage: "New message",
     emptyTitle: "No messages yet",
-    emptyMessage: "Ask about a gecko, plan a pairing or just say hello.",
+    emptyMessage:
+      "Ask a keeper about one of their geckos, plan a pairing together, or just say hello.",
     noMatchesTitle: "No conversation found",
     noMatchesMessage: "Try another name or handle.",
     unreadCount_one: "{{count}} unread message",
@@ -24,7 +25,6 @@ export default {
       placeholder: "Message",
       addPhoto: "Add a photo",
       viewProfile: "View profile",
-      peerProfile: "{{name}}, view profile",
       copyText: "Copy text",
       viewPhoto: "View photo",
       messageOptions: "Opens options for this message",

@@ -23,7 +23,6 @@ export default {
       placeholder: "메시지",
       addPhoto: "사진 추가",
       viewProfile: "프로필 보기",
-      peerProfile: "{{name}}, 프로필 보기",
       copyText: "텍스트 복사",
       viewPhoto: "사진 보기",
       messageOptions: "이 메시지의 옵션을 열어요",

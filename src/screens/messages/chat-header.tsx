@@ -27,7 +27,7 @@ function PeerTitle({ peer }: { peer: Peer }) {
 
   return (
     <Pressable
-      aria-label={t("messages.chat.peerProfile", { name: peer.displayName })}
+      accessibilityHint={t("messages.chat.viewProfile")}
       style={[styles.title, { width }]}
       onPress={() => openProfile(peer)}
     >

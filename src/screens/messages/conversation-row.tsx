@@ -44,7 +44,7 @@ export const ConversationRow = memo(function ConversationRow(item: ConversationI
   return (
     <Pressable
       feedback="highlight"
-      aria-label={[peer.displayName, unreadText, preview, status].filter(Boolean).join(", ")}
+      aria-label={[peer.displayName, status, preview, unreadText].filter(Boolean).join(", ")}
       style={styles.row}
       onPress={() => router.push(`/chat/${peer.id}`)}
     >

@@ -1,0 +1,98 @@
+import { randomUUID } from "node:crypto";
+
+import { apiUrl } from "../support/addresses";
+import { createUser, signIn, uploadPhoto } from "../support/api";
+import { attachChatPhoto, getMessageInput, sendChatMessage } from "../support/messages";
+import { expect, goOffline, test } from "../support/screenshot-test";
+
+test("conversations and chat", async ({ openApp, capture }) => {
+  const page = await openApp(await signIn("fernhouse"), "/messages");
+  await expect(page.getByText("Nordgeck")).toBeVisible();
+  await capture(page, "list");
+
+  await page.getByRole("searchbox").fill("zz");
+  await expect(page.getByText("No conversation found")).toBeVisible();
+  await capture(page, "list-no-match");
+  await page.getByRole("button", { name: "Clear search" }).click();
+
+  await page.getByRole("button", { name: /^Nordgeck/ }).click();
+  await expect(page.getByText("How do you quarantine?")).toBeVisible();
+  await capture(page, "chat-pairing");
+
+  await page
+    .getByRole("button", { name: /^Nordgeck.*Ninety days/ })
+    .last()
+    .click();
+  await expect(page.getByRole("button", { name: "Copy text" })).toBeVisible();
+  await capture(page, "message-menu");
+});
+
+test("photos and offline", async ({ openApp, capture }) => {
+  const [hobbyist, breeder] = [await signIn("tom_k"), await signIn("fernhouse")];
+  const page = await openApp(hobbyist, `/chat/${breeder.id}`);
+  await expect(page.getByText("Iris is ready whenever you are.")).toBeVisible();
+  await capture(page, "chat");
+
+  await page.getByRole("button", { name: /: Photo$/ }).click();
+  await expect(page.getByRole("img", { name: "Photo 1 of 1" }).last()).toBeVisible();
+  await capture(page, "photo-viewer");
+  await page.getByRole("button", { name: "Close" }).click();
+
+  await goOffline(page);
+  await sendChatMessage(page, "Saturday works.");
+  await expect(page.getByText("Pending")).toBeVisible();
+  await capture(page, "chat-offline");
+});
+
+test("a first message", async ({ openApp, capture }) => {
+  const [user, breeder] = [await createUser("new"), await createUser("breeder")];
+  const geckoId = randomUUID();
+  const photoKeys = [await uploadPhoto(breeder)];
+  await breeder.api.POST("/geckos", {
+    body: { id: geckoId, name: "Iris", sex: "female", visibility: "public", photoKeys },
+  });
+  const page = await openApp(user, "/messages");
+  await expect(page.getByText("No messages yet")).toBeVisible();
+  await capture(page, "list-empty");
+
+  await page.getByRole("button", { name: "New message" }).first().click();
+  await page.getByRole("searchbox").fill("gecko");
+  await expect(page.getByText("Fernhouse Geckos")).toBeVisible();
+  await capture(page, "new-message");
+
+  await page.goto(`/chat/${breeder.id}?subjectType=gecko&subjectId=${geckoId}`);
+  await expect(page.getByText("About this gecko")).toBeVisible();
+  await attachChatPhoto(page);
+  await getMessageInput(page).fill("Hello! Is she still available? Mine is in the photo.");
+  await capture(page, "chat-composing");
+
+  await page.route(`${apiUrl}/media?*`, (route) => route.abort());
+  await page.getByRole("button", { name: "Send", exact: true }).click();
+  await expect(page.getByText("Not sent")).toBeVisible({ timeout: 30_000 });
+  await capture(page, "chat-not-sent");
+});
+
+test("loading, error and unavailable", async ({ openApp, capture }) => {
+  const { promise: isReleased, resolve: releaseRequests } = Promise.withResolvers<void>();
+  const page = await openApp(await createUser("new"), "/messages", {
+    prepare: (newPage) =>
+      newPage.route(`${apiUrl}/conversations*`, (route) => isReleased.then(() => route.abort())),
+  });
+  await expect(page.getByRole("progressbar")).toBeVisible();
+  await capture(page, "list-loading");
+
+  releaseRequests();
+  await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();
+  await capture(page, "list-error");
+
+  await page.goto(`/chat/${randomUUID()}`);
+  await expect(page.getByText("Conversation unavailable")).toBeVisible();
+  await capture(page, "chat-unavailable");
+});
+
+test("suspended", async ({ openApp, capture }) => {
+  const peer = await signIn("marco_viv");
+  const page = await openApp(await signIn("cheapcrests"), `/chat/${peer.id}`);
+  await expect(page.getByText("I don’t keep track of that.")).toBeVisible();
+  await capture(page, "chat-read-only");
+});
