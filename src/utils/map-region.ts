@@ -45,10 +45,6 @@ export function getZoomLevel(region: MapRegion, mapWidth: number): number {
   return Math.max(0, Math.log2((360 * mapWidth) / (TILE_SIZE * region.longitudeDelta)));
 }
 
-export function getLongitudeDelta(zoomLevel: number, mapWidth: number): number {
-  return (360 * mapWidth) / (TILE_SIZE * 2 ** zoomLevel);
-}
-
 /**
  * Returns bounds that contain the region with a margin, snapped outward to a power-of-two grid so
  * that small pans reuse one request and the edges reveal nothing finer than the grid.

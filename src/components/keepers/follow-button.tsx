@@ -4,7 +4,6 @@ import { Button } from "@/components/ui/button";
 import { useFollowToggle } from "@/hooks/keepers/use-follow-toggle";
 import { useIsReadOnly } from "@/hooks/session/use-is-read-only";
 import { useUserSession } from "@/hooks/session/use-user-session";
-import { playHaptic } from "@/utils/haptics";
 
 type FollowButtonProps = {
   /** Must come from a cached query, which a press updates in place. */
@@ -33,10 +32,7 @@ export function FollowButton({ keeper, size = "small" }: FollowButtonProps) {
         name: keeper.displayName,
       })}
       isDisabled={isReadOnly}
-      onPress={() => {
-        playHaptic("light");
-        changeFollow({ userId: keeper.id, isFollowing: !keeper.isFollowing });
-      }}
+      onPress={() => changeFollow({ userId: keeper.id, isFollowing: !keeper.isFollowing })}
     />
   );
 }

@@ -10,6 +10,7 @@ import { Text } from "@/components/ui/text";
 import { screenPadding, spacing } from "@/constants/theme";
 import { useFormatters } from "@/hooks/use-formatters";
 import { createStyles, useTheme } from "@/hooks/use-theme";
+import { joinLabels } from "@/utils/join-labels";
 
 import { FollowButton } from "./follow-button";
 
@@ -31,10 +32,7 @@ export function KeeperRow({ keeper, subtitle, detail, trailing, onPress }: Keepe
   const { formatCountry } = useFormatters();
   const numberOfLines = useTheme().isLargeText ? 2 : 1;
   const subtitleText =
-    subtitle ??
-    [`@${keeper.handle}`, keeper.country && formatCountry(keeper.country)]
-      .filter(Boolean)
-      .join(" · ");
+    subtitle ?? joinLabels([`@${keeper.handle}`, keeper.country && formatCountry(keeper.country)]);
   const followButton = "isFollowing" in keeper ? <FollowButton keeper={keeper} /> : null;
   const trailingContent = trailing === undefined ? followButton : trailing;
 

@@ -9,6 +9,7 @@ export function useFollowList(userId: string, direction: FollowDirection) {
   const { api } = useUserSession();
   return usePagedQuery({
     queryKey: keeperKeys.followList(userId, direction),
+    staleTime: 0,
     fetchPage: ({ cursor, signal }) =>
       unwrapResponse(
         api.GET(`/users/{id}/${direction}`, {

@@ -58,3 +58,6 @@ export function getApplicableFilters(
   if (segment === "posts") return { country: filters.country, distanceKm };
   return { ...filters, distanceKm };
 }
+
+/** The request parameters that every segment shares. */
+export type DiscoverSearch = DiscoverFilters & { query: string; origin?: string };

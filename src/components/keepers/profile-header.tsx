@@ -1,0 +1,163 @@
+import { router } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import type { Schemas } from "@/api/types";
+import { Avatar } from "@/components/ui/avatar";
+import { Button, ButtonRow } from "@/components/ui/button";
+import { PhotoViewer } from "@/components/ui/photo-viewer";
+import { Pressable } from "@/components/ui/pressable";
+import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
+import { Text } from "@/components/ui/text";
+import { radii, screenPadding, spacing } from "@/constants/theme";
+import { useShareProfile } from "@/hooks/keepers/use-share-profile";
+import { useIsReadOnly } from "@/hooks/session/use-is-read-only";
+import { useUserSession } from "@/hooks/session/use-user-session";
+import { useFormatters } from "@/hooks/use-formatters";
+import { createStyles } from "@/hooks/use-theme";
+import { joinLabels } from "@/utils/join-labels";
+
+import { FollowButton } from "./follow-button";
+import { ProfileCounts } from "./profile-counts";
+import { ProfileCover } from "./profile-cover";
+
+const AVATAR_SIZE = 84;
+const AVATAR_BORDER_WIDTH = 4;
+
+type Profile = Schemas["Profile"];
+
+function ProfileActions({ profile }: { profile: Profile }) {
+  const { t } = useTranslation();
+  const isReadOnly = useIsReadOnly();
+  const shareProfile = useShareProfile();
+
+  if (profile.id === useUserSession().userId) {
+    return (
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          label={t("keepers.profile.editProfile")}
+          isDisabled={isReadOnly}
+          onPress={() => router.push("/edit-profile")}
+        />
+        <Button
+          variant="secondary"
+          label={t("keepers.profile.shareProfile")}
+          onPress={() => shareProfile(profile)}
+        />
+      </ButtonRow>
+    );
+  }
+  return (
+    <ButtonRow>
+      <FollowButton keeper={profile} size="medium" />
+      <Button
+        variant="secondary"
+        label={t("keepers.message")}
+        onPress={() => router.push(`/chat/${profile.id}`)}
+      />
+    </ButtonRow>
+  );
+}
+
+function ProfileAvatar({ profile }: { profile: Profile }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [isViewerOpen, setIsViewerOpen] = useState(false);
+  const avatar = <Avatar user={profile} size={AVATAR_SIZE} />;
+  if (!profile.avatar) return <View style={styles.avatar}>{avatar}</View>;
+
+  return (
+    <>
+      <Pressable
+        feedback="subtle"
+        aria-label={t("keepers.profile.viewAvatar")}
+        style={styles.avatar}
+        onPress={() => setIsViewerOpen(true)}
+      >
+        {avatar}
+      </Pressable>
+      {isViewerOpen && (
+        <PhotoViewer photos={[profile.avatar]} onClose={() => setIsViewerOpen(false)} />
+      )}
+    </>
+  );
+}
+
+/** With `coverHeight` the cover reaches the screen's edges; without it, it is an inset card. */
+type CoverProps = { coverHeight?: number };
+
+type ProfileHeaderProps = CoverProps & { profile: Profile; onShowGeckos: () => void };
+
+export function ProfileHeader({ profile, coverHeight, onShowGeckos }: ProfileHeaderProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatCountry } = useFormatters();
+
+  return (
+    <View>
+      <ProfileCover
+        photo={profile.coverPhoto}
+        style={coverHeight ? { height: coverHeight } : styles.insetCover}
+      />
+      <View style={styles.body}>
+        <ProfileAvatar profile={profile} />
+        <Text role="heading" variant="title">
+          {profile.displayName}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {joinLabels([
+            `@${profile.handle}`,
+            profile.country && formatCountry(profile.country),
+            profile.followsViewer && t("keepers.followsYou"),
+          ])}
+        </Text>
+        {profile.bio !== "" && (
+          <Text selectable style={styles.bio}>
+            {profile.bio}
+          </Text>
+        )}
+        <ProfileCounts profile={profile} onShowGeckos={onShowGeckos} />
+        <ProfileActions profile={profile} />
+      </View>
+    </View>
+  );
+}
+
+export function ProfileHeaderSkeleton({ coverHeight }: CoverProps) {
+  const styles = useStyles();
+  return (
+    <SkeletonGroup>
+      <Skeleton radius={0} style={coverHeight ? { height: coverHeight } : styles.insetCover} />
+      <View style={[styles.body, styles.skeletonBody]}>
+        <View style={styles.avatar}>
+          <Skeleton width={AVATAR_SIZE} height={AVATAR_SIZE} radius={radii.pill} />
+        </View>
+        <Skeleton width="55%" height={20} />
+        <Skeleton width="40%" />
+        <Skeleton width="90%" />
+        <Skeleton height={44} radius={radii.pill} />
+      </View>
+    </SkeletonGroup>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  insetCover: {
+    height: 112,
+    marginHorizontal: screenPadding - spacing.sm,
+    borderRadius: radii.card,
+  },
+  body: { paddingHorizontal: screenPadding },
+  skeletonBody: { gap: spacing.md },
+  avatar: {
+    alignSelf: "flex-start",
+    marginTop: -(AVATAR_SIZE / 2 + AVATAR_BORDER_WIDTH),
+    marginBottom: spacing.xs,
+    padding: AVATAR_BORDER_WIDTH,
+    borderRadius: radii.pill,
+    backgroundColor: colors.background,
+  },
+  bio: { marginTop: 6 },
+}));
