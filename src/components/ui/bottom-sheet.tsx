@@ -37,11 +37,11 @@ export type BottomSheetProps = {
   children: ReactNode;
 };
 
-function SheetBackground({ style }: BottomSheetBackgroundProps) {
+export function SheetBackground({ style }: BottomSheetBackgroundProps) {
   return <View style={[style, useStyles().background]} />;
 }
 
-function SheetHandle() {
+export function SheetHandle() {
   return <View style={useStyles().handle} />;
 }
 

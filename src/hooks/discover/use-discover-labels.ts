@@ -22,7 +22,7 @@ export function useDiscoverLabels() {
       case "country":
         return formatCountry(filter.value);
       case "sex":
-        return t(`discover.filters.sexes.${filter.value}`);
+        return t(`geckos.sexes.${filter.value}`);
       case "distanceKm":
         return t("discover.filters.withinDistance", { distance: formatNumber(filter.value) });
       default:
@@ -47,6 +47,10 @@ export function useDiscoverLabels() {
     return t("keepers.distance", { distance: formatNumber(distanceKm) });
   }
 
+  function getGeckoLocationLabel({ distanceKm, owner }: Schemas["DiscoveredGecko"]) {
+    return getLocationLabel(distanceKm, owner.country) ?? undefined;
+  }
+
   /** "14 geckos · Tiger, Flame", or undefined for a keeper without public geckos. */
   function getCollectionLabel({ geckoCount, topMorphs }: Schemas["DiscoveredKeeper"]) {
     if (geckoCount === 0) return undefined;
@@ -54,5 +58,11 @@ export function useDiscoverLabels() {
     return joinLabels([t("keepers.geckoCount", { count: geckoCount }), morphs]);
   }
 
-  return { getFilterLabel, getCountLabel, getLocationLabel, getCollectionLabel };
+  return {
+    getFilterLabel,
+    getCountLabel,
+    getLocationLabel,
+    getGeckoLocationLabel,
+    getCollectionLabel,
+  };
 }

@@ -40,14 +40,20 @@ export function useDiscoverState() {
   const debouncedQuery = useDebouncedValue(query);
   const parsedQuery = parseQuery(query === "" ? "" : debouncedQuery, segment);
   const { origin } = location;
+
+  function createSearch(searchFilters: DiscoverFilters): DiscoverSearch {
+    return {
+      ...getApplicableFilters(searchFilters, segment, origin !== undefined),
+      query: isSearchable(parsedQuery.text) ? parsedQuery.text : "",
+      origin,
+    };
+  }
+
   const filters = { ...chosenFilters, ...parsedQuery.filters };
-  const search: DiscoverSearch = {
-    ...getApplicableFilters(filters, segment, origin !== undefined),
-    query: isSearchable(parsedQuery.text) ? parsedQuery.text : "",
-    origin,
-  };
+  const search = createSearch(filters);
   const activeFilters = listActiveFilters(search);
-  const sort: DiscoverSort = origin ? chosenSort : "newest";
+  // The map counts everyone, and sorting by nearest would leave the user out of its counts.
+  const sort: DiscoverSort = origin && segment !== "map" ? chosenSort : "newest";
 
   function saveQuery() {
     if (isSearchable(query.trim())) addRecentSearch(query.trim());
@@ -84,6 +90,7 @@ export function useDiscoverState() {
     recentSearches,
     isBrowsing: search.query === "" && activeFilters.length === 0,
     isQueryTooShort: parsedQuery.text !== "" && search.query === "",
+    createSearch,
     setSegment,
     setQuery,
     setSort,

@@ -20,6 +20,8 @@ const CONTINENT_LONGITUDE_DELTA = 30;
 const NEARBY_LONGITUDE_DELTA = 3;
 const CAMERA_DURATION_MS = 400;
 
+export type MapClusters = Omit<ReturnType<typeof useMapClusters>, "mapRef">;
+
 export function useMapClusters(search: DiscoverSearch) {
   const { width } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();

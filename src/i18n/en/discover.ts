@@ -2,6 +2,7 @@ export default {
   discover: {
     title: "Discover",
     searchPlaceholder: "Morph, name, ID code or keeper",
+    postSearchPlaceholder: "Words or a #hashtag",
     queryTooShort: "Type at least two characters to search.",
     segmentsLabel: "Search in",
     segments: { geckos: "Geckos", keepers: "Keepers", posts: "Posts", map: "Map" },
@@ -11,7 +12,13 @@ export default {
       keepers_one: "{{total}} keeper",
       keepers_other: "{{total}} keepers",
     },
-    sort: { title: "Sort by", label: "Sort by: {{sort}}", nearest: "Nearest", newest: "Newest" },
+    sort: {
+      needsLocation: "Needs your location",
+      title: "Sort by",
+      label: "Sort by: {{sort}}",
+      nearest: "Nearest",
+      newest: "Newest",
+    },
     filters: {
       title: "Filters",
       titleWithCount: "Filters, {{count}} on",
@@ -21,7 +28,6 @@ export default {
       allTraits: "All traits",
       all: "All…",
       sex: "Sex",
-      sexes: { male: "Male", female: "Female", unsexed: "Unsexed" },
       any: "Any",
       distance: "Distance",
       kilometers: "{{distance}} km",
@@ -50,13 +56,16 @@ export default {
       seeAllOf: "See all: {{section}}",
     },
     empty: {
-      geckos: "No geckos found",
-      keepers: "No keepers found",
-      posts: "No posts found",
+      geckos: {
+        title: "No geckos found",
+        hint: "Check the spelling, or try a morph such as “harley” or “LW”.",
+      },
+      keepers: {
+        title: "No keepers found",
+        hint: "A keeper who isn’t discoverable is found only by their exact @handle.",
+      },
+      posts: { title: "No posts found", hint: "Try other words, or a hashtag." },
       removeFilter: "Try it without one of your filters.",
-      checkSpelling: "Check the spelling, or try a morph such as “harley” or “LW”.",
-      exactHandle: "A keeper who isn’t discoverable is found only by their exact @handle.",
-      otherWords: "Try other words, or a hashtag.",
       nothingYet: "Keepers who make themselves discoverable will show here.",
       without: "Without {{filter}}",
       searchKeepers: "Search keepers instead",
@@ -67,6 +76,7 @@ export default {
       offMessage:
         "Turn it on to find keepers near you, or filter by country. Crestkin only uses your area, within about 10 km.",
       turnOn: "Turn on location",
+      notNow: "Not now",
       chooseCountry: "Choose a country",
       unavailable: "Couldn’t find your location. Check that location services are on.",
     },

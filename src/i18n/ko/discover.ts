@@ -2,6 +2,7 @@ export default {
   discover: {
     title: "둘러보기",
     searchPlaceholder: "모프, 이름, 개체 번호, 사육자",
+    postSearchPlaceholder: "단어 또는 #해시태그",
     queryTooShort: "두 글자 이상 입력해 주세요.",
     segmentsLabel: "검색 대상",
     segments: { geckos: "게코", keepers: "사육자", posts: "게시물", map: "지도" },
@@ -9,7 +10,13 @@ export default {
       geckos_other: "게코 {{total}}마리",
       keepers_other: "사육자 {{total}}명",
     },
-    sort: { title: "정렬", label: "정렬: {{sort}}", nearest: "가까운 순", newest: "최신순" },
+    sort: {
+      needsLocation: "위치가 필요해요",
+      title: "정렬",
+      label: "정렬: {{sort}}",
+      nearest: "가까운 순",
+      newest: "최신순",
+    },
     filters: {
       title: "필터",
       titleWithCount: "필터, {{count}}개 적용됨",
@@ -19,7 +26,6 @@ export default {
       allTraits: "모든 형질",
       all: "전체…",
       sex: "성별",
-      sexes: { male: "수컷", female: "암컷", unsexed: "미구분" },
       any: "전체",
       distance: "거리",
       kilometers: "{{distance}}km",
@@ -48,13 +54,16 @@ export default {
       seeAllOf: "{{section}} 모두 보기",
     },
     empty: {
-      geckos: "찾는 게코가 없어요",
-      keepers: "찾는 사육자가 없어요",
-      posts: "찾는 게시물이 없어요",
+      geckos: {
+        title: "찾는 게코가 없어요",
+        hint: "철자를 확인하거나 ‘할리’, ‘릴리’ 같은 모프로 찾아보세요.",
+      },
+      keepers: {
+        title: "찾는 사육자가 없어요",
+        hint: "검색을 허용하지 않은 사육자는 정확한 @아이디로만 찾을 수 있어요.",
+      },
+      posts: { title: "찾는 게시물이 없어요", hint: "다른 단어나 해시태그로 찾아보세요." },
       removeFilter: "필터를 하나 빼고 찾아보세요.",
-      checkSpelling: "철자를 확인하거나 ‘할리’, ‘릴리’ 같은 모프로 찾아보세요.",
-      exactHandle: "검색을 허용하지 않은 사육자는 정확한 @아이디로만 찾을 수 있어요.",
-      otherWords: "다른 단어나 해시태그로 찾아보세요.",
       nothingYet: "검색을 허용한 사육자가 생기면 여기에 보여요.",
       without: "{{filter}} 빼기",
       searchKeepers: "사육자에서 찾기",
@@ -65,6 +74,7 @@ export default {
       offMessage:
         "위치를 켜서 주변 사육자를 찾거나 국가로 찾아보세요. Crestkin은 약 10km 단위의 지역만 사용해요.",
       turnOn: "위치 켜기",
+      notNow: "나중에",
       chooseCountry: "국가 선택",
       unavailable: "위치를 찾지 못했어요. 위치 서비스가 켜져 있는지 확인해 주세요.",
     },

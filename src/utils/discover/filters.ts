@@ -61,3 +61,9 @@ export function getApplicableFilters(
 
 /** The request parameters that every segment shares. */
 export type DiscoverSearch = DiscoverFilters & { query: string; origin?: string };
+
+/** What a segment's result count counts. Posts are not counted. */
+export function getCountedSegment(segment: DiscoverSegment): "geckos" | "keepers" | null {
+  if (segment === "posts") return null;
+  return segment === "map" ? "keepers" : segment;
+}

@@ -1,5 +1,1 @@
-import { ScrollView } from "react-native";
-
-export default function DiscoverRoute() {
-  return <ScrollView contentInsetAdjustmentBehavior="automatic" />;
-}
+export { DiscoverScreen as default } from "@/screens/discover/discover-screen";

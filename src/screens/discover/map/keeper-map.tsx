@@ -1,0 +1,118 @@
+import { useTranslation } from "react-i18next";
+import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { IconButton } from "@/components/ui/icon-button";
+import { Spinner } from "@/components/ui/spinner";
+import { screenPadding, spacing } from "@/constants/theme";
+import type { DiscoverState } from "@/hooks/discover/use-discover-state";
+import { useMapClusters } from "@/hooks/discover/use-map-clusters";
+import { useFormatters } from "@/hooks/use-formatters";
+import { useTheme } from "@/hooks/use-theme";
+import type { MapMarker } from "@/platform/map-view-types";
+import { usePlatformServices } from "@/platform/platform-context";
+import { isClusterSelected, type MapCluster } from "@/utils/discover/map-clusters";
+import { playHaptic } from "@/utils/haptics";
+
+import { ClusterMarker } from "./cluster-marker";
+import { ClusterSheet } from "./cluster-sheet";
+import { MapNotice } from "./map-notice";
+
+const SHEET_HEIGHT_FRACTION = 0.3;
+
+type KeeperMapProps = {
+  discover: DiscoverState;
+  /** The height of the search controls that float above the map. */
+  topInset: number;
+  onChooseCountry: () => void;
+};
+
+export function KeeperMap({ discover, topInset, onChooseCountry }: KeeperMapProps) {
+  const { t } = useTranslation();
+  const { colorScheme } = useTheme();
+  const { formatNumber } = useFormatters();
+  const { bottom } = useSafeAreaInsets();
+  const { View: MapView } = usePlatformServices().map;
+  const { mapRef, ...map } = useMapClusters(discover.search);
+  const { selection } = map;
+  const sheetHeight = Math.round(useWindowDimensions().height * SHEET_HEIGHT_FRACTION) + bottom;
+  const bottomInset = selection ? sheetHeight : bottom;
+
+  function createMarker(cluster: MapCluster): MapMarker {
+    const { keeperCount, latitude, longitude } = cluster;
+    const isSelected = selection !== null && isClusterSelected(cluster, selection);
+    return {
+      key: [latitude, longitude, keeperCount, isSelected].join(),
+      coordinates: { latitude, longitude },
+      accessibilityLabel: t("discover.counts.keepers", {
+        count: keeperCount,
+        total: formatNumber(keeperCount),
+      }),
+      view: <ClusterMarker keeperCount={keeperCount} isSelected={isSelected} />,
+      onPress: () => {
+        playHaptic("selection");
+        Keyboard.dismiss();
+        map.selectCluster(cluster);
+      },
+    };
+  }
+
+  async function showUserLocation() {
+    const geoCell = await discover.location.locateUser();
+    if (geoCell) map.showCell(geoCell);
+  }
+
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <MapView
+        ref={mapRef}
+        initialRegion={map.region}
+        colorScheme={colorScheme}
+        markers={map.clusters.map(createMarker)}
+        insets={{ top: topInset, bottom: bottomInset }}
+        onRegionChange={map.setRegion}
+      />
+      <View style={[styles.overlay, { top: topInset, bottom: bottomInset }]}>
+        {map.query.isLoading && <Spinner />}
+        <IconButton
+          icon="locate"
+          variant="floating"
+          label={t("discover.map.locateMe")}
+          isDisabled={discover.location.isLocating}
+          onPress={showUserLocation}
+        />
+        <View style={[styles.notice, selection && styles.hidden]}>
+          <MapNotice
+            discover={discover}
+            map={map}
+            onLocate={showUserLocation}
+            onChooseCountry={onChooseCountry}
+          />
+        </View>
+      </View>
+      {selection && (
+        <ClusterSheet
+          search={discover.search}
+          selection={selection}
+          height={sheetHeight}
+          topInset={topInset}
+          onClose={map.clearSelection}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {
+    ...StyleSheet.absoluteFill,
+    alignItems: "flex-end",
+    justifyContent: "flex-end",
+    gap: spacing.md,
+    paddingHorizontal: screenPadding,
+    paddingBottom: spacing.md,
+    pointerEvents: "box-none",
+  },
+  notice: { alignSelf: "stretch" },
+  hidden: { display: "none" },
+});
