@@ -18,7 +18,7 @@ export function OfflineQueueProvider({ children }: { children: ReactNode }) {
   const [queue] = useState(() => createSessionQueue(session, services));
 
   const showRejection = useEffectEvent((reason: RejectionReason) =>
-    showToast(t("queue.rejectedToast", { reason: getErrorMessage(reason) }), {
+    showToast(t("queue.rejected", { reason: getErrorMessage(reason) }), {
       tone: "error",
       action: { label: t("queue.viewOutbox"), onPress: () => router.navigate("/outbox") },
     }),

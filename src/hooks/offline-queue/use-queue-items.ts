@@ -46,3 +46,15 @@ export function useRejectedOperation<Type extends OperationType>(
 export function useUnsentItemCount() {
   return useStore(useOfflineQueue().store, ({ items }) => items.length);
 }
+
+/** Counts the failed and rejected items, which stay unsent until the user acts. */
+export function useStalledItemCount() {
+  return useStore(
+    useOfflineQueue().store,
+    ({ items }) => items.filter(({ status }) => status !== "pending").length,
+  );
+}
+
+export function useAllQueueItems() {
+  return useStore(useOfflineQueue().store, ({ items }) => items);
+}

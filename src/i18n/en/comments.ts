@@ -2,7 +2,6 @@ export default {
   comments: {
     placeholder: "Add a comment…",
     replyPlaceholder: "Add a reply…",
-    editPlaceholder: "Edit your comment",
     send: "Send comment",
     reply: "Reply",
     replyTo: "Reply to {{handle}}",

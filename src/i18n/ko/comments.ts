@@ -2,7 +2,6 @@ export default {
   comments: {
     placeholder: "댓글 달기…",
     replyPlaceholder: "답글 달기…",
-    editPlaceholder: "댓글 수정",
     send: "댓글 보내기",
     reply: "답글",
     replyTo: "{{handle}}님에게 답글",

@@ -12,7 +12,11 @@ import { updateCachedPages, updatePageItem } from "./paged-cache";
 type Post = Schemas["Post"];
 
 /** A page of an opened post's comments. The first page also holds the post. */
-export type PostDetailPage = Page<Schemas["CommentThread"]> & { post?: Post };
+export type PostDetailPage = Page<Schemas["CommentThread"]> & {
+  post?: Post;
+  /** The comment that a link asked for and that the user cannot see. */
+  missingCommentId?: string;
+};
 
 const POST_BATCH_SIZE = 50;
 
@@ -52,6 +56,10 @@ export function updateCachedPost(
 /** Merges, because a list can add fields of its own, such as the feed's `isNearby`. */
 export function storePost(queryClient: QueryClient, post: Post) {
   updateCachedPost(queryClient, post.id, (cachedPost) => ({ ...cachedPost, ...post }));
+}
+
+export function storeListedPost(queryClient: QueryClient, post: Post) {
+  updateListedPost(queryClient, post.id, (cachedPost) => ({ ...cachedPost, ...post }));
 }
 
 export function removeCachedPost(queryClient: QueryClient, postId: string) {

@@ -1,5 +1,5 @@
-import { ScrollView } from "react-native";
+import { FeedScreen } from "@/screens/feed/feed-screen";
 
 export default function FeedRoute() {
-  return <ScrollView contentInsetAdjustmentBehavior="automatic" />;
+  return <FeedScreen />;
 }

@@ -1,0 +1,55 @@
+import { onlineManager } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+
+import { unwrapResponse } from "@/api/client";
+import { postKeys } from "@/api/query-keys/posts";
+import { storyKeys } from "@/api/query-keys/stories";
+import { usePendingOperations } from "@/hooks/offline-queue/use-queue-items";
+import { useUserSession } from "@/hooks/session/use-user-session";
+import { usePagedQuery } from "@/hooks/use-paged-query";
+import { showToast } from "@/state/toast";
+
+import { useNewPosts } from "./use-new-posts";
+
+const OFFLINE_PAGE_COUNT = 2;
+
+export function useFeed() {
+  const { t } = useTranslation();
+  const { api, queryClient } = useUserSession();
+  const query = usePagedQuery({
+    queryKey: postKeys.feed,
+    fetchPage: ({ cursor, signal }) =>
+      unwrapResponse(api.GET("/feed", { params: { query: { cursor } }, signal })),
+    meta: { persist: true, persistedPageCount: OFFLINE_PAGE_COUNT },
+    // The feed reloads by itself only at launch. A request that waited for a connection would
+    // replace the rows under the reader.
+    refetchOnMount: onlineManager.isOnline(),
+    refetchOnReconnect: false,
+    refetchOnWindowFocus: false,
+  });
+
+  const loadedPostIds = query.items.map(({ id }) => id);
+  const pendingItems = usePendingOperations("createPost")
+    .filter(
+      ({ operation: { payload } }) =>
+        payload.kind === "post" && !loadedPostIds.includes(payload.id),
+    )
+    .reverse();
+  const pendingPostIds = pendingItems.map(({ operation }) => operation.payload.id);
+  const { clearNewPosts, ...newPosts } = useNewPosts([...pendingPostIds, ...loadedPostIds]);
+
+  async function refresh() {
+    if (!onlineManager.isOnline()) return;
+    void queryClient.invalidateQueries({ queryKey: storyKeys.all });
+    await query.refresh();
+    if (queryClient.getQueryState(postKeys.feed)?.status === "success") clearNewPosts();
+    else showToast(t("feed.refreshFailed"), { tone: "error" });
+  }
+
+  return {
+    query: { ...query, refresh },
+    rows: [...pendingItems, ...query.items],
+    pendingPostCount: pendingItems.length,
+    ...newPosts,
+  };
+}

@@ -1,0 +1,58 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { QueueItemStatus } from "@/components/offline-queue/queue-item-status";
+import { RichText } from "@/components/posts/rich-text";
+import { Button } from "@/components/ui/button";
+import { spacing } from "@/constants/theme";
+import { useCurrentUser } from "@/hooks/session/use-current-user";
+import { useFormatters } from "@/hooks/use-formatters";
+import type { OperationItem } from "@/state/offline-queue/operation";
+
+import { CommentLayout } from "./comment-layout";
+
+type UnsentCommentRowProps = {
+  item: OperationItem<"createComment">;
+  isReply: boolean;
+  postAuthorId: string;
+  onRestore: (item: OperationItem<"createComment">) => void;
+};
+
+export function UnsentCommentRow({
+  item,
+  isReply,
+  postAuthorId,
+  onRestore,
+}: UnsentCommentRowProps) {
+  const { t } = useTranslation();
+  const { formatRelativeTime } = useFormatters();
+  const user = useCurrentUser();
+
+  return (
+    <CommentLayout
+      author={user}
+      isReply={isReply}
+      isByPostAuthor={user.id === postAuthorId}
+      detail={formatRelativeTime(item.createdAt)}
+    >
+      <View style={styles.content}>
+        <RichText text={item.operation.payload.text} color="textSecondary" />
+        <QueueItemStatus
+          item={item}
+          draftActions={
+            <Button
+              size="small"
+              variant="tonal"
+              label={t("common.edit")}
+              onPress={() => onRestore(item)}
+            />
+          }
+        />
+      </View>
+    </CommentLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 2, paddingRight: spacing.md, paddingBottom: spacing.xs },
+});
