@@ -1,6 +1,6 @@
 import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import { useLayoutEffect, type ReactNode } from "react";
+import { Fragment, useLayoutEffect, type ComponentType, type ReactNode } from "react";
 import { useColorScheme, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -48,11 +48,25 @@ function toNavigationTheme({ colorScheme, colors }: Theme) {
   };
 }
 
+function OverlayHost({ children }: { children: ReactNode }) {
+  return (
+    <WindowInsetsContext value={useSafeAreaInsets()}>
+      {children}
+      <ToastHost />
+    </WindowInsetsContext>
+  );
+}
+
+type DesignSystemProviderProps = {
+  /** Wraps the screens and the overlays, inside the theme. It may define the window's safe area. */
+  Frame?: ComponentType<{ children: ReactNode }>;
+  children: ReactNode;
+};
+
 /** Applies the display preferences: colours, text size, language and formats. */
-export function DesignSystemProvider({ children }: { children: ReactNode }) {
+export function DesignSystemProvider({ Frame = Fragment, children }: DesignSystemProviderProps) {
   const { language, languageTag } = useLocale();
   const theme = useResolvedTheme(language);
-  const windowInsets = useSafeAreaInsets();
 
   useLayoutEffect(() => {
     if (i18n.language !== language) void i18n.changeLanguage(language);
@@ -63,8 +77,9 @@ export function DesignSystemProvider({ children }: { children: ReactNode }) {
       <FormattersContext value={createFormatters(language, languageTag)}>
         <NavigationThemeProvider value={toNavigationTheme(theme)}>
           <StatusBar style={theme.colorScheme === "dark" ? "light" : "dark"} />
-          <WindowInsetsContext value={windowInsets}>{children}</WindowInsetsContext>
-          <ToastHost />
+          <Frame>
+            <OverlayHost>{children}</OverlayHost>
+          </Frame>
         </NavigationThemeProvider>
       </FormattersContext>
     </ThemeContext>
