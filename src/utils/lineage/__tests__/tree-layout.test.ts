@@ -1,4 +1,4 @@
-import { layOutTree, TREE_NODE_HEIGHT, TREE_NODE_WIDTH } from "@/utils/lineage-layout";
+import { layOutTree, TREE_NODE_HEIGHT, TREE_NODE_WIDTH } from "@/utils/lineage/tree-layout";
 
 const FULL_TREE = new Set(Array.from({ length: 31 }, (_, index) => index + 1));
 

@@ -11,7 +11,7 @@ export const TREE_GENERATION_COUNT = 5;
 /** Slots use Ahnentafel numbers: 1 is the gecko, and the parents of n are 2n and 2n + 1. */
 export const getSlotGeneration = (slot: number) => Math.floor(Math.log2(slot));
 export const getChildSlot = (slot: number) => Math.floor(slot / 2);
-export const getSlotRole = (slot: number) => (slot % 2 === 0 ? "sire" : "dam");
+export const getSlotRole = (slot: number): "sire" | "dam" => (slot % 2 === 0 ? "sire" : "dam");
 
 /** `x` and `y` locate the top left corner; `edgePath` is the SVG path from the slot's child. */
 export type SlotPosition = { slot: number; x: number; y: number; edgePath: string | null };

@@ -1,0 +1,147 @@
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { GeckoRow } from "@/components/geckos/gecko-row";
+import { BottomSheetList } from "@/components/ui/bottom-sheet";
+import { Button } from "@/components/ui/button";
+import { Notice } from "@/components/ui/notice";
+import { SearchField } from "@/components/ui/search-field";
+import { SectionTitle } from "@/components/ui/section";
+import { Spinner } from "@/components/ui/spinner";
+import { Text } from "@/components/ui/text";
+import { screenPadding, spacing } from "@/constants/theme";
+import { usePickerOptions, type PickerOption } from "@/hooks/lineage/use-picker-options";
+import { useErrorMessage } from "@/hooks/use-error-message";
+import { joinDetails } from "@/utils/lineage/relatives";
+
+export type OptionSection = {
+  key: string;
+  title: string;
+  note?: string;
+  includesOption: (option: PickerOption) => boolean;
+};
+
+type Row = { section: OptionSection } | { option: PickerOption };
+
+function listRows(sections: OptionSection[], options: PickerOption[]): Row[] {
+  return sections.flatMap((section) => {
+    const rows = options.filter(section.includesOption).map((option) => ({ option }));
+    return rows.length > 0 ? [{ section }, ...rows] : [];
+  });
+}
+
+type SearchStatusProps = {
+  search: ReturnType<typeof usePickerOptions>["search"];
+  hasNoMatch: boolean;
+};
+
+function SearchStatus({
+  search: { error, isPaused, isSearching, retry },
+  hasNoMatch,
+}: SearchStatusProps) {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  if (isPaused) return <Notice icon="offline" message={t("lineage.picker.offline")} />;
+  if (isSearching) return <Spinner />;
+  if (error) {
+    return (
+      <Notice tone="danger" message={getErrorMessage(error)}>
+        <Button
+          size="small"
+          variant="secondary"
+          label={t("common.retry")}
+          onPress={() => retry()}
+        />
+      </Notice>
+    );
+  }
+  return (
+    <Text variant="caption" color="textSecondary" align="center">
+      {joinDetails([hasNoMatch && t("lineage.picker.noMatch"), t("lineage.picker.hint")], " ")}
+    </Text>
+  );
+}
+
+function SectionHeader({ title, note }: OptionSection) {
+  return (
+    <View style={styles.sectionHeader}>
+      <SectionTitle style={styles.sectionTitle}>{title}</SectionTitle>
+      {note ? (
+        <Text variant="caption" color="textSecondary">
+          {note}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+type GeckoOptionListProps = {
+  sections: OptionSection[];
+  onSelect: (option: PickerOption) => void;
+  /** Rows above the options, given the search text. */
+  renderActions?: (query: string) => ReactNode;
+};
+
+/** The searchable body of a gecko picker, for a bottom sheet with `layout="list"`. */
+export function GeckoOptionList({ sections, onSelect, renderActions }: GeckoOptionListProps) {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState("");
+  const { options, search } = usePickerOptions(query);
+  const rows = listRows(sections, options);
+
+  function renderOption(option: PickerOption) {
+    const { sex, detail, ownerHandle } = option;
+    const subtitle = joinDetails([
+      t(`geckos.sexes.${sex}`),
+      detail,
+      ownerHandle && `@${ownerHandle}`,
+    ]);
+    return (
+      <GeckoRow
+        gecko={option}
+        subtitle={subtitle}
+        aria-label={`${option.name}, ${subtitle}`}
+        onPress={() => onSelect(option)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <SearchField
+        placeholder={t("lineage.picker.search")}
+        value={query}
+        onChangeText={setQuery}
+        style={styles.search}
+      />
+      <BottomSheetList
+        data={rows}
+        keyExtractor={(row) => ("option" in row ? row.option.id : row.section.key)}
+        getItemType={(row) => ("option" in row ? "option" : "section")}
+        renderItem={({ item }) =>
+          "option" in item ? renderOption(item.option) : <SectionHeader {...item.section} />
+        }
+        empty={null}
+        ListHeaderComponent={<>{renderActions?.(query.trim())}</>}
+        ListFooterComponent={
+          <View style={styles.status}>
+            <SearchStatus search={search} hasNoMatch={rows.length === 0 && query !== ""} />
+          </View>
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: screenPadding, marginBottom: spacing.sm },
+  sectionHeader: {
+    gap: spacing.xs,
+    paddingHorizontal: screenPadding,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.xs,
+  },
+  sectionTitle: { paddingHorizontal: 0 },
+  status: { padding: spacing.xl },
+});

@@ -1,0 +1,152 @@
+import { router } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import type { Schemas } from "@/api/types";
+import { Button, ButtonRow } from "@/components/ui/button";
+import { Card, Divider } from "@/components/ui/card";
+import { EmptyState } from "@/components/ui/empty-state";
+import { ListRow } from "@/components/ui/list-row";
+import { QueryState } from "@/components/ui/query-state";
+import { ListSection } from "@/components/ui/section";
+import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
+import { radii, spacing } from "@/constants/theme";
+import { useLineage } from "@/hooks/lineage/use-lineage-queries";
+import { useLinkActions } from "@/hooks/lineage/use-link-actions";
+import { createStyles, useTheme } from "@/hooks/use-theme";
+import { getSlotGeneration } from "@/utils/lineage/tree-layout";
+import { getSlotTitle, type Tree, type TreeSlot } from "@/utils/lineage/tree-slots";
+
+import { LineageSummary } from "./lineage-summary";
+import { SlotRow } from "./slot-row";
+import { TreeDiagram } from "./tree-diagram";
+import { useTree } from "./use-tree";
+
+const PREVIEW_GENERATION_COUNT = 2;
+
+type SlotsProps = { tree: Tree; onSlotPress: (slot: TreeSlot) => void };
+
+/** The diagram, shrunk to the card's width. */
+function TreePreview({ tree, onSlotPress }: SlotsProps) {
+  const styles = useStyles();
+  const [availableWidth, setAvailableWidth] = useState(tree.width);
+  const scale = Math.min(1, availableWidth / tree.width);
+
+  return (
+    <View
+      style={[styles.preview, { height: tree.height * scale }]}
+      onLayout={({ nativeEvent }) => setAvailableWidth(nativeEvent.layout.width || tree.width)}
+    >
+      <View style={{ transform: [{ scale }] }}>
+        <TreeDiagram tree={tree} onSlotPress={onSlotPress} />
+      </View>
+    </View>
+  );
+}
+
+function ParentRows({ tree, onSlotPress }: SlotsProps) {
+  const { t } = useTranslation();
+  const { removeLink } = useLinkActions();
+  const parentSlots = tree.slots.filter(({ slot }) => getSlotGeneration(slot) === 1);
+
+  return (
+    <ListSection title={t("lineage.generations.parents")}>
+      {parentSlots.flatMap((slot) => {
+        const link = slot.node?.link;
+        const name = getSlotTitle(t, slot);
+        return [
+          <SlotRow key={slot.role} slot={slot} onPress={onSlotPress} />,
+          link?.state === "pending" && slot.editableChild && (
+            <ListRow
+              key={link.id}
+              isDestructive
+              title={t("lineage.cancelRequestFor", { name })}
+              onPress={() => void removeLink(link, name)}
+            />
+          ),
+        ];
+      })}
+    </ListSection>
+  );
+}
+
+type TabGecko = Pick<Schemas["GeckoSummary"], "id" | "sex">;
+
+function LineageContent({ gecko, lineage }: { gecko: TabGecko; lineage: Schemas["Lineage"] }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { isLargeText } = useTheme();
+  const { tree, handleSlotPress, parentPicker } = useTree(lineage, PREVIEW_GENERATION_COUNT);
+
+  return (
+    <View style={styles.tab}>
+      <LineageSummary lineage={lineage} />
+      <Card isPadded={false}>
+        {!isLargeText && (
+          <>
+            <TreePreview tree={tree} onSlotPress={handleSlotPress} />
+            <Divider />
+          </>
+        )}
+        <ListRow
+          icon="lineage"
+          title={t("lineage.openTree")}
+          onPress={() => router.push(`/geckos/${gecko.id}/lineage`)}
+        />
+      </Card>
+      {(isLargeText || lineage.nodes.length > 1) && (
+        <ParentRows tree={tree} onSlotPress={handleSlotPress} />
+      )}
+      {gecko.sex !== "unsexed" && (
+        <ButtonRow>
+          <Button
+            variant="tonal"
+            icon="pairing"
+            label={t("pairing.title")}
+            onPress={() => router.push({ pathname: "/pairing", params: { geckoId: gecko.id } })}
+          />
+          <Button
+            variant="tonal"
+            icon="sparkles"
+            label={t("pairing.matches.title")}
+            onPress={() => router.push(`/geckos/${gecko.id}/matches`)}
+          />
+        </ButtonRow>
+      )}
+      {parentPicker}
+    </View>
+  );
+}
+
+/** Shown for a gecko that is still in the offline queue, which the server does not know yet. */
+export function UnsentGeckoState() {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="clock"
+      title={t("lineage.unsent.title")}
+      message={t("lineage.unsent.message")}
+    />
+  );
+}
+
+export function LineageTab({ gecko }: { gecko: TabGecko }) {
+  const styles = useStyles();
+  const skeleton = (
+    <SkeletonGroup style={styles.tab}>
+      <Skeleton height={100} radius={radii.card} />
+      <Skeleton height={300} radius={radii.card} />
+    </SkeletonGroup>
+  );
+  return (
+    <QueryState query={useLineage(gecko.id)} skeleton={skeleton} notFound={<UnsentGeckoState />}>
+      {(lineage) => <LineageContent gecko={gecko} lineage={lineage} />}
+    </QueryState>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  tab: { gap: spacing.md },
+  preview: { alignItems: "center", justifyContent: "center", margin: spacing.md },
+}));

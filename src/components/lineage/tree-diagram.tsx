@@ -1,0 +1,81 @@
+import { StyleSheet, View } from "react-native";
+import Svg, { Path } from "react-native-svg";
+
+import type { Schemas } from "@/api/types";
+import type { ColorName } from "@/constants/theme";
+import { useTheme } from "@/hooks/use-theme";
+import type { Tree, TreeSlot } from "@/utils/lineage/tree-slots";
+
+import { TreeNode } from "./tree-node";
+
+export type EdgeKind = Schemas["ParentLink"]["state"] | "unknown";
+
+const EDGE_STYLES: Record<EdgeKind, { color: ColorName; dashes?: string; width: number }> = {
+  verified: { color: "accent", width: 2 },
+  pending: { color: "warning", dashes: "5 5", width: 2 },
+  stated: { color: "textSecondary", width: 1 },
+  rejected: { color: "border", width: 2 },
+  unknown: { color: "border", width: 2 },
+};
+
+export function TreeEdge({
+  kind,
+  path,
+  testID,
+}: {
+  kind: EdgeKind;
+  path: string;
+  testID?: string;
+}) {
+  const { colors } = useTheme();
+  const { color, dashes, width } = EDGE_STYLES[kind];
+  return (
+    <Path
+      testID={testID}
+      d={path}
+      fill="none"
+      stroke={colors[color]}
+      strokeWidth={width}
+      strokeDasharray={dashes}
+    />
+  );
+}
+
+export function isSlotPressable({ node, child, editableChild }: TreeSlot): boolean {
+  return child !== undefined && (node !== undefined || editableChild !== undefined);
+}
+
+type TreeDiagramProps = { tree: Tree; onSlotPress: (slot: TreeSlot) => void };
+
+export function TreeDiagram({ tree: { slots, width, height }, onSlotPress }: TreeDiagramProps) {
+  return (
+    <View style={{ width, height }}>
+      <View aria-hidden style={styles.edges}>
+        <Svg width={width} height={height}>
+          {slots.map(
+            ({ slot, node, edgePath }) =>
+              edgePath !== null && (
+                <TreeEdge
+                  key={slot}
+                  testID={`tree-edge-${slot}`}
+                  kind={node?.link?.state ?? "unknown"}
+                  path={edgePath}
+                />
+              ),
+          )}
+        </Svg>
+      </View>
+      {slots.map((slot) => (
+        <TreeNode
+          key={slot.slot}
+          slot={slot}
+          onPress={isSlotPressable(slot) ? onSlotPress : undefined}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  edges: { ...StyleSheet.absoluteFill, pointerEvents: "none" },
+});

@@ -1,0 +1,74 @@
+import type { TFunction } from "i18next";
+
+import type { Schemas } from "@/api/types";
+
+import {
+  describeLink,
+  getAncestorName,
+  isNamedRelative,
+  joinDetails,
+  type NamedRelative,
+  type ParentRole,
+} from "./relatives";
+import { getChildSlot, getSlotRole, layOutTree, type SlotPosition } from "./tree-layout";
+
+export type TreeSlot = SlotPosition & {
+  role: ParentRole;
+  /** Undefined for an unknown ancestor. */
+  node: Schemas["LineageNode"] | undefined;
+  /** Undefined for the gecko itself. */
+  child: Schemas["Relative"] | undefined;
+  /** The child again, when the user may change this parent. */
+  editableChild: NamedRelative | undefined;
+};
+
+export type Tree = { slots: TreeSlot[]; width: number; height: number };
+
+/** `editorId` is the signed-in user's id, or null when they may change nothing. */
+export function createTree(
+  nodes: Schemas["LineageNode"][],
+  generationCount: number,
+  editorId: string | null,
+): Tree {
+  const nodesBySlot = new Map(nodes.map((node) => [node.slot, node]));
+  const isEditable = (relative: Schemas["Relative"]): relative is NamedRelative =>
+    isNamedRelative(relative) && relative.owner.id === editorId;
+  // Two unknown parents are left out, unless the user can add them or they are the gecko's own.
+  const expandedNodes = nodes.filter(
+    ({ slot, relative }) =>
+      slot === 1 ||
+      isEditable(relative) ||
+      nodesBySlot.has(slot * 2) ||
+      nodesBySlot.has(slot * 2 + 1),
+  );
+  const layout = layOutTree(new Set(expandedNodes.map(({ slot }) => slot)), generationCount);
+
+  const slots = layout.positions.map((position) => {
+    const child = nodesBySlot.get(getChildSlot(position.slot))?.relative;
+    return {
+      ...position,
+      role: getSlotRole(position.slot),
+      node: nodesBySlot.get(position.slot),
+      child,
+      editableChild: child && isEditable(child) ? child : undefined,
+    };
+  });
+  return { slots, width: layout.width, height: layout.height };
+}
+
+export function getSlotTitle(t: TFunction, { node, role, editableChild }: TreeSlot): string {
+  if (node) return getAncestorName(t, node.relative);
+  return t(editableChild ? `lineage.addParent.${role}` : `lineage.unknownParent.${role}`);
+}
+
+/** "Sire of Ember · Confirmed by @mossy · Appears 2×". */
+export function describeSlot(t: TFunction, { node, role, child }: TreeSlot, separator?: string) {
+  return joinDetails(
+    [
+      child && t(`lineage.parentOf.${role}`, { name: getAncestorName(t, child) }),
+      node?.link && describeLink(t, node.link),
+      node && node.occurrenceCount > 1 && t("lineage.appears", { times: node.occurrenceCount }),
+    ],
+    separator,
+  );
+}
