@@ -38,7 +38,10 @@ module.exports = {
     },
     blockedPermissions: [
       "android.permission.ACCESS_FINE_LOCATION",
+      "android.permission.READ_EXTERNAL_STORAGE",
       "android.permission.SYSTEM_ALERT_WINDOW",
+      // Merged in from expo-notifications' Firebase dependency; the app has no remote push.
+      "com.google.android.c2dm.permission.RECEIVE",
     ],
     intentFilters: linkHost && [
       {
@@ -75,12 +78,20 @@ module.exports = {
         locationWhenInUsePermission: permissionTexts.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
+        locationFullAccuracyPermission: false,
         motionUsagePermission: false,
         isIosReducedAccuracyByDefault: true,
       },
     ],
     ["expo-secure-store", { faceIDPermission: false }],
-    ["expo-notifications", { icon: "./assets/notification-icon.png", color: BRAND_COLOR }],
+    [
+      "expo-notifications",
+      {
+        icon: "./assets/notification-icon.png",
+        color: BRAND_COLOR,
+        enableRemoteNotifications: false,
+      },
+    ],
     ["react-native-maps", { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
     ["@sentry/react-native/expo", { disableAutoUpload: !SENTRY_AUTH_TOKEN }],
   ],

@@ -7,6 +7,7 @@ export default {
       data: "Your data",
       support: "Help and legal",
     },
+    profileHidden: "Other keepers can’t see your profile right now because it was reported.",
     saved: "Saved posts",
     outbox: "Outbox",
     blocked: "Blocked keepers",

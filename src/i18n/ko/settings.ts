@@ -7,6 +7,7 @@ export default {
       data: "내 데이터",
       support: "도움말 및 약관",
     },
+    profileHidden: "신고가 접수되어 지금은 다른 사육자에게 프로필이 보이지 않아요.",
     saved: "저장한 게시물",
     outbox: "보낼 항목",
     blocked: "차단한 사육자",

@@ -1,4 +1,5 @@
 import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
 
 import { i18n } from "@/i18n";
 
@@ -19,8 +20,9 @@ export function enableForegroundNotifications(): void {
   });
 }
 
-/** Android 13 shows its permission prompt only after a channel exists. Does nothing on iOS. */
+/** Android 13 shows its permission prompt only after a channel exists. */
 async function createChannel() {
+  if (Platform.OS !== "android") return;
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
     name: i18n.t("notifications.channelName"),
     importance: Notifications.AndroidImportance.HIGH,

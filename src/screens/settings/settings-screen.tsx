@@ -4,15 +4,14 @@ import { Stack } from "expo-router/stack";
 import { useTranslation } from "react-i18next";
 
 import { LegalPageRow } from "@/components/legal-page-row";
+import { OutboxRow } from "@/components/outbox-row";
 import { Avatar } from "@/components/ui/avatar";
-import { CountBadge } from "@/components/ui/badge";
 import { ListRow } from "@/components/ui/list-row";
 import { ReadOnlyNotice } from "@/components/ui/read-only-notice";
 import { ScrollScreen } from "@/components/ui/screen";
 import { ListSection } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { useSignOut } from "@/hooks/auth/use-sign-out";
-import { useUnsentItemCount } from "@/hooks/offline-queue/use-queue-items";
 import { useCurrentUser } from "@/hooks/session/use-current-user";
 import { useIsReadOnly } from "@/hooks/session/use-is-read-only";
 import { useLocale } from "@/hooks/use-locale";
@@ -23,7 +22,6 @@ function AccountSection() {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const isReadOnly = useIsReadOnly();
-  const unsentItemCount = useUnsentItemCount();
 
   return (
     <ListSection>
@@ -33,20 +31,8 @@ function AccountSection() {
         subtitle={isReadOnly ? `@${user.handle}` : t("profileForm.editTitle")}
         onPress={isReadOnly ? undefined : () => router.push("/edit-profile")}
       />
-      {user.role === "moderator" && !isReadOnly && (
-        <ListRow
-          icon="shield"
-          title={t("settings.moderation")}
-          onPress={() => router.push("/moderation")}
-        />
-      )}
       <ListRow icon="bookmark" title={t("settings.saved")} onPress={() => router.push("/saved")} />
-      <ListRow
-        icon="outbox"
-        title={t("settings.outbox")}
-        trailing={unsentItemCount > 0 && <CountBadge count={unsentItemCount} />}
-        onPress={() => router.push("/outbox")}
-      />
+      <OutboxRow />
       <ListRow
         icon="block"
         title={t("settings.blocked")}

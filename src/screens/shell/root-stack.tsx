@@ -32,7 +32,8 @@ export function RootStack() {
   const sheetOptions = { ...closeOptions, ...usePlatformServices().navigation.sheetOptions };
 
   return (
-    <Stack screenOptions={stackOptions}>
+    // Unless it is set, iOS 26 makes the header transparent and lays content out beneath it.
+    <Stack screenOptions={{ ...stackOptions, headerTransparent: false }}>
       <Stack.Protected guard={authStatus === "signedIn"}>
         <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
 

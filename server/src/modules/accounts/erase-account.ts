@@ -61,7 +61,7 @@ async function releaseConversationPhotos(transaction: Transaction, userId: strin
 
 /** Every step can be repeated, and the user row goes last, so a failed run resumes on retry. */
 export async function eraseAccount(context: Context, userId: string): Promise<void> {
-  const { database, clock } = context;
+  const { database, clock, rateLimiters } = context;
   const [user] = await database.select().from(users).where(eq(users.id, userId));
   if (user?.status !== "deleted") return;
 
@@ -70,6 +70,8 @@ export async function eraseAccount(context: Context, userId: string): Promise<vo
     context,
     mediaRows.map(({ key }) => key),
   );
+
+  await Promise.all(Object.values(rateLimiters).map((limiter) => limiter.delete(userId)));
 
   // Its own transaction, so that the pedigree lock is not held during the cascade below.
   const viewer = createViewer(user, clock.now());

@@ -1,5 +1,1 @@
-import { ScrollView } from "react-native";
-
-export default function MeRoute() {
-  return <ScrollView contentInsetAdjustmentBehavior="automatic" />;
-}
+export { MeScreen as default } from "@/screens/profile/me-screen";

@@ -1,0 +1,123 @@
+import { randomUUID } from "node:crypto";
+import { sql } from "drizzle-orm";
+import { describe, expect, it, vi } from "vitest";
+import { createGecko } from "../support/geckos.ts";
+import { signIn, startProvider } from "../support/sign-in.ts";
+import { createTestClient } from "../support/test-client.ts";
+import { startTestServer } from "../support/test-server.ts";
+
+const { identityProviders } = await startProvider();
+const server = await startTestServer({ identityProviders });
+
+const deleteAccount = (user) => user.delete(`/me?handle=${user.handle}`);
+
+async function signInWith(provider) {
+  const { token, user } = await signIn(server, provider, "subject-1");
+  return { ...user, ...createTestClient(server.url, token) };
+}
+
+describe("DELETE /me", () => {
+  it("refuses a handle that is not the caller's and keeps the account", async () => {
+    const user = await server.createUser();
+
+    const response = await user.delete("/me?handle=someone_else").expect(422);
+
+    expect(response.body.code).toBe("handle_mismatch");
+    await user.get("/me").expect(200);
+  });
+
+  it("accepts the handle in any case", async () => {
+    const user = await server.createUser({ handle: "Mossy" });
+
+    await user.delete("/me?handle=mOSSY").expect(204);
+  });
+
+  it("is open to a suspended user", async () => {
+    const user = await server.createUser({ status: "suspended" });
+
+    await deleteAccount(user).expect(204);
+  });
+
+  it("ends the sessions and closes the sockets", async () => {
+    const user = await server.createUser();
+    const { socket } = await user.connectSocket();
+
+    await deleteAccount(user).expect(204);
+
+    await user.get("/me").expect(401);
+    await vi.waitUntil(() => socket.disconnected, { timeout: 15_000 });
+  });
+
+  it("hides the profile, posts, geckos and share pages before any job runs", async () => {
+    const [user, viewer] = [await server.createUser(), await server.createUser()];
+    const postId = randomUUID();
+    await user.post("/posts", { id: postId, photoKeys: [await user.uploadPhoto()] }).expect(201);
+    const gecko = await createGecko(user, { visibility: "public" });
+    const shareLink = (await user.put(`/geckos/${gecko.id}/share-link`)).body;
+    await server.getPublicUrl(shareLink.url).expect(200);
+
+    await deleteAccount(user).expect(204);
+
+    await viewer.get(`/users/${user.id}`).expect(404);
+    await viewer.get(`/posts/${postId}`).expect(404);
+    await viewer.get(`/geckos/${gecko.id}`).expect(404);
+    await server.getPublicUrl(shareLink.url).expect(404);
+  });
+
+  it("cancels a pending transfer", async () => {
+    const [user, recipient] = [await server.createUser(), await server.createUser()];
+    const gecko = await createGecko(user);
+    const transfer = { id: randomUUID(), geckoId: gecko.id, handle: recipient.handle };
+    await user.post("/transfers", transfer).expect(201);
+
+    await deleteAccount(user).expect(204);
+
+    await recipient.post(`/transfers/${transfer.id}/accept`);
+    expect((await recipient.get("/geckos")).body.items).toEqual([]);
+  });
+
+  it("gives the same provider identity a new account", async () => {
+    const user = await signInWith("google");
+    await deleteAccount(user).expect(204);
+
+    const newUser = await signInWith("google");
+
+    expect(newUser.id).not.toBe(user.id);
+  });
+});
+
+describe("Apple's grant", () => {
+  it("is revoked with the refresh token that Apple issued", async () => {
+    const exchangeSpy = vi.spyOn(identityProviders.apple, "exchangeCode");
+    const revokeSpy = vi.spyOn(identityProviders.apple, "revokeRefreshToken");
+    await deleteAccount(await signInWith("apple")).expect(204);
+
+    await server.runJobs();
+
+    const { refreshToken } = await exchangeSpy.mock.results[0].value;
+    expect(revokeSpy).toHaveBeenCalledExactlyOnceWith(refreshToken);
+    expect(revokeSpy).toHaveResolved();
+    vi.restoreAllMocks();
+  });
+
+  it("is revoked on a retry when Apple is unavailable, without delaying the erasure", async () => {
+    vi.spyOn(server.context.logger, "error").mockReturnValue(undefined);
+    const revokeSpy = vi.spyOn(identityProviders.apple, "revokeRefreshToken");
+    revokeSpy.mockRejectedValueOnce(new Error("Service unavailable"));
+    await deleteAccount(await signInWith("apple")).expect(204);
+
+    await server.runJobs();
+    const { rowCount: userCount } = await server.database.execute(sql`select from users`);
+    await server.database.execute(
+      sql`select graphile_worker.reschedule_jobs(array_agg(id), run_at => now()) from graphile_worker.jobs`,
+    );
+    await server.runJobs();
+
+    expect(userCount).toBe(0);
+    expect(revokeSpy.mock.settledResults.map(({ type }) => type)).toEqual([
+      "rejected",
+      "fulfilled",
+    ]);
+    vi.restoreAllMocks();
+  });
+});

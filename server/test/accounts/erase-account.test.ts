@@ -1,0 +1,176 @@
+import { randomUUID } from "node:crypto";
+import { sql } from "drizzle-orm";
+import { describe, expect, it, vi } from "vitest";
+import { eraseAccountJob } from "../../src/modules/accounts/jobs.ts";
+import { createGecko, createWeight } from "../support/geckos.ts";
+import { sendTestMessage } from "../support/messages.ts";
+import { startTestServer } from "../support/test-server.ts";
+
+const server = await startTestServer();
+
+/** Every piece of text that the deleted user writes contains it. */
+const MARKER = "erasable";
+
+async function createRecord(user, path, fields) {
+  const id = randomUUID();
+  await user.post(path, { id, ...fields }).expect(201);
+  return id;
+}
+
+async function createPost(user, fields) {
+  return createRecord(user, "/posts", { photoKeys: [await user.uploadPhoto()], ...fields });
+}
+
+async function eraseUser(user) {
+  await user.delete(`/me?handle=${user.handle}`).expect(204);
+  await server.runJobs();
+}
+
+/** Searches every column of every table, so that a new table is covered without a change here. */
+async function listTablesContaining(...values) {
+  const { rows: tables } = await server.database.execute(
+    sql`select tablename as name from pg_tables where schemaname = 'public'`,
+  );
+  const tableNames = [];
+  for (const { name } of tables) {
+    const { rowCount } = await server.database.execute(
+      sql`select from ${sql.identifier(name)} as record where record::text ~* ${values.join("|")}`,
+    );
+    if (rowCount > 0) tableNames.push(name);
+  }
+  return tableNames;
+}
+
+async function createCommunityRecords(user, peer) {
+  const postId = await createPost(user, { text: `#${MARKER}` });
+  const storyId = await createPost(peer, { kind: "story" });
+  const peerPostId = await createPost(peer, { text: "Shed day" });
+  const commentId = await createRecord(user, `/posts/${peerPostId}/comments`, { text: MARKER });
+  await createRecord(peer, `/posts/${postId}/comments`, { text: "Lovely" });
+  await peer.put(`/comments/${commentId}/like`);
+  await user.put(`/posts/${peerPostId}/like`);
+  await user.put(`/posts/${peerPostId}/save`);
+  await user.put(`/users/${peer.id}/follow`);
+  await user.put(`/stories/${storyId}/view`, { seenPhotoCount: 1 }).expect(204);
+  await peer.put(`/users/${user.id}/follow`);
+  await sendTestMessage(user, peer, { text: MARKER, photoKey: await user.uploadPhoto() });
+  await peer.post("/reports", {
+    id: randomUUID(),
+    targetType: "post",
+    targetId: postId,
+    reason: "spam",
+  });
+}
+
+/** Full siblings, owned by `breeder`, whose sire and grandsire belong to `user`. */
+async function createDependentPedigree(user, breeder) {
+  const fields = { name: MARKER, notes: MARKER, morph: MARKER, sex: "male", visibility: "public" };
+  const grandsire = await createGecko(user, fields);
+  const photoKeys = [await user.uploadPhoto()];
+  const sire = await createGecko(user, { ...fields, photoKeys, sireId: grandsire.id });
+  await createWeight(user, sire.id, { note: MARKER });
+  await user.put(`/geckos/${sire.id}/share-link`);
+  const dam = await createGecko(breeder, { sex: "female" });
+  const parents = { sireId: sire.id, damId: dam.id };
+  const male = await createGecko(breeder, { ...parents, sex: "male" });
+  const female = await createGecko(breeder, { ...parents, sex: "female" });
+  return { grandsire, sire, pair: { maleId: male.id, femaleId: female.id } };
+}
+
+describe("the erase job", () => {
+  it("leaves no row that holds the user's id or text", async () => {
+    const user = await server.createUser({ handle: MARKER, bio: MARKER });
+    const [peer, blockedUser] = [await server.createUser(), await server.createUser()];
+    await createCommunityRecords(user, peer);
+    await createDependentPedigree(user, peer);
+    await createGecko(user, { name: MARKER });
+    await user.put(`/users/${blockedUser.id}/block`);
+    expect((await listTablesContaining(user.id, MARKER)).length).toBeGreaterThan(12);
+
+    await eraseUser(user);
+
+    expect(await listTablesContaining(user.id, MARKER)).toEqual([]);
+  });
+
+  it("deletes the user's files and those of their conversations, and no others", async () => {
+    const [user, peer] = [await server.createUser(), await server.createUser()];
+    const keptKey = await peer.uploadPhoto();
+    await createRecord(peer, "/posts", { photoKeys: [keptKey] });
+    await createPost(user, {});
+    await user.patch("/me", { avatarKey: await user.uploadPhoto() }).expect(200);
+    await sendTestMessage(peer, user, { photoKey: await peer.uploadPhoto() });
+
+    await eraseUser(user);
+
+    expect((await server.listStoredFiles()).sort()).toEqual(
+      ["large", "medium", "small"].map((size) => `${keptKey}-${size}.jpg`),
+    );
+  });
+
+  it("keeps only the geckos that another keeper's pedigree depends on", async () => {
+    const [user, breeder] = [await server.createUser(), await server.createUser()];
+    const { grandsire, sire } = await createDependentPedigree(user, breeder);
+    await createGecko(user, { sireId: sire.id });
+
+    await eraseUser(user);
+
+    const { rows } = await server.database.execute(
+      sql`select id, name, sex, sire_id from geckos where owner_id is null order by sire_id`,
+    );
+    expect(rows).toEqual([
+      { id: sire.id, name: "", sex: "male", sire_id: grandsire.id },
+      { id: grandsire.id, name: "", sex: "male", sire_id: null },
+    ]);
+  });
+
+  it("changes no descendant's coefficient", async () => {
+    const [user, breeder] = [await server.createUser(), await server.createUser()];
+    const { pair } = await createDependentPedigree(user, breeder);
+
+    await eraseUser(user);
+
+    expect((await breeder.get("/pairing", pair).expect(200)).body.coefficient).toBe(0.25);
+  });
+
+  it("keeps the moderation log, without the user's id", async () => {
+    const [user, reporter] = [await server.createUser(), await server.createUser()];
+    const moderator = await server.createUser({ role: "moderator" });
+    const target = { targetType: "post", targetId: await createPost(user, {}) };
+    await reporter.post("/reports", { id: randomUUID(), ...target, reason: "spam" });
+    await createRecord(moderator, "/moderation/actions", {
+      ...target,
+      type: "hide",
+      reason: "spam",
+    });
+
+    await eraseUser(user);
+
+    const { rows } = await server.database.execute(
+      sql`select type, author_id from moderation_actions`,
+    );
+    expect(rows).toEqual([{ type: "hide", author_id: null }]);
+    await moderator.get("/moderation/actions").expect(200);
+  });
+
+  it("resumes after a storage failure", async () => {
+    const user = await server.createUser();
+    await createPost(user, {});
+    await user.delete(`/me?handle=${user.handle}`).expect(204);
+    const runJob = () => eraseAccountJob.run(server.context, { userId: user.id });
+    vi.spyOn(server.context.storage, "deleteFile").mockRejectedValueOnce(new Error("Disk error"));
+
+    await expect(runJob()).rejects.toThrow("Disk error");
+    await runJob();
+
+    expect(await server.listStoredFiles()).toEqual([]);
+    expect(await listTablesContaining(user.id)).toEqual([]);
+  });
+
+  it("does nothing to an account that was not deleted", async () => {
+    const user = await server.createUser();
+
+    await eraseAccountJob.run(server.context, { userId: user.id });
+
+    await user.get("/me").expect(200);
+  });
+});
