@@ -1,6 +1,5 @@
 export default {
   geckos: {
-    title: "Geckos",
     sexes: {
       male: "Male",
       female: "Female",
@@ -35,13 +34,14 @@ export default {
       pairingCheck: "Pairing check",
       matches: "AI matches",
       addSibling: "Add sibling",
-      post: "Post about {{name}}",
+      post: "Tag in a new post",
       sharePedigree: "Share pedigree",
       transfer: "Transfer",
       delete: "Delete gecko",
       message: "Message",
     },
     list: {
+      closeSearch: "Close search",
       search: "Search name, ID code or morph",
       emptyTitle: "Add your first gecko",
       emptyMessage: "A name is enough to start. Weights, traits and parents can come later.",
@@ -61,6 +61,7 @@ export default {
       },
     },
     editor: {
+      added: "{{name}} added",
       newTitle: "New gecko",
       namePlaceholder: "Required",
       nameRequired: "Give your gecko a name.",
@@ -120,15 +121,13 @@ export default {
       hatched: "Hatched",
       unknown: "Not recorded",
       aboutAge: "About {{age}}",
-      approximate: "Approximate",
-      keeper: "Keeper",
+      record: "Record",
       posts: "Posts",
       morePosts: "Show more posts",
-      addPhoto: "Add a photo",
       pending: "Saved on this phone. It sends when you’re online.",
       notSent: "A change to this gecko hasn’t reached the server.",
       openOutbox: "Review",
-      notSynced: "This shows once the gecko has been sent.",
+      notSynced: "Shows once this gecko is sent",
       deleteTitle: "Delete {{name}}?",
       deleteMessage:
         "Its photos, notes and weights are erased for good. Offspring keep a “removed ancestor” in their pedigrees.",

@@ -16,18 +16,13 @@ export default {
     since: "Since {{date}}",
     change: "Change",
     needsSecondEntry: "After two weights",
-    trends: {
-      gaining: "Gaining",
-      steady: "Steady",
-      losing: "Losing",
-    },
+    logFirst: "Log the first weight",
     chartLabel_one: "Growth chart, {{count}} weight",
     chartLabel_other: "Growth chart, {{count}} weights",
     form: {
       grams: "Weight in grams",
       date: "Date",
       note: "Note",
-      notePlaceholder: "Optional. Only you see it.",
       previous: "Previous: {{grams}} on {{date}}",
       first: "This is the first weight.",
       errors: {

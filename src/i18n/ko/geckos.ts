@@ -1,6 +1,5 @@
 export default {
   geckos: {
-    title: "게코",
     sexes: {
       male: "수컷",
       female: "암컷",
@@ -35,13 +34,14 @@ export default {
       pairingCheck: "페어링 확인",
       matches: "AI 추천 짝",
       addSibling: "형제 추가",
-      post: "{{name}} 게시물 쓰기",
+      post: "새 게시물에 태그",
       sharePedigree: "혈통 공유",
       transfer: "양도",
       delete: "게코 삭제",
       message: "메시지",
     },
     list: {
+      closeSearch: "검색 닫기",
       search: "이름, 개체 번호, 모프 검색",
       emptyTitle: "첫 게코를 추가해 보세요",
       emptyMessage: "이름만 있으면 시작할 수 있어요. 체중, 형질, 부모는 나중에 추가해도 돼요.",
@@ -60,6 +60,7 @@ export default {
       },
     },
     editor: {
+      added: "{{name}} 기록을 추가했어요",
       newTitle: "새 게코",
       namePlaceholder: "필수",
       nameRequired: "게코의 이름을 입력해 주세요.",
@@ -118,15 +119,13 @@ export default {
       hatched: "부화",
       unknown: "기록 없음",
       aboutAge: "약 {{age}}",
-      approximate: "대략적인 날짜",
-      keeper: "사육자",
+      record: "기록",
       posts: "게시물",
       morePosts: "게시물 더 보기",
-      addPhoto: "사진 추가",
       pending: "이 휴대폰에 저장했어요. 온라인이 되면 전송돼요.",
       notSent: "이 게코의 변경 사항이 서버에 전송되지 않았어요.",
       openOutbox: "확인하기",
-      notSynced: "게코가 전송되면 표시돼요.",
+      notSynced: "게코가 전송되면 표시돼요",
       deleteTitle: "{{name}} 기록을 삭제할까요?",
       deleteMessage:
         "사진, 메모, 체중 기록이 영구히 삭제돼요. 자손의 혈통에는 “삭제된 조상”으로 남아요.",

@@ -16,17 +16,12 @@ export default {
     since: "{{date}} 이후",
     change: "변화",
     needsSecondEntry: "두 번 기록한 뒤 표시",
-    trends: {
-      gaining: "증가",
-      steady: "유지",
-      losing: "감소",
-    },
+    logFirst: "첫 체중 기록하기",
     chartLabel_other: "성장 차트, 체중 기록 {{count}}개",
     form: {
       grams: "체중(그램)",
       date: "날짜",
       note: "메모",
-      notePlaceholder: "선택 사항. 나만 볼 수 있어요.",
       previous: "이전: {{date}} {{grams}}",
       first: "첫 체중 기록이에요.",
       errors: {

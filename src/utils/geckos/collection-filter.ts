@@ -21,6 +21,17 @@ export const DEFAULT_COLLECTION_FILTER: CollectionFilter = {
   sort: "newest",
 };
 
+/** Reads route parameters; an unknown value becomes the default. */
+export function parseCollectionFilter(
+  params: Partial<Record<keyof CollectionFilter, string>>,
+): CollectionFilter {
+  return {
+    status: GECKO_STATUSES.find((status) => status === params.status) ?? "all",
+    query: params.query ?? "",
+    sort: COLLECTION_SORTS.find((sort) => sort === params.sort) ?? "newest",
+  };
+}
+
 type ListedGecko = Pick<
   Schemas["Gecko"],
   "name" | "idCode" | "morph" | "traits" | "status" | "hatchDate" | "latestWeight" | "createdAt"

@@ -13,12 +13,13 @@ export type GrowthPoint<Entry extends Weighing = Weighing> = Entry & {
 export type GrowthTrend = {
   changeGrams: number;
   sinceDate: string;
-  direction: "gaining" | "steady" | "losing";
+  /** True when the loss is more than the day-to-day variation of a healthy gecko. */
+  isLosing: boolean;
 };
 
 const DROP_THRESHOLD_PERCENT = 15;
 const TREND_WINDOW_DAYS = 100;
-const STEADY_FRACTION = 0.05;
+const DAILY_VARIATION_FRACTION = 0.05;
 
 /** Works in integer tenths, so that 22.0 g to 18.7 g is exactly 15% and is not flagged. */
 export function getWeightChange(previousGrams: number, grams: number): WeightChange {
@@ -75,7 +76,6 @@ export function getGrowthTrend(entries: Weighing[]): GrowthTrend | null {
   if (!baseline) return null;
 
   const { changeGrams } = getWeightChange(baseline.grams, latest.grams);
-  const isSteady = Math.abs(changeGrams) <= baseline.grams * STEADY_FRACTION;
-  const direction = changeGrams > 0 ? "gaining" : "losing";
-  return { changeGrams, sinceDate: baseline.date, direction: isSteady ? "steady" : direction };
+  const isLosing = -changeGrams > baseline.grams * DAILY_VARIATION_FRACTION;
+  return { changeGrams, sinceDate: baseline.date, isLosing };
 }

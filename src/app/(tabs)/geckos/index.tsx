@@ -1,5 +1,5 @@
-import { ScrollView } from "react-native";
+import { CollectionScreen } from "@/screens/geckos/collection-screen";
 
 export default function GeckosRoute() {
-  return <ScrollView contentInsetAdjustmentBehavior="automatic" />;
+  return <CollectionScreen />;
 }

@@ -1,0 +1,96 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { SexIcon } from "@/components/geckos/sex-icon";
+import { ModerationBadge } from "@/components/safety/moderation-badge";
+import { Badge } from "@/components/ui/badge";
+import { Photo, PhotoFade } from "@/components/ui/photo";
+import { PhotoCarousel } from "@/components/ui/photo-carousel";
+import { Text } from "@/components/ui/text";
+import { screenPadding, spacing } from "@/constants/theme";
+import { useCatalog } from "@/hooks/geckos/use-catalog";
+import type { DisplayedGecko } from "@/hooks/geckos/use-gecko";
+
+import { useAgeLabel } from "./use-age-label";
+
+const MAX_HERO_HEIGHT = 420;
+const NO_PHOTO_HERO_HEIGHT = 250;
+const TITLE_OVERLAP = 28;
+
+export function useHeroHeight(hasPhoto: boolean): number {
+  const { width } = useWindowDimensions();
+  return hasPhoto ? Math.min(width * 0.88, MAX_HERO_HEIGHT) : NO_PHOTO_HERO_HEIGHT;
+}
+
+export function GeckoHero({ gecko }: { gecko: DisplayedGecko }) {
+  const { t } = useTranslation();
+  const { width } = useWindowDimensions();
+  const { name, sex, status, photos } = gecko;
+  const height = useHeroHeight(photos.length > 0);
+  const morphLabel = useCatalog().getMorphLabel(gecko);
+  const ageLabel = useAgeLabel(gecko);
+
+  return (
+    <View>
+      <View>
+        {photos.length > 0 ? (
+          <PhotoCarousel
+            photos={photos}
+            aspectRatio={width / height}
+            counterStyle={styles.counter}
+          />
+        ) : (
+          <Photo photo={null} style={{ height }} />
+        )}
+        <PhotoFade />
+      </View>
+      <View style={styles.titles}>
+        <View style={styles.titleRow}>
+          <View style={styles.nameRow}>
+            <Text role="heading" variant="largeTitle" style={styles.name}>
+              {name}
+            </Text>
+            <SexIcon sex={sex} size={22} />
+          </View>
+          {status !== "active" && (
+            <Badge
+              tone={status === "forBreeding" ? "accent" : "neutral"}
+              label={t(`geckos.statuses.${status}`)}
+            />
+          )}
+        </View>
+        <Text variant="label" weight="regular" color="textSecondary">
+          {morphLabel ? `${morphLabel} · ` : null}
+          <Text variant="numeric">{gecko.idCode}</Text>
+          {ageLabel ? ` · ${ageLabel}` : null}
+        </Text>
+        <View style={styles.badges}>
+          {gecko.hasVerifiedBloodline && (
+            <Badge icon="verified" label={t("geckos.verifiedBloodline")} style={styles.badge} />
+          )}
+          {gecko.visibility === "private" && (
+            <Badge tone="neutral" icon="lock" label={t("geckos.private")} style={styles.badge} />
+          )}
+          <ModerationBadge state={gecko} style={styles.badge} />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  counter: { top: "52%", right: screenPadding },
+  titles: { marginTop: -TITLE_OVERLAP, paddingHorizontal: screenPadding },
+  titleRow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.md,
+    marginBottom: 2,
+  },
+  nameRow: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  name: { flexShrink: 1 },
+  badges: { flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
+  badge: { marginTop: spacing.sm },
+});

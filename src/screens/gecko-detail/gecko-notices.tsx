@@ -1,0 +1,32 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "@/components/ui/button";
+import { Notice } from "@/components/ui/notice";
+import { ReadOnlyNotice } from "@/components/ui/read-only-notice";
+import type { DisplayedGecko } from "@/hooks/geckos/use-gecko";
+import { useIsOnline } from "@/hooks/use-is-online";
+
+export function GeckoNotices({ gecko, isOwn }: { gecko: DisplayedGecko; isOwn: boolean }) {
+  const { t } = useTranslation();
+  // Online, a change is pending only for a moment, and a notice would make the page jump.
+  const isWaitingForConnection = !useIsOnline() && gecko.syncStatus === "pending";
+  return (
+    <>
+      {isOwn && <ReadOnlyNotice />}
+      {isWaitingForConnection && (
+        <Notice tone="warning" icon="offline" message={t("geckos.detail.pending")} />
+      )}
+      {gecko.syncStatus === "failed" && (
+        <Notice tone="danger" message={t("geckos.detail.notSent")}>
+          <Button
+            variant="secondary"
+            size="small"
+            label={t("geckos.detail.openOutbox")}
+            onPress={() => router.push("/outbox")}
+          />
+        </Notice>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,135 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { KeeperRow } from "@/components/keepers/keeper-row";
+import { OwnershipHistory } from "@/components/lineage/ownership-history";
+import { PostGrid } from "@/components/posts/post-grid";
+import { Button, ButtonRow } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { ListRow } from "@/components/ui/list-row";
+import { ListSection, Section } from "@/components/ui/section";
+import { StatCard, StatCardRow } from "@/components/ui/stat-card";
+import { Text } from "@/components/ui/text";
+import { screenPadding, spacing } from "@/constants/theme";
+import { useCatalog } from "@/hooks/geckos/use-catalog";
+import type { DisplayedGecko } from "@/hooks/geckos/use-gecko";
+import { useGeckoPosts } from "@/hooks/posts/use-post-lists";
+import { useIsReadOnly } from "@/hooks/session/use-is-read-only";
+import { useFormatters } from "@/hooks/use-formatters";
+import { listTraitValues } from "@/utils/geckos/trait-labels";
+
+import { LatestWeightCard } from "./latest-weight-card";
+import { useAgeLabel } from "./use-age-label";
+
+type GeckoProps = { gecko: DisplayedGecko };
+
+function HatchCard({ gecko }: GeckoProps) {
+  const { t } = useTranslation();
+  const { formatDate, formatMonthYear } = useFormatters();
+  const ageLabel = useAgeLabel(gecko);
+  const { hatchDate, hatchApprox } = gecko;
+  const label = t("geckos.detail.hatched");
+  if (!hatchDate) return <StatCard label={label} value="—" caption={t("geckos.detail.unknown")} />;
+  const value = hatchApprox ? `~${formatMonthYear(hatchDate)}` : formatDate(hatchDate);
+  return <StatCard label={label} value={value} caption={ageLabel} />;
+}
+
+function KeeperCard({ gecko }: GeckoProps) {
+  const { t } = useTranslation();
+  const isReadOnly = useIsReadOnly();
+  const chatParams = { userId: gecko.ownerId, subjectType: "gecko", subjectId: gecko.id };
+  return (
+    <Card isPadded={false} style={styles.keeper}>
+      <KeeperRow keeper={gecko.owner} />
+      <View style={styles.keeperActions}>
+        <ButtonRow>
+          {!isReadOnly && (
+            <Button
+              label={t("geckos.actions.message")}
+              onPress={() => router.push({ pathname: "/chat/[userId]", params: chatParams })}
+            />
+          )}
+          {gecko.sex !== "unsexed" && (
+            <Button
+              variant="tonal"
+              label={t("geckos.actions.pairingCheck")}
+              onPress={() => router.push(`/pairing?geckoId=${gecko.id}`)}
+            />
+          )}
+        </ButtonRow>
+      </View>
+    </Card>
+  );
+}
+
+function TaggedPosts({ geckoId }: { geckoId: string }) {
+  const { t } = useTranslation();
+  const posts = useGeckoPosts(geckoId);
+  if (posts.items.length === 0) return null;
+  return (
+    <Section title={t("geckos.detail.posts")}>
+      <PostGrid posts={posts.items} />
+      {posts.hasNextPage && (
+        <Button
+          variant="plain"
+          label={t(posts.isFetchNextPageError ? "common.retry" : "geckos.detail.morePosts")}
+          isLoading={posts.isFetchingNextPage}
+          onPress={posts.isFetchNextPageError ? posts.retry : posts.loadMore}
+        />
+      )}
+    </Section>
+  );
+}
+
+export function InfoTab({ gecko, isOwn }: GeckoProps & { isOwn: boolean }) {
+  const { t } = useTranslation();
+  const { getTraitName, getTraitDescription } = useCatalog();
+  const traitValues = listTraitValues(gecko);
+
+  return (
+    <>
+      <StatCardRow>
+        <HatchCard gecko={gecko} />
+        <LatestWeightCard latestWeight={gecko.latestWeight} />
+      </StatCardRow>
+      {!isOwn && <KeeperCard gecko={gecko} />}
+      {traitValues.length > 0 && (
+        <ListSection title={t("geckos.editor.morphAndTraits")}>
+          {traitValues.map((value) => (
+            <ListRow
+              key={value}
+              title={getTraitName(value)}
+              subtitle={getTraitDescription(value)}
+            />
+          ))}
+        </ListSection>
+      )}
+      {gecko.notes !== "" && (
+        <Section title={t("geckos.fields.notes")} footer={t("geckos.editor.notesHint")}>
+          <Card>
+            <Text selectable>{gecko.notes}</Text>
+          </Card>
+        </Section>
+      )}
+      <ListSection title={t("geckos.detail.record")}>
+        <ListRow title={t("geckos.fields.sex")} value={t(`geckos.sexes.${gecko.sex}`)} />
+        <ListRow title={t("geckos.fields.status")} value={t(`geckos.statuses.${gecko.status}`)} />
+        {isOwn && (
+          <ListRow title={t("geckos.fields.visibility")} value={t(`geckos.${gecko.visibility}`)} />
+        )}
+      </ListSection>
+      {!gecko.isUnsent && (
+        <>
+          <TaggedPosts geckoId={gecko.id} />
+          <OwnershipHistory gecko={gecko} />
+        </>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  keeper: { paddingTop: 6, paddingBottom: 14 },
+  keeperActions: { paddingHorizontal: screenPadding, paddingTop: spacing.xs },
+});

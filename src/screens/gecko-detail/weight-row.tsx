@@ -1,0 +1,112 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Badge } from "@/components/ui/badge";
+import { Pressable } from "@/components/ui/pressable";
+import { Text } from "@/components/ui/text";
+import { radii, screenPadding, spacing } from "@/constants/theme";
+import { useFormatters } from "@/hooks/use-formatters";
+import { createStyles } from "@/hooks/use-theme";
+import type { OwnWeightEntry } from "@/state/collection/own-gecko";
+import type { GrowthPoint, WeightChange } from "@/utils/weights/growth";
+
+import { useEntryLabel } from "./use-entry-label";
+
+function ChangeLabel({ change: { changeGrams, dropPercent } }: { change: WeightChange }) {
+  const { formatSignedGrams, formatPercent } = useFormatters();
+  if (dropPercent !== null) {
+    return <Badge tone="danger" icon="trendDown" label={formatPercent(-dropPercent / 100, 0)} />;
+  }
+  return (
+    <Text variant="caption" color={changeGrams > 0 ? "accent" : "textSecondary"}>
+      {formatSignedGrams(changeGrams)}
+    </Text>
+  );
+}
+
+type WeightRowProps = {
+  entry: GrowthPoint<OwnWeightEntry>;
+  canEdit: boolean;
+  isFirst: boolean;
+  isLast: boolean;
+};
+
+/** Rows are separate list cells that together look like one card. */
+export function WeightRow({ entry, canEdit, isFirst, isLast }: WeightRowProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatDate, formatGrams } = useFormatters();
+  const getEntryLabel = useEntryLabel();
+  const isFailed = entry.syncStatus === "failed";
+  const syncLabel = entry.syncStatus && t(isFailed ? "common.notSent" : "common.pending");
+  const style = [styles.row, isFirst && styles.firstRow, isLast && styles.lastRow];
+  const content = (
+    <>
+      <View style={styles.titles}>
+        <View style={styles.inline}>
+          <Text>{formatDate(entry.date)}</Text>
+          {syncLabel && (
+            <Badge
+              tone={isFailed ? "danger" : "warning"}
+              icon={isFailed ? "error" : "clock"}
+              label={syncLabel}
+            />
+          )}
+        </View>
+        {entry.note ? (
+          <Text variant="caption" color="textSecondary">
+            {entry.note}
+          </Text>
+        ) : null}
+      </View>
+      <View style={styles.inline}>
+        {entry.change && <ChangeLabel change={entry.change} />}
+        <Text variant="numeric">{formatGrams(entry.grams)}</Text>
+      </View>
+    </>
+  );
+
+  if (!canEdit) {
+    return (
+      <View accessible style={style}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Pressable
+      feedback="highlight"
+      aria-label={[getEntryLabel(entry), entry.note, syncLabel].filter(Boolean).join(", ")}
+      accessibilityHint={t("growth.edit")}
+      style={style}
+      onPress={() => router.push(`/geckos/${entry.geckoId}/weight?entryId=${entry.id}`)}
+    >
+      {content}
+    </Pressable>
+  );
+}
+
+const useStyles = createStyles(({ colors, isLargeText }) => ({
+  row: {
+    flexDirection: isLargeText ? "column" : "row",
+    alignItems: isLargeText ? "flex-start" : "center",
+    gap: spacing.sm,
+    minHeight: 50,
+    marginHorizontal: screenPadding,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.sm,
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  firstRow: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  lastRow: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+  titles: isLargeText ? {} : { flex: 1 },
+  inline: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
+}));
