@@ -88,7 +88,6 @@ export const getActivityPageQuery = definePreparedQuery((database) =>
       otherActorCount: sql<number>`case when ${isLike}
         then (select count(*)::int - 1 ${fromGroupedLikes}) else 0 end`,
       postId: activities.postId,
-      postKind: posts.kind,
       postPhoto: selectPhoto(sql`${posts.photoKeys}[1]`),
       commentId: activities.commentId,
       text: sql<string | null>`left(coalesce(${comments.text}, ${posts.text}),

@@ -27,7 +27,6 @@ export const activityItemSchema = z
     actor: z.union([keeperSchema, z.null()]),
     otherActorCount: z.int().meta({ description: "Earlier likes grouped into this item." }),
     postId: z.uuid().nullable(),
-    isStory: z.boolean(),
     commentId: z.uuid().nullable(),
     text: z.string().nullable().meta({ description: "The start of the comment or the post." }),
     gecko: geckoReferenceSchema,

@@ -30,7 +30,6 @@ function toActivityItem(context: Context, row: ActivityRow): ActivityItem {
     actor: row.actorId ? toKeeper(context, row) : null,
     otherActorCount: row.otherActorCount,
     postId: row.postId ?? decision?.postId ?? null,
-    isStory: row.postKind === "story",
     commentId: row.commentId,
     text: row.text || decision?.text || null,
     gecko: toGeckoReference(gecko),

@@ -1,3 +1,4 @@
+import { assertSetupComplete } from "../../http/access.ts";
 import { addRoute, type Api } from "../../http/add-route.ts";
 import { createPageSchema, timePageQuerySchema } from "../../http/pagination.ts";
 import { idParamsSchema, noContentSchema } from "../../http/schemas.ts";
@@ -51,7 +52,8 @@ export function addSafetyRoutes(api: Api): void {
     request: { body: newReportSchema },
     response: reportSchema,
     status: 201,
-    handle({ context, viewer, body }) {
+    handle({ context, user, viewer, body }) {
+      assertSetupComplete(user);
       return createReport(context, viewer, body);
     },
   });

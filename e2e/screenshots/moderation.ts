@@ -1,0 +1,36 @@
+import { signIn } from "../support/api";
+import { expect, test } from "../support/screenshot-test";
+
+test("the queue, its sheets and the log", async ({ openApp, capture }) => {
+  const page = await openApp(await signIn("mod_ines"), "/moderation");
+  await expect(page.getByText("Post by @cheapcrests")).toBeVisible();
+  await capture(page, "queue");
+
+  await page.getByText("Post by @cheapcrests").click();
+  await expect(page.getByText("Suspended · Animal welfare")).toBeVisible();
+  await capture(page, "review-post");
+  await page.keyboard.press("Escape");
+
+  await page.getByText("Comment by @rare_morphs").click();
+  await expect(page.getByText("None.")).toBeVisible();
+  await capture(page, "review-comment");
+  await page.keyboard.press("Escape");
+
+  await page.getByRole("button", { name: "Suspend: Gecko by @rare_morphs" }).click();
+  await expect(page.getByText("Suspend @rare_morphs?")).toBeVisible();
+  await capture(page, "suspend");
+  await page.keyboard.press("Escape");
+
+  await page.getByRole("radio", { name: "Resolved" }).click();
+  await expect(page.getByText("Dismissed")).toBeVisible();
+  await capture(page, "resolved");
+});
+
+test("an empty queue", async ({ openApp, capture }) => {
+  const json = { items: [], nextCursor: null, openCount: 0 };
+  const page = await openApp(await signIn("mod_ines"), "/moderation", {
+    prepare: (newPage) => newPage.route("**/moderation/queue", (route) => route.fulfill({ json })),
+  });
+  await expect(page.getByText("No open reports")).toBeVisible();
+  await capture(page, "queue-empty");
+});

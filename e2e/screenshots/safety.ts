@@ -1,0 +1,50 @@
+import { createUser, signIn } from "../support/api";
+import { expect, goOffline, goOnline, test } from "../support/screenshot-test";
+
+test("report and block", async ({ openApp, capture }) => {
+  const target = await signIn("rare_morphs");
+  const page = await openApp(await createUser(), `/keepers/${target.id}`);
+  await page.getByRole("button", { name: "More options" }).click();
+  await expect(page.getByRole("button", { name: "Block @rare_morphs" })).toBeVisible();
+  await capture(page, "menu");
+
+  await page.getByRole("button", { name: "Report" }).click();
+  await page.getByRole("button", { name: "Send" }).click();
+  await expect(page.getByText("Choose a reason.")).toBeVisible();
+  await capture(page, "report-no-reason");
+
+  await page.getByRole("radio", { name: "Fraud" }).click();
+  await page.getByLabel("Details (optional)").fill("These photos are from another breeder.");
+  await capture(page, "report");
+
+  await goOffline(page);
+  await page.getByRole("button", { name: "Send" }).click();
+  await expect(page.getByRole("alert").first()).toBeVisible();
+  await capture(page, "report-not-sent");
+
+  await goOnline(page);
+  await page.getByRole("button", { name: "Send" }).click();
+  await expect(page.getByText("Report sent")).toBeVisible();
+  await capture(page, "report-sent");
+
+  await page.getByRole("button", { name: "Block @rare_morphs" }).click();
+  await expect(page.getByRole("alertdialog")).toBeVisible();
+  await capture(page, "block-confirmation");
+});
+
+test("blocked keepers", async ({ openApp, capture }) => {
+  const user = await createUser();
+  const blockedUsers = [await signIn("rare_morphs"), await createUser("twenty_letter")];
+  for (const { id } of blockedUsers) {
+    await user.api.PUT("/users/{id}/block", { params: { path: { id } } });
+  }
+  const page = await openApp(user, "/settings/blocked");
+  await expect(page.getByText("@rare_morphs")).toBeVisible();
+  await capture(page, "blocked");
+
+  for (const { id } of blockedUsers) {
+    await user.api.DELETE("/users/{id}/block", { params: { path: { id } } });
+  }
+  await expect(page.getByText("No blocked keepers")).toBeVisible();
+  await capture(page, "blocked-empty");
+});
