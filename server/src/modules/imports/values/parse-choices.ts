@@ -21,11 +21,14 @@ const GUESS_MARKER = /\?|\b(prob(able|ably)?|poss(ible|ibly)?|likely|maybe|suspe
 const STATUS_BY_SPELLING = indexSpellings<GeckoStatus>([
   [
     "active",
-    "active, alive, pet, keeper, holdback, hold back, growing, grow out, retired, available, for sale, not for sale, nfs, on hold, reserved, loaned, 사육중",
+    "active, alive, pet, keeper, holdback, hold back, growing, grow out, retired, available, for sale, not for sale, nfs, on hold, reserved, loaned, 사육중, 사육 중",
   ],
-  ["forBreeding", "for breeding, forBreeding, breeder, breeding, proven breeder, 브리더, 번식용"],
-  ["sold", "sold, rehomed, traded, verkauft, 분양, 분양완료"],
-  ["deceased", "deceased, dead, died, passed, passed away, rip, verstorben, 폐사"],
+  [
+    "forBreeding",
+    "for breeding, forBreeding, breeder, breeding, proven breeder, 브리더, 브리딩 가능, 번식용",
+  ],
+  ["sold", "sold, rehomed, traded, verkauft, 분양, 분양완료, 분양 완료"],
+  ["deceased", "deceased, dead, died, passed, passed away, rip, verstorben, 폐사, 사망"],
 ]);
 
 const ANSWER_BY_SPELLING = indexSpellings([

@@ -1,0 +1,3 @@
+export const importKeys = {
+  preview: (importId: string, options: object) => ["imports", importId, options] as const,
+};

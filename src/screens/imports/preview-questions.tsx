@@ -1,0 +1,138 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { Schemas } from "@/api/types";
+import { Chip, ChipGroup } from "@/components/ui/chip";
+import type { ImportController } from "@/hooks/imports/use-import";
+import { useFormatters } from "@/hooks/use-formatters";
+import { useLocale } from "@/hooks/use-locale";
+import { useTheme } from "@/hooks/use-theme";
+import { usePlatformServices } from "@/platform/platform-context";
+import { getTodayDate } from "@/utils/calendar-date";
+
+import { QuestionCard } from "./question-card";
+
+type QuestionProps = { preview: Schemas["ImportPreview"]; controller: ImportController };
+
+function DateOrderQuestion({
+  question: { field, example, choices },
+  controller,
+}: {
+  question: Schemas["ImportDateQuestion"];
+  controller: ImportController;
+}) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const optionName = `${field}Order` as const;
+  const answer = controller.options[optionName];
+
+  return (
+    <QuestionCard
+      title={t("imports.questions.dateOrderTitle", { example })}
+      message={t(`imports.questions.dateOrderHints.${field}`)}
+      isAnswered={answer !== undefined}
+    >
+      <ChipGroup>
+        {choices.map(({ order, date }) => (
+          <Chip
+            key={order}
+            label={t(`imports.questions.dateOrders.${order}`)}
+            detail={date ? formatDate(date) : undefined}
+            isSelected={answer === order}
+            onPress={() => controller.changeOptions({ [optionName]: order })}
+          />
+        ))}
+      </ChipGroup>
+    </QuestionCard>
+  );
+}
+
+function WeightDateQuestion({ preview, controller }: QuestionProps) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { DatePicker } = usePlatformServices();
+  const { colors, colorScheme } = useTheme();
+  const { languageTag } = useLocale();
+  const [today] = useState(() => getTodayDate());
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { weightDate } = controller.options;
+  const isEarlierDate = weightDate !== undefined && weightDate !== today;
+  const title = t("imports.questions.weightDateTitle");
+
+  function selectDate(date: string) {
+    setIsPickerOpen(false);
+    controller.changeOptions({ weightDate: date });
+  }
+
+  return (
+    <QuestionCard
+      title={title}
+      message={t("imports.questions.weightDateHint", { count: preview.undatedWeightCount })}
+      isAnswered={weightDate !== undefined}
+    >
+      <ChipGroup>
+        <Chip
+          label={t("time.today")}
+          isSelected={weightDate === today}
+          onPress={() => selectDate(today)}
+        />
+        <Chip
+          icon="calendar"
+          label={isEarlierDate ? formatDate(weightDate) : t("imports.questions.anotherDay")}
+          isSelected={isEarlierDate}
+          onPress={() => setIsPickerOpen(!isPickerOpen)}
+        />
+      </ChipGroup>
+      {isPickerOpen && (
+        <DatePicker
+          label={title}
+          value={weightDate ?? today}
+          maximumDate={today}
+          locale={languageTag}
+          accentColor={colors.accent}
+          colorScheme={colorScheme}
+          onChange={selectDate}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </QuestionCard>
+  );
+}
+
+function ErrorsQuestion({ preview, controller }: QuestionProps) {
+  const { t } = useTranslation(undefined, { keyPrefix: "imports.questions" });
+  const { skipsErrors, setSkipsErrors } = controller;
+  const count = preview.problems.filter(({ severity }) => severity === "error").length;
+
+  return (
+    <QuestionCard
+      title={t("errorsTitle", { count })}
+      message={t("errorsHint")}
+      isAnswered={skipsErrors}
+    >
+      <ChipGroup>
+        <Chip
+          label={t("skipErrors", { count })}
+          isSelected={skipsErrors}
+          onPress={() => setSkipsErrors(!skipsErrors)}
+        />
+      </ChipGroup>
+    </QuestionCard>
+  );
+}
+
+export function PreviewQuestions({ preview, controller }: QuestionProps) {
+  return (
+    <>
+      {preview.dateQuestions.map((question) => (
+        <DateOrderQuestion key={question.field} question={question} controller={controller} />
+      ))}
+      {preview.undatedWeightCount > 0 && (
+        <WeightDateQuestion preview={preview} controller={controller} />
+      )}
+      {preview.blockers.includes("errors") && (
+        <ErrorsQuestion preview={preview} controller={controller} />
+      )}
+    </>
+  );
+}

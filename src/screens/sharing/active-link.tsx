@@ -1,0 +1,64 @@
+import { openURL } from "expo-linking";
+import { useTranslation } from "react-i18next";
+
+import { Button, ButtonRow } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { Section } from "@/components/ui/section";
+import { Text } from "@/components/ui/text";
+import { useCopyText } from "@/hooks/use-copy-text";
+import { useIsOnline } from "@/hooks/use-is-online";
+import { usePlatformServices } from "@/platform/platform-context";
+import type { OwnGecko } from "@/state/collection/own-gecko";
+
+import { DocumentCard } from "./document-card";
+
+type ActiveLinkProps = { gecko: OwnGecko; url: string; isChanging: boolean; onTurnOff: () => void };
+
+export function ActiveLink({ gecko, url, isChanging, onTurnOff }: ActiveLinkProps) {
+  const { t } = useTranslation(undefined, { keyPrefix: "sharing" });
+  const { sharing } = usePlatformServices();
+  const copyText = useCopyText();
+  const isOnline = useIsOnline();
+
+  return (
+    <>
+      <Section title={t("link.title")} footer={t("link.hint")}>
+        <Card>
+          <Text selectable variant="caption" color="textSecondary" numberOfLines={1}>
+            {url}
+          </Text>
+          <Button
+            icon="share"
+            label={t("link.share")}
+            onPress={() => sharing.shareLink({ url, title: gecko.name })}
+          />
+          <ButtonRow>
+            <Button
+              variant="secondary"
+              icon="copy"
+              label={t("link.copy")}
+              onPress={() => copyText(url)}
+            />
+            <Button
+              variant="secondary"
+              icon="externalLink"
+              label={t("link.open")}
+              onPress={() => openURL(url)}
+            />
+          </ButtonRow>
+        </Card>
+      </Section>
+      <Section title={t("documents.title")}>
+        <DocumentCard gecko={gecko} kind="certificate" />
+        <DocumentCard gecko={gecko} kind="label" />
+      </Section>
+      <Button
+        variant="danger"
+        label={t("turnOff.action")}
+        isDisabled={!isOnline}
+        isLoading={isChanging}
+        onPress={onTurnOff}
+      />
+    </>
+  );
+}

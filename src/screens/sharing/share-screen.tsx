@@ -1,0 +1,102 @@
+import { Stack } from "expo-router/stack";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { GeckoRow } from "@/components/geckos/gecko-row";
+import { Badge } from "@/components/ui/badge";
+import { Card } from "@/components/ui/card";
+import { EmptyState } from "@/components/ui/empty-state";
+import { NotFoundState } from "@/components/ui/error-state";
+import { Notice } from "@/components/ui/notice";
+import { QueryFallback, QueryState } from "@/components/ui/query-state";
+import { ScrollScreen } from "@/components/ui/screen";
+import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
+import { radii, spacing } from "@/constants/theme";
+import { useOwnGeckos } from "@/hooks/geckos/use-own-geckos";
+import { useShareLink } from "@/hooks/sharing/use-share-link";
+import { useErrorMessage } from "@/hooks/use-error-message";
+import { useIsOnline } from "@/hooks/use-is-online";
+import type { OwnGecko } from "@/state/collection/own-gecko";
+
+import { ActiveLink } from "./active-link";
+import { ShareOffer } from "./share-offer";
+
+function ShareSkeleton() {
+  return (
+    <SkeletonGroup style={styles.skeleton}>
+      <Skeleton height={150} radius={radii.card} />
+      <Skeleton height={150} radius={radii.card} />
+      <Skeleton height={150} radius={radii.card} />
+    </SkeletonGroup>
+  );
+}
+
+function GeckoSharing({ gecko }: { gecko: OwnGecko }) {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const isOnline = useIsOnline();
+  const { query, isChanging, changeError, turnOnLink, turnOffLink } = useShareLink(gecko);
+  const unsentState = gecko.syncStatus && (
+    <EmptyState
+      icon="clock"
+      title={t("sharing.unsentTitle")}
+      message={t("sharing.unsentMessage")}
+    />
+  );
+
+  return (
+    <>
+      <Card isPadded={false}>
+        <GeckoRow
+          gecko={gecko}
+          style={styles.geckoRow}
+          trailing={query.data?.url && <Badge icon="link" label={t("sharing.linkOn")} />}
+        />
+      </Card>
+      {changeError && <Notice tone="danger" message={getErrorMessage(changeError)} />}
+      {!isOnline && query.data && (
+        <Notice tone="warning" icon="offline" message={t("sharing.offline")} />
+      )}
+      <QueryState query={query} skeleton={<ShareSkeleton />} notFound={unsentState}>
+        {({ url }) =>
+          url ? (
+            <ActiveLink gecko={gecko} url={url} isChanging={isChanging} onTurnOff={turnOffLink} />
+          ) : (
+            <ShareOffer gecko={gecko} isChanging={isChanging} onTurnOn={turnOnLink} />
+          )
+        }
+      </QueryState>
+    </>
+  );
+}
+
+export function ShareScreen({ geckoId }: { geckoId: string }) {
+  const { t } = useTranslation();
+  const { geckos, isPending, isPaused, error, retry } = useOwnGeckos();
+  const gecko = geckos.find(({ id }) => id === geckoId);
+
+  function renderContent() {
+    if (gecko) return <GeckoSharing gecko={gecko} />;
+    if (!isPending && !error) return <NotFoundState />;
+    return (
+      <QueryFallback
+        error={error}
+        isPaused={isPaused}
+        onRetry={retry}
+        skeleton={<ShareSkeleton />}
+      />
+    );
+  }
+
+  return (
+    <ScrollScreen>
+      <Stack.Screen options={{ title: t("sharing.title") }} />
+      {renderContent()}
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { gap: spacing.lg },
+  geckoRow: { flexWrap: "wrap", paddingHorizontal: spacing.md, paddingVertical: spacing.md },
+});
