@@ -28,6 +28,7 @@ export function useGeckosLiveUpdates(): void {
   }
 
   useSocketEvent("gecko:changed", scheduleSync);
+  useSocketEvent("lineage:changed", scheduleSync);
   useSocketReconnect(scheduleSync);
   useEffect(() => () => clearTimeout(syncTimerRef.current), []);
 }
