@@ -8,17 +8,44 @@ import type { Schemas } from "@/api/types";
 import { IconButton } from "@/components/ui/icon-button";
 import { PageFooter } from "@/components/ui/paged-list";
 import { PhotoViewer } from "@/components/ui/photo-viewer";
+import { Text } from "@/components/ui/text";
 import { screenPadding, spacing } from "@/constants/theme";
 import type { ChatRow } from "@/hooks/messages/chat-rows";
 import type { Chat } from "@/hooks/messages/use-chat";
+import { useFormatters } from "@/hooks/use-formatters";
 
 import { MessageMenu } from "./message-menu";
 import { MessageRow, type MessageContent } from "./message-row";
 
 const scrollAnchoring = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
 
-function getRowType({ message, unsentItem }: ChatRow) {
-  return (message ?? unsentItem.operation.payload).photo ? "photo" : "text";
+type DaySeparatorItem = { id: string; day: string };
+type ListItem = ChatRow | DaySeparatorItem;
+
+/**
+ * Separators are items of their own, and the oldest loaded message gets none while more history
+ * exists. An older page then changes nothing at or below the item that anchors the scroll position.
+ */
+function insertDaySeparators(rows: ChatRow[], hasOlderMessages: boolean): ListItem[] {
+  return rows.flatMap((row, index) =>
+    row.isFirstOfDay && (index > 0 || !hasOlderMessages)
+      ? [{ id: `day-${row.id}`, day: row.sentAt }, row]
+      : [row],
+  );
+}
+
+function getItemType(item: ListItem) {
+  if ("day" in item) return "day";
+  return (item.message ?? item.unsentItem.operation.payload).photo ? "photo" : "text";
+}
+
+function DaySeparator({ day }: { day: string }) {
+  const { formatDay } = useFormatters();
+  return (
+    <Text role="heading" variant="caption" color="textSecondary" align="center" style={styles.day}>
+      {formatDay(day)}
+    </Text>
+  );
 }
 
 type MessageListProps = Pick<Chat, "rows" | "query"> & {
@@ -28,7 +55,7 @@ type MessageListProps = Pick<Chat, "rows" | "query"> & {
 
 export function MessageList({ rows, query, peer, onBlocked }: MessageListProps) {
   const { t } = useTranslation();
-  const listRef = useRef<FlashListRef<ChatRow>>(null);
+  const listRef = useRef<FlashListRef<ListItem>>(null);
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
   const [menu, setMenu] = useState<{ content: MessageContent; isOpen: boolean } | null>(null);
   const [openPhoto, setOpenPhoto] = useState<PhotoSource | null>(null);
@@ -49,22 +76,27 @@ export function MessageList({ rows, query, peer, onBlocked }: MessageListProps) 
     <View style={styles.container}>
       <FlashList
         ref={listRef}
-        data={rows}
+        data={insertDaySeparators(rows, query.hasNextPage)}
         keyExtractor={({ id }) => id}
-        getItemType={getRowType}
-        renderItem={({ item }) => (
-          <MessageRow
-            {...item}
-            peerName={peer.displayName}
-            onOpenMenu={openMenu}
-            onOpenPhoto={setOpenPhoto}
-          />
-        )}
+        getItemType={getItemType}
+        renderItem={({ item }) =>
+          "day" in item ? (
+            <DaySeparator day={item.day} />
+          ) : (
+            <MessageRow
+              {...item}
+              peerName={peer.displayName}
+              onOpenMenu={openMenu}
+              onOpenPhoto={setOpenPhoto}
+            />
+          )
+        }
         maintainVisibleContentPosition={scrollAnchoring}
         onStartReached={query.loadMore}
         onStartReachedThreshold={1}
         onScroll={handleScroll}
         ListHeaderComponent={<PageFooter query={query} />}
+        ListHeaderComponentStyle={styles.header}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
@@ -94,6 +126,9 @@ export function MessageList({ rows, query, peer, onBlocked }: MessageListProps) 
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
+  // The height stays the same when the last page removes the spinner.
+  header: { minHeight: 60 },
+  day: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
   content: { paddingBottom: spacing.sm },
   scrollButton: { position: "absolute", right: screenPadding, bottom: spacing.md },
 });

@@ -57,7 +57,7 @@ type MessageRowProps = ChatRow & {
 export const MessageRow = memo(function MessageRow(props: MessageRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatDay, formatTime } = useFormatters();
+  const { formatTime } = useFormatters();
   const content = useMessageContent(props);
   const { text, photo, subject, sentAt, isOwn } = content;
   const { peerName, onOpenMenu, onOpenPhoto } = props;
@@ -74,11 +74,6 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps) {
 
   return (
     <View style={[styles.row, isOwn && styles.ownRow]}>
-      {props.isFirstOfDay && (
-        <Text role="heading" variant="caption" color="textSecondary" style={styles.day}>
-          {formatDay(sentAt)}
-        </Text>
-      )}
       {subject && <SubjectLink subject={subject} />}
       {photo && (
         <Pressable
@@ -125,7 +120,6 @@ const useStyles = createStyles(({ colors, isLargeText }) => {
       paddingVertical: 3,
     },
     ownRow: { alignItems: "flex-end" },
-    day: { alignSelf: "center", marginTop: spacing.md, marginBottom: spacing.xs },
     subject: { maxWidth },
     photoButton: { width: 230, maxWidth },
     photo: { width: "100%", borderRadius: radii.card },

@@ -1,0 +1,208 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { setStringAsync } from "expo-clipboard";
+
+import { useMessagesLiveUpdates } from "@/hooks/messages/use-messages-live-updates";
+import { ChatScreen } from "@/screens/messages/chat-screen";
+import { ConversationsScreen } from "@/screens/messages/conversations-screen";
+import { createCurrentUser, createUserSummary } from "@/testing/factories";
+import { createConversation, createMessage, createMessagePage } from "@/testing/message-factories";
+import { apiServer, createProblemResponse, http } from "@/testing/mock-api";
+import { renderWithProviders } from "@/testing/render-with-providers";
+import { setOnline } from "@/testing/test-session";
+
+jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn().mockResolvedValue(true) }));
+jest.mock("expo-router", () => ({
+  ...jest.requireActual("expo-router"),
+  Stack: { Screen: () => null },
+  useIsFocused: () => true,
+}));
+
+const user = createCurrentUser({ id: "user-1" });
+const peer = createUserSummary({ id: "peer-1" });
+const greeting = createMessage({ text: "Is she available?" });
+
+function WithLiveUpdates({ children }) {
+  useMessagesLiveUpdates();
+  return children;
+}
+
+const renderScreen = (element, options) =>
+  renderWithProviders(<WithLiveUpdates>{element}</WithLiveUpdates>, { user, ...options });
+
+/** `getPage` receives the request's `after` value. */
+function serveChat(getPage) {
+  apiServer.use(
+    http.get("/users/{id}/messages", async ({ query, response }) =>
+      response(200).json(await getPage(query.get("after"))),
+    ),
+  );
+}
+
+async function renderChat(options) {
+  serveChat(() => createMessagePage([greeting]));
+  const result = await renderScreen(<ChatScreen peerId={peer.id} />, options);
+  await screen.findByText(greeting.text);
+  return result;
+}
+
+async function sendText(text) {
+  await fireEvent.changeText(screen.getByLabelText("Message"), text);
+  await fireEvent.press(screen.getByRole("button", { name: "Send" }));
+}
+
+function acknowledgeMessages(socket) {
+  socket.emitWithAck.mockImplementation(async (_, { id, text }) => ({
+    data: { peer, message: createMessage({ id, text, sequenceNumber: 2, senderId: user.id }) },
+  }));
+}
+
+describe("chat", () => {
+  it("marks the peer's messages as read", async () => {
+    const receivedBodies = [];
+    apiServer.use(
+      http.put("/users/{id}/messages/read", async ({ request, response }) => {
+        receivedBodies.push(await request.json());
+        return response(204).empty();
+      }),
+    );
+
+    await renderChat();
+
+    await waitFor(() => expect(receivedBodies).toEqual([{ sequenceNumber: 1 }]));
+  });
+
+  it("keeps a message pending offline and delivers it once online", async () => {
+    const { socket } = await renderChat();
+    acknowledgeMessages(socket);
+    await act(() => setOnline(false));
+    await sendText("Saturday works.");
+    expect(screen.getByText("Pending")).toBeVisible();
+
+    await act(() => setOnline(true));
+
+    expect(await screen.findByText("Delivered")).toBeVisible();
+    expect(socket.emitWithAck).toHaveBeenCalledTimes(1);
+  });
+
+  it("shows the read mark when the receipt arrives", async () => {
+    const { socket } = await renderChat();
+    acknowledgeMessages(socket);
+    await sendText("Saturday works.");
+    await screen.findByText("Delivered");
+    const receipt = { readerId: peer.id, senderId: user.id, sequenceNumber: 2 };
+
+    await act(() => socket.emitFromServer("message:read", { ...receipt, readAt: greeting.sentAt }));
+
+    expect(await screen.findByText(/^Read /)).toBeVisible();
+  });
+
+  it("keeps a refused message with its reason", async () => {
+    const { socket } = await renderChat();
+    socket.emitWithAck.mockResolvedValue({
+      error: { status: 404, code: "recipient_not_found", values: {}, errors: [] },
+    });
+
+    await sendText("Saturday works.");
+
+    expect(await screen.findByText("Not sent · You can’t message this keeper.")).toBeVisible();
+    expect(screen.getByText("Saturday works.")).toBeVisible();
+  });
+
+  it("catches up from its sequence number after a reconnect", async () => {
+    const { socket } = await renderChat();
+    const missedMessage = createMessage({ sequenceNumber: 2, text: "Missed" });
+    serveChat((after) => createMessagePage(after === "1" ? [missedMessage] : []));
+
+    await act(() => socket.close());
+    await act(() => socket.connect());
+
+    expect(await screen.findByText("Missed")).toBeVisible();
+    expect(screen.getByText(greeting.text)).toBeVisible();
+  });
+
+  it("keeps a live message that overtakes the history's response", async () => {
+    const historyPage = Promise.withResolvers();
+    serveChat(() => historyPage.promise);
+    const { socket } = await renderScreen(<ChatScreen peerId={peer.id} />);
+    const message = createMessage({ sequenceNumber: 2, text: "Live" });
+
+    await act(() => socket.emitFromServer("message:new", { message, peer }));
+    historyPage.resolve(createMessagePage([greeting]));
+
+    expect(await screen.findByText("Live")).toBeVisible();
+  });
+
+  it("refuses to send more than 4,000 characters and keeps the text", async () => {
+    const { socket } = await renderChat();
+
+    await sendText("a".repeat(4001));
+
+    expect(screen.getByText("4,001 / 4,000")).toBeVisible();
+    expect(socket.emitWithAck).not.toHaveBeenCalled();
+  });
+
+  it("copies a message from its menu", async () => {
+    await renderChat();
+
+    await fireEvent(screen.getByText(greeting.text), "longPress");
+    await fireEvent.press(screen.getByRole("button", { name: "Copy text" }));
+
+    await waitFor(() => expect(setStringAsync).toHaveBeenCalledWith(greeting.text));
+  });
+
+  it("gives a suspended user no input", async () => {
+    await renderChat({ user: { ...user, status: "suspended" } });
+
+    expect(screen.getByText(/Your account is suspended/)).toBeVisible();
+    expect(screen.queryByLabelText("Message")).toBeNull();
+  });
+
+  it("gives no input when the peer is unavailable", async () => {
+    apiServer.use(
+      http.get("/users/{id}/messages", ({ response }) =>
+        response.untyped(createProblemResponse(404, "not_found")),
+      ),
+    );
+
+    await renderScreen(<ChatScreen peerId={peer.id} />);
+
+    expect(await screen.findByText("Conversation unavailable")).toBeVisible();
+    expect(screen.queryByLabelText("Message")).toBeNull();
+  });
+});
+
+describe("conversation list", () => {
+  const otherPeer = createUserSummary({ handle: "eclair", displayName: "Élodie" });
+
+  async function renderConversations() {
+    const items = [createConversation(otherPeer), createConversation(peer)];
+    apiServer.use(
+      http.get("/conversations", ({ response }) => response(200).json({ items, nextCursor: null })),
+    );
+    const result = await renderScreen(<ConversationsScreen />);
+    await screen.findByText("Élodie");
+    return result;
+  }
+
+  it("shows a live message with its unread count", async () => {
+    const { socket } = await renderConversations();
+    const message = createMessage({
+      conversationId: "with-peer-1",
+      sequenceNumber: 2,
+      text: "Live",
+    });
+
+    await act(() => socket.emitFromServer("message:new", { message, peer }));
+
+    expect(await screen.findByRole("button", { name: /Live, 1 unread message$/ })).toBeVisible();
+  });
+
+  it("filters by name, ignoring accents", async () => {
+    await renderConversations();
+
+    await fireEvent.changeText(screen.getByLabelText("Search"), "elo");
+
+    await waitFor(() => expect(screen.queryByText(peer.displayName)).toBeNull());
+    expect(screen.getByText("Élodie")).toBeVisible();
+  });
+});
