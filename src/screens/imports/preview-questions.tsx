@@ -1,14 +1,11 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Schemas } from "@/api/types";
+import { DateRow } from "@/components/geckos/date-row";
+import { Card } from "@/components/ui/card";
 import { Chip, ChipGroup } from "@/components/ui/chip";
 import type { ImportController } from "@/hooks/imports/use-import";
 import { useFormatters } from "@/hooks/use-formatters";
-import { useLocale } from "@/hooks/use-locale";
-import { useTheme } from "@/hooks/use-theme";
-import { usePlatformServices } from "@/platform/platform-context";
-import { getTodayDate } from "@/utils/calendar-date";
 
 import { QuestionCard } from "./question-card";
 
@@ -48,53 +45,23 @@ function DateOrderQuestion({
 }
 
 function WeightDateQuestion({ preview, controller }: QuestionProps) {
-  const { t } = useTranslation();
-  const { formatDate } = useFormatters();
-  const { DatePicker } = usePlatformServices();
-  const { colors, colorScheme } = useTheme();
-  const { languageTag } = useLocale();
-  const [today] = useState(() => getTodayDate());
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { t } = useTranslation(undefined, { keyPrefix: "imports.questions" });
   const { weightDate } = controller.options;
-  const isEarlierDate = weightDate !== undefined && weightDate !== today;
-  const title = t("imports.questions.weightDateTitle");
-
-  function selectDate(date: string) {
-    setIsPickerOpen(false);
-    controller.changeOptions({ weightDate: date });
-  }
 
   return (
     <QuestionCard
-      title={title}
-      message={t("imports.questions.weightDateHint", { count: preview.undatedWeightCount })}
+      title={t("weightDateTitle")}
+      message={t("weightDateHint", { count: preview.undatedWeightCount })}
       isAnswered={weightDate !== undefined}
     >
-      <ChipGroup>
-        <Chip
-          label={t("time.today")}
-          isSelected={weightDate === today}
-          onPress={() => selectDate(today)}
+      <Card isPadded={false}>
+        <DateRow
+          label={t("weighedOn")}
+          placeholder={t("chooseDate")}
+          value={weightDate ?? null}
+          onChange={(date) => controller.changeOptions({ weightDate: date })}
         />
-        <Chip
-          icon="calendar"
-          label={isEarlierDate ? formatDate(weightDate) : t("imports.questions.anotherDay")}
-          isSelected={isEarlierDate}
-          onPress={() => setIsPickerOpen(!isPickerOpen)}
-        />
-      </ChipGroup>
-      {isPickerOpen && (
-        <DatePicker
-          label={title}
-          value={weightDate ?? today}
-          maximumDate={today}
-          locale={languageTag}
-          accentColor={colors.accent}
-          colorScheme={colorScheme}
-          onChange={selectDate}
-          onClose={() => setIsPickerOpen(false)}
-        />
-      )}
+      </Card>
     </QuestionCard>
   );
 }

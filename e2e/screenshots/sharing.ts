@@ -1,0 +1,68 @@
+import { randomUUID } from "node:crypto";
+
+import { createUser, PHOTO_PATHS, uploadPhoto, type TestUser } from "../support/api";
+import { importGeckos } from "../support/imports";
+import { expect, goOffline, test } from "../support/screenshot-test";
+
+const FAMILY_SHEET = `Name,ID,Sex,Hatched,Morph,Traits,Sire,Dam
+Ember,MK-24-004,F,2024-01-09,Harlequin,"Red, Portholes, Fringe, Het Axanthic",Basalt,Chili
+Basalt,MK-21-001,M,2021-03-14,Extreme Harlequin,Black,Atlas,Saffron
+Chili,MK-21-002,F,2021-07-02,Dalmatian,Red,Atlas,Willow
+Atlas,MK-17-001,M,2017-05-01,Harlequin,Halloween,Titan,Olive
+Saffron,MK-18-003,F,2018-06-11,Tiger,Orange,,
+Willow,MK-18-007,F,2018-08-20,Pinstripe,Lavender,,`;
+const WEIGHTS = [2.1, 4.4, 7.9, 12.6, 18.8, 25.3, 31.0, 35.7, 39.2, 42.5, 44.2];
+
+/** A pedigree with a repeated, a private, an external and another keeper's ancestor. */
+async function createFamily(user: TestUser): Promise<string> {
+  const getGeckoId = await importGeckos(user, FAMILY_SHEET);
+  const getOtherGeckoId = await importGeckos(await createUser(), "Name,Sex\nFrost,M");
+  const editGecko = (name: string, body: object) =>
+    user.api.PATCH("/geckos/{id}", { params: { path: { id: getGeckoId(name) } }, body });
+
+  const photoKeys = await Promise.all(PHOTO_PATHS.map((path) => uploadPhoto(user, path)));
+  await editGecko("Ember", { photoKeys, visibility: "private" });
+  await editGecko("Willow", { visibility: "private" });
+  await editGecko("Saffron", { sireId: getOtherGeckoId("Frost") });
+  const id = getGeckoId("Ember");
+  for (const [index, grams] of WEIGHTS.entries()) {
+    const date = new Date(Date.UTC(2024, index * 2, 10)).toISOString().slice(0, 10);
+    await user.api.POST("/geckos/{id}/weights", {
+      params: { path: { id } },
+      body: { id: randomUUID(), date, grams },
+    });
+  }
+  return id;
+}
+
+test("share screen, page, certificate and label", async ({ openApp, capture, page: webPage }) => {
+  const user = await createUser("fernhouse");
+  const id = await createFamily(user);
+  const page = await openApp(user, `/geckos/${id}/share`);
+  await expect(page.getByText("Hand a buyer the pedigree")).toBeVisible();
+  await capture(page, "offer");
+
+  await page.getByRole("button", { name: "Make public and share" }).click();
+  const url = await page.getByText(/\/p\/[\w-]+$/).innerText();
+  await capture(page, "link-on");
+  await goOffline(page);
+  await expect(page.getByText("You’re offline.")).toBeVisible();
+  await capture(page, "offline");
+
+  await webPage.goto(`${url}-off`);
+  await capture(webPage, "page-off");
+  await webPage.goto(url);
+  await webPage.setViewportSize({ width: 393, height: 2100 });
+  await capture(webPage, "page");
+
+  await webPage.goto("about:blank");
+  for (const kind of ["certificate", "label"] as const) {
+    const { data: html = "" } = await user.api.GET("/geckos/{id}/documents/{kind}", {
+      params: { path: { id, kind } },
+      parseAs: "text",
+    });
+    await webPage.setContent(html);
+    const size = kind === "label" ? { width: "3.5in", height: "2in" } : { format: "A4" };
+    await webPage.pdf({ ...size, path: `screenshots/sharing/${kind}.pdf` });
+  }
+});
