@@ -1,0 +1,205 @@
+import * as fc from "fast-check";
+import { describe, expect, test } from "vitest";
+import { posts } from "../../src/db/schema/posts.ts";
+import { createGecko } from "../support/geckos.ts";
+import {
+  createComment,
+  createPost,
+  insertPosts,
+  listAllItems,
+  listTexts,
+} from "../support/posts.ts";
+import { startTestServer } from "../support/test-server.ts";
+
+const server = await startTestServer();
+
+const UTRECHT = "1420:1851";
+const AMSTERDAM = "1423:1849";
+const BERLIN = "1425:1934";
+
+async function createFollowedUser(follower, fields = {}) {
+  const user = await server.createUser(fields);
+  await follower.put(`/users/${user.id}/follow`).expect(204);
+  return user;
+}
+
+describe("contents", () => {
+  test("are own, followed and nearby posts, newest first, with the nearby ones marked", async () => {
+    const reader = await server.createUser({ geoCell: UTRECHT });
+    await createPost(reader, { text: "Own" });
+    await createPost(await createFollowedUser(reader, { geoCell: BERLIN }), { text: "Followed" });
+    await createPost(await server.createUser({ geoCell: AMSTERDAM }), { text: "Nearby" });
+    await createPost(await server.createUser({ geoCell: BERLIN }), { text: "Distant" });
+
+    const { body } = await reader.get("/feed");
+
+    expect(body.items.map(({ text, isNearby }) => [text, isNearby])).toEqual([
+      ["Nearby", true],
+      ["Followed", false],
+      ["Own", false],
+    ]);
+  });
+
+  test("leave out a neighbour who is no longer discoverable", async () => {
+    const reader = await server.createUser({ geoCell: UTRECHT });
+    const neighbour = await server.createUser({ geoCell: UTRECHT });
+    await createPost(neighbour);
+
+    await neighbour.patch("/me", { discoverable: false }).expect(200);
+
+    expect(await listTexts(reader, "/feed")).toEqual([]);
+  });
+
+  test("leave out stories", async () => {
+    const reader = await server.createUser();
+
+    await createPost(reader, { kind: "story" });
+
+    expect(await listTexts(reader, "/feed")).toEqual([]);
+  });
+
+  test("include a hidden post only for its author", async () => {
+    const reader = await server.createUser();
+    const author = await createFollowedUser(reader);
+
+    await insertPosts(server, [{ authorId: author.id, text: "Hidden", hidden: true }]);
+
+    expect(await listTexts(reader, "/feed")).toEqual([]);
+    expect(await listTexts(author, "/feed")).toEqual(["Hidden"]);
+  });
+});
+
+describe("live events", () => {
+  test("give one row and one event for an author who is both followed and nearby", async () => {
+    const reader = await server.createUser({ geoCell: UTRECHT });
+    const author = await createFollowedUser(reader, { geoCell: AMSTERDAM });
+    const socket = await reader.connectSocket();
+
+    const post = await createPost(author, { text: "Once" });
+    await createComment(author, post.id);
+    await socket.waitForEvents("comment:new");
+
+    expect(socket.getEvents("feed:new")).toEqual([{ postId: post.id, authorId: author.id }]);
+    expect(await listTexts(reader, "/feed")).toEqual(["Once"]);
+  });
+
+  test("reach neighbours, except across a block", async () => {
+    const reader = await server.createUser({ geoCell: UTRECHT });
+    const blocker = await server.createUser({ geoCell: AMSTERDAM });
+    const neighbour = await server.createUser({ geoCell: AMSTERDAM });
+    await blocker.put(`/users/${reader.id}/block`);
+    const socket = await reader.connectSocket();
+
+    await createPost(blocker, { text: "Blocked" });
+    const post = await createPost(neighbour, { text: "Visible" });
+
+    expect(await socket.waitForEvents("feed:new")).toEqual([
+      { postId: post.id, authorId: neighbour.id },
+    ]);
+    expect(await listTexts(reader, "/feed")).toEqual(["Visible"]);
+  });
+});
+
+describe("paging", () => {
+  test("returns four posts of one millisecond once each, at page size 2", async () => {
+    const reader = await server.createUser();
+    server.clock.freeze();
+    const rows = await insertPosts(server, Array(4).fill({ authorId: reader.id }));
+
+    const items = await listAllItems(reader, "/feed", 2);
+
+    expect(items.map(({ id }) => id)).toEqual(
+      rows
+        .map(({ id }) => id)
+        .sort()
+        .reverse(),
+    );
+  });
+
+  test("is not shifted by a post that arrives between pages", async () => {
+    const reader = await server.createUser();
+    await insertPosts(
+      server,
+      ["1", "2", "3"].map((text) => ({ authorId: reader.id, text })),
+    );
+    const { nextCursor } = (await reader.get("/feed", { limit: 2 })).body;
+
+    await createPost(reader, { text: "4" });
+
+    expect(await listTexts(reader, "/feed", { limit: 2, cursor: nextCursor })).toEqual(["1"]);
+  });
+
+  test("lists every visible post once and in order, for any posts and page size", async () => {
+    const reader = await server.createUser({ geoCell: UTRECHT });
+    const blocked = await server.createUser({ geoCell: AMSTERDAM });
+    await reader.put(`/users/${blocked.id}/block`);
+    const sources = [
+      { authorId: (await createFollowedUser(reader)).id, geoCell: null, isInFeed: true },
+      { authorId: (await createFollowedUser(reader)).id, geoCell: AMSTERDAM, isInFeed: true },
+      { authorId: (await server.createUser()).id, geoCell: AMSTERDAM, isInFeed: true },
+      { authorId: (await server.createUser()).id, geoCell: BERLIN, isInFeed: false },
+      { authorId: blocked.id, geoCell: AMSTERDAM, isInFeed: false },
+    ];
+    const postArbitrary = fc.record({
+      id: fc.uuid({ version: 4 }),
+      source: fc.constantFrom(...sources),
+      createdAt: fc.integer({ min: 0, max: 5 }).map((offsetMs) => new Date(1e12 + offsetMs)),
+      hidden: fc.boolean(),
+    });
+    const postsArbitrary = fc.uniqueArray(postArbitrary, {
+      selector: ({ id }) => id,
+      maxLength: 40,
+      size: "max",
+    });
+
+    const property = fc.asyncProperty(
+      postsArbitrary,
+      fc.integer({ min: 1, max: 6 }),
+      async (rows, limit) => {
+        await server.database.delete(posts);
+        await insertPosts(
+          server,
+          rows.map(({ source, ...row }) => ({ ...source, ...row })),
+        );
+        const expectedIds = rows
+          .filter(({ source, hidden }) => source.isInFeed && !hidden)
+          .sort(
+            (first, second) =>
+              second.createdAt - first.createdAt || (first.id < second.id ? 1 : -1),
+          )
+          .map(({ id }) => id);
+
+        const items = await listAllItems(reader, "/feed", limit);
+
+        expect(items.map(({ id }) => id)).toEqual(expectedIds);
+      },
+    );
+    await fc.assert(property, { seed: 2016, numRuns: 25 });
+  });
+
+  test("runs two statements whatever the page size", async () => {
+    const reader = await server.createUser();
+    const fields = {
+      photoKeys: [await reader.uploadPhoto()],
+      geckoIds: [(await createGecko(reader)).id],
+    };
+    await insertPosts(server, Array(50).fill({ authorId: reader.id, ...fields }));
+
+    const statementCounts = [
+      await server.countStatements(() => reader.get("/feed", { limit: 1 }).expect(200)),
+      await server.countStatements(() => reader.get("/feed", { limit: 50 }).expect(200)),
+    ];
+
+    expect(statementCounts).toEqual([2, 2]);
+  });
+});
+
+test("a keeper's posts are not found across a block", async () => {
+  const [author, reader] = [await server.createUser(), await server.createUser()];
+  await createPost(author, { text: "Visible" });
+  expect(await listTexts(reader, `/users/${author.id}/posts`)).toEqual(["Visible"]);
+
+  await author.put(`/users/${reader.id}/block`);
+
+  await reader.get(`/users/${author.id}/posts`).expect(404);
+});
