@@ -1,0 +1,82 @@
+import { createUser } from "./support/api";
+import { createGecko, listGrams, logWeight } from "./support/gecko-records";
+import { expect, goOffline, goOnline, test } from "./support/test";
+
+test("check 1: a new account's Geckos tab is empty, and Add opens the editor", async ({
+  openApp,
+}) => {
+  const page = await openApp(await createUser(), "/geckos");
+  await expect(page.getByRole("heading", { name: "Add your first gecko" })).toBeVisible();
+
+  await page.getByRole("button", { name: "Add gecko" }).click();
+
+  await expect(page.getByRole("heading", { name: "New gecko" })).toBeVisible();
+  await expect(page.getByRole("textbox", { name: "Name" })).toBeEditable();
+});
+
+test("a keeper adds, edits and deletes a gecko", async ({ openApp }) => {
+  const user = await createUser();
+  const page = await openApp(user, "/geckos");
+
+  await page.getByRole("button", { name: "Add gecko" }).click();
+  await page.getByRole("textbox", { name: "Name" }).fill("Pesto");
+  await page.getByRole("button", { name: /^Morph/ }).click();
+  await page.getByRole("searchbox").fill("LW");
+  await page.getByRole("radio", { name: "Lilly White" }).click();
+  await page.getByRole("button", { name: "Save" }).click();
+  await page.getByRole("button", { name: "Pesto, Unsexed, Lilly White, Private" }).click();
+
+  await page.getByRole("button", { name: "Edit gecko" }).click();
+  await page.getByRole("radio", { name: "For breeding" }).click();
+  await page.getByRole("button", { name: "Make public" }).click();
+  await page.getByRole("button", { name: "Save" }).click();
+  await expect
+    .poll(async () => (await user.api.GET("/geckos")).data?.items)
+    .toMatchObject([{ morph: "lilly-white", status: "forBreeding", visibility: "public" }]);
+
+  await page.getByRole("button", { name: "More options" }).click();
+  await page.getByRole("button", { name: "Delete gecko" }).click();
+  await page.getByRole("alertdialog").getByRole("button", { name: "Delete" }).click();
+  await expect(page.getByRole("heading", { name: "Add your first gecko" })).toBeVisible();
+});
+
+test("check 6: 25 g a week after 30 g is plotted and flagged", async ({ openApp }) => {
+  const user = await createUser();
+  const geckoId = await createGecko(user);
+  await logWeight(user, geckoId, 30, 7);
+  const page = await openApp(user, `/geckos/${geckoId}?tab=growth`);
+
+  await page.getByRole("button", { name: "Log weight" }).click();
+  await page.getByRole("textbox", { name: "Weight in grams" }).fill("25");
+  await page.getByRole("button", { name: "Save" }).click();
+
+  const chart = page.getByRole("slider", { name: "Growth chart, 2 weights" });
+  await expect(chart.locator("circle")).toHaveCount(2);
+  await expect(chart.getByText("−17%")).toBeVisible();
+  await expect(page.getByRole("button", { name: /25\.0 g, Dropped 17%$/ })).toBeVisible();
+});
+
+test("check 11: a weight logged offline is pending, survives a restart, and syncs", async ({
+  openApp,
+}) => {
+  const user = await createUser();
+  const geckoId = await createGecko(user);
+  await logWeight(user, geckoId, 12, 7);
+  const page = await openApp(user, "/geckos");
+  await page.getByRole("button", { name: /^Ember.*12\.0 g/ }).click();
+  await goOffline(page);
+
+  await page.getByRole("button", { name: "Log weight" }).click();
+  await page.getByRole("textbox", { name: "Weight in grams" }).fill("12,5");
+  await page.getByRole("button", { name: "Save" }).click();
+  await expect(page).toHaveURL(`/geckos/${geckoId}`);
+  await page.reload();
+  await page.getByRole("radio", { name: "Growth" }).click();
+  await expect(page.getByRole("button", { name: /12\.5 g, Pending$/ })).toBeVisible();
+  await expect(page.getByRole("button", { name: /12\.0 g$/ })).toBeVisible();
+
+  await goOnline(page);
+
+  await expect(page.getByRole("button", { name: /12\.5 g$/ })).toBeVisible();
+  expect(await listGrams(user, geckoId)).toEqual([12, 12.5]);
+});

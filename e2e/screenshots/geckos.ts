@@ -1,0 +1,106 @@
+import type { Page } from "@playwright/test";
+
+import { createUser, signIn, type TestUser } from "../support/api";
+import { apiUrl } from "../support/addresses";
+import { expect, goOffline, test } from "../support/screenshot-test";
+
+const getButton = (page: Page, name: string | RegExp) =>
+  page.getByRole("button", { name, exact: true }).last();
+
+async function findPublicGeckoId(owner: TestUser) {
+  const { data } = await owner.api.GET("/geckos");
+  return data?.items.find(({ status }) => status === "forBreeding")?.id;
+}
+
+test("collection", async ({ openApp, capture }) => {
+  const page = await openApp(await signIn("fernhouse"), "/geckos");
+  await expect(page.getByRole("radio", { name: /^All/ })).toBeVisible();
+  await capture(page, "list");
+
+  await getButton(page, /^Sort by/).click();
+  await expect(page.getByRole("radio", { name: "Heaviest first" })).toBeInViewport();
+  await capture(page, "sort");
+  await page.getByRole("radio", { name: "ID code" }).click();
+
+  await getButton(page, "Search").click();
+  await page.getByRole("searchbox").fill("zebra");
+  await expect(page.getByText("No gecko matches")).toBeVisible();
+  await capture(page, "no-match");
+
+  await page.getByRole("searchbox").fill("juniper");
+  await getButton(page, /^Juniper/).click();
+  await expect(page.getByText("Hatched")).toBeVisible();
+  await capture(page, "detail");
+
+  await getButton(page, "More options").click();
+  await expect(getButton(page, "Delete gecko")).toBeVisible();
+  await capture(page, "menu");
+});
+
+test("editor", async ({ openApp, capture }) => {
+  const page = await openApp(await signIn("fernhouse"), "/geckos");
+  await getButton(page, "Search").click();
+  await page.getByRole("searchbox").fill("clover");
+  await getButton(page, /^Clover/).click();
+  await getButton(page, "Edit gecko").click();
+  await expect(page.getByRole("textbox", { name: "Name" })).toHaveValue("Clover");
+  await capture(page, "editor");
+
+  await page.getByRole("textbox", { name: "Notes" }).scrollIntoViewIfNeeded();
+  await capture(page, "editor-end");
+
+  await getButton(page, "Add trait").click();
+  await expect(page.getByRole("checkbox", { name: "Lilly White" })).toBeInViewport();
+  await capture(page, "trait-picker");
+});
+
+test("first gecko", async ({ openApp, capture }) => {
+  const page = await openApp(await createUser(), "/geckos");
+  await expect(getButton(page, "Add gecko")).toBeVisible();
+  await capture(page, "empty");
+
+  await getButton(page, "Add gecko").click();
+  await getButton(page, "Save").click();
+  await expect(page.getByText("Give your gecko a name.")).toBeVisible();
+  await capture(page, "editor-error");
+
+  await goOffline(page);
+  await page.getByRole("textbox", { name: "Name" }).fill("Sir Reginald Fluffington the Third");
+  await getButton(page, "Save").click();
+  await expect(getButton(page, /Pending/)).toBeVisible();
+  await capture(page, "list-offline");
+
+  await getButton(page, /Pending/).click();
+  await expect(page.getByText("Hatched")).toBeVisible();
+  await capture(page, "detail-offline");
+});
+
+test("another keeper's gecko", async ({ openApp, capture }) => {
+  const geckoId = await findPublicGeckoId(await signIn("nordgeck"));
+  const page = await openApp(await signIn("tom_k"), `/geckos/${geckoId}`);
+  await expect(getButton(page, "Message")).toBeVisible();
+  await capture(page, "detail-other");
+
+  await page.goto("/geckos/unknown");
+  await expect(page.getByText("This gecko isn’t here")).toBeVisible();
+  await capture(page, "not-found");
+});
+
+test("loading and failure", async ({ openApp, capture }) => {
+  const { promise: isReleased, resolve: releaseResponse } = Promise.withResolvers<void>();
+  const page = await openApp(await signIn("cheapcrests"), "/geckos", {
+    prepare: (newPage) =>
+      newPage.route(`${apiUrl}/gecko-versions`, (route) => isReleased.then(() => route.abort())),
+  });
+  await expect(page.getByRole("progressbar")).toBeVisible();
+  await capture(page, "loading");
+
+  releaseResponse();
+  await expect(getButton(page, "Retry")).toBeVisible();
+  await capture(page, "error");
+
+  await page.unrouteAll();
+  await getButton(page, "Retry").click();
+  await expect(page.getByRole("radio", { name: /^All/ })).toBeVisible();
+  await capture(page, "read-only");
+});
