@@ -1,13 +1,24 @@
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import type { StyleProp, ViewStyle } from "react-native";
 
 import { useIsReadOnly } from "@/hooks/session/use-is-read-only";
 
+import { Button } from "./button";
 import { Notice } from "./notice";
 
 /** Renders nothing unless the current user is suspended. */
 export function ReadOnlyNotice({ style }: { style?: StyleProp<ViewStyle> }) {
   const { t } = useTranslation();
   if (!useIsReadOnly()) return null;
-  return <Notice tone="warning" icon="lock" message={t("ui.readOnly")} style={style} />;
+  return (
+    <Notice tone="warning" icon="lock" message={t("ui.readOnly")} style={style}>
+      <Button
+        size="small"
+        variant="secondary"
+        label={t("ui.readOnlyReason")}
+        onPress={() => router.push("/activity")}
+      />
+    </Notice>
+  );
 }

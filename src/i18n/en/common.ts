@@ -42,6 +42,7 @@ export default {
     offlineTitle: "You’re offline",
     offlineMessage: "This loads as soon as you’re connected again.",
     readOnly: "Your account is suspended. You can read, but not post or make changes.",
+    readOnlyReason: "See why",
     tooLong: "Use {{limit}} characters or fewer.",
     menu: "Menu",
     photo: "Photo",

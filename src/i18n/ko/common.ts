@@ -42,6 +42,7 @@ export default {
     offlineTitle: "오프라인이에요",
     offlineMessage: "다시 연결되면 바로 불러올게요.",
     readOnly: "계정이 정지되었어요. 읽을 수는 있지만 글을 올리거나 수정할 수 없어요.",
+    readOnlyReason: "사유 보기",
     tooLong: "{{limit}}자 이하로 입력해 주세요.",
     menu: "메뉴",
     photo: "사진",
