@@ -22,10 +22,7 @@ function getBubble(page, author, state = "new") {
   return page.getByRole("button", { name: `Story by ${author.handle}, ${state}` });
 }
 
-test("acceptance check 10: a story leaves the strip after 25 hours", async ({
-  openApp,
-  advanceClock,
-}) => {
+test("check 10: a story leaves the strip after 25 hours", async ({ openApp, advanceClock }) => {
   const { author, follower } = await createAuthorAndFollower();
   await createStory(author);
   const page = await openApp(follower);

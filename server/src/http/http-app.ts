@@ -15,8 +15,14 @@ export function createHttpApp(context: Context, routes: Route[]): Express {
   app.set("etag", false);
 
   app.use(createRequestLogger(logger));
-  // TLS ends at the proxy, and the pages load nothing from another origin.
-  app.use(helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } }));
+  app.use(
+    helmet({
+      // TLS ends at the proxy, and the pages load nothing from another origin.
+      contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+      // It would cut a sign-in window off from its opener, and no page here has a cookie or script.
+      crossOriginOpenerPolicy: false,
+    }),
+  );
   app.use(cors({ origin: config.CORS_ORIGINS, exposedHeaders: ["Retry-After"], maxAge: 7200 }));
   app.use((_request, response, next) => {
     response.setHeader("Cache-Control", "no-store");

@@ -16,6 +16,11 @@ const SAMPLE_OPTIONS = {
 const operations = Object.entries(document.paths).flatMap(([path, methods]) =>
   Object.entries(methods).map(([method, operation]) => ({ path, method, operation })),
 );
+// Reads go first and deletions last, so that each operation still finds its records.
+const METHOD_ORDER = ["get", "patch", "post", "put", "delete"];
+operations.sort(
+  (first, second) => METHOD_ORDER.indexOf(first.method) - METHOD_ORDER.indexOf(second.method),
+);
 const resourceNames = [...new Set(operations.map(({ path }) => path.split("/")[1]))];
 
 describe("generated requests cause no 5xx and reveal nothing private", () => {
@@ -25,12 +30,8 @@ describe("generated requests cause no 5xx and reveal nothing private", () => {
     const resourceOperations = operations.filter(({ path }) => path.split("/")[1] === resourceName);
     const failures = [];
 
-    // Deletions go last, so that the other operations still find their records.
-    resourceOperations.sort(
-      (first, second) => Number(first.method === "delete") - Number(second.method === "delete"),
-    );
     for (const { path, method, operation } of resourceOperations) {
-      const requests = fc.sample(createRequest(path, operation), SAMPLE_OPTIONS);
+      const requests = await fc.sample(createRequest(path, operation), SAMPLE_OPTIONS);
       for (const request of new Map(
         requests.map((item) => [JSON.stringify(item), item]),
       ).values()) {
@@ -56,7 +57,7 @@ describe("generated socket payloads are acknowledged without an internal error",
       const socket = await caller.connectSocket();
       const errorCodes = [];
 
-      for (const payload of fc.sample(
+      for (const payload of await fc.sample(
         createValue(eventSchema.properties.payload),
         SAMPLE_OPTIONS,
       )) {

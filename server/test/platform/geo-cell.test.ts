@@ -23,10 +23,10 @@ describe("nearby cells", () => {
     expect(listNearbyCells(toGeoCell(90, 0))).toHaveLength(205);
   });
 
-  it("are a symmetric relation", () => {
+  it("are a symmetric relation", async () => {
     const geoCells = fc.tuple(fc.nat(1799), fc.nat(3599)).map((indexes) => indexes.join(":"));
 
-    fc.assert(
+    await fc.assert(
       fc.property(geoCells, (geoCell) => {
         for (const nearbyCell of listNearbyCells(geoCell)) {
           expect(listNearbyCells(nearbyCell).includes(geoCell)).toBe(true);
