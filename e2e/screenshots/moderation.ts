@@ -1,6 +1,11 @@
 import { signIn } from "../support/api";
 import { expect, test } from "../support/screenshot-test";
 
+async function closeSheet(page) {
+  await page.keyboard.press("Escape");
+  await expect(page.getByRole("button", { name: "Close" })).toBeHidden();
+}
+
 test("the queue, its sheets and the log", async ({ openApp, capture }) => {
   const page = await openApp(await signIn("mod_ines"), "/moderation");
   await expect(page.getByText("Post by @cheapcrests")).toBeVisible();
@@ -9,17 +14,17 @@ test("the queue, its sheets and the log", async ({ openApp, capture }) => {
   await page.getByText("Post by @cheapcrests").click();
   await expect(page.getByText("Suspended · Animal welfare")).toBeVisible();
   await capture(page, "review-post");
-  await page.keyboard.press("Escape");
+  await closeSheet(page);
 
   await page.getByText("Comment by @rare_morphs").click();
   await expect(page.getByText("None.")).toBeVisible();
   await capture(page, "review-comment");
-  await page.keyboard.press("Escape");
+  await closeSheet(page);
 
   await page.getByRole("button", { name: "Suspend: Gecko by @rare_morphs" }).click();
   await expect(page.getByText("Suspend @rare_morphs?")).toBeVisible();
   await capture(page, "suspend");
-  await page.keyboard.press("Escape");
+  await closeSheet(page);
 
   await page.getByRole("radio", { name: "Resolved" }).click();
   await expect(page.getByText("Dismissed")).toBeVisible();

@@ -40,8 +40,8 @@ export function postToDevApi(route: string, body: object): Promise<Response> {
 }
 
 /** Starts a session for `handle`, creating a discoverable user if there is none. */
-export async function signIn(handle: string): Promise<TestUser> {
-  const response = await postToDevApi("sessions", { handle });
+export async function signIn(handle: string, role?: "moderator"): Promise<TestUser> {
+  const response = await postToDevApi("sessions", { handle, role });
   const { token, user }: { token: string; user: { id: string } } = await response.json();
   const api = createClient<paths>({
     baseUrl: apiUrl,
@@ -52,8 +52,8 @@ export async function signIn(handle: string): Promise<TestUser> {
 }
 
 /** Creates a user whose handle is `handlePrefix` (at most 13 characters) and a unique suffix. */
-export function createUser(handlePrefix = "keeper"): Promise<TestUser> {
-  return signIn(`${handlePrefix}_${randomUUID().slice(0, 6)}`);
+export function createUser(handlePrefix = "keeper", role?: "moderator"): Promise<TestUser> {
+  return signIn(`${handlePrefix}_${randomUUID().slice(0, 6)}`, role);
 }
 
 /** Returns the media key. */

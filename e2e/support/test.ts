@@ -64,6 +64,8 @@ export const test = base.extend<Fixtures>({
 
 /** Airplane mode. The app's own files still load, as on a phone, so `page.reload()` is a cold start. */
 export async function goOffline(page: Page): Promise<void> {
+  // Chromium treats a page from a fulfilled route as public, and would keep it from the local API.
+  await page.context().grantPermissions(["local-network-access"]);
   await page.context().route(`${previewUrl}/**`, async (route) => {
     const response = await fetch(route.request().url());
     await route.fulfill({

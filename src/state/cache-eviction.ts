@@ -6,7 +6,7 @@ function containsId(value: unknown, id: string): boolean {
   return JSON.stringify(value ?? null).includes(id);
 }
 
-function isPagedData(data: unknown): data is InfiniteData<Page<unknown>> {
+function isPagedData(data: unknown): data is InfiniteData<Page<{ id?: string }>> {
   if (typeof data !== "object" || data === null || !("pages" in data)) return false;
   return Array.isArray(data.pages) && data.pages.every((page) => Array.isArray(page?.items));
 }
@@ -33,7 +33,12 @@ export function evictFromCache(queryClient: QueryClient, id: string): void {
       items: page.items.filter((item) => !containsId(item, id)),
     }));
     queryClient.setQueryData(queryKey, { ...state.data, pages });
-    void queryClient.invalidateQueries({ queryKey, exact: true });
+
+    // A row that only mentioned the record, such as a post that tags it, returns without it.
+    const hadOtherRows = state.data.pages.some((page) =>
+      page.items.some((item) => item.id !== id && containsId(item, id)),
+    );
+    if (hadOtherRows) void queryClient.invalidateQueries({ queryKey, exact: true });
   }
 }
 

@@ -16,7 +16,7 @@ export function formatSubject(target: ReportedTarget, authorHandle: string | nul
 
 /** "3 reports · oldest 2 h · 1 earlier action" */
 export function formatCaseSummary(
-  { reportCount, earlierActionCount }: Schemas["ModerationCase"],
+  { reportCount, earlierActionCount, authorStatus }: Schemas["ModerationCase"],
   age: string,
   t: TFunction,
 ): string {
@@ -24,6 +24,7 @@ export function formatCaseSummary(
     t("moderation.reportCount", { count: reportCount }),
     reportCount > 1 ? t("moderation.oldest", { age }) : age,
     earlierActionCount > 0 && t("moderation.earlierActionCount", { count: earlierActionCount }),
+    authorStatus === "suspended" && t("moderation.authorSuspended"),
   ]
     .filter(Boolean)
     .join(" · ");

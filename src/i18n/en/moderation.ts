@@ -5,7 +5,7 @@ export default {
     openWithCount: "Open {{count}}",
     resolved: "Resolved",
     hidden: "Hidden",
-    suspended: "Suspended",
+    authorSuspended: "already suspended",
     deletedAccount: "a deleted account",
     evidenceErased: "The reported content is no longer kept.",
     subjects: {

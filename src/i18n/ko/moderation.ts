@@ -5,7 +5,7 @@ export default {
     openWithCount: "대기 중 {{count}}",
     resolved: "처리됨",
     hidden: "숨김",
-    suspended: "정지됨",
+    authorSuspended: "이미 정지됨",
     deletedAccount: "삭제된 계정",
     evidenceErased: "신고된 내용은 더 이상 보관되지 않아요.",
     subjects: {

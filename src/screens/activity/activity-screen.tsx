@@ -8,7 +8,6 @@ import { PendingRequests } from "@/components/lineage/pending-requests";
 import { EmptyState } from "@/components/ui/empty-state";
 import { OfflineBar } from "@/components/ui/offline-bar";
 import { PagedList } from "@/components/ui/paged-list";
-import { ReadOnlyNotice } from "@/components/ui/read-only-notice";
 import { SectionTitle } from "@/components/ui/section";
 import { screenPadding, spacing } from "@/constants/theme";
 import { useActivityList } from "@/hooks/activity/use-activity-list";
@@ -20,8 +19,9 @@ function ActivityHeader() {
   return (
     <View>
       <OfflineBar />
-      <ReadOnlyNotice style={styles.notice} />
-      <PendingRequests />
+      <View style={styles.requests}>
+        <PendingRequests />
+      </View>
     </View>
   );
 }
@@ -66,6 +66,6 @@ export function ActivityScreen() {
 }
 
 const styles = StyleSheet.create({
-  notice: { marginHorizontal: screenPadding, marginVertical: spacing.sm },
+  requests: { paddingHorizontal: screenPadding, paddingTop: spacing.xs },
   period: { marginHorizontal: screenPadding, paddingTop: spacing.lg, paddingBottom: spacing.sm },
 });

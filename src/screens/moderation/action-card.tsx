@@ -43,7 +43,7 @@ export function ActionCard({ action }: { action: Schemas["ModerationAction"] }) 
           label={t(`moderation.outcomes.${type}`)}
         />
         {reason && <Badge tone="neutral" label={t(`safety.reasons.${reason}`)} />}
-        <View style={cardStyles.trailingBadges}>
+        <View style={cardStyles.trailing}>
           {undoneAt ? (
             <Badge tone="neutral" icon="undo" label={t("moderation.undone")} />
           ) : (

@@ -6,11 +6,5 @@ export const cardStyles = StyleSheet.create({
   card: { gap: spacing.md, marginHorizontal: screenPadding, marginBottom: spacing.md },
   content: { gap: spacing.md },
   badges: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.sm },
-  trailingBadges: {
-    flexDirection: "row",
-    flexShrink: 1,
-    flexWrap: "wrap",
-    gap: spacing.sm,
-    marginLeft: "auto",
-  },
+  trailing: { marginLeft: "auto" },
 });

@@ -23,7 +23,7 @@ type CaseCardProps = {
   onOpenSheet: (sheet: CaseSheet, moderationCase: ModerationCase) => void;
 };
 
-function CaseBadges({ reasonCounts, isHidden, authorStatus }: ModerationCase) {
+function CaseBadges({ reasonCounts, isHidden }: ModerationCase) {
   const { t } = useTranslation();
   return (
     <View style={cardStyles.badges}>
@@ -34,12 +34,14 @@ function CaseBadges({ reasonCounts, isHidden, authorStatus }: ModerationCase) {
           label={`${t(`safety.reasons.${reason}`)} ${count}`}
         />
       ))}
-      <View style={cardStyles.trailingBadges}>
-        {authorStatus === "suspended" && (
-          <Badge tone="neutral" icon="lock" label={t("moderation.suspended")} />
-        )}
-        {isHidden && <Badge tone="neutral" icon="eyeOff" label={t("moderation.hidden")} />}
-      </View>
+      {isHidden && (
+        <Badge
+          tone="neutral"
+          icon="eyeOff"
+          label={t("moderation.hidden")}
+          style={cardStyles.trailing}
+        />
+      )}
     </View>
   );
 }

@@ -3,54 +3,63 @@ import type { Context } from "../../context.ts";
 import { runAfterCommit } from "../../db/after-commit.ts";
 import type { Transaction } from "../../db/database.ts";
 import { reports } from "../../db/schema/moderation.ts";
-import { users, type UserRow } from "../../db/schema/users.ts";
-import { getAuthorRoom, getCellRoom, getPostRoom, getUserRoom } from "../../realtime/rooms.ts";
-import { listNearbyCells } from "../geo/geo-cell.ts";
+import { posts } from "../../db/schema/posts.ts";
+import { getAuthorRoom, getPostRoom, getUserRoom } from "../../realtime/rooms.ts";
+import { emitPostEvent, listPostRooms } from "../posts/audience.ts";
+import type { PostReference } from "../posts/queries.ts";
 import type { Target } from "../safety/schemas.ts";
-import { getListedGeoCell } from "../users/location.ts";
 
-function listFeedRooms(author: UserRow): string[] {
-  const geoCell = getListedGeoCell(author);
-  return [getAuthorRoom(author.id), ...(geoCell ? listNearbyCells(geoCell).map(getCellRoom) : [])];
+async function findPost(transaction: Transaction, postId: string | undefined) {
+  if (!postId) return undefined;
+  const [post] = await transaction.select().from(posts).where(eq(posts.id, postId));
+  return post;
 }
 
-function listReaderRooms(target: Target, author: UserRow, postId: string | undefined): string[] {
-  switch (target.targetType) {
+/** `post` is the target itself, or the post that a reported comment is on. */
+function listReaderRooms({ targetType }: Target, authorId: string, post?: PostReference) {
+  switch (targetType) {
     case "post":
-      return [getPostRoom(target.targetId), ...listFeedRooms(author)];
+      return post ? listPostRooms(post) : [];
     case "comment":
-      return postId ? [getPostRoom(postId)] : [];
+      return post ? [getPostRoom(post.id)] : [];
     case "user":
     case "gecko":
-      return listFeedRooms(author);
+      return [getAuthorRoom(authorId)];
     case "message":
       return [];
   }
 }
 
-/** Tells the author, the reporters and whoever may have the target on screen. */
+/** Tells the author, the reporters and whoever is likely to have the target on screen. */
 export async function announceTargetVisibility(
   context: Context,
   transaction: Transaction,
-  { targetType, targetId }: Target,
+  target: Target,
   isHidden: boolean,
 ): Promise<void> {
+  const { targetType, targetId } = target;
   const targetReports = await transaction
-    .select({ reporterId: reports.reporterId, snapshot: reports.snapshot, author: users })
+    .select({
+      reporterId: reports.reporterId,
+      authorId: reports.authorId,
+      snapshot: reports.snapshot,
+    })
     .from(reports)
-    .innerJoin(users, eq(users.id, reports.authorId))
     .where(eq(reports.targetId, targetId));
   const [firstReport] = targetReports;
   if (!firstReport) return;
 
-  const { author, snapshot } = firstReport;
+  const { authorId, snapshot } = firstReport;
+  const post = await findPost(transaction, targetType === "post" ? targetId : snapshot?.postId);
   const rooms = [
-    getUserRoom(author.id),
+    getUserRoom(authorId),
     ...targetReports.flatMap(({ reporterId }) => (reporterId ? [getUserRoom(reporterId)] : [])),
-    ...listReaderRooms({ targetType, targetId }, author, snapshot?.postId),
+    ...listReaderRooms(target, authorId, post),
   ];
-  const payload = { targetType, targetId, authorId: author.id, isHidden };
-  runAfterCommit(() =>
-    context.realtime.emit("content:visibility", payload, { rooms, actorId: author.id }),
-  );
+  runAfterCommit(() => {
+    const payload = { targetType, targetId, authorId, isHidden };
+    context.realtime.emit("content:visibility", payload, { rooms, actorId: authorId });
+    // The post's comment count has changed.
+    if (targetType === "comment" && post) emitPostEvent(context, "post:changed", post);
+  });
 }
