@@ -46,7 +46,7 @@ test("share screen, page, certificate and label", async ({ openApp, capture, pag
   const url = await page.getByText(/\/p\/[\w-]+$/).innerText();
   await capture(page, "link-on");
   await goOffline(page);
-  await expect(page.getByText("You’re offline.")).toBeVisible();
+  await expect(page.getByText("printing need a connection")).toBeVisible();
   await capture(page, "offline");
 
   await webPage.goto(`${url}-off`);
@@ -58,7 +58,7 @@ test("share screen, page, certificate and label", async ({ openApp, capture, pag
   await webPage.goto("about:blank");
   for (const kind of ["certificate", "label"] as const) {
     const { data: html = "" } = await user.api.GET("/geckos/{id}/documents/{kind}", {
-      params: { path: { id, kind } },
+      params: { path: { id, kind }, query: { paper: "a4" } },
       parseAs: "text",
     });
     await webPage.setContent(html);

@@ -1,6 +1,7 @@
 import { keepPreviousData, useMutation, useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 
+import { ApiError } from "@/api/api-error";
 import { previewImport, saveImport, type ImportOptions } from "@/api/imports";
 import { geckoKeys } from "@/api/query-keys/geckos";
 import { importKeys } from "@/api/query-keys/imports";
@@ -30,7 +31,10 @@ export function useImport(importId: string, bytes: Uint8Array<ArrayBuffer>) {
       playHaptic("success");
       void queryClient.invalidateQueries({ queryKey: geckoKeys.all });
     },
-    onError: () => void previewQuery.refetch(),
+    onError(error) {
+      // After a lost response the preview stays, so that Import replays the same request.
+      if (error instanceof ApiError && !error.isTransient) void previewQuery.refetch();
+    },
   });
 
   const previewQuery = useQuery({

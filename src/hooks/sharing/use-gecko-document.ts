@@ -25,24 +25,24 @@ export function useGeckoDocument({ id, name }: { id: string; name: string }, kin
   const { printing } = usePlatformServices();
   const { language } = useLocale();
   const [{ regionCode }] = useLocales();
-  const paperSize = LETTER_REGIONS.includes(regionCode ?? "") ? PAGE_SIZES.letter : PAGE_SIZES.a4;
+  const paper = LETTER_REGIONS.includes(regionCode ?? "") ? "letter" : "a4";
 
   return useMutation({
     async mutationFn(action: "print" | "share") {
       const issuedOn = getTodayDate();
       const html = await unwrapResponse(
         api.GET("/geckos/{id}/documents/{kind}", {
-          params: { path: { id, kind }, query: { language, issuedOn } },
+          params: { path: { id, kind }, query: { language, paper, issuedOn } },
           parseAs: "text",
         }),
       );
       // On a printer's full page a label keeps its size; as a PDF it is a page of its own.
-      if (action === "print") return printing.printHtml({ html, ...paperSize });
+      if (action === "print") return printing.printHtml({ html, ...PAGE_SIZES[paper] });
       const fileName = `${name} - ${t(`sharing.documents.${kind}.title`)}.pdf`;
       return printing.sharePdf({
         html,
         fileName,
-        ...(kind === "label" ? PAGE_SIZES.label : paperSize),
+        ...PAGE_SIZES[kind === "label" ? "label" : paper],
       });
     },
   });

@@ -41,6 +41,7 @@ export default {
         unchangedCount: "{{total, number}} unchanged",
         skippedCount: "{{total, number}} left out",
       },
+      skippedColumns: "Columns not imported: {{headers}}",
       tabsLabel: "Preview",
       tabs: {
         geckos: "Geckos {{total, number}}",
@@ -207,7 +208,7 @@ export default {
     import_legacy_workbook:
       "This is an old .xls file or a workbook with a password. Save it as .xlsx or CSV UTF-8, without a password.",
     import_not_utf8:
-      "This isn’t an .xlsx file or UTF-8 text. In your spreadsheet app, save it as .xlsx or “CSV UTF-8”.",
+      "Its text isn’t in UTF-8, so names could come out garbled. In your spreadsheet app, save it as “CSV UTF-8” or as .xlsx.",
     import_empty:
       "There are no geckos in it. Put column names in one row, and one gecko in each row below.",
     import_unbalanced_quote:

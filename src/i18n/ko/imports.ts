@@ -39,6 +39,7 @@ export default {
         unchangedCount: "변경 없음 {{total, number}}",
         skippedCount: "제외 {{total, number}}",
       },
+      skippedColumns: "가져오지 않는 열: {{headers}}",
       tabsLabel: "미리 보기",
       tabs: {
         geckos: "게코 {{total, number}}",
@@ -199,7 +200,7 @@ export default {
     import_legacy_workbook:
       "예전 .xls 파일이거나 암호가 걸려 있어요. 암호 없이 .xlsx나 CSV UTF-8로 저장해 주세요.",
     import_not_utf8:
-      ".xlsx 파일이나 UTF-8 텍스트가 아니에요. 스프레드시트 앱에서 .xlsx나 ‘CSV UTF-8’로 저장해 주세요.",
+      "UTF-8 텍스트가 아니라서 이름이 깨질 수 있어요. 스프레드시트 앱에서 .xlsx나 ‘CSV UTF-8’로 저장해 주세요.",
     import_empty:
       "파일에 게코가 없어요. 한 행에 열 이름을 적고, 그 아래에 한 행에 한 마리씩 적어 주세요.",
     import_unbalanced_quote: "{{row}}행의 따옴표가 닫히지 않았어요. 따옴표를 닫거나 지워 주세요.",

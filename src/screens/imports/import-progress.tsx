@@ -31,7 +31,7 @@ export function ImportProgress({ title, message }: { title: string; message: str
   }, [offset]);
 
   return (
-    <ScrollScreen>
+    <ScrollScreen contentContainerStyle={styles.content}>
       <SheetIllustration />
       <Text role="heading" aria-live="polite" variant="title" align="center">
         {title}
@@ -47,6 +47,7 @@ export function ImportProgress({ title, message }: { title: string; message: str
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  content: { paddingTop: spacing.xxxl * 2 },
   track: {
     alignSelf: "center",
     width: TRACK_WIDTH,

@@ -27,10 +27,13 @@ export function PreviewSummary({ fileName, preview, controller, onPickFile }: Pr
   const counts = countNames.flatMap((name) =>
     summary[name] > 0 ? t(`counts.${name}`, { total: summary[name] }) : [],
   );
+  const skippedHeaders = preview.columns
+    .flatMap(({ header, field, example }) => (field === null && header && example ? header : []))
+    .join(", ");
 
   return (
     <>
-      <ListSection>
+      <ListSection footer={skippedHeaders && t("skippedColumns", { headers: skippedHeaders })}>
         <ListRow
           icon="table"
           title={fileName}

@@ -17,6 +17,7 @@ import { renderTubLabel } from "./views/tub-label.ts";
 
 const documentQuerySchema = z.object({
   language: z.enum(PAGE_LANGUAGES).optional(),
+  paper: z.enum(["a4", "letter"]).default("letter").describe("The Letter layout also fits A4."),
   issuedOn: calendarDateSchema.optional().describe("Today in the keeper's zone; UTC by default."),
 });
 
@@ -34,7 +35,7 @@ export function addSharingRoutes(api: Api): void {
     response: noContentSchema,
     async handle({ context, params, httpRequest, httpResponse }) {
       const locale = getLocale(httpRequest.acceptsLanguages(...PAGE_LANGUAGES));
-      const isWellFormed = /^[\w-]+$/.test(params.token);
+      const isWellFormed = /^[0-9a-f]+$/.test(params.token);
       const pedigree = isWellFormed ? await findSharedPedigree(context, params.token) : undefined;
       httpResponse
         .status(pedigree ? 200 : 404)
@@ -64,7 +65,7 @@ export function addSharingRoutes(api: Api): void {
         .type("html")
         .send(
           params.kind === "certificate"
-            ? renderCertificate(pedigree, locale, issuedOn)
+            ? renderCertificate(pedigree, locale, { issuedOn, paper: query.paper })
             : renderTubLabel(pedigree, locale),
         );
     },

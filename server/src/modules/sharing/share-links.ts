@@ -53,7 +53,8 @@ export async function createShareLink(
     if (visibility !== "public" || hidden) {
       throw new ApiError("share_link_needs_public_gecko", `Gecko ${geckoId} is private or hidden`);
     }
-    const token = randomBytes(TOKEN_BYTE_COUNT).toString("base64url");
+    // Not base64url: chat apps leave a final "-" or "_" out of a link.
+    const token = randomBytes(TOKEN_BYTE_COUNT).toString("hex");
     await transaction
       .insert(shareLinks)
       .values({ geckoId, token, createdAt: context.clock.now() })

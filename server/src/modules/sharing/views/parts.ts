@@ -25,7 +25,7 @@ ul { list-style: none; }
 .chip.trait { border: 1px solid var(--border); background: var(--surface); color: var(--text); font-weight: 500; }
 .inbreeding .value { display: flex; flex-wrap: wrap; align-items: center; gap: 0.2em 0.7em; }
 .inbreeding .numeric { font-size: 1.9em; line-height: 1.3; }
-.inbreeding .secondary { font-size: 0.88em; }
+.inbreeding .secondary { margin-top: 0.35em; font-size: 0.88em; }
 `;
 
 export function renderSexSign(sex: GeckoDetail["sex"], { texts }: Locale): Html | false {
@@ -58,11 +58,10 @@ export function renderFacts(gecko: GeckoDetail, locale: Locale): Html {
   </dl>`;
 }
 
-export function renderTraitChips({ gecko, lineage }: SharedPedigree, locale: Locale): Html {
-  return html`<ul class="chips" aria-label="${locale.texts.traits}">
-    ${lineage.hasVerifiedBloodline && html`<li class="chip">✓ ${locale.texts.verifiedBloodline}</li>`}
-    ${gecko.traits.map((trait) => html`<li class="chip trait">${locale.formatTrait(trait)}</li>`)}
-  </ul>`;
+export function renderVerifiedChip({ lineage }: SharedPedigree, { texts }: Locale): Html | false {
+  return (
+    lineage.hasVerifiedBloodline && html`<span class="chip">✓ ${texts.verifiedBloodline}</span>`
+  );
 }
 
 export function renderInbreeding({ lineage }: SharedPedigree, locale: Locale): Html {

@@ -15,7 +15,8 @@ export const PEDIGREE_STYLES = `
 .branch.sire::before { top: 50%; border-top: var(--line); border-top-left-radius: 0.7em; }
 .branch.dam::before { bottom: 50%; border-bottom: var(--line); border-bottom-left-radius: 0.7em; }
 .ancestor { flex: none; width: var(--ancestor-width); margin: 0.22em 0; padding: 0.45em 0.7em; border: 1px solid var(--border); border-radius: 0.8em; background: var(--surface); line-height: 1.3; }
-.ancestor + .parents { margin-left: -0.06em; }
+.ancestor + .parents { position: relative; padding-left: 0.7em; }
+.ancestor + .parents::before { content: ""; position: absolute; top: 50%; left: 0; width: 0.7em; border-top: 0.11em solid var(--border); }
 .ancestor .name { display: flex; gap: 0.3em; font-family: Solway, Georgia, serif; font-size: 0.95em; font-weight: 700; }
 .ancestor .detail { color: var(--text-secondary); font-size: 0.74em; }
 .ancestor .unnamed { color: var(--text-secondary); font-size: 0.82em; font-weight: 600; }

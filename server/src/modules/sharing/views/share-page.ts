@@ -11,7 +11,7 @@ import {
   renderFacts,
   renderInbreeding,
   renderSexSign,
-  renderTraitChips,
+  renderVerifiedChip,
 } from "./parts.ts";
 import { PEDIGREE_STYLES, renderLegend, renderPedigreeChart } from "./pedigree-chart.ts";
 
@@ -26,11 +26,12 @@ section { display: grid; grid-template-columns: minmax(0, 1fr); gap: 10px; }
 .fact { padding: 12px 14px; border: 1px solid var(--border); border-radius: 20px; background: var(--surface); }
 .photos { display: grid; grid-template-columns: repeat(3, 1fr); gap: 8px; }
 .photos img { display: block; width: 100%; height: auto; aspect-ratio: 1; border-radius: 14px; background: var(--surface-muted); object-fit: cover; }
-.chart { --ancestor-width: 9.6em; overflow-x: auto; margin: 0 -16px; padding: 4px 16px; }
+.chart { --ancestor-width: 9em; overflow-x: auto; margin: 0 -16px; padding: 4px 16px; }
 .chart > .parents { width: max-content; }
+.chart .detail { white-space: normal; }
 .keeper { font-family: Solway, Georgia, serif; font-size: 1.15em; font-weight: 700; }
 .footnote { color: var(--text-secondary); font-size: 0.82em; text-align: center; }
-.notice { padding-top: 18vh; text-align: center; }
+.notice { padding-top: 18vh; text-align: center; text-wrap: balance; }
 @media (min-width: 600px) { .hero { aspect-ratio: 3 / 2; } }
 `;
 
@@ -99,7 +100,10 @@ export function renderSharePage(pedigree: SharedPedigree, locale: Locale): strin
           <h1>${gecko.name} ${renderSexSign(gecko.sex, locale)}</h1>
           <p class="secondary">${getMorphLabel(gecko, locale)}</p>
         </div>
-        ${renderTraitChips(pedigree, locale)}
+        <div class="chips">
+          ${renderVerifiedChip(pedigree, locale)}
+          ${gecko.traits.map((trait) => html`<span class="chip trait">${locale.formatTrait(trait)}</span>`)}
+        </div>
       </section>
       ${renderFacts(gecko, locale)} ${renderOtherPhotos(gecko, locale)}
       ${
