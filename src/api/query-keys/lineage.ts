@@ -11,7 +11,7 @@ export const lineageKeys = {
   requests: [...all, "requests"] as const,
   externalAncestors: [...all, "external-ancestors"] as const,
   idCodeSearch: (query: string) => [...all, "id-code-search", query] as const,
-  pairing: (maleId?: string, femaleId?: string) => [...all, "pairing", maleId, femaleId] as const,
+  pairing: (maleId: string, femaleId: string) => [...all, "pairing", maleId, femaleId] as const,
   suggestions: (geckoId: string, goalTraits: string[]) =>
     [...all, "suggestions", geckoId, goalTraits] as const,
 };

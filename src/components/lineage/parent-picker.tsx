@@ -32,10 +32,8 @@ type NewAncestorProps = Pick<ParentPickerProps, "role" | "onSelect"> & {
 
 function NewExternalAncestor({ role, name, onSelect, onBack }: NewAncestorProps) {
   const { t } = useTranslation();
-  const form = useExternalAncestorForm({
-    defaultValues: { name, breederName: "", sex: PARENT_SEXES[role], sireId: null, damId: null },
-    onSaved: (ancestor) => onSelect(toExternalOption(ancestor)),
-  });
+  const values = { name, breederName: "", sex: PARENT_SEXES[role], sireId: null, damId: null };
+  const form = useExternalAncestorForm(null, values);
   const { isSubmitting } = useFormState({ control: form.control });
 
   return (
@@ -46,7 +44,7 @@ function NewExternalAncestor({ role, name, onSelect, onBack }: NewAncestorProps)
         <Button
           label={t(`lineage.addParent.${role}`)}
           isLoading={isSubmitting}
-          onPress={() => void form.save()}
+          onPress={() => form.save((ancestor) => onSelect(toExternalOption(ancestor)))}
         />
       </ButtonRow>
     </ScrollView>

@@ -8,7 +8,7 @@ import type { Tree, TreeSlot } from "@/utils/lineage/tree-slots";
 
 import { TreeNode } from "./tree-node";
 
-export type EdgeKind = Schemas["ParentLink"]["state"] | "unknown";
+type EdgeKind = Schemas["ParentLink"]["state"] | "unknown";
 
 const EDGE_STYLES: Record<EdgeKind, { color: ColorName; dashes?: string; width: number }> = {
   verified: { color: "accent", width: 2 },
@@ -41,6 +41,19 @@ export function TreeEdge({
   );
 }
 
+/** Android draws an Svg into a bitmap, and one that spans a full tree would take 50 MB. */
+function SlotEdge({ slot: { slot, node, edge } }: { slot: TreeSlot }) {
+  if (!edge) return null;
+  const { x, y, width, height, path } = edge;
+  return (
+    <View aria-hidden style={[styles.edge, { left: x, top: y }]}>
+      <Svg width={width} height={height} viewBox={`${x} ${y} ${width} ${height}`}>
+        <TreeEdge testID={`tree-edge-${slot}`} kind={node?.link?.state ?? "unknown"} path={path} />
+      </Svg>
+    </View>
+  );
+}
+
 export function isSlotPressable({ node, child, editableChild }: TreeSlot): boolean {
   return child !== undefined && (node !== undefined || editableChild !== undefined);
 }
@@ -50,21 +63,9 @@ type TreeDiagramProps = { tree: Tree; onSlotPress: (slot: TreeSlot) => void };
 export function TreeDiagram({ tree: { slots, width, height }, onSlotPress }: TreeDiagramProps) {
   return (
     <View style={{ width, height }}>
-      <View aria-hidden style={styles.edges}>
-        <Svg width={width} height={height}>
-          {slots.map(
-            ({ slot, node, edgePath }) =>
-              edgePath !== null && (
-                <TreeEdge
-                  key={slot}
-                  testID={`tree-edge-${slot}`}
-                  kind={node?.link?.state ?? "unknown"}
-                  path={edgePath}
-                />
-              ),
-          )}
-        </Svg>
-      </View>
+      {slots.map((slot) => (
+        <SlotEdge key={slot.slot} slot={slot} />
+      ))}
       {slots.map((slot) => (
         <TreeNode
           key={slot.slot}
@@ -77,5 +78,5 @@ export function TreeDiagram({ tree: { slots, width, height }, onSlotPress }: Tre
 }
 
 const styles = StyleSheet.create({
-  edges: { ...StyleSheet.absoluteFill, pointerEvents: "none" },
+  edge: { position: "absolute", pointerEvents: "none" },
 });

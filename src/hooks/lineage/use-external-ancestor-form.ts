@@ -9,12 +9,12 @@ import { LIMITS } from "@/api/limits";
 import type { Schemas } from "@/api/types";
 import { useUserSession } from "@/hooks/session/use-user-session";
 import { useErrorMessage } from "@/hooks/use-error-message";
+import { useLengthValidator } from "@/hooks/use-length-validator";
 import { playHaptic } from "@/utils/haptics";
-import { countCharacters } from "@/utils/text";
 
 import { useLineageMutation } from "./use-lineage-mutation";
 
-export type ExternalAncestorValues = {
+type FormValues = {
   name: string;
   breederName: string;
   sex: "male" | "female";
@@ -24,22 +24,20 @@ export type ExternalAncestorValues = {
 
 const FIELD_NAMES = ["name", "breederName", "sex", "sireId", "damId"] as const;
 
-type FormOptions = {
-  /** Undefined creates a new record. */
-  ancestorId?: string;
-  defaultValues: ExternalAncestorValues;
-  onSaved: (ancestor: Schemas["ExternalAncestor"]) => void;
-};
-
-export function useExternalAncestorForm({ ancestorId, defaultValues, onSaved }: FormOptions) {
+/** A null `ancestorId` creates a new record. */
+export function useExternalAncestorForm(ancestorId: string | null, initialValues: FormValues) {
   const { t } = useTranslation();
   const { api } = useUserSession();
   const getErrorMessage = useErrorMessage();
-  const [id] = useState(() => ancestorId ?? randomUUID());
+  const createLengthValidator = useLengthValidator();
+  const [{ id, defaultValues }] = useState(() => ({
+    id: ancestorId ?? randomUUID(),
+    defaultValues: initialValues,
+  }));
   const form = useForm({ defaultValues });
 
-  const { mutateAsync } = useLineageMutation((values: ExternalAncestorValues) => {
-    if (!ancestorId) {
+  const { mutateAsync } = useLineageMutation((values: FormValues) => {
+    if (ancestorId === null) {
       return unwrapResponse(api.POST("/external-ancestors", { body: { ...values, id } }));
     }
     // A private parent reads as null, so sending an unchanged null would remove it.
@@ -49,30 +47,27 @@ export function useExternalAncestorForm({ ancestorId, defaultValues, onSaved }: 
     return unwrapResponse(api.PATCH("/external-ancestors/{id}", request));
   });
 
-  async function saveValues(values: ExternalAncestorValues) {
-    try {
-      onSaved(await mutateAsync(values));
-    } catch (error) {
-      playHaptic("error");
-      const field = error instanceof ApiError ? error.fieldErrors[0]?.field : undefined;
-      const fieldName = FIELD_NAMES.find((name) => name === field);
-      form.setError(fieldName ?? "root", { message: getErrorMessage(error) });
-    }
+  function showError(error: unknown) {
+    playHaptic("error");
+    const field = error instanceof ApiError ? error.fieldErrors[0]?.field : undefined;
+    const fieldName = FIELD_NAMES.find((name) => name === field);
+    form.setError(fieldName ?? "root", { message: getErrorMessage(error) });
   }
 
-  const createLengthRule = (limit: number) => (text: string) =>
-    countCharacters(text.trim()) <= limit || t("ui.tooLong", { limit });
+  function save(onSaved: (ancestor: Schemas["ExternalAncestor"]) => void) {
+    void form.handleSubmit((values) => mutateAsync(values).then(onSaved, showError))();
+  }
+
   const rules = {
     name: {
       validate: {
         isPresent: (text: string) => text.trim() !== "" || t("lineage.external.nameRequired"),
-        isShortEnough: createLengthRule(LIMITS.geckoNameMaxLength),
+        isShortEnough: createLengthValidator(LIMITS.geckoNameMaxLength),
       },
     },
-    breederName: { validate: createLengthRule(LIMITS.displayNameMaxLength) },
+    breederName: { validate: createLengthValidator(LIMITS.displayNameMaxLength) },
   };
-
-  return { control: form.control, rules, save: form.handleSubmit(saveValues) };
+  return { control: form.control, rules, save };
 }
 
 export type ExternalAncestorForm = ReturnType<typeof useExternalAncestorForm>;

@@ -5,6 +5,7 @@ const OVERLAPPING_COLUMN_STEP = 104;
 const LAST_COLUMN_STEP = TREE_NODE_WIDTH + 32;
 const EDGE_INSET = 44;
 const EDGE_RADIUS = 24;
+const EDGE_MARGIN = 2;
 
 export const TREE_GENERATION_COUNT = 5;
 
@@ -13,8 +14,13 @@ export const getSlotGeneration = (slot: number) => Math.floor(Math.log2(slot));
 export const getChildSlot = (slot: number) => Math.floor(slot / 2);
 export const getSlotRole = (slot: number): "sire" | "dam" => (slot % 2 === 0 ? "sire" : "dam");
 
-/** `x` and `y` locate the top left corner; `edgePath` is the SVG path from the slot's child. */
-export type SlotPosition = { slot: number; x: number; y: number; edgePath: string | null };
+type Point = { x: number; y: number };
+
+/** An SVG path and the frame that encloses it, both in the tree's coordinates. */
+export type Edge = Point & { width: number; height: number; path: string };
+
+/** `x` and `y` locate the top left corner; `edge` leads from the slot's child. */
+export type SlotPosition = Point & { slot: number; edge: Edge | null };
 export type TreeLayout = { positions: SlotPosition[]; width: number; height: number };
 
 type SlotRow = { slot: number; row: number };
@@ -44,21 +50,31 @@ function layOutBranch(slot: number, hasParentSlots: (slot: number) => boolean): 
   };
 }
 
-function createEdgePath(slot: number, row: number, childRow: number): string {
-  const generation = getSlotGeneration(slot);
-  const childX = getColumnX(generation - 1);
-  const startY = childRow * ROW_HEIGHT + TREE_NODE_HEIGHT / 2;
-  const endX = getColumnX(generation);
-  const endY = row * ROW_HEIGHT + TREE_NODE_HEIGHT / 2;
-
-  if (generation === TREE_GENERATION_COUNT) {
-    const startX = childX + TREE_NODE_WIDTH;
-    const middleX = (startX + endX) / 2;
-    return `M${startX} ${startY}C${middleX} ${startY} ${middleX} ${endY} ${endX} ${endY}`;
+function createEdgePath(start: Point, end: Point, isLastGeneration: boolean): string {
+  if (isLastGeneration) {
+    const middleX = (start.x + end.x) / 2;
+    return `M${start.x} ${start.y}C${middleX} ${start.y} ${middleX} ${end.y} ${end.x} ${end.y}`;
   }
-  const startX = childX + EDGE_INSET;
-  const cornerY = endY + Math.sign(startY - endY) * EDGE_RADIUS;
-  return `M${startX} ${startY}V${cornerY}Q${startX} ${endY} ${startX + EDGE_RADIUS} ${endY}H${endX}`;
+  const cornerY = end.y + Math.sign(start.y - end.y) * EDGE_RADIUS;
+  const corner = `Q${start.x} ${end.y} ${start.x + EDGE_RADIUS} ${end.y}`;
+  return `M${start.x} ${start.y}V${cornerY}${corner}H${end.x}`;
+}
+
+function createEdge(slot: number, row: number, childRow: number): Edge {
+  const generation = getSlotGeneration(slot);
+  const isLastGeneration = generation === TREE_GENERATION_COUNT;
+  const start = {
+    x: getColumnX(generation - 1) + (isLastGeneration ? TREE_NODE_WIDTH : EDGE_INSET),
+    y: childRow * ROW_HEIGHT + TREE_NODE_HEIGHT / 2,
+  };
+  const end = { x: getColumnX(generation), y: row * ROW_HEIGHT + TREE_NODE_HEIGHT / 2 };
+  return {
+    x: start.x - EDGE_MARGIN,
+    y: Math.min(start.y, end.y) - EDGE_MARGIN,
+    width: end.x - start.x + 2 * EDGE_MARGIN,
+    height: Math.abs(end.y - start.y) + 2 * EDGE_MARGIN,
+    path: createEdgePath(start, end, isLastGeneration),
+  };
 }
 
 /**
@@ -80,7 +96,7 @@ export function layOutTree(
       slot,
       x: getColumnX(getSlotGeneration(slot)),
       y: row * ROW_HEIGHT,
-      edgePath: childRow === undefined ? null : createEdgePath(slot, row, childRow),
+      edge: childRow === undefined ? null : createEdge(slot, row, childRow),
     };
   });
   return {

@@ -1,0 +1,204 @@
+import { beforeEach, describe, expect, it } from "vitest";
+import { createGecko } from "../support/geckos.ts";
+import {
+  createFemale,
+  createMale,
+  getNode,
+  getRequests,
+  listActivityKinds,
+  verifyLinkRequests,
+} from "../support/lineage.ts";
+import { startTestServer } from "../support/test-server.ts";
+
+const server = await startTestServer();
+let breeder, buyer, sire, child, linkId;
+
+beforeEach(async () => {
+  breeder = await server.createUser({ handle: "breeder" });
+  buyer = await server.createUser({ handle: "buyer" });
+  sire = await createMale(breeder, { hatchDate: "2021-01-01", idCode: "BR-21-001" });
+  child = await createGecko(buyer, { name: "Pumpkin", hatchDate: "2024-05-03", sireId: sire.id });
+  linkId = (await getNode(buyer, child.id, 2)).link.id;
+});
+
+const getSireLink = async () => (await getNode(buyer, child.id, 2))?.link;
+const listOffspring = async (user) => (await user.get(`/geckos/${sire.id}/offspring`)).body.items;
+
+describe("a link request", () => {
+  it("shows the parent's owner four facts about a private child", async () => {
+    const [request] = (await getRequests(breeder)).parentLinks;
+
+    expect(request).toMatchObject({ id: linkId, role: "sire", requester: { handle: "buyer" } });
+    expect(request.child).toEqual({
+      name: "Pumpkin",
+      sex: "unsexed",
+      hatchDate: "2024-05-03",
+      coverPhoto: null,
+    });
+  });
+
+  it("names who confirmed it, and tells the requester live", async () => {
+    const socket = await buyer.connectSocket();
+
+    await breeder.post(`/parent-links/${linkId}/verify`).expect(204);
+
+    await socket.waitForEvents("lineage:changed");
+    expect(await getSireLink()).toMatchObject({ state: "verified", confirmedByHandle: "breeder" });
+    expect(await listActivityKinds(buyer)).toEqual(["linkVerified"]);
+    expect((await getRequests(breeder)).parentLinks).toEqual([]);
+  });
+
+  it("gives a verified bloodline only once both links are verified", async () => {
+    const dam = await createFemale(buyer);
+    const { body } = await buyer.patch(`/geckos/${child.id}`, { damId: dam.id });
+
+    await verifyLinkRequests(breeder);
+
+    expect(body.hasVerifiedBloodline).toBe(false);
+    expect((await buyer.get(`/geckos/${child.id}`)).body.hasVerifiedBloodline).toBe(true);
+  });
+
+  it("cannot be verified by the requester, or cancelled by the parent's owner", async () => {
+    await buyer.post(`/parent-links/${linkId}/verify`).expect(404);
+    await breeder.delete(`/parent-links/${linkId}`).expect(404);
+
+    expect((await getSireLink()).state).toBe("pending");
+  });
+
+  it("leaves the tree when rejected, and cannot then be verified", async () => {
+    await breeder.post(`/parent-links/${linkId}/reject`).expect(204);
+
+    await breeder.post(`/parent-links/${linkId}/verify`).expect(409);
+    expect(await getSireLink()).toBeUndefined();
+    expect(await listActivityKinds(buyer)).toEqual(["linkRejected"]);
+  });
+
+  it("can be made again after a rejection", async () => {
+    await breeder.post(`/parent-links/${linkId}/reject`).expect(204);
+
+    await buyer.patch(`/geckos/${child.id}`, { sireId: sire.id }).expect(200);
+
+    expect((await getSireLink()).state).toBe("pending");
+  });
+
+  it("disappears for the parent's owner when cancelled", async () => {
+    await buyer.delete(`/parent-links/${linkId}`).expect(204);
+
+    expect((await getRequests(breeder)).parentLinks).toEqual([]);
+    expect(await listActivityKinds(breeder)).toEqual([]);
+  });
+
+  it("stays verified when the same parent is saved again", async () => {
+    await verifyLinkRequests(breeder);
+
+    await buyer.patch(`/geckos/${child.id}`, { sireId: sire.id }).expect(200);
+
+    expect(await getSireLink()).toMatchObject({ id: linkId, state: "verified" });
+  });
+
+  it("is cancelled by a block", async () => {
+    await breeder.put(`/users/${buyer.id}/block`).expect(204);
+
+    expect(await getSireLink()).toBeUndefined();
+  });
+});
+
+describe("an edit that contradicts a link", () => {
+  it("goes through and rejects a pending link", async () => {
+    await breeder.patch(`/geckos/${sire.id}`, { sex: "female" }).expect(200);
+
+    expect(await getSireLink()).toBeUndefined();
+    expect(await listActivityKinds(buyer)).toEqual(["linkRejected"]);
+  });
+
+  it("is refused for the child, naming the verified link", async () => {
+    await verifyLinkRequests(breeder);
+
+    const { body } = await buyer
+      .patch(`/geckos/${child.id}`, { hatchDate: "2020-01-01" })
+      .expect(422);
+
+    expect(body.errors[0]).toMatchObject({ field: "hatchDate", code: "parent_link_conflict" });
+    expect(body.values).toEqual({ linkId, relation: "sire", kind: "gecko", name: "Basalt" });
+  });
+
+  it("is refused for the parent without naming a private child", async () => {
+    await verifyLinkRequests(breeder);
+
+    const { body } = await breeder.patch(`/geckos/${sire.id}`, { sex: "female" }).expect(422);
+
+    expect(body.values).toEqual({ linkId, relation: "offspring", kind: "private", name: "" });
+  });
+
+  it("goes through after the verification is withdrawn, and the other keeper is told", async () => {
+    await verifyLinkRequests(breeder);
+
+    await breeder.post(`/parent-links/${linkId}/reject`).expect(204);
+
+    await breeder.patch(`/geckos/${sire.id}`, { sex: "female" }).expect(200);
+    expect(await listActivityKinds(buyer)).toContain("linkWithdrawn");
+  });
+});
+
+describe("offspring", () => {
+  it("stay off the public list until the link is verified", async () => {
+    const stranger = await server.createUser();
+    const dam = await createFemale(buyer);
+    await buyer.patch(`/geckos/${child.id}`, { visibility: "public", damId: dam.id });
+    const whilePending = await listOffspring(stranger);
+
+    await verifyLinkRequests(breeder);
+
+    expect(whilePending).toEqual([]);
+    expect(await listOffspring(stranger)).toMatchObject([
+      { child: { id: child.id, owner: { handle: "buyer" } }, mate: { id: dam.id } },
+    ]);
+  });
+
+  it("that are private give the parent's owner only the link", async () => {
+    await buyer.patch(`/geckos/${child.id}`, { damId: (await createFemale(buyer)).id });
+    await verifyLinkRequests(breeder);
+
+    const [{ link, ...relatives }] = await listOffspring(breeder);
+
+    expect(link.id).toBe(linkId);
+    expect(relatives).toEqual({ child: { kind: "private" }, mate: { kind: "private" } });
+    expect(await listOffspring(await server.createUser())).toEqual([]);
+  });
+
+  it("come in pages", async () => {
+    await createGecko(breeder, { name: "Pebble", sireId: sire.id });
+    const path = `/geckos/${sire.id}/offspring`;
+
+    const first = (await breeder.get(path, { limit: 1 })).body;
+    const second = (await breeder.get(path, { limit: 1, cursor: first.nextCursor })).body;
+
+    expect(first.items).toMatchObject([{ child: { name: "Pebble" }, mate: null }]);
+    expect(second).toMatchObject({ items: [{ link: { id: linkId } }], nextCursor: null });
+  });
+});
+
+describe("the search by ID code", () => {
+  const searchIds = async (query) =>
+    (await buyer.get("/parent-candidates", query).expect(200)).body.items.map(({ id }) => id);
+
+  it("matches the start of a public gecko's code, ignoring case", async () => {
+    await createMale(breeder, { idCode: "BR-21-002", visibility: "private" });
+
+    expect(await searchIds({ idCode: "br-21" })).toEqual([sire.id]);
+    expect(await searchIds({ idCode: "%" })).toEqual([]);
+  });
+
+  it("needs the exact code for a keeper who is not discoverable", async () => {
+    await breeder.patch("/me", { discoverable: false }).expect(200);
+
+    expect(await searchIds({ idCode: "BR-21" })).toEqual([]);
+    expect(await searchIds({ idCode: "br-21-001" })).toEqual([sire.id]);
+  });
+
+  it("narrows a repeated code by handle", async () => {
+    await createMale(await server.createUser(), { idCode: "BR-21-001" });
+
+    expect(await searchIds({ idCode: "BR-21-001", handle: "Breeder" })).toEqual([sire.id]);
+  });
+});

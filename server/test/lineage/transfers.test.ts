@@ -1,0 +1,196 @@
+import { randomUUID } from "node:crypto";
+import { beforeEach, describe, expect, it } from "vitest";
+import { createGecko, createWeight } from "../support/geckos.ts";
+import {
+  createMale,
+  createTransfer,
+  getNode,
+  getRequests,
+  listActivityKinds,
+  transferGecko,
+} from "../support/lineage.ts";
+import { startTestServer } from "../support/test-server.ts";
+
+const server = await startTestServer();
+let seller, buyer, gecko;
+
+beforeEach(async () => {
+  seller = await server.createUser({ handle: "seller" });
+  buyer = await server.createUser({ handle: "buyer" });
+  gecko = await createMale(seller, { idCode: "A-001", notes: "Shy", visibility: "private" });
+});
+
+const postTransfer = (user, fields) =>
+  user.post("/transfers", { id: randomUUID(), geckoId: gecko.id, handle: "buyer", ...fields });
+const getGecko = async (user) => (await user.get(`/geckos/${gecko.id}`).expect(200)).body;
+const getOwnership = async (user) => (await user.get(`/geckos/${gecko.id}/ownership`)).body;
+
+describe("offering a gecko", () => {
+  it("shows the recipient four facts and nothing else of a private gecko", async () => {
+    await postTransfer(seller, { handle: "BUYER" }).expect(201);
+
+    const [request] = (await getRequests(buyer)).transfers;
+
+    expect(request.gecko).toEqual({
+      name: "Basalt",
+      sex: "male",
+      hatchDate: null,
+      coverPhoto: null,
+    });
+    await buyer.get(`/geckos/${gecko.id}`).expect(404);
+  });
+
+  it("allows one pending transfer, and a replay of it", async () => {
+    const { id } = await createTransfer(seller, gecko, buyer);
+
+    const replay = await postTransfer(seller, { id }).expect(201);
+    const second = await postTransfer(seller).expect(409);
+
+    expect(replay.body).toEqual({ id, geckoId: gecko.id, state: "pending" });
+    expect(second.body.code).toBe("transfer_pending");
+  });
+
+  it.each([
+    ["nobody", "transfer_recipient_not_found"],
+    ["seller", "transfer_to_self"],
+  ])("refuses the handle %s with %s", async (handle, code) => {
+    const { body } = await postTransfer(seller, { handle });
+
+    expect(body.errors).toMatchObject([{ field: "handle", code }]);
+  });
+
+  it("is only for the owner", async () => {
+    await postTransfer(buyer, { handle: "seller" }).expect(404);
+  });
+
+  it("shows as pending only to the owner", async () => {
+    await seller.patch(`/geckos/${gecko.id}`, { visibility: "public" });
+
+    await createTransfer(seller, gecko, buyer);
+
+    expect((await getOwnership(seller)).pendingTransfer.recipient.handle).toBe("buyer");
+    expect((await getOwnership(buyer)).pendingTransfer).toBeNull();
+  });
+});
+
+describe("ending a transfer without a move", () => {
+  it.each([
+    ["the sender cancels", (id) => seller.post(`/transfers/${id}/cancel`)],
+    ["the recipient declines", (id) => buyer.post(`/transfers/${id}/decline`)],
+    ["the recipient blocks the sender", () => buyer.put(`/users/${seller.id}/block`)],
+    ["the gecko is deleted", () => seller.delete(`/geckos/${gecko.id}`)],
+  ])("refuses acceptance after %s", async (_name, endTransfer) => {
+    const { id } = await createTransfer(seller, gecko, buyer);
+
+    await endTransfer(id);
+
+    expect((await buyer.post(`/transfers/${id}/accept`)).body.code).toBe("transfer_closed");
+    expect((await getRequests(buyer)).transfers).toEqual([]);
+  });
+
+  it("does not let the sender accept", async () => {
+    const { id } = await createTransfer(seller, gecko, buyer);
+
+    await seller.post(`/transfers/${id}/accept`).expect(404);
+  });
+});
+
+describe("accepting a transfer", () => {
+  it("moves the gecko with its notes and weights, and makes it active", async () => {
+    await seller.patch(`/geckos/${gecko.id}`, { status: "sold" });
+    await createWeight(seller, gecko.id, { grams: 31.5 });
+
+    await transferGecko(seller, gecko, buyer);
+
+    expect(await getGecko(buyer)).toMatchObject({
+      ownerId: buyer.id,
+      status: "active",
+      idCode: "A-001",
+      notes: "Shy",
+      weights: [{ grams: 31.5 }],
+    });
+    await seller.get(`/geckos/${gecko.id}`).expect(404);
+    expect(await listActivityKinds(seller)).toEqual(["transferAccepted"]);
+  });
+
+  it("records the ownership history once, even when accepted twice", async () => {
+    const { id } = await createTransfer(seller, gecko, buyer);
+
+    await Promise.all([1, 2].map(() => buyer.post(`/transfers/${id}/accept`).expect(200)));
+
+    const { periods } = await getOwnership(buyer);
+    expect(periods.map(({ owner }) => owner.handle)).toEqual(["seller", "buyer"]);
+  });
+
+  it("hides a blocked former owner in the history", async () => {
+    await transferGecko(seller, gecko, buyer);
+
+    await buyer.put(`/users/${seller.id}/block`);
+
+    expect((await getOwnership(buyer)).periods[0].owner).toBeNull();
+  });
+
+  it("gives a clashing ID code the proposed free one", async () => {
+    await createGecko(buyer, { idCode: "a-001" });
+    const { id } = await createTransfer(seller, gecko, buyer);
+    const [request] = (await getRequests(buyer)).transfers;
+
+    await buyer.post(`/transfers/${id}/accept`).expect(200);
+
+    expect(request.proposedIdCode).toBe("A-002");
+    expect((await getGecko(buyer)).idCode).toBe("A-002");
+  });
+
+  it("moves the gecko's photos, and copies one that the sender still shows", async () => {
+    const [ownKey, sharedKey] = [await seller.uploadPhoto(), await seller.uploadPhoto()];
+    await seller.patch(`/geckos/${gecko.id}`, { photoKeys: [ownKey, sharedKey] }).expect(200);
+    await seller.patch("/me", { avatarKey: sharedKey }).expect(200);
+
+    await transferGecko(seller, gecko, buyer);
+
+    const { photoKeys, photos } = await getGecko(buyer);
+    expect(photoKeys[0]).toBe(ownKey);
+    expect(photoKeys[1]).not.toBe(sharedKey);
+    await server.getPublicUrl(photos[1].urls.small).expect(200);
+    await createGecko(buyer, { photoKeys });
+  });
+
+  it("keeps the verification of the gecko's own parents", async () => {
+    await seller.patch(`/geckos/${gecko.id}`, { sireId: (await createMale(seller)).id });
+
+    await transferGecko(seller, gecko, buyer);
+
+    expect((await getNode(buyer, gecko.id, 2)).link).toMatchObject({
+      state: "verified",
+      isRecordedByOwner: true,
+    });
+  });
+
+  it("passes a pending request about the gecko to its new owner", async () => {
+    await seller.patch(`/geckos/${gecko.id}`, { visibility: "public" });
+    await createGecko(await server.createUser(), { sireId: gecko.id });
+
+    await transferGecko(seller, gecko, buyer);
+
+    expect((await getRequests(seller)).parentLinks).toEqual([]);
+    expect((await getRequests(buyer)).parentLinks).toHaveLength(1);
+  });
+
+  it("verifies a pending link once one keeper holds both geckos", async () => {
+    await seller.patch(`/geckos/${gecko.id}`, { sireId: (await createMale(buyer)).id });
+
+    await transferGecko(seller, gecko, buyer);
+
+    expect((await getNode(buyer, gecko.id, 2)).link.state).toBe("verified");
+  });
+
+  it("cancels a pending link to a keeper whom the new owner blocks", async () => {
+    const breeder = await server.createUser();
+    await seller.patch(`/geckos/${gecko.id}`, { sireId: (await createMale(breeder)).id });
+    await buyer.put(`/users/${breeder.id}/block`);
+
+    await transferGecko(seller, gecko, buyer);
+
+    expect(await getNode(buyer, gecko.id, 2)).toBeUndefined();
+  });
+});

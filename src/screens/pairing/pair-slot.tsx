@@ -1,0 +1,95 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { GeckoCard } from "@/components/geckos/gecko-card";
+import { GeckoOptionList, type OptionSection } from "@/components/lineage/gecko-option-list";
+import { BottomSheet } from "@/components/ui/bottom-sheet";
+import { Icon } from "@/components/ui/icon";
+import { Pressable } from "@/components/ui/pressable";
+import { Skeleton } from "@/components/ui/skeleton";
+import { Text } from "@/components/ui/text";
+import { radii, spacing } from "@/constants/theme";
+import { useGecko } from "@/hooks/geckos/use-gecko";
+import { createStyles } from "@/hooks/use-theme";
+import { playHaptic } from "@/utils/haptics";
+
+const ASPECT_RATIO = 1.05;
+
+type SlotProps = { sex: "male" | "female"; onPress: () => void };
+
+function EmptySlot({ sex, onPress }: SlotProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Pressable aria-label={t(`pairing.choose.${sex}`)} style={styles.empty} onPress={onPress}>
+      <Icon name={sex} size={32} color={sex} />
+      <Text variant="label" weight="semibold" color="accent" align="center">
+        {t(`pairing.choose.${sex}`)}
+      </Text>
+    </Pressable>
+  );
+}
+
+function ChosenSlot({ geckoId, ...props }: SlotProps & { geckoId: string }) {
+  const { data, error, isPaused } = useGecko(geckoId);
+  if (data) return <GeckoCard gecko={data} aspectRatio={ASPECT_RATIO} onPress={props.onPress} />;
+  if (error || isPaused) return <EmptySlot {...props} />;
+  return <Skeleton aspectRatio={ASPECT_RATIO} radius={radii.card} />;
+}
+
+type PairSlotProps = {
+  sex: "male" | "female";
+  geckoId: string | undefined;
+  onChange: (geckoId: string) => void;
+};
+
+/** One half of the pair. Pressing it opens a picker of that sex. */
+export function PairSlot({ sex, geckoId, onChange }: PairSlotProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const slotProps = { sex, onPress: () => setIsPickerOpen(true) };
+  const sections = (["own", "other"] as const).map((source): OptionSection => ({
+    key: source,
+    title: t(source === "own" ? `lineage.picker.own.${sex}` : "lineage.picker.otherKeepers"),
+    includesOption: (option) => option.source === source && option.sex === sex,
+  }));
+
+  return (
+    <View style={styles.slot}>
+      {geckoId ? <ChosenSlot {...slotProps} geckoId={geckoId} /> : <EmptySlot {...slotProps} />}
+      <BottomSheet
+        layout="list"
+        title={t(`pairing.choose.${sex}`)}
+        isOpen={isPickerOpen}
+        onClose={() => setIsPickerOpen(false)}
+      >
+        <GeckoOptionList
+          sections={sections}
+          onSelect={({ id }) => {
+            playHaptic("selection");
+            onChange(id);
+            setIsPickerOpen(false);
+          }}
+        />
+      </BottomSheet>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  slot: { flex: 1 },
+  empty: {
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.sm,
+    aspectRatio: ASPECT_RATIO,
+    padding: spacing.sm,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderStyle: "dashed",
+    borderColor: colors.textSecondary,
+    backgroundColor: colors.surface,
+  },
+}));

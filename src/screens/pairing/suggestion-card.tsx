@@ -1,0 +1,139 @@
+import { router } from "expo-router";
+import { View } from "react-native";
+import Svg, { Circle } from "react-native-svg";
+
+import type { Schemas } from "@/api/types";
+import { SexIcon } from "@/components/geckos/sex-icon";
+import { Card } from "@/components/ui/card";
+import { Icon } from "@/components/ui/icon";
+import { Photo } from "@/components/ui/photo";
+import { Pressable } from "@/components/ui/pressable";
+import { Text } from "@/components/ui/text";
+import { radii, spacing } from "@/constants/theme";
+import { usePairingTextContext } from "@/hooks/pairing/use-pairing-text-context";
+import { useUserSession } from "@/hooks/session/use-user-session";
+import { useFormatters } from "@/hooks/use-formatters";
+import { createStyles, useTheme } from "@/hooks/use-theme";
+import { joinDetails } from "@/utils/lineage/relatives";
+import { describeReason } from "@/utils/pairing/pairing-text";
+
+const RING_SIZE = 54;
+const RING_WIDTH = 5;
+const RING_RADIUS = (RING_SIZE - RING_WIDTH) / 2;
+const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
+/** The score of a coefficient at the start of Caution. */
+const MAX_LOW_SCORE = 75;
+/** Beyond this, the country says more than the distance. */
+const MAX_SHOWN_DISTANCE_KM = 500;
+
+function ScoreRing({ score }: { score: number }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const center = RING_SIZE / 2;
+  const circle = { cx: center, cy: center, r: RING_RADIUS, fill: "none", strokeWidth: RING_WIDTH };
+
+  return (
+    <View style={styles.ring}>
+      <View style={styles.ringDrawing}>
+        <Svg width={RING_SIZE} height={RING_SIZE}>
+          <Circle {...circle} stroke={colors.surfaceMuted} />
+          <Circle
+            {...circle}
+            stroke={score > MAX_LOW_SCORE ? colors.accent : colors.warning}
+            strokeDasharray={`${(RING_LENGTH * score) / 100} ${RING_LENGTH}`}
+          />
+        </Svg>
+      </View>
+      <Text variant="numeric" allowFontScaling={false} style={styles.score}>
+        {score}
+      </Text>
+    </View>
+  );
+}
+
+export function SuggestionCard({ suggestion }: { suggestion: Schemas["PairingSuggestion"] }) {
+  const styles = useStyles();
+  const context = usePairingTextContext();
+  const { t, labels } = context;
+  const { formatCountry, formatNumber } = useFormatters();
+  const { userId } = useUserSession();
+  const { gecko, maleId, femaleId, distanceKm } = suggestion;
+  const { id: ownerId, handle, country } = gecko.owner;
+
+  function describeLocation() {
+    if (distanceKm === null || distanceKm > MAX_SHOWN_DISTANCE_KM) {
+      return country && formatCountry(country);
+    }
+    return distanceKm === 0
+      ? t("pairing.matches.nearby")
+      : t("pairing.matches.distance", { distance: formatNumber(distanceKm) });
+  }
+
+  const score = Math.round(suggestion.score);
+  const morph = labels.getMorphLabel(gecko);
+  const origin =
+    ownerId === userId
+      ? t("pairing.matches.yours")
+      : joinDetails([`@${handle}`, describeLocation()]);
+  const reasons = suggestion.reasons.map((reason) => describeReason(context, reason));
+  const spokenParts = [gecko.name, t("pairing.matches.score", { score }), morph, origin];
+
+  return (
+    <Pressable
+      feedback="subtle"
+      aria-label={joinDetails([...spokenParts, ...reasons.map(({ text }) => text)], ". ")}
+      onPress={() => router.push({ pathname: "/pairing", params: { maleId, femaleId } })}
+    >
+      <Card>
+        <View style={styles.header}>
+          <Photo photo={gecko.coverPhoto} style={styles.photo} />
+          <View style={styles.titles}>
+            <View style={styles.nameRow}>
+              <Text variant="cardTitle" numberOfLines={2} style={styles.shrinking}>
+                {gecko.name}
+              </Text>
+              <SexIcon sex={gecko.sex} />
+            </View>
+            <Text variant="caption" color="textSecondary">
+              {joinDetails([morph, origin], "\n")}
+            </Text>
+          </View>
+          <ScoreRing score={score} />
+        </View>
+        <View style={styles.reasons}>
+          {reasons.map(({ text, isWarning }) => (
+            <View key={text} style={styles.reason}>
+              <Icon
+                name={isWarning ? "warning" : "check"}
+                size={18}
+                color={isWarning ? "warning" : "accent"}
+              />
+              <Text variant="label" weight="regular" style={styles.shrinking}>
+                {text}
+              </Text>
+            </View>
+          ))}
+        </View>
+      </Card>
+    </Pressable>
+  );
+}
+
+const useStyles = createStyles(({ isLargeText }) => ({
+  header: {
+    flexDirection: "row",
+    flexWrap: isLargeText ? "wrap" : "nowrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: spacing.md,
+  },
+  photo: { width: 64, height: 64, borderRadius: radii.medium },
+  titles: isLargeText ? { flexGrow: 1, flexBasis: "70%" } : { flex: 1 },
+  nameRow: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  shrinking: { flexShrink: 1 },
+  ring: { alignItems: "center", justifyContent: "center", width: RING_SIZE, height: RING_SIZE },
+  ringDrawing: { position: "absolute", transform: [{ rotate: "-90deg" }] },
+  score: { fontSize: 15, lineHeight: 20 },
+  reasons: { gap: 6, marginTop: 2 },
+  reason: { flexDirection: "row", gap: spacing.sm },
+}));

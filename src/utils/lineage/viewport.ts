@@ -1,0 +1,58 @@
+export type Size = { width: number; height: number };
+
+/** Maps a content point p to the screen point p × scale + (x, y). */
+export type Viewport = { x: number; y: number; scale: number };
+
+const MARGIN = 16;
+const MAX_SCALE = 2;
+/** Below this, the names are too small to read. */
+const MIN_INITIAL_SCALE = 0.7;
+
+export function getFitScale(content: Size, frame: Size): number {
+  "worklet";
+  const widthScale = (frame.width - 2 * MARGIN) / content.width;
+  return Math.min(1, widthScale, (frame.height - 2 * MARGIN) / content.height);
+}
+
+/** Content that fits is centred; larger content never leaves more than the margin empty. */
+function clampOffset(offset: number, contentLength: number, frameLength: number): number {
+  "worklet";
+  const spareLength = frameLength - contentLength;
+  if (spareLength >= 2 * MARGIN) return spareLength / 2;
+  return Math.min(MARGIN, Math.max(spareLength - MARGIN, offset));
+}
+
+export function clampViewport({ x, y, scale }: Viewport, content: Size, frame: Size): Viewport {
+  "worklet";
+  return {
+    x: clampOffset(x, content.width * scale, frame.width),
+    y: clampOffset(y, content.height * scale, frame.height),
+    scale,
+  };
+}
+
+/** Multiplies the scale by `factor`, and keeps the screen point `focus` where it is. */
+export function zoomViewport(
+  viewport: Viewport,
+  factor: number,
+  focus: { x: number; y: number },
+  content: Size,
+  frame: Size,
+): Viewport {
+  "worklet";
+  const scale = Math.min(MAX_SCALE, Math.max(getFitScale(content, frame), viewport.scale * factor));
+  const ratio = scale / viewport.scale;
+  const x = focus.x - (focus.x - viewport.x) * ratio;
+  const y = focus.y - (focus.y - viewport.y) * ratio;
+  return clampViewport({ x, y, scale }, content, frame);
+}
+
+export function getFitViewport(content: Size, frame: Size): Viewport {
+  return clampViewport({ x: 0, y: 0, scale: getFitScale(content, frame) }, content, frame);
+}
+
+/** The whole content when that is readable, otherwise its left edge around the height `focusY`. */
+export function getInitialViewport(content: Size, frame: Size, focusY: number): Viewport {
+  const scale = Math.max(MIN_INITIAL_SCALE, getFitScale(content, frame));
+  return clampViewport({ x: MARGIN, y: frame.height / 2 - focusY * scale, scale }, content, frame);
+}
