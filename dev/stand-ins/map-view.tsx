@@ -73,16 +73,19 @@ function PreviewMapView({
             setSize({ width: layout.width, height: layout.height })
           }
         >
-          <CountriesLayer
-            projection={projection}
-            colorScheme={colorScheme}
-            isDetailed={
-              camera === idleCamera && camera.longitudeDelta < MAX_DETAILED_LONGITUDE_DELTA
-            }
-          />
+          {size.width > 0 && (
+            <CountriesLayer
+              projection={projection}
+              colorScheme={colorScheme}
+              isDetailed={
+                camera === idleCamera && camera.longitudeDelta < MAX_DETAILED_LONGITUDE_DELTA
+              }
+            />
+          )}
           {markers.map(({ key, coordinates, accessibilityLabel, view, onPress }) => {
             const [left, top] = projection([coordinates.longitude, coordinates.latitude]) ?? [0, 0];
-            if (left < 0 || left > size.width || top < 0 || top > size.height) return null;
+            const isVisible = left >= 0 && left < size.width && top >= 0 && top < size.height;
+            if (!isVisible) return null;
             return (
               <View key={key} style={[styles.anchor, { left, top }]}>
                 <Pressable role="button" aria-label={accessibilityLabel} onPress={onPress}>

@@ -13,6 +13,8 @@ export type MapBounds = {
   east: number;
 };
 
+export const WORLD_BOUNDS: MapBounds = { south: -90, west: -180, north: 90, east: 180 };
+
 /** About three cells: a closer view would suggest a precision that the data does not have. */
 export const MIN_LONGITUDE_DELTA = 0.3;
 export const MAX_LATITUDE = 85;
@@ -39,6 +41,20 @@ export function createRegion(center: Coordinates, longitudeDelta: number): MapRe
     latitudeDelta: Math.min(clampedDelta / 4, 90 - Math.abs(center.latitude)),
     longitudeDelta: clampedDelta,
   };
+}
+
+export function isInRegion({ latitude, longitude }: Coordinates, region: MapRegion): boolean {
+  return (
+    Math.abs(latitude - region.latitude) <= region.latitudeDelta / 2 &&
+    Math.abs(normalizeLongitude(longitude - region.longitude)) <= region.longitudeDelta / 2
+  );
+}
+
+/** Compares distances on the flat map, which is what the camera has to travel. */
+export function findNearest<Point extends Coordinates>(points: Point[], center: Coordinates) {
+  const getDistance = ({ latitude, longitude }: Point) =>
+    Math.hypot(latitude - center.latitude, normalizeLongitude(longitude - center.longitude));
+  return [...points].sort((first, second) => getDistance(first) - getDistance(second)).at(0);
 }
 
 export function getZoomLevel(region: MapRegion, mapWidth: number): number {

@@ -21,16 +21,15 @@ export function FollowButton({ keeper, size = "small" }: FollowButtonProps) {
   if (keeper.id === userId) return null;
 
   const followLabel = keeper.followsViewer ? t("keepers.followBack") : t("keepers.follow");
+  const label = keeper.isFollowing ? t("keepers.following") : followLabel;
   const followVariant = size === "small" ? "tonal" : "primary";
 
   return (
     <Button
       size={size}
       variant={keeper.isFollowing ? "secondary" : followVariant}
-      label={keeper.isFollowing ? t("keepers.following") : followLabel}
-      aria-label={t(keeper.isFollowing ? "keepers.followingName" : "keepers.followName", {
-        name: keeper.displayName,
-      })}
+      label={label}
+      aria-label={t("keepers.actionOnName", { action: label, name: keeper.displayName })}
       isDisabled={isReadOnly}
       onPress={() => changeFollow({ userId: keeper.id, isFollowing: !keeper.isFollowing })}
     />

@@ -99,6 +99,7 @@ export function ProfileHeader({ profile, coverHeight, onShowGeckos }: ProfileHea
     <View>
       <ProfileCover
         photo={profile.coverPhoto}
+        isUnderStatusBar={coverHeight !== undefined}
         style={coverHeight ? { height: coverHeight } : styles.insetCover}
       />
       <View style={styles.body}>

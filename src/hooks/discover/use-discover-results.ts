@@ -3,11 +3,13 @@ import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { unwrapResponse } from "@/api/client";
 import { discoverKeys } from "@/api/query-keys/discover";
 import { useUserSession } from "@/hooks/session/use-user-session";
+import { useIsOnline } from "@/hooks/use-is-online";
 import { usePagedQuery } from "@/hooks/use-paged-query";
 import type { DiscoverSearch, DiscoverSort } from "@/utils/discover/filters";
 import type { MapBounds } from "@/utils/map-region";
 
-// Each search is its own query key, so a slow earlier reply cannot replace a later one.
+// Each search is its own query key, so a slow earlier reply cannot replace a later one. The
+// previous results stay while the next load, except offline, where they would pass for the answer.
 
 export type SortedSearch = DiscoverSearch & { sort: DiscoverSort };
 
@@ -31,7 +33,7 @@ export function useGeckoResults(search: SortedSearch) {
           signal,
         }),
       ),
-    keepsPreviousItems: true,
+    keepsPreviousItems: useIsOnline(),
   });
 }
 
@@ -46,7 +48,7 @@ export function useKeeperResults(search: SortedSearch & { areas?: string[]; grid
           signal,
         }),
       ),
-    keepsPreviousItems: search.areas === undefined,
+    keepsPreviousItems: useIsOnline() && search.areas === undefined,
   });
 }
 
@@ -59,7 +61,7 @@ export function usePostResults({ query, origin, country, distanceKm }: DiscoverS
       unwrapResponse(
         api.GET("/discover/posts", { params: { query: { ...search, cursor } }, signal }),
       ),
-    keepsPreviousItems: true,
+    keepsPreviousItems: useIsOnline(),
   });
 }
 
@@ -77,13 +79,14 @@ export function useResultCount(segment: "geckos" | "keepers" | null, search: Sor
   return segment === null ? undefined : data;
 }
 
-export function useKeeperMap(search: DiscoverSearch, bounds: MapBounds) {
+export function useKeeperMap(search: DiscoverSearch, bounds: MapBounds, { enabled = true } = {}) {
   const { api } = useUserSession();
   const query = { ...toQueryParameters(search), ...bounds };
   return useQuery({
     queryKey: discoverKeys.map(query),
     queryFn: ({ signal }) =>
       unwrapResponse(api.GET("/discover/map", { params: { query }, signal })),
+    enabled,
     placeholderData: keepPreviousData,
   });
 }

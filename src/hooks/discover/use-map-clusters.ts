@@ -11,11 +11,18 @@ import {
   type MapCluster,
 } from "@/utils/discover/map-clusters";
 import { getCellCenter, type Coordinates } from "@/utils/geo-cell";
-import { createRegion, getRequestBounds, getZoomLevel } from "@/utils/map-region";
+import {
+  createRegion,
+  findNearest,
+  getRequestBounds,
+  getZoomLevel,
+  isInRegion,
+  WORLD_BOUNDS,
+} from "@/utils/map-region";
 
 import { useKeeperMap } from "./use-discover-results";
 
-const WORLD_REGION = createRegion({ latitude: 30, longitude: 10 }, 300);
+const WORLD_REGION = createRegion({ latitude: 30, longitude: 10 }, 360);
 const CONTINENT_LONGITUDE_DELTA = 30;
 const NEARBY_LONGITUDE_DELTA = 3;
 const CAMERA_DURATION_MS = 400;
@@ -34,6 +41,9 @@ export function useMapClusters(search: DiscoverSearch) {
   const [selection, setSelection] = useState<(AreaSelection & { searchKey: string }) | null>(null);
   const query = useKeeperMap(search, getRequestBounds(region));
   const { areas = [], gridSize = 1 } = query.data ?? {};
+  const isRegionEmpty =
+    query.isSuccess && !query.isPlaceholderData && !areas.some((area) => isInRegion(area, region));
+  const worldQuery = useKeeperMap(search, WORLD_BOUNDS, { enabled: isRegionEmpty });
   const searchKey = JSON.stringify(search);
 
   function moveCamera(center: Coordinates, longitudeDelta: number) {
@@ -47,8 +57,15 @@ export function useMapClusters(search: DiscoverSearch) {
     moveCamera(cluster, Math.min(getExpansionDelta(cluster, gridSize), region.longitudeDelta / 2));
   }
 
+  function showNearestKeepers() {
+    const area = findNearest(worldQuery.data?.areas ?? [], region);
+    if (area) moveCamera(area, CONTINENT_LONGITUDE_DELTA);
+  }
+
   return {
     mapRef,
+    isRegionEmpty,
+    isWorldEmpty: !worldQuery.isPlaceholderData && worldQuery.data?.areas.length === 0,
     query,
     region,
     clusters: createClusters(areas, getZoomLevel(region, width), region.longitude),
@@ -58,6 +75,6 @@ export function useMapClusters(search: DiscoverSearch) {
     selectCluster,
     clearSelection: () => setSelection(null),
     showCell: (geoCell: string) => moveCamera(getCellCenter(geoCell), NEARBY_LONGITUDE_DELTA),
-    showWorld: () => moveCamera(WORLD_REGION, WORLD_REGION.longitudeDelta),
+    showNearestKeepers,
   };
 }

@@ -29,7 +29,7 @@ export function useFollowToggle(): (change: FollowChange) => void {
         ? api.PUT("/users/{id}/follow", request)
         : api.DELETE("/users/{id}/follow", request),
     );
-    for (const queryKey of [keeperKeys.profile(userId), postKeys.feed, storyKeys.all]) {
+    for (const queryKey of [keeperKeys.profile(userId), postKeys.feedHead, storyKeys.all]) {
       void queryClient.invalidateQueries({ queryKey });
     }
   }

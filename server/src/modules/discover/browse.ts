@@ -4,11 +4,11 @@ import type { Context } from "../../context.ts";
 import { geckos } from "../../db/schema/geckos.ts";
 import { postHashtags, posts } from "../../db/schema/posts.ts";
 import { users } from "../../db/schema/users.ts";
-import { isRegularPost } from "../posts/queries.ts";
 import type { Viewer } from "../visibility/viewer.ts";
-import { canDiscoverGecko, canDiscoverUser, canSeePost } from "../visibility/visibility.ts";
+import { canDiscoverGecko, canDiscoverUser } from "../visibility/visibility.ts";
 import { loadGeckos } from "./geckos.ts";
 import { searchKeepers } from "./keepers.ts";
+import { canDiscoverPost } from "./posts.ts";
 import type { BrowseSections } from "./response-schemas.ts";
 
 const SECTION_LIMIT = 10;
@@ -61,10 +61,7 @@ async function listActiveHashtags(context: Context, viewer: Viewer) {
     .where(
       and(
         gt(postHashtags.createdAt, subDays(viewer.now, HASHTAG_WINDOW_DAYS)),
-        isRegularPost,
-        sql`not ${posts.hidden}`,
-        canSeePost(viewer),
-        canDiscoverUser(viewer),
+        canDiscoverPost(viewer),
       ),
     )
     .orderBy(desc(postHashtags.createdAt))

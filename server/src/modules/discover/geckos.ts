@@ -8,15 +8,10 @@ import { geckoSummaryColumns, toGeckoSummary } from "../geckos/summary.ts";
 import { calculateRoundedDistanceKm } from "../geo/geo-cell.ts";
 import type { Viewer } from "../visibility/viewer.ts";
 import { matchesGeckoSearch } from "./conditions.ts";
+import { countResults, findPositions, type SearchSource } from "./find-positions.ts";
+import { loadPage, sortByIds } from "./load-page.ts";
 import type { SearchFilters, SearchPageQuery, SortedSearch } from "./request-schemas.ts";
 import type { DiscoveredGecko, ResultCount } from "./response-schemas.ts";
-import {
-  countResults,
-  findPositions,
-  loadPage,
-  sortByIds,
-  type SearchSource,
-} from "./search-results.ts";
 
 const getGeckosQuery = definePreparedQuery((database) =>
   database
@@ -42,9 +37,10 @@ export async function loadGeckos(
 
 function createGeckoSource(viewer: Viewer, filters: SearchFilters): SearchSource {
   return {
-    tables: sql`${geckos} join ${users} on ${users.id} = ${geckos.ownerId}`,
-    row: geckos,
-    condition: matchesGeckoSearch(viewer, filters),
+    table: geckos,
+    userId: geckos.ownerId,
+    isInNewestIndex: sql`${geckos.visibility} = 'public'`,
+    getCondition: (method) => matchesGeckoSearch(viewer, filters, method),
   };
 }
 

@@ -11,23 +11,13 @@ import { getListedGeoCell } from "../users/location.ts";
 import { handleSchema } from "../users/schemas.ts";
 import { selectKeeperFields, toKeeper } from "../users/summary.ts";
 import { VIEWER_PLACEHOLDERS, type Viewer } from "../visibility/viewer.ts";
-import { canSeeUser, isPublicGecko } from "../visibility/visibility.ts";
-import {
-  joinConditions,
-  matchesGeckoFilters,
-  matchesKeeperSearch,
-  matchesLocation,
-} from "./conditions.ts";
-import { isInAreas } from "./map.ts";
+import { canDiscoverUser, canSeeUser, isPublicGecko } from "../visibility/visibility.ts";
+import { joinConditions, matchesGeckoFilters, matchesKeeperSearch } from "./conditions.ts";
+import { countResults, findPositions, type SearchSource } from "./find-positions.ts";
+import { loadPage, sortByIds } from "./load-page.ts";
+import { isInAreas, matchesLocation } from "./location-conditions.ts";
 import type { KeeperPageQuery, SearchFilters, SortedSearch } from "./request-schemas.ts";
 import type { DiscoveredKeeper, ResultCount } from "./response-schemas.ts";
-import {
-  countResults,
-  findPositions,
-  loadPage,
-  sortByIds,
-  type SearchSource,
-} from "./search-results.ts";
 
 const TOP_MORPH_COUNT = 2;
 
@@ -73,8 +63,17 @@ export async function loadKeepers(
   return sortByIds(keepers, ids);
 }
 
-export function createKeeperSource(condition: SQL): SearchSource {
-  return { tables: sql`${users}`, row: users, condition };
+export function createKeeperSource(
+  viewer: Viewer,
+  filters: SearchFilters,
+  extraCondition?: SQL,
+): SearchSource {
+  return {
+    table: users,
+    isInNewestIndex: canDiscoverUser(viewer),
+    getCondition: (method) =>
+      joinConditions([matchesKeeperSearch(viewer, filters, method), extraCondition]),
+  };
 }
 
 const getHandleOwnerQuery = definePreparedQuery((database) =>
@@ -105,12 +104,9 @@ async function findPinnedKeeperId(context: Context, viewer: Viewer, filters: Sea
   return owner && (owner.discoverable || filters.query.startsWith("@")) ? owner.id : undefined;
 }
 
-function matchesUnpinnedKeeper(viewer: Viewer, filters: SearchFilters): SQL {
+function isUnpinned(filters: SearchFilters): SQL | undefined {
   const handle = getSearchedHandle(filters);
-  return joinConditions([
-    matchesKeeperSearch(viewer, filters),
-    handle ? sql`not ${hasHandle(handle)}` : undefined,
-  ]);
+  return handle ? sql`not ${hasHandle(handle)}` : undefined;
 }
 
 export async function searchKeepers(
@@ -119,11 +115,9 @@ export async function searchKeepers(
   search: KeeperPageQuery,
 ): Promise<Page<DiscoveredKeeper>> {
   const { areas, gridSize, limit, cursor, origin } = search;
-  const condition = areas
-    ? joinConditions([matchesKeeperSearch(viewer, search), isInAreas(areas, gridSize)])
-    : matchesUnpinnedKeeper(viewer, search);
+  const condition = areas ? isInAreas(areas, gridSize) : isUnpinned(search);
   const [positions, pinnedId] = await Promise.all([
-    findPositions(context.database, viewer, createKeeperSource(condition), {
+    findPositions(context.database, viewer, createKeeperSource(viewer, search, condition), {
       ...search,
       limit: limit + 1,
     }),
@@ -138,7 +132,7 @@ export async function countKeepers(
   viewer: Viewer,
   search: SortedSearch,
 ): Promise<ResultCount> {
-  const source = createKeeperSource(matchesUnpinnedKeeper(viewer, search));
+  const source = createKeeperSource(viewer, search, isUnpinned(search));
   const [{ count, isCapped }, pinnedId] = await Promise.all([
     countResults(context.database, viewer, source, search),
     findPinnedKeeperId(context, viewer, search),

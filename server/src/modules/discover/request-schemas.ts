@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { GECKO_SEXES } from "../../db/schema/geckos.ts";
-import { createPageQuerySchema, timePageQuerySchema } from "../../http/pagination.ts";
+import { createPageQuerySchema } from "../../http/pagination.ts";
 import { booleanQuerySchema, countrySchema, createTextSchema } from "../../http/schemas.ts";
 import { LIMITS } from "../../limits.ts";
 import { geoCellSchema } from "../geo/geo-cell.ts";
@@ -91,7 +91,7 @@ export const countQuerySchema = sortedSearchSchema.extend({
 });
 
 export const postPageQuerySchema = z.object({
-  ...timePageQuerySchema.shape,
+  ...createPageQuerySchema(searchPositionSchema).shape,
   ...locationFiltersSchema.shape,
   query: searchQuerySchema,
 });

@@ -1,30 +1,25 @@
 import { and, desc, eq, sql, type SQL } from "drizzle-orm";
 import type { Context } from "../../context.ts";
 import { posts } from "../../db/schema/posts.ts";
-import { users, type UserRow } from "../../db/schema/users.ts";
+import { follows, users, type UserRow } from "../../db/schema/users.ts";
 import { NEARBY_RADIUS_KM } from "../geo/geo-cell.ts";
-import { isRegularPost } from "../posts/queries.ts";
-import { isFollowing } from "../users/summary.ts";
 import type { Viewer } from "../visibility/viewer.ts";
-import { canDiscoverUser, canSeePost } from "../visibility/visibility.ts";
-import { joinConditions, matchesLocation } from "./conditions.ts";
+import { findPositions } from "./find-positions.ts";
 import { createKeeperSource, loadKeepers } from "./keepers.ts";
+import { canDiscoverPost } from "./posts.ts";
 import type { SortedSearch } from "./request-schemas.ts";
 import type { DiscoveredKeeper } from "./response-schemas.ts";
-import { findPositions } from "./search-results.ts";
 
 const SUGGESTION_LIMIT = 10;
 const RECENT_POST_LIMIT = 100;
 
-function isSuggestible(viewer: Viewer): SQL {
-  return sql`(${canDiscoverUser(viewer)} and ${users.id} <> ${viewer.viewerId}
-    and not ${isFollowing(viewer.viewerId, users.id)})`;
+function isNewToViewer({ viewerId }: Viewer): SQL {
+  return sql`(${users.id} <> ${viewerId} and ${users.id} not in (
+    select ${follows.followeeId} from ${follows} where ${follows.followerId} = ${viewerId}))`;
 }
 
 async function findKeeperIds(context: Context, viewer: Viewer, search: SortedSearch) {
-  const source = createKeeperSource(
-    joinConditions([isSuggestible(viewer), matchesLocation(search)]),
-  );
+  const source = createKeeperSource(viewer, search, isNewToViewer(viewer));
   const page = { ...search, limit: SUGGESTION_LIMIT };
   return (await findPositions(context.database, viewer, source, page)).map(({ id }) => id);
 }
@@ -34,7 +29,7 @@ async function findRecentAuthorIds(context: Context, viewer: Viewer) {
     .select({ id: posts.authorId })
     .from(posts)
     .innerJoin(users, eq(users.id, posts.authorId))
-    .where(and(isRegularPost, canSeePost(viewer), isSuggestible(viewer)))
+    .where(and(canDiscoverPost(viewer), isNewToViewer(viewer)))
     .orderBy(desc(posts.createdAt), desc(posts.id))
     .limit(RECENT_POST_LIMIT);
   return rows.map(({ id }) => id);

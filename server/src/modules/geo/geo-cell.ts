@@ -3,7 +3,7 @@ import { z } from "zod";
 export const CELLS_PER_DEGREE = 10;
 const ROW_COUNT = 180 * CELLS_PER_DEGREE;
 export const COLUMN_COUNT = 360 * CELLS_PER_DEGREE;
-const EARTH_RADIUS_KM = 6371;
+export const EARTH_RADIUS_KM = 6371;
 const DISTANCE_STEP_KM = 10;
 export const NEARBY_RADIUS_KM = 50;
 /** A row is 11.1 km tall, so 50 km spans four rows each way. */

@@ -50,10 +50,17 @@ export function MapNotice({ discover, map, onLocate, onChooseCountry }: MapNotic
       </LocationNotice>
     );
   }
-  if (query.isSuccess && !query.isPlaceholderData && map.clusters.length === 0) {
+  if (map.isRegionEmpty) {
+    const message = t(map.isWorldEmpty ? "discover.map.noMatch" : "discover.map.empty");
     return (
-      <Notice icon="people" message={t("discover.map.empty")} style={notice}>
-        <Button size="small" label={t("discover.map.showWorld")} onPress={map.showWorld} />
+      <Notice icon="people" message={message} style={notice}>
+        {!map.isWorldEmpty && (
+          <Button
+            size="small"
+            label={t("discover.map.showNearest")}
+            onPress={map.showNearestKeepers}
+          />
+        )}
         {!discover.isBrowsing && (
           <Button
             size="small"

@@ -1,0 +1,146 @@
+/**
+ * A search has two possible plans, and the planner's estimates cannot choose between them. Reading
+ * rows in order is fast when matches are common; collecting all matches from the indexes is fast
+ * when they are rare. So a search reads a bounded window of rows in order, and collects the
+ * matches only when the window does not fill the page.
+ */
+import { sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import type { PgTable } from "drizzle-orm/pg-core";
+import type { Database } from "../../db/database.ts";
+import { users } from "../../db/schema/users.ts";
+import { isOlderThan } from "../../http/pagination.ts";
+import type { Viewer } from "../visibility/viewer.ts";
+import { canDiscoverUser } from "../visibility/visibility.ts";
+import type { AccessMethod } from "./conditions.ts";
+import { selectDistance } from "./location-conditions.ts";
+import type { SearchPosition, SortedSearch } from "./request-schemas.ts";
+import type { ResultCount } from "./response-schemas.ts";
+
+const NEWEST_WINDOW_SIZE = 3000;
+const NEAREST_WINDOW_SIZE = 600;
+const MAX_RESULT_COUNT = 1000;
+
+export interface SearchSource {
+  table: PgTable & { id: SQLWrapper; createdAt: SQLWrapper };
+  /** The column that refers to `users`. Absent when `table` is `users` itself. */
+  userId?: SQLWrapper;
+  /** The predicate of the table's index on `(created_at, id)`. */
+  isInNewestIndex: SQL;
+  getCondition: (method: AccessMethod) => SQL;
+}
+
+type SearchPage = SortedSearch & { limit: number; cursor?: SearchPosition };
+
+/** How one sort order reads a source. Each subquery takes its table's name, to suit conditions. */
+interface Ordering {
+  sortValue: SQL;
+  orderBy: SQL;
+  isAfterCursor: SQL;
+  windowTables: SQL;
+}
+
+function orderByNewest(
+  { table, userId, isInNewestIndex }: SearchSource,
+  page: SearchPage,
+): Ordering {
+  const { cursor } = page;
+  const orderBy = sql`${table.createdAt} desc, ${table.id} desc`;
+  const isAfterCursor =
+    cursor?.sortValue == null
+      ? sql`true`
+      : isOlderThan(table, { createdAt: new Date(cursor.sortValue), id: cursor.id });
+  const window = sql`(select * from ${table} where ${isInNewestIndex} and ${isAfterCursor}
+    order by ${orderBy} limit ${NEWEST_WINDOW_SIZE}) ${table}`;
+  return {
+    sortValue: sql`(extract(epoch from ${table.createdAt}) * 1000)::float8`,
+    orderBy,
+    isAfterCursor,
+    windowTables: userId ? sql`${window}, ${selectJoinedRows(users, userId)}` : window,
+  };
+}
+
+function orderByNearest(
+  { table, userId }: SearchSource,
+  page: SearchPage,
+  viewer: Viewer,
+): Ordering {
+  const { cursor } = page;
+  const distance = selectDistance(page);
+  // WITH TIES, because a tie-breaker in this ORDER BY would disable the distance index.
+  const window = sql`(select * from ${users}
+    where ${canDiscoverUser(viewer)} and ${distance} >= ${cursor?.sortValue ?? 0}
+    order by ${distance} fetch first (${NEAREST_WINDOW_SIZE}::int) rows with ties) ${users}`;
+  return {
+    sortValue: distance,
+    orderBy: sql`"sortValue", ${table.id}`,
+    isAfterCursor:
+      cursor?.sortValue == null
+        ? sql`true`
+        : sql`(${distance}, ${table.id}) > (${cursor.sortValue}::float8, ${cursor.id}::uuid)`,
+    windowTables: userId ? sql`${window}, ${selectJoinedRows(table, userId)}` : window,
+  };
+}
+
+/** OFFSET 0 keeps the subquery apart, which makes the join one index lookup per window row. */
+function selectJoinedRows(table: PgTable, userId: SQLWrapper): SQL {
+  return sql`lateral (select * from ${table} where ${users.id} = ${userId} offset 0) ${table}`;
+}
+
+function getAllTables({ table, userId }: SearchSource): SQL {
+  return userId ? sql`${table} join ${users} on ${users.id} = ${userId}` : sql`${table}`;
+}
+
+/** The viewer is always nearest to themselves, so that order leaves them and their geckos out. */
+function isResult(
+  source: SearchSource,
+  viewer: Viewer,
+  search: SortedSearch,
+  method: AccessMethod,
+) {
+  const condition = source.getCondition(method);
+  return search.sort === "nearest"
+    ? sql`${condition} and ${users.id} <> ${viewer.viewerId}`
+    : condition;
+}
+
+/** Finds only ids, so that the statements stay cheap to plan for each combination of filters. */
+export async function findPositions(
+  database: Database,
+  viewer: Viewer,
+  source: SearchSource,
+  page: SearchPage,
+): Promise<SearchPosition[]> {
+  const isNearest = page.sort === "nearest";
+  const { sortValue, orderBy, isAfterCursor, windowTables } = isNearest
+    ? orderByNearest(source, page, viewer)
+    : orderByNewest(source, page);
+  const selectMatches = (tables: SQL, method: AccessMethod) =>
+    sql`select ${source.table.id}, ${sortValue} as "sortValue" from ${tables}
+      where ${isResult(source, viewer, page, method)} and ${isAfterCursor}`;
+
+  const { rows: windowRows } = await database.execute<SearchPosition>(
+    sql`${selectMatches(windowTables, "scan")} order by ${orderBy} limit ${page.limit}`,
+  );
+  if (windowRows.length === page.limit) return windowRows;
+
+  const direction = isNearest ? sql`asc` : sql`desc`;
+  const { rows } = await database.execute<SearchPosition>(sql`
+    with matches as materialized (${selectMatches(getAllTables(source), "index")})
+    select * from matches order by "sortValue" ${direction}, id ${direction} limit ${page.limit}`);
+  return rows;
+}
+
+export async function countResults(
+  database: Database,
+  viewer: Viewer,
+  source: SearchSource,
+  search: SortedSearch,
+): Promise<ResultCount> {
+  const { rows } = await database.execute<{ count: number }>(sql`
+    select count(*)::int as count from (
+      select from ${getAllTables(source)} where ${isResult(source, viewer, search, "index")}
+      limit ${MAX_RESULT_COUNT + 1}
+    ) results`);
+  const count = rows[0]?.count ?? 0;
+  return { count: Math.min(count, MAX_RESULT_COUNT), isCapped: count > MAX_RESULT_COUNT };
+}
