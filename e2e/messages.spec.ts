@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { createUser, type TestUser } from "./support/api";
+import { createGecko, listGrams, logWeight } from "./support/gecko-records";
 import {
   attachChatPhoto,
   getMessageInput,
@@ -113,4 +114,35 @@ test("check 8: a blocked keeper cannot send a message", async ({ openApp }) => {
   await expect(benPage.getByText("Conversation unavailable")).toBeVisible();
   await expect(getMessageInput(benPage)).toBeHidden();
   await expect(sendApiMessage(ben, anna, "Hello?")).rejects.toThrow("recipient_not_found");
+});
+
+test("check 11: a weight and a message are pending offline, then sync", async ({ openApp }) => {
+  const [anna, ben] = await createUsers();
+  const geckoId = await createGecko(anna);
+  await logWeight(anna, geckoId, 12, 7);
+  await sendApiMessage(ben, anna, "How heavy is she now?");
+  const page = await openApp(anna, "/messages");
+  await expect(page.getByText("How heavy is she now?")).toBeVisible();
+  await page.getByRole("tab", { name: "Geckos" }).click();
+  await page.getByRole("button", { name: /^Ember.*12\.0 g/ }).click();
+  await goOffline(page);
+
+  await page.getByRole("button", { name: "Log weight" }).click();
+  await page.getByRole("textbox", { name: "Weight in grams" }).fill("12.5");
+  await page.getByRole("button", { name: "Save" }).click();
+  await page.getByRole("radio", { name: "Growth" }).click();
+  await expect(page.getByRole("button", { name: /12\.5 g.*Pending$/ })).toBeVisible();
+  await page.getByRole("button", { name: "Back" }).click();
+  await page.getByRole("tab", { name: "Messages" }).click();
+  await page.getByRole("button", { name: ben.handle }).click();
+  await sendChatMessage(page, "Just weighed her: 12.5 g");
+  await expect(page.getByText("Pending").filter({ visible: true })).toBeVisible();
+  await goOnline(page);
+
+  await expect(page.getByText("Delivered")).toBeVisible();
+  expect(await listGrams(anna, geckoId)).toEqual([12, 12.5]);
+  expect(await listStoredTexts(ben, anna)).toEqual([
+    "How heavy is she now?",
+    "Just weighed her: 12.5 g",
+  ]);
 });
