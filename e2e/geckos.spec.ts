@@ -24,7 +24,7 @@ test("a keeper adds, edits and deletes a gecko", async ({ openApp }) => {
   await page.getByRole("searchbox").fill("LW");
   await page.getByRole("radio", { name: "Lilly White" }).click();
   await page.getByRole("button", { name: "Save" }).click();
-  await page.getByRole("button", { name: "Pesto, Unsexed, Lilly White, Private" }).click();
+  await page.getByRole("button", { name: "Pesto, Lilly White, Private, Unsexed" }).click();
 
   await page.getByRole("button", { name: "Edit gecko" }).click();
   await page.getByRole("radio", { name: "For breeding" }).click();
@@ -53,7 +53,7 @@ test("check 6: 25 g a week after 30 g is plotted and flagged", async ({ openApp 
   const chart = page.getByRole("slider", { name: "Growth chart, 2 weights" });
   await expect(chart.locator("circle")).toHaveCount(2);
   await expect(chart.getByText("−17%")).toBeVisible();
-  await expect(page.getByRole("button", { name: /25\.0 g, Dropped 17%$/ })).toBeVisible();
+  await expect(page.getByRole("button", { name: /−17%, 25\.0 g, Weight drop$/ })).toBeVisible();
 });
 
 test("check 11: a weight logged offline is pending, survives a restart, and syncs", async ({
@@ -72,11 +72,11 @@ test("check 11: a weight logged offline is pending, survives a restart, and sync
   await expect(page).toHaveURL(`/geckos/${geckoId}`);
   await page.reload();
   await page.getByRole("radio", { name: "Growth" }).click();
-  await expect(page.getByRole("button", { name: /12\.5 g, Pending$/ })).toBeVisible();
+  await expect(page.getByRole("button", { name: /Pending, .*12\.5 g$/ })).toBeVisible();
   await expect(page.getByRole("button", { name: /12\.0 g$/ })).toBeVisible();
 
   await goOnline(page);
 
-  await expect(page.getByRole("button", { name: /12\.5 g$/ })).toBeVisible();
+  await expect(page.getByRole("button", { name: /\d, \+0\.5, 12\.5 g$/ })).toBeVisible();
   expect(await listGrams(user, geckoId)).toEqual([12, 12.5]);
 });

@@ -21,7 +21,7 @@ test("growth", async ({ openApp, capture }) => {
 
   await goOffline(page);
   await page.getByRole("button", { name: "Save" }).click();
-  await page.getByRole("button", { name: /Pending$/ }).scrollIntoViewIfNeeded();
+  await page.getByRole("button", { name: /Pending/ }).scrollIntoViewIfNeeded();
   await capture(page, "pending");
 });
 

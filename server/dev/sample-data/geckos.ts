@@ -68,9 +68,9 @@ const FEATURED_GECKOS: Omit<SampleGecko, "handle">[] = [
     views: ["leaf"],
   },
   {
-    name: "Egg 14",
+    name: "Tub 14",
     sex: "unsexed",
-    ageMonths: 0.3,
+    ageMonths: 5,
     illustratedMorph: "red-harlequin",
     visibility: "private",
     views: [],

@@ -108,7 +108,11 @@ export async function insertSampleGeckos(
     const ageDays = Math.round(gecko.ageMonths * DAYS_PER_MONTH);
     const hatchDate = subDays(clock.now(), ageDays);
     const { morph, traits } = TRAITS_BY_ILLUSTRATION[illustratedMorph];
-    const recordAgeHours = sample.getRandomInteger(1, Math.min(ageDays, 200) * 24 + 1);
+    // Lists start with the newest records, which should be living geckos with photos.
+    const isRecentRecord = views.length > 0 && !["sold", "deceased"].includes(gecko.status ?? "");
+    const recordAgeHours = isRecentRecord
+      ? sample.getRandomInteger(1, Math.min(ageDays, 120) * 24 + 1)
+      : ageDays * 24;
     const createdAt = sample.getPastDate({ hours: recordAgeHours });
     const changes = {
       ...gecko,

@@ -12,7 +12,7 @@ export type CardGecko = Omit<Schemas["GeckoSummary"], "owner" | "coverPhoto"> & 
   syncStatus?: SyncStatus;
 };
 
-type CardBadge = { label: string; spokenLabel?: string; icon?: IconName };
+type CardBadge = { label: string; icon?: IconName };
 
 type CardContext = { t: TFunction; formatters: Formatters; morphLabel: string; caption?: string };
 
@@ -22,11 +22,7 @@ function listBadges(gecko: CardGecko, { t, formatters }: CardContext): CardBadge
   if (gecko.syncStatus === "failed") badges.push({ label: t("common.notSent"), icon: "error" });
   if (gecko.syncStatus === "pending") badges.push({ label: t("common.pending"), icon: "clock" });
   if (dropPercent) {
-    badges.push({
-      label: formatters.formatPercent(-dropPercent / 100, 0),
-      spokenLabel: t("growth.drop", { percent: formatters.formatPercent(dropPercent / 100, 0) }),
-      icon: "trendDown",
-    });
+    badges.push({ label: formatters.formatPercent(-dropPercent / 100, 0), icon: "trendDown" });
   }
   if (gecko.status !== "active") badges.push({ label: t(`geckos.statuses.${gecko.status}`) });
   if (gecko.visibility === "private") badges.push({ label: t("geckos.private"), icon: "lock" });
@@ -39,11 +35,13 @@ export function createGeckoCardModel(gecko: CardGecko, context: CardContext) {
   const weight = gecko.latestWeight && formatters.formatGrams(gecko.latestWeight.grams);
   const details = [morphLabel || gecko.idCode, caption ?? weight].filter(Boolean);
   const badges = listBadges(gecko, context);
+  // The visible text comes first and in order, so that voice control can match it.
   const spokenLabel = [
     gecko.name,
-    t(`geckos.sexes.${gecko.sex}`),
     ...details,
-    ...badges.map((badge) => badge.spokenLabel ?? badge.label),
+    ...badges.map(({ label }) => label),
+    t(`geckos.sexes.${gecko.sex}`),
+    gecko.latestWeight?.dropPercent && t("growth.dropFlag"),
     gecko.hasVerifiedBloodline && t("geckos.verifiedBloodline"),
   ]
     .filter(Boolean)

@@ -40,34 +40,35 @@ export function GeckoCard({
   const morphLabel = useCatalog().getMorphLabel(gecko);
   const model = createGeckoCardModel(gecko, { t, formatters, morphLabel, caption });
   const [morph, suffix] = model.details;
+  const color = gecko.coverPhoto ? "onPhoto" : "text";
 
   return (
     <Pressable feedback="subtle" aria-label={model.spokenLabel} onPress={onPress} style={style}>
       <Photo photo={gecko.coverPhoto} style={[styles.photo, { aspectRatio }]}>
-        <PhotoScrim />
-        <View style={styles.badges}>
-          {model.badges.slice(0, MAX_BADGE_COUNT).map(({ label, icon }) => (
-            <Badge key={label} tone="overlay" label={label} icon={icon} />
-          ))}
-        </View>
+        {gecko.coverPhoto && <PhotoScrim />}
         <View style={styles.caption}>
           <View style={styles.nameRow}>
-            <Text variant="cardTitle" color="onPhoto" numberOfLines={1} style={styles.shrinking}>
+            <Text variant="cardTitle" color={color} numberOfLines={1} style={styles.shrinking}>
               {gecko.name}
             </Text>
-            <SexIcon sex={gecko.sex} color="onPhoto" />
-            {gecko.hasVerifiedBloodline && <Icon name="verified" size={15} color="onPhoto" />}
+            <SexIcon sex={gecko.sex} color={color} />
+            {gecko.hasVerifiedBloodline && <Icon name="verified" size={15} color={color} />}
           </View>
           <View style={styles.detailRow}>
-            <Text variant="footnote" color="onPhoto" numberOfLines={1} style={styles.shrinking}>
+            <Text variant="footnote" color={color} numberOfLines={1} style={styles.shrinking}>
               {morph}
             </Text>
             {suffix ? (
-              <Text variant="footnote" color="onPhoto" numberOfLines={1} style={styles.suffix}>
+              <Text variant="footnote" color={color} numberOfLines={1} style={styles.suffix}>
                 {`\u00a0· ${suffix}`}
               </Text>
             ) : null}
           </View>
+        </View>
+        <View style={styles.badges}>
+          {model.badges.slice(0, MAX_BADGE_COUNT).map(({ label, icon }) => (
+            <Badge key={label} tone="overlay" label={label} icon={icon} />
+          ))}
         </View>
       </Photo>
     </Pressable>
@@ -75,7 +76,7 @@ export function GeckoCard({
 }
 
 const styles = StyleSheet.create({
-  photo: { justifyContent: "space-between", borderRadius: radii.card },
+  photo: { borderRadius: radii.card },
   badges: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xs, padding: 10 },
   caption: { position: "absolute", left: spacing.md, right: 10, bottom: spacing.md, gap: 2 },
   nameRow: { flexDirection: "row", alignItems: "center", gap: spacing.xs },

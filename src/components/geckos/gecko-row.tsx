@@ -7,6 +7,7 @@ import { Pressable, type PressableProps } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
 import { radii, screenPadding, spacing } from "@/constants/theme";
 import { useCatalog } from "@/hooks/geckos/use-catalog";
+import { joinLabels } from "@/utils/join-labels";
 
 import type { CardGecko } from "./gecko-card-model";
 import { SexIcon } from "./sex-icon";
@@ -25,7 +26,7 @@ export function GeckoRow({ gecko, subtitle, trailing, style, ...props }: GeckoRo
   const { t } = useTranslation();
   const { name, sex, idCode, morph = "", traits = [] } = gecko;
   const morphLabel = useCatalog().getMorphLabel({ morph, traits });
-  const details = subtitle ?? [morphLabel, idCode].filter(Boolean).join(" · ");
+  const details = subtitle ?? joinLabels([morphLabel, idCode]);
   const content = (
     <>
       <Photo photo={gecko.coverPhoto} style={styles.photo} />
@@ -50,7 +51,7 @@ export function GeckoRow({ gecko, subtitle, trailing, style, ...props }: GeckoRo
   return (
     <Pressable
       feedback="highlight"
-      aria-label={[name, t(`geckos.sexes.${sex}`), details].filter(Boolean).join(", ")}
+      aria-label={[name, details, t(`geckos.sexes.${sex}`)].filter(Boolean).join(", ")}
       {...props}
       style={[styles.row, style]}
     >

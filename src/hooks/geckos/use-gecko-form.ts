@@ -1,6 +1,6 @@
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
-import { useForm, useFormState, useWatch } from "react-hook-form";
+import { useForm, useFormState, useWatch, type FieldErrors } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import type { ApiError } from "@/api/api-error";
@@ -12,7 +12,7 @@ import { useErrorMessage } from "@/hooks/use-error-message";
 import { useSingleFlight } from "@/hooks/use-single-flight";
 import type { GeckoFields, OwnGecko } from "@/state/collection/own-gecko";
 import type { Operation, OperationItem } from "@/state/offline-queue/operation";
-import { showToast } from "@/state/toast";
+import { hideToast, showToast } from "@/state/toast";
 import { getTodayDate } from "@/utils/calendar-date";
 import { generateIdCode } from "@/utils/geckos/id-code";
 import { playHaptic } from "@/utils/haptics";
@@ -102,8 +102,10 @@ export function useGeckoForm({ collection, gecko, sibling, draft }: GeckoFormOpt
     return { type: "createGecko", payload: { geckoId, fields, isIdCodeGenerated } };
   }
 
-  function reportInvalidField() {
+  /** A text field scrolls into view when it takes the focus; any other may be off screen. */
+  function reportInvalidFields(errors: FieldErrors<GeckoFields>) {
     playHaptic("error");
+    if (errors.name ?? errors.idCode ?? errors.notes) return;
     showToast(t("geckos.editor.checkFields"), { tone: "error" });
   }
 
@@ -111,7 +113,7 @@ export function useGeckoForm({ collection, gecko, sibling, draft }: GeckoFormOpt
     const field = findErrorField(error.fieldErrors[0]?.field);
     if (!field) return showToast(getErrorMessage(error), { tone: "error" });
     setError(field, { message: getErrorMessage(error) }, { shouldFocus: true });
-    reportInvalidField();
+    reportInvalidFields({ [field]: { type: "server" } });
   }
 
   async function submitFields(values: GeckoFields) {
@@ -123,11 +125,12 @@ export function useGeckoForm({ collection, gecko, sibling, draft }: GeckoFormOpt
     if (!gecko || fields.visibility !== initialFields.visibility) {
       rememberVisibility(storage, fields.visibility);
     }
+    hideToast();
     playHaptic("success");
     closeScreen();
     if (sibling) showToast(t("geckos.editor.added", { name: fields.name }), { tone: "success" });
   }
 
-  const save = useSingleFlight(handleSubmit(submitFields, reportInvalidField));
+  const save = useSingleFlight(handleSubmit(submitFields, reportInvalidFields));
   return { control, getValues, setValue, setHatchDate, validateIdCode, isSubmitting, save };
 }

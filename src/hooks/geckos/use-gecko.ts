@@ -29,8 +29,11 @@ function rethrowAsNotFound(error: unknown): never {
   throw isInvalidId ? new ApiError(404, { code: "not_found" }) : error;
 }
 
-/** An own gecko comes from the device, with queued changes applied; any other from the server. */
-export function useGecko(geckoId: string) {
+/**
+ * An own gecko comes from the device, with queued changes applied; any other from the server.
+ * Without `geckoId` there is no request and no data.
+ */
+export function useGecko(geckoId = "") {
   const { api } = useUserSession();
   const { photoFiles } = usePlatformServices();
   const owner = useCurrentUser();
@@ -45,7 +48,7 @@ export function useGecko(geckoId: string) {
       unwrapResponse(api.GET("/geckos/{id}", { params: { path: { id: geckoId } }, signal })).catch(
         rethrowAsNotFound,
       ),
-    enabled: !ownGecko,
+    enabled: geckoId !== "" && !ownGecko,
   });
   if (!ownGecko) return { data, error, isPaused, refetch };
 

@@ -52,6 +52,8 @@ export function useOwnGeckos() {
     isPaused,
     /** Null whenever there is a stored collection to show. */
     error: data ? null : error,
+    /** True when the stored collection is shown although the last sync failed. */
+    hasSyncFailed: data !== undefined && error !== null,
     isRefreshing,
     refresh,
     retry: () => void refetch(),

@@ -41,6 +41,7 @@ export default {
       message: "Message",
     },
     list: {
+      syncFailed: "Couldn’t update your collection. This is the copy on your phone.",
       closeSearch: "Close search",
       search: "Search name, ID code or morph",
       emptyTitle: "Add your first gecko",
@@ -117,7 +118,7 @@ export default {
         offspring: "Offspring",
       },
       notFoundTitle: "This gecko isn’t here",
-      notFoundMessage: "It may be private, or its keeper may have deleted it.",
+      notFoundMessage: "It may be private or deleted.",
       hatched: "Hatched",
       unknown: "Not recorded",
       aboutAge: "About {{age}}",

@@ -5,7 +5,7 @@ export default {
     log: "Log weight",
     edit: "Edit weight",
     delete: "Delete weight",
-    drop: "Dropped {{percent}}",
+    dropFlag: "Weight drop",
     dropNotice:
       "Down {{percent}} since the previous weighing. Females lose weight when they lay; otherwise check feeding and ask a vet.",
     notWeighed: "Not weighed yet",

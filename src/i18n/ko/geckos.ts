@@ -41,6 +41,7 @@ export default {
       message: "메시지",
     },
     list: {
+      syncFailed: "목록을 업데이트하지 못했어요. 휴대폰에 저장된 내용이에요.",
       closeSearch: "검색 닫기",
       search: "이름, 개체 번호, 모프 검색",
       emptyTitle: "첫 게코를 추가해 보세요",

@@ -10,6 +10,7 @@ import { Text } from "@/components/ui/text";
 import { screenPadding, spacing } from "@/constants/theme";
 import { useCatalog } from "@/hooks/geckos/use-catalog";
 import type { DisplayedGecko } from "@/hooks/geckos/use-gecko";
+import { useTheme } from "@/hooks/use-theme";
 
 import { useAgeLabel } from "./use-age-label";
 
@@ -24,6 +25,7 @@ export function useHeroHeight(hasPhoto: boolean): number {
 
 export function GeckoHero({ gecko }: { gecko: DisplayedGecko }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { width } = useWindowDimensions();
   const { name, sex, status, photos } = gecko;
   const height = useHeroHeight(photos.length > 0);
@@ -40,7 +42,9 @@ export function GeckoHero({ gecko }: { gecko: DisplayedGecko }) {
             counterStyle={styles.counter}
           />
         ) : (
-          <Photo photo={null} style={{ height }} />
+          <View style={[styles.placeholder, { height, backgroundColor: colors.accentSurface }]}>
+            <Photo photo={null} style={styles.silhouette} />
+          </View>
         )}
         <PhotoFade />
       </View>
@@ -52,12 +56,17 @@ export function GeckoHero({ gecko }: { gecko: DisplayedGecko }) {
             </Text>
             <SexIcon sex={sex} size={22} />
           </View>
-          {status !== "active" && (
-            <Badge
-              tone={status === "forBreeding" ? "accent" : "neutral"}
-              label={t(`geckos.statuses.${status}`)}
-            />
-          )}
+          <View style={styles.badges}>
+            {gecko.visibility === "private" && (
+              <Badge tone="neutral" icon="lock" label={t("geckos.private")} />
+            )}
+            {status !== "active" && (
+              <Badge
+                tone={status === "forBreeding" ? "accent" : "neutral"}
+                label={t(`geckos.statuses.${status}`)}
+              />
+            )}
+          </View>
         </View>
         <Text variant="label" weight="regular" color="textSecondary">
           {morphLabel ? `${morphLabel} · ` : null}
@@ -68,9 +77,7 @@ export function GeckoHero({ gecko }: { gecko: DisplayedGecko }) {
           {gecko.hasVerifiedBloodline && (
             <Badge icon="verified" label={t("geckos.verifiedBloodline")} style={styles.badge} />
           )}
-          {gecko.visibility === "private" && (
-            <Badge tone="neutral" icon="lock" label={t("geckos.private")} style={styles.badge} />
-          )}
+
           <ModerationBadge state={gecko} style={styles.badge} />
         </View>
       </View>
@@ -79,6 +86,9 @@ export function GeckoHero({ gecko }: { gecko: DisplayedGecko }) {
 }
 
 const styles = StyleSheet.create({
+  placeholder: { justifyContent: "flex-end" },
+  // Leaves the top of the hero to the header buttons.
+  silhouette: { height: "70%" },
   counter: { top: "52%", right: screenPadding },
   titles: { marginTop: -TITLE_OVERLAP, paddingHorizontal: screenPadding },
   titleRow: {

@@ -16,7 +16,6 @@ import { calculateChartLayout, findNearestPointIndex } from "@/utils/weights/cha
 import type { GrowthPoint } from "@/utils/weights/growth";
 
 import { GrowthPlot } from "./growth-plot";
-import { useEntryLabel } from "./use-entry-label";
 
 const CHART_HEIGHT = 170;
 const PLOT_INSETS = { left: 8, right: 44, top: 10, bottom: 26 };
@@ -27,7 +26,7 @@ const ACCESSIBILITY_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 export function GrowthChart({ entries }: { entries: GrowthPoint[] }) {
   const { t } = useTranslation();
   const { formatDate, formatGrams } = useFormatters();
-  const getEntryLabel = useEntryLabel();
+
   const [width, setWidth] = useState(0);
   const [selectedDate, setSelectedDate] = useState<string>();
   const area = {
@@ -42,6 +41,11 @@ export function GrowthChart({ entries }: { entries: GrowthPoint[] }) {
   const selectedEntry = entries[selectedIndex];
   const spokenIndex = selectedEntry ? selectedIndex : entries.length - 1;
   const spokenEntry = entries[spokenIndex];
+
+  function getEntryLabel({ date, grams, change }: GrowthPoint) {
+    const dropFlag = change?.dropPercent && t("growth.dropFlag");
+    return [formatDate(date), formatGrams(grams), dropFlag].filter(Boolean).join(", ");
+  }
 
   function selectNearestPoint({ x }: { x: number }) {
     setSelectedDate(entries[findNearestPointIndex(layout.points, x)]?.date);

@@ -112,11 +112,9 @@ export function GrowthPlot({ layout, area, width, height, selectedIndex }: Growt
             stroke={colors.border}
           />
         ))}
-        <Path
-          d={`${curve}V${area.bottom}H${area.left}Z`}
-          fill={colors.accent}
-          opacity={points.length > 1 ? 0.12 : 0}
-        />
+        {points.length > 1 && (
+          <Path d={`${curve}V${area.bottom}H${area.left}Z`} fill={colors.accent} opacity={0.12} />
+        )}
         <Path
           d={curve}
           fill="none"

@@ -11,16 +11,19 @@ import { createStyles } from "@/hooks/use-theme";
 import type { OwnWeightEntry } from "@/state/collection/own-gecko";
 import type { GrowthPoint, WeightChange } from "@/utils/weights/growth";
 
-import { useEntryLabel } from "./use-entry-label";
-
-function ChangeLabel({ change: { changeGrams, dropPercent } }: { change: WeightChange }) {
-  const { formatSignedGrams, formatPercent } = useFormatters();
+function ChangeLabel({
+  change: { changeGrams, dropPercent },
+  text,
+}: {
+  change: WeightChange;
+  text: string;
+}) {
   if (dropPercent !== null) {
-    return <Badge tone="danger" icon="trendDown" label={formatPercent(-dropPercent / 100, 0)} />;
+    return <Badge tone="danger" icon="trendDown" label={text} />;
   }
   return (
     <Text variant="caption" color={changeGrams > 0 ? "accent" : "textSecondary"}>
-      {formatSignedGrams(changeGrams)}
+      {text}
     </Text>
   );
 }
@@ -36,10 +39,21 @@ type WeightRowProps = {
 export function WeightRow({ entry, canEdit, isFirst, isLast }: WeightRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatDate, formatGrams } = useFormatters();
-  const getEntryLabel = useEntryLabel();
+  const { formatDate, formatGrams, formatSignedGrams, formatPercent } = useFormatters();
+  const { change } = entry;
+  const changeText = change?.dropPercent
+    ? formatPercent(-change.dropPercent / 100, 0)
+    : change && formatSignedGrams(change.changeGrams);
   const isFailed = entry.syncStatus === "failed";
   const syncLabel = entry.syncStatus && t(isFailed ? "common.notSent" : "common.pending");
+  const spokenParts = [
+    formatDate(entry.date),
+    syncLabel,
+    entry.note,
+    changeText,
+    formatGrams(entry.grams),
+    change?.dropPercent && t("growth.dropFlag"),
+  ];
   const style = [styles.row, isFirst && styles.firstRow, isLast && styles.lastRow];
   const content = (
     <>
@@ -61,7 +75,7 @@ export function WeightRow({ entry, canEdit, isFirst, isLast }: WeightRowProps) {
         ) : null}
       </View>
       <View style={styles.inline}>
-        {entry.change && <ChangeLabel change={entry.change} />}
+        {change && changeText ? <ChangeLabel change={change} text={changeText} /> : null}
         <Text variant="numeric">{formatGrams(entry.grams)}</Text>
       </View>
     </>
@@ -77,7 +91,7 @@ export function WeightRow({ entry, canEdit, isFirst, isLast }: WeightRowProps) {
   return (
     <Pressable
       feedback="highlight"
-      aria-label={[getEntryLabel(entry), entry.note, syncLabel].filter(Boolean).join(", ")}
+      aria-label={spokenParts.filter(Boolean).join(", ")}
       accessibilityHint={t("growth.edit")}
       style={style}
       onPress={() => router.push(`/geckos/${entry.geckoId}/weight?entryId=${entry.id}`)}

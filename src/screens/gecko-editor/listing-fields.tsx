@@ -39,6 +39,7 @@ export function ListingFields({ form: { control } }: { form: GeckoForm }) {
             role="radio"
             label={t(`geckos.statuses.${value}`)}
             isSelected={value === status.field.value}
+            style={styles.status}
             onPress={() => selectStatus(value)}
           />
         ))}
@@ -55,5 +56,6 @@ export function ListingFields({ form: { control } }: { form: GeckoForm }) {
 }
 
 const styles = StyleSheet.create({
-  statuses: { gap: 6, padding: spacing.md },
+  statuses: { padding: spacing.md },
+  status: { flexGrow: 1, minWidth: "45%" },
 });

@@ -7,6 +7,7 @@ import { GECKO_CARD_ASPECT_RATIO, GeckoCard } from "@/components/geckos/gecko-ca
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { HeaderButton, HeaderButtons } from "@/components/ui/header-buttons";
+import { Notice } from "@/components/ui/notice";
 import { OfflineBar } from "@/components/ui/offline-bar";
 import { PagedList } from "@/components/ui/paged-list";
 import { ReadOnlyNotice } from "@/components/ui/read-only-notice";
@@ -15,7 +16,10 @@ import { Text } from "@/components/ui/text";
 import { radii, screenPadding, spacing } from "@/constants/theme";
 import { useFilteredCollection } from "@/hooks/geckos/use-filtered-collection";
 import { useIsReadOnly } from "@/hooks/session/use-is-read-only";
+import { useIsOnline } from "@/hooks/use-is-online";
+import { useTabListScroll } from "@/hooks/use-tab-list-scroll";
 import { useTheme } from "@/hooks/use-theme";
+import type { OwnGecko } from "@/state/collection/own-gecko";
 import { DEFAULT_COLLECTION_FILTER } from "@/utils/geckos/collection-filter";
 
 import { CollectionFilters } from "./collection-filters";
@@ -43,11 +47,13 @@ function GridSkeleton() {
 export function CollectionScreen() {
   const { t } = useTranslation();
   const isReadOnly = useIsReadOnly();
+  const isOnline = useIsOnline();
   const { isLargeText } = useTheme();
   const { width } = useWindowDimensions();
   const [filter, setFilter] = useState(DEFAULT_COLLECTION_FILTER);
   const [isSearching, setIsSearching] = useState(false);
   const { collection, searchResults, shownGeckos } = useFilteredCollection(filter);
+  const { listRef, scrollToTop } = useTabListScroll<OwnGecko>();
   const hasGeckos = collection.geckos.length > 0;
   const columnCount = isLargeText ? 1 : Math.max(2, Math.floor(width / MIN_CARD_WIDTH));
   const aspectRatio = isLargeText ? SINGLE_COLUMN_ASPECT_RATIO : GECKO_CARD_ASPECT_RATIO;
@@ -55,6 +61,7 @@ export function CollectionScreen() {
   function toggleSearch() {
     setFilter({ ...filter, query: "" });
     setIsSearching(!isSearching);
+    scrollToTop();
   }
 
   const renderHeaderButtons = () => (
@@ -104,6 +111,7 @@ export function CollectionScreen() {
   return (
     <>
       <PagedList
+        ref={listRef}
         query={collection}
         data={shownGeckos}
         numColumns={columnCount}
@@ -119,6 +127,16 @@ export function CollectionScreen() {
           <View style={styles.header}>
             <OfflineBar style={styles.offlineBar} />
             <ReadOnlyNotice style={styles.notice} />
+            {collection.hasSyncFailed && isOnline && (
+              <Notice tone="warning" message={t("geckos.list.syncFailed")} style={styles.notice}>
+                <Button
+                  variant="secondary"
+                  size="small"
+                  label={t("common.retry")}
+                  onPress={collection.retry}
+                />
+              </Notice>
+            )}
             {hasGeckos && (
               <CollectionFilters
                 filter={filter}

@@ -13,13 +13,12 @@ import { useGramsParser } from "@/hooks/weights/use-grams-parser";
 import { getWeightChange, type Weighing, type WeightChange } from "@/utils/weights/growth";
 
 function ChangeBadge({ change: { changeGrams, dropPercent } }: { change: WeightChange }) {
-  const { t } = useTranslation();
   const { formatSignedGrams, formatPercent } = useFormatters();
   const label = `${formatSignedGrams(changeGrams)} g`;
   if (dropPercent === null) {
     return <Badge tone={changeGrams > 0 ? "accent" : "neutral"} label={label} />;
   }
-  const drop = t("growth.drop", { percent: formatPercent(dropPercent / 100, 0) });
+  const drop = formatPercent(-dropPercent / 100, 0);
   return <Badge tone="danger" icon="trendDown" label={`${label} · ${drop}`} />;
 }
 
@@ -35,9 +34,12 @@ export function GramsField({ previous, error, ...props }: GramsFieldProps) {
 
   return (
     <Card style={error ? styles.invalid : null}>
-      <Text aria-hidden variant="overline" color="textSecondary">
-        {t("growth.form.grams")}
-      </Text>
+      <View aria-live="polite" style={styles.header}>
+        <Text aria-hidden variant="overline" color="textSecondary">
+          {t("growth.form.grams")}
+        </Text>
+        {change ? <ChangeBadge change={change} /> : null}
+      </View>
       <View style={styles.inputRow}>
         <TextInput
           aria-label={t("growth.form.grams")}
@@ -53,17 +55,15 @@ export function GramsField({ previous, error, ...props }: GramsFieldProps) {
           g
         </Text>
       </View>
-      <View aria-live="polite" style={styles.comparison}>
-        <Text variant="caption" color="textSecondary">
-          {previous
-            ? t("growth.form.previous", {
-                grams: formatGrams(previous.grams),
-                date: formatShortDate(previous.date),
-              })
-            : t("growth.form.first")}
-        </Text>
-        {change ? <ChangeBadge change={change} /> : null}
-      </View>
+
+      <Text variant="caption" color="textSecondary">
+        {previous
+          ? t("growth.form.previous", {
+              grams: formatGrams(previous.grams),
+              date: formatShortDate(previous.date),
+            })
+          : t("growth.form.first")}
+      </Text>
       <FieldError message={error} />
     </Card>
   );
@@ -73,7 +73,7 @@ const useStyles = createStyles(({ colors }) => ({
   invalid: { borderColor: colors.danger },
   inputRow: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   input: { flex: 1, minHeight: 52 },
-  comparison: {
+  header: {
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
