@@ -59,7 +59,7 @@ export function ReportScreen({ target, owner }: ReportScreenProps) {
       {report.isSuccess ? (
         <ReportSent owner={owner} onClose={closeScreen} />
       ) : (
-        <FormScreen>
+        <FormScreen stickyHeaderIndices={report.error ? [0] : undefined}>
           {report.error && (
             <Notice tone="danger" icon="error" message={getErrorMessage(report.error)} />
           )}

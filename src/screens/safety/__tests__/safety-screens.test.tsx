@@ -59,7 +59,7 @@ describe("the report sheet", () => {
 
     await pressButton("Send");
 
-    await screen.findByRole("alert");
+    await screen.findByText("That’s no longer available.");
     expect(screen.getByLabelText("Details (optional)")).toHaveDisplayValue("Every day");
   });
 });
