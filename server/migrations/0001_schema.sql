@@ -416,6 +416,7 @@ CREATE INDEX "saved_posts_user_index" ON "saved_posts" USING btree ("user_id","c
 CREATE INDEX "story_views_user_index" ON "story_views" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE INDEX "follows_followee_index" ON "follows" USING btree ("followee_id","created_at","follower_id");--> statement-breakpoint
+CREATE INDEX "users_restricted_index" ON "users" USING btree ("id") WHERE "users"."hidden" or "users"."status" = 'deleted';--> statement-breakpoint
 CREATE UNIQUE INDEX "users_handle_unique" ON "users" USING btree (lower("handle"));--> statement-breakpoint
 CREATE INDEX "users_search_index" ON "users" USING gin (text_bigrams("search_text"));--> statement-breakpoint
 CREATE INDEX "users_newest_index" ON "users" USING btree ("created_at","id") WHERE "users"."discoverable" and "users"."status" = 'active' and not "users"."hidden";--> statement-breakpoint

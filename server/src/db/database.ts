@@ -15,8 +15,9 @@ export function createPool(databaseUrl: string, poolSize: number, logger: Logger
     connectionString: databaseUrl,
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    // JIT compilation costs more than any query here takes to run.
-    options: "-c jit=off -c timezone=UTC",
+    // JIT compilation costs more than any query here takes to run. The default page cost assumes
+    // spinning disks, and makes the planner scan small tables once for every row of a page.
+    options: "-c jit=off -c random_page_cost=1.1 -c timezone=UTC",
   });
   // An "error" event without a listener ends the process, on idle and checked-out clients alike.
   const logConnectionError = (error: Error) => logger.warn({ error }, "Database connection lost");

@@ -45,6 +45,9 @@ export const users = pgTable(
     // Partial indexes repeat the conditions of `canDiscoverUser`.
     const isDiscoverable = sql`${table.discoverable} and ${table.status} = 'active' and not ${table.hidden}`;
     return [
+      index("users_restricted_index")
+        .on(table.id)
+        .where(sql`${table.hidden} or ${table.status} = 'deleted'`),
       uniqueIndex("users_handle_unique").on(sql`lower(${table.handle})`),
       index("users_search_index").using("gin", sql`text_bigrams(${table.searchText})`),
       index("users_newest_index").on(table.createdAt, table.id).where(isDiscoverable),

@@ -44,8 +44,7 @@ const isListed = and(
   sql`(${activities.actorId} is null or ${canSeeUser(viewer)})`,
   sql`(${activities.postId} is null or (select ${canSeePost(viewer, posts, authors)}
     from ${users} ${authors} where ${authors.id} = ${posts.authorId}))`,
-  sql`(${activities.commentId} is null or (select ${canSeeComment(viewer, comments, authors)}
-    from ${users} ${authors} where ${authors.id} = ${comments.authorId}))`,
+  sql`(${activities.commentId} is null or ${canSeeComment(viewer)})`,
   isGroupHead,
 );
 

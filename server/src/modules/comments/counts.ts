@@ -1,21 +1,17 @@
 import { sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import { comments } from "../../db/schema/comments.ts";
-import { users } from "../../db/schema/users.ts";
 import { selectSubquery } from "../../db/sql.ts";
 import type { SqlViewer } from "../visibility/viewer.ts";
 import { canSeeComment } from "../visibility/visibility.ts";
 
 const countedReplies = alias(comments, "counted_replies");
-const countedReplyAuthors = alias(users, "counted_reply_authors");
 const countedThreads = alias(comments, "counted_threads");
-const countedThreadAuthors = alias(users, "counted_thread_authors");
 
 export function countReplies(viewer: SqlViewer, parentId: SQLWrapper): SQL<number> {
   return selectSubquery(sql`select count(*)::int from ${comments} ${countedReplies}
-    join ${users} ${countedReplyAuthors} on ${countedReplyAuthors.id} = ${countedReplies.authorId}
     where ${countedReplies.parentId} = ${parentId}
-      and ${canSeeComment(viewer, countedReplies, countedReplyAuthors)}`);
+      and ${canSeeComment(viewer, countedReplies)}`);
 }
 
 /** Counts comments and replies. A reply is visible only while its top-level comment is. */
@@ -23,7 +19,6 @@ export function countComments(viewer: SqlViewer, postId: SQLWrapper): SQL<number
   return selectSubquery(sql`
     select coalesce(sum(1 + ${countReplies(viewer, countedThreads.id)}), 0)::int
     from ${comments} ${countedThreads}
-    join ${users} ${countedThreadAuthors} on ${countedThreadAuthors.id} = ${countedThreads.authorId}
     where ${countedThreads.postId} = ${postId} and ${countedThreads.parentId} is null
-      and ${canSeeComment(viewer, countedThreads, countedThreadAuthors)}`);
+      and ${canSeeComment(viewer, countedThreads)}`);
 }

@@ -18,7 +18,6 @@ import type { Comment } from "./schemas.ts";
 const viewer = VIEWER_PLACEHOLDERS;
 const postAuthors = alias(users, "post_authors");
 const parents = alias(comments, "parents");
-const parentAuthors = alias(users, "parent_authors");
 
 /** The start of a prepared query for comments, with their authors in `users`. */
 export function selectComments(executor: QueryExecutor) {
@@ -91,16 +90,14 @@ const getCommentReferenceQuery = definePreparedQuery((database) =>
       post: postReferenceFields,
     })
     .from(comments)
-    .innerJoin(users, eq(users.id, comments.authorId))
     .innerJoin(posts, eq(posts.id, comments.postId))
     .innerJoin(postAuthors, eq(postAuthors.id, posts.authorId))
     .innerJoin(parents, eq(parents.id, sql`coalesce(${comments.parentId}, ${comments.id})`))
-    .innerJoin(parentAuthors, eq(parentAuthors.id, parents.authorId))
     .where(
       and(
         isRequestedComment,
         canSeeComment(viewer),
-        canSeeComment(viewer, parents, parentAuthors),
+        canSeeComment(viewer, parents),
         canSeePost(viewer, posts, postAuthors),
       ),
     )

@@ -6,8 +6,9 @@ import type { Context } from "../../context.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
 import { posts } from "../../db/schema/posts.ts";
 import { storyViews } from "../../db/schema/stories.ts";
-import { follows, users } from "../../db/schema/users.ts";
+import { users } from "../../db/schema/users.ts";
 import { createNotFoundError } from "../../http/api-error.ts";
+import { selectOwnAndFolloweeIds } from "../follows/queries.ts";
 import { STORY_LIFETIME_HOURS } from "../posts/create-post.ts";
 import { selectPostFields, toPostAttachments } from "../posts/queries.ts";
 import { selectUserSummary, toUserSummary } from "../users/summary.ts";
@@ -44,9 +45,7 @@ const getStoriesQuery = definePreparedQuery((database) => {
       and(eq(storyViews.postId, posts.id), eq(storyViews.userId, viewer.viewerId)),
     )
     .where(
-      sql`${posts.authorId} = any(array(
-        select ${follows.followeeId} from ${follows} where ${follows.followerId} = ${viewer.viewerId}
-      ) || ${viewer.viewerId}::uuid)
+      sql`${posts.authorId} = any(${selectOwnAndFolloweeIds(viewer)})
       and ${isStory} and ${posts.createdAt} > ${sql.placeholder("createdAfter")}
       and ${canSeePost(viewer)}`,
     )

@@ -1,5 +1,4 @@
 import { and, eq, sql, type SQL, type SQLWrapper } from "drizzle-orm";
-import { alias } from "drizzle-orm/pg-core";
 import type { Context } from "../../context.ts";
 import type { Database, QueryExecutor } from "../../db/database.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
@@ -11,17 +10,14 @@ import { createNotFoundError } from "../../http/api-error.ts";
 import { selectPhoto } from "../media/queries.ts";
 import { toOptionalPhoto } from "../media/signed-urls.ts";
 import { VIEWER_PLACEHOLDERS, type Viewer } from "../visibility/viewer.ts";
-import { canSeePost, canSeeUser, isPublicGecko } from "../visibility/visibility.ts";
+import { canSeePost, canSeeUser, canSeeUserId, isPublicGecko } from "../visibility/visibility.ts";
 import { hasHandle } from "./handles.ts";
 import type { Profile } from "./schemas.ts";
 import { selectKeeperFields, toKeeper } from "./summary.ts";
 
-const otherUsers = alias(users, "other_users");
-
 function countFollows(ownColumn: SQLWrapper, otherColumn: SQLWrapper): SQL<number> {
   return selectSubquery(sql`select count(*)::int from ${follows}
-    join ${users} ${otherUsers} on ${otherUsers.id} = ${otherColumn}
-    where ${ownColumn} = ${users.id} and ${canSeeUser(VIEWER_PLACEHOLDERS, otherUsers)}`);
+    where ${ownColumn} = ${users.id} and ${canSeeUserId(VIEWER_PLACEHOLDERS, otherColumn)}`);
 }
 
 function selectProfile(database: Database, isRequestedUser: SQL) {

@@ -3,7 +3,7 @@ import type { QueryExecutor } from "../../db/database.ts";
 import { blocks } from "../../db/schema/users.ts";
 import type { SqlViewer } from "./viewer.ts";
 
-function selectBlockedUserIds(userId: SqlViewer["viewerId"]): SQL {
+export function selectBlockedUserIds(userId: SqlViewer["viewerId"]): SQL {
   return sql`
     select ${blocks.blockedId} as id from ${blocks} where ${blocks.blockerId} = ${userId}
     union all

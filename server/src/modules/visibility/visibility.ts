@@ -1,21 +1,21 @@
 /**
  * Who can see what, as SQL conditions. Every query that returns another user's data uses them.
  *
- * Each takes the tables that the query has in scope, or aliases of them. A record's condition needs
- * its author or owner joined.
+ * Each takes the tables that the query has in scope, or aliases of them. A post's or a gecko's condition
+ * needs its author or owner joined.
  */
 import { sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import { comments } from "../../db/schema/comments.ts";
 import { geckos } from "../../db/schema/geckos.ts";
 import { posts } from "../../db/schema/posts.ts";
 import { users } from "../../db/schema/users.ts";
-import { isNotBlocked } from "./blocks.ts";
+import { isNotBlocked, selectBlockedUserIds } from "./blocks.ts";
 import type { SqlViewer } from "./viewer.ts";
 
 type Columns<Name extends string> = Record<Name, SQLWrapper>;
 type UserColumns = Columns<"id" | "status" | "hidden" | "discoverable" | "termsAcceptedAt">;
 type PostColumns = Columns<"hidden" | "deletedAt" | "expiresAt">;
-type CommentColumns = Columns<"hidden" | "deletedAt">;
+type CommentColumns = Columns<"authorId" | "hidden" | "deletedAt">;
 type GeckoColumns = Columns<"visibility" | "hidden" | "deletedAt" | "isExternal">;
 
 /** A hidden record stays visible to its author and to moderators. */
@@ -28,6 +28,17 @@ export function canSeeUser(viewer: SqlViewer, user: UserColumns = users): SQL {
     and (${user.termsAcceptedAt} is not null or ${user.id} = ${viewer.viewerId})
     and ${isNotHiddenFrom(viewer, user.hidden, user.id)}
     and ${isNotBlocked(viewer, user.id)})`;
+}
+
+/**
+ * `canSeeUser` for the author of a like, comment or follow, without joining `users`: the few ids
+ * that fail it are collected once a statement. For counts, where that join would be most of the cost.
+ */
+export function canSeeUserId(viewer: SqlViewer, userId: SQLWrapper): SQL {
+  return sql`(${userId} not in (${selectBlockedUserIds(viewer.viewerId)} union all
+    select ${users.id} from ${users}
+    where (${users.hidden} or ${users.status} = 'deleted')
+      and (${users.status} = 'deleted' or not ${isNotHiddenFrom(viewer, users.hidden, users.id)})))`;
 }
 
 /** For nearby and worldwide posts, search, the map and other keepers' pairing suggestions. */
@@ -49,14 +60,10 @@ export function canSeePost(
 }
 
 /** The comment's post must pass `canSeePost` too. */
-export function canSeeComment(
-  viewer: SqlViewer,
-  comment: CommentColumns = comments,
-  author: UserColumns = users,
-): SQL {
+export function canSeeComment(viewer: SqlViewer, comment: CommentColumns = comments): SQL {
   return sql`(${comment.deletedAt} is null
-    and ${isNotHiddenFrom(viewer, comment.hidden, author.id)}
-    and ${canSeeUser(viewer, author)})`;
+    and ${isNotHiddenFrom(viewer, comment.hidden, comment.authorId)}
+    and ${canSeeUserId(viewer, comment.authorId)})`;
 }
 
 /** A gecko in someone's collection: neither deleted nor an external ancestor. */
