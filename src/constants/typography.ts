@@ -11,8 +11,8 @@ export const latinFontFamilies: FontFamilies = {
 /** Solway has no Hangul glyphs. */
 export const koreanFontFamilies: FontFamilies = {
   ...latinFontFamilies,
-  largeTitle: "GowunBatang_700Bold",
-  title: "GowunBatang_700Bold",
+  largeTitle: "NotoSerifKR_900Black",
+  title: "NotoSerifKR_900Black",
 };
 
 export const fontWeights = { regular: "400", medium: "500", semibold: "600" } as const;

@@ -9,7 +9,7 @@ export function useAppFonts(): boolean {
     Solway_700Bold,
     Solway_800ExtraBold,
     SpaceMono_700Bold,
-    GowunBatang_700Bold: require("@/assets/fonts/GowunBatang-Bold-subset.ttf"),
+    NotoSerifKR_900Black: require("@/assets/fonts/NotoSerifKR-Black-subset.ttf"),
   });
   return isLoaded || error !== null;
 }

@@ -14,10 +14,10 @@ export default {
     picker: {
       search: "이름 또는 아이디",
       following: "팔로잉",
-      emptyTitle: "집사 찾기",
+      emptyTitle: "사육자 찾기",
       emptyMessage: "이름으로 검색하거나 정확한 아이디를 입력하세요.",
-      noMatchesTitle: "집사를 찾지 못했어요",
-      noMatchesMessage: "검색을 허용하지 않은 집사는 정확한 아이디로만 찾을 수 있어요.",
+      noMatchesTitle: "사육자를 찾지 못했어요",
+      noMatchesMessage: "검색을 허용하지 않은 사육자는 정확한 아이디로만 찾을 수 있어요.",
     },
     chat: {
       placeholder: "메시지",
@@ -31,7 +31,7 @@ export default {
       emptyTitle: "{{name}} 님에게 인사해 보세요",
       emptyMessage: "신고하지 않는 한 메시지는 두 사람에게만 보여요.",
       unavailableTitle: "대화를 볼 수 없어요",
-      unavailableMessage: "이 집사에게는 메시지를 보낼 수 없어요.",
+      unavailableMessage: "이 사육자에게는 메시지를 보낼 수 없어요.",
       discardTitle: "이 메시지를 버릴까요?",
       discardMessage: "아직 보내지 않은 메시지예요. 내용과 사진이 사라져요.",
     },
@@ -53,6 +53,6 @@ export default {
   errors: {
     cannot_message_self: "나에게는 메시지를 보낼 수 없어요.",
     message_empty: "내용을 입력하거나 사진을 추가해 주세요.",
-    recipient_not_found: "이 집사에게는 메시지를 보낼 수 없어요.",
+    recipient_not_found: "이 사육자에게는 메시지를 보낼 수 없어요.",
   },
 } as const;

@@ -39,7 +39,7 @@ describe("display preferences", () => {
 
     await renderWithProviders(<Text variant="title">메시지</Text>);
 
-    expect(screen.getByText("메시지")).toHaveStyle({ fontFamily: "GowunBatang_700Bold" });
+    expect(screen.getByText("메시지")).toHaveStyle({ fontFamily: "NotoSerifKR_900Black" });
   });
 });
 
