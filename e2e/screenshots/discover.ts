@@ -8,7 +8,7 @@ function openSegment(page: Page, name: string) {
 }
 
 function getGeckoCards(page: Page) {
-  return page.getByRole("button", { name: /, (Male|Female|Unsexed), / });
+  return page.getByRole("button", { name: /, (Male|Female|Unsexed)/ });
 }
 
 async function scrollList(page: Page, distance: number) {
@@ -27,7 +27,7 @@ test("browsing and searching", async ({ openApp, capture }) => {
 
   await page.getByRole("searchbox").fill("female lilly");
   await expect(page.getByRole("button", { name: "Remove Female" })).toBeVisible();
-  await expect(getGeckoCards(page).first()).toHaveAccessibleName(/Female.*Lilly/);
+  await expect(getGeckoCards(page).first()).toHaveAccessibleName(/Lilly.*Female/);
   await capture(page, "geckos");
 
   await page.getByRole("button", { name: /^Filters/ }).click();

@@ -3,7 +3,7 @@ import { expect, test } from "../support/screenshot-test";
 
 test("a breeder's profile", async ({ openApp, capture }) => {
   const page = await openApp(await signIn("nordgeck"), "/keepers/@fernhouse");
-  await expect(page.getByRole("button", { name: /, Female, / }).first()).toBeVisible();
+  await expect(page.getByRole("button", { name: /, Female/ }).first()).toBeVisible();
   await capture(page, "profile");
 
   await page.getByRole("radio", { name: "Posts" }).click();

@@ -373,7 +373,7 @@ CREATE INDEX "geckos_sire_index" ON "geckos" USING btree ("sire_id");--> stateme
 CREATE INDEX "geckos_dam_index" ON "geckos" USING btree ("dam_id");--> statement-breakpoint
 CREATE INDEX "geckos_search_index" ON "geckos" USING gin (text_bigrams("search_text"));--> statement-breakpoint
 CREATE INDEX "geckos_traits_index" ON "geckos" USING gin (array_append("traits", "morph"));--> statement-breakpoint
-CREATE INDEX "geckos_listed_traits_index" ON "geckos" USING gin (array_append("traits", "morph")) WHERE "geckos"."listed_at" is not null;--> statement-breakpoint
+CREATE INDEX "geckos_breeding_traits_index" ON "geckos" USING gin (array_append("traits", "morph")) WHERE "geckos"."status" = 'forBreeding';--> statement-breakpoint
 CREATE INDEX "geckos_newest_index" ON "geckos" USING btree ("created_at","id") WHERE "geckos"."visibility" = 'public';--> statement-breakpoint
 CREATE INDEX "geckos_listed_index" ON "geckos" USING btree ("listed_at") WHERE "geckos"."listed_at" is not null;--> statement-breakpoint
 CREATE INDEX "imports_owner_index" ON "imports" USING btree ("owner_id");--> statement-breakpoint

@@ -39,7 +39,6 @@ export function KeeperRow({ keeper, subtitle, detail, trailing, onPress }: Keepe
   return (
     <View style={styles.row}>
       <Pressable
-        aria-label={[keeper.displayName, subtitleText, detail].filter(Boolean).join(", ")}
         accessibilityHint={onPress ? undefined : t("keepers.openProfile")}
         style={styles.identity}
         onPress={onPress ?? (() => router.push(`/keepers/${keeper.id}`))}

@@ -25,8 +25,10 @@ export function useDiscoverLabels() {
         return t(`geckos.sexes.${filter.value}`);
       case "distanceKm":
         return t("discover.filters.withinDistance", { distance: formatNumber(filter.value) });
-      default:
-        return t(`discover.filters.${filter.key}`);
+      case "forBreeding":
+        return t("geckos.statuses.forBreeding");
+      case "verified":
+        return t("geckos.verifiedBloodline");
     }
   }
 

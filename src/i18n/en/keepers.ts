@@ -9,7 +9,7 @@ export default {
     openProfile: "Opens their profile",
     geckoCount_one: "{{count}} gecko",
     geckoCount_other: "{{count}} geckos",
-    distance: "~{{distance}} km",
+    distance: "~{{distance}}\u00a0km",
     suggestionsTitle: "Keepers to follow",
     profile: {
       editProfile: "Edit profile",

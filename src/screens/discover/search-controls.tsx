@@ -7,6 +7,7 @@ import { SearchField } from "@/components/ui/search-field";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { screenPadding, shadows, spacing } from "@/constants/theme";
 import type { DiscoverState } from "@/hooks/discover/use-discover-state";
+import { useTheme } from "@/hooks/use-theme";
 
 const SEGMENTS = ["geckos", "keepers", "posts", "map"] as const;
 
@@ -19,17 +20,18 @@ type SearchControlsProps = {
 
 export function SearchControls({ discover, isFloating, onOpenFilters }: SearchControlsProps) {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
+  const searchLabel = t(
+    discover.segment === "posts" ? "discover.postSearchPlaceholder" : "discover.searchPlaceholder",
+  );
   const filterCount = discover.activeFilters.length;
 
   return (
     <View style={styles.controls}>
       <View style={styles.searchRow}>
         <SearchField
-          placeholder={t(
-            discover.segment === "posts"
-              ? "discover.postSearchPlaceholder"
-              : "discover.searchPlaceholder",
-          )}
+          aria-label={searchLabel}
+          placeholder={isLargeText ? t("common.search") : searchLabel}
           value={discover.query}
           isFloating={isFloating}
           style={styles.searchField}
@@ -47,7 +49,7 @@ export function SearchControls({ discover, isFloating, onOpenFilters }: SearchCo
             }
             onPress={onOpenFilters}
           />
-          <CountBadge count={filterCount} style={styles.filterCount} />
+          {!isLargeText && <CountBadge count={filterCount} style={styles.filterCount} />}
         </View>
       </View>
       <SegmentedControl

@@ -14,7 +14,10 @@ const KEYWORD_FILTERS: [RegExp, DiscoverFilters][] = [
   [createPhrasePattern("females?|0\\.1(?:\\.0)?|♀|암컷|メス"), { sex: "female" }],
   [createPhrasePattern("males?|1\\.0(?:\\.0)?|♂|수컷|オス"), { sex: "male" }],
   [createPhrasePattern("unsexed|0\\.0\\.1|미구분"), { sex: "unsexed" }],
-  [createPhrasePattern("(?:listed |available )?for breeding|브리딩용?"), { forBreeding: true }],
+  [
+    createPhrasePattern("(?:listed |available )?for breeding|브리딩(?:용| ?가능)?"),
+    { forBreeding: true },
+  ],
   [createPhrasePattern("near me|nearby|내 ?주변|근처"), { distanceKm: NEAR_ME_DISTANCE_KM }],
 ];
 const DISTANCE_PATTERN = createPhrasePattern("(?:within )?(\\d+) ?(km|miles?|mi)(?: ?이내)?");

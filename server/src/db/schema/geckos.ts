@@ -71,9 +71,9 @@ export const geckos = pgTable(
     // Not partial: the planner keeps statistics only for the expressions of full indexes.
     index("geckos_search_index").using("gin", sql`text_bigrams(${table.searchText})`),
     index("geckos_traits_index").using("gin", sql`array_append(${table.traits}, ${table.morph})`),
-    index("geckos_listed_traits_index")
+    index("geckos_breeding_traits_index")
       .using("gin", sql`array_append(${table.traits}, ${table.morph})`)
-      .where(sql`${table.listedAt} is not null`),
+      .where(sql`${table.status} = 'forBreeding'`),
     index("geckos_newest_index")
       .on(table.createdAt, table.id)
       .where(sql`${table.visibility} = 'public'`),

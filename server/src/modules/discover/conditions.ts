@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, or, sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import { and, eq, or, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import { geckos } from "../../db/schema/geckos.ts";
 import { users } from "../../db/schema/users.ts";
 import { normalizeSearchText } from "../../text/search-text.ts";
@@ -51,7 +51,7 @@ export function matchesGeckoFilters(filters: SearchFilters): SQL | undefined {
   return and(
     hasTraits(traitValues.flatMap(getTraitGroups)),
     filters.sex ? eq(geckos.sex, filters.sex) : undefined,
-    filters.forBreeding ? isNotNull(geckos.listedAt) : undefined,
+    filters.forBreeding ? eq(geckos.status, "forBreeding") : undefined,
     filters.verified ? sql`${geckos.hasVerifiedBloodline}` : undefined,
   );
 }

@@ -6,18 +6,19 @@
  */
 import { sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import type { PgTable } from "drizzle-orm/pg-core";
-import type { Database } from "../../db/database.ts";
+import { getFirstRow, type Database } from "../../db/database.ts";
 import { users } from "../../db/schema/users.ts";
 import { isOlderThan } from "../../http/pagination.ts";
 import type { Viewer } from "../visibility/viewer.ts";
 import { canDiscoverUser } from "../visibility/visibility.ts";
 import type { AccessMethod } from "./conditions.ts";
-import { selectDistance } from "./location-conditions.ts";
+import { matchesLocation, selectDistance } from "./location-conditions.ts";
 import type { SearchPosition, SortedSearch } from "./request-schemas.ts";
 import type { ResultCount } from "./response-schemas.ts";
 
 const NEWEST_WINDOW_SIZE = 3000;
 const NEAREST_WINDOW_SIZE = 600;
+const SMALL_LOCATION_USER_COUNT = 3000;
 const MAX_RESULT_COUNT = 1000;
 
 export interface SearchSource {
@@ -66,9 +67,11 @@ function orderByNearest(
 ): Ordering {
   const { cursor } = page;
   const distance = selectDistance(page);
+  const isInCountry = matchesLocation({ country: page.country }) ?? sql`true`;
   // WITH TIES, because a tie-breaker in this ORDER BY would disable the distance index.
   const window = sql`(select * from ${users}
-    where ${canDiscoverUser(viewer)} and ${distance} >= ${cursor?.sortValue ?? 0}
+    where ${canDiscoverUser(viewer)} and ${isInCountry}
+      and ${distance} >= ${cursor?.sortValue ?? 0}
     order by ${distance} fetch first (${NEAREST_WINDOW_SIZE}::int) rows with ties) ${users}`;
   return {
     sortValue: distance,
@@ -103,6 +106,30 @@ function isResult(
     : condition;
 }
 
+/** Counts the rows of `fromClause`, and stops at `maxCount`. */
+async function countRows(database: Database, fromClause: SQL, maxCount: number): Promise<number> {
+  const { rows } = await database.execute<{ count: number }>(
+    sql`select count(*)::int as count from (select ${fromClause} limit ${maxCount}) counted`,
+  );
+  return getFirstRow(rows).count;
+}
+
+/**
+ * Text is tested row by row when the location holds few users. Given the text index, the planner
+ * would search all of it again for each of them.
+ */
+async function chooseAccessMethod(
+  database: Database,
+  viewer: Viewer,
+  search: SortedSearch,
+): Promise<AccessMethod> {
+  const isInLocation = matchesLocation(search);
+  if (search.query === "" || !isInLocation) return "index";
+  const fromClause = sql`from ${users} where ${canDiscoverUser(viewer)} and ${isInLocation}`;
+  const userCount = await countRows(database, fromClause, SMALL_LOCATION_USER_COUNT);
+  return userCount < SMALL_LOCATION_USER_COUNT ? "scan" : "index";
+}
+
 /** Finds only ids, so that the statements stay cheap to plan for each combination of filters. */
 export async function findPositions(
   database: Database,
@@ -123,9 +150,10 @@ export async function findPositions(
   );
   if (windowRows.length === page.limit) return windowRows;
 
+  const method = await chooseAccessMethod(database, viewer, page);
   const direction = isNearest ? sql`asc` : sql`desc`;
   const { rows } = await database.execute<SearchPosition>(sql`
-    with matches as materialized (${selectMatches(getAllTables(source), "index")})
+    with matches as materialized (${selectMatches(getAllTables(source), method)})
     select * from matches order by "sortValue" ${direction}, id ${direction} limit ${page.limit}`);
   return rows;
 }
@@ -136,11 +164,8 @@ export async function countResults(
   source: SearchSource,
   search: SortedSearch,
 ): Promise<ResultCount> {
-  const { rows } = await database.execute<{ count: number }>(sql`
-    select count(*)::int as count from (
-      select from ${getAllTables(source)} where ${isResult(source, viewer, search, "index")}
-      limit ${MAX_RESULT_COUNT + 1}
-    ) results`);
-  const count = rows[0]?.count ?? 0;
+  const method = await chooseAccessMethod(database, viewer, search);
+  const fromClause = sql`from ${getAllTables(source)} where ${isResult(source, viewer, search, method)}`;
+  const count = await countRows(database, fromClause, MAX_RESULT_COUNT + 1);
   return { count: Math.min(count, MAX_RESULT_COUNT), isCapped: count > MAX_RESULT_COUNT };
 }

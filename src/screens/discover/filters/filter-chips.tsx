@@ -32,7 +32,7 @@ export function FilterChips({ discover, onOpen }: FilterChipsProps) {
       ))}
       {hasGeckoFilters && !search.forBreeding && (
         <Chip
-          label={t("discover.filters.forBreeding")}
+          label={t("geckos.statuses.forBreeding")}
           onPress={() => changeFilters({ ...filters, forBreeding: true })}
         />
       )}

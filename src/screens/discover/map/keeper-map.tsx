@@ -19,6 +19,7 @@ import { ClusterSheet } from "./cluster-sheet";
 import { MapNotice } from "./map-notice";
 
 const SHEET_HEIGHT_FRACTION = 0.3;
+const LARGE_TEXT_SHEET_HEIGHT_FRACTION = 0.45;
 
 type KeeperMapProps = {
   discover: DiscoverState;
@@ -29,13 +30,14 @@ type KeeperMapProps = {
 
 export function KeeperMap({ discover, topInset, onChooseCountry }: KeeperMapProps) {
   const { t } = useTranslation();
-  const { colorScheme } = useTheme();
+  const { colorScheme, isLargeText } = useTheme();
   const { formatNumber } = useFormatters();
   const { bottom } = useSafeAreaInsets();
   const { View: MapView } = usePlatformServices().map;
   const { mapRef, ...map } = useMapClusters(discover.search);
   const { selection } = map;
-  const sheetHeight = Math.round(useWindowDimensions().height * SHEET_HEIGHT_FRACTION) + bottom;
+  const sheetFraction = isLargeText ? LARGE_TEXT_SHEET_HEIGHT_FRACTION : SHEET_HEIGHT_FRACTION;
+  const sheetHeight = Math.round(useWindowDimensions().height * sheetFraction) + bottom;
   const bottomInset = selection ? sheetHeight : bottom;
 
   function createMarker(cluster: MapCluster): MapMarker {
