@@ -37,3 +37,17 @@ jest.mock("@gorhom/bottom-sheet", () => ({
   ...require("@gorhom/bottom-sheet/mock"),
   useBottomSheetScrollableCreator: () => require("react-native").ScrollView,
 }));
+
+// jest-expo lacks this package's Android modules, so it cannot be mocked automatically.
+jest.mock("expo-notifications", () => ({
+  AndroidImportance: { HIGH: 6 },
+  SchedulableTriggerInputTypes: { WEEKLY: "weekly" },
+  addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
+  cancelScheduledNotificationAsync: jest.fn(async () => undefined),
+  clearLastNotificationResponse: jest.fn(),
+  getLastNotificationResponse: jest.fn(() => null),
+  getPermissionsAsync: async () => ({ status: "undetermined", granted: false, canAskAgain: true }),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));

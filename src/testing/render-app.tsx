@@ -28,12 +28,5 @@ export async function renderApp(initialUrl = "/", options: RenderAppOptions = {}
   );
   const result = await renderRouter("src/app", { initialUrl, wrapper });
   await waitFor(() => expect(result.getRouterState()?.routes[0]?.state).toBeDefined());
-  return {
-    ...result,
-    user,
-    services,
-    get socket() {
-      return getFakeSocket();
-    },
-  };
+  return { ...result, user, services, socket: user && getFakeSocket() };
 }

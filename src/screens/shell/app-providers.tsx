@@ -62,10 +62,8 @@ export function AppProviders({ children }: { children: ReactNode }) {
     <GestureHandlerRootView>
       <KeyboardProvider>
         <SessionStoreContext value={sessionStore}>
-          <DesignSystemProvider>
-            <AppFrame>
-              <SessionScope>{children}</SessionScope>
-            </AppFrame>
+          <DesignSystemProvider Frame={AppFrame}>
+            <SessionScope>{children}</SessionScope>
           </DesignSystemProvider>
         </SessionStoreContext>
       </KeyboardProvider>
