@@ -1,12 +1,11 @@
 export default {
   stories: {
-    title: "Stories",
     yourStory: "Your story",
     add: "Add to your story",
     sending: "Sending…",
     unseenLabel: "Story by {{handle}}, new",
     seenLabel: "Story by {{handle}}, seen",
-    openProfile: "Open {{handle}}’s profile",
+    openProfile: "Opens {{handle}}’s profile",
     pause: "Pause",
     play: "Play",
     photoError: "Couldn’t load this photo.",

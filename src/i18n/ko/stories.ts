@@ -1,6 +1,5 @@
 export default {
   stories: {
-    title: "스토리",
     yourStory: "내 스토리",
     add: "내 스토리에 추가",
     sending: "보내는 중…",

@@ -60,7 +60,7 @@ export function StoryHeader({
   return (
     <View style={styles.row}>
       <Pressable
-        aria-label={t("stories.openProfile", { handle: author.handle })}
+        accessibilityHint={t("stories.openProfile", { handle: author.handle })}
         onPress={() => router.replace(`/keepers/${author.id}`)}
         style={styles.author}
       >
