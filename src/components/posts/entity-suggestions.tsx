@@ -1,28 +1,41 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { View, type StyleProp, type ViewStyle } from "react-native";
 
 import type { Schemas } from "@/api/types";
 import { Avatar } from "@/components/ui/avatar";
 import { Chip, ChipScroller } from "@/components/ui/chip";
 import { useHashtagSuggestions } from "@/hooks/composer/use-hashtag-suggestions";
 import { useKeeperSearch } from "@/hooks/keepers/use-keeper-search";
-import { screenPadding } from "@/constants/theme";
 import type { PartialEntity } from "@/utils/rich-text";
 
 const MAX_SUGGESTION_COUNT = 10;
 
-type SuggestionsProps = { query: string; onSelect: (value: string) => void };
-type Participants = { participants?: readonly Schemas["UserSummary"][] };
+type SuggestionsProps = {
+  entity: PartialEntity;
+  /** Users to offer before the search results. */
+  participants?: readonly Schemas["UserSummary"][];
+  style?: StyleProp<ViewStyle>;
+  onSelect: (value: string) => void;
+};
 
-function SuggestionRow({ children }: { children: ReactNode[] }) {
-  return children.length > 0 && <ChipScroller style={styles.row}>{children}</ChipScroller>;
+function SuggestionRow({
+  style,
+  children,
+}: Pick<SuggestionsProps, "style"> & { children: ReactNode[] }) {
+  if (children.length === 0) return null;
+  return (
+    <View style={style}>
+      <ChipScroller>{children}</ChipScroller>
+    </View>
+  );
 }
 
 function MentionSuggestions({
-  query,
-  onSelect,
+  entity: { query },
   participants = [],
-}: SuggestionsProps & Participants) {
+  style,
+  onSelect,
+}: SuggestionsProps) {
   const { keepers } = useKeeperSearch(query);
   const matchingParticipants = participants.filter(({ handle }) =>
     handle.toLowerCase().startsWith(query.toLowerCase()),
@@ -30,7 +43,7 @@ function MentionSuggestions({
   const usersById = new Map([...matchingParticipants, ...keepers].map((user) => [user.id, user]));
 
   return (
-    <SuggestionRow>
+    <SuggestionRow style={style}>
       {[...usersById.values()].slice(0, MAX_SUGGESTION_COUNT).map((user) => (
         <Chip
           key={user.id}
@@ -44,9 +57,9 @@ function MentionSuggestions({
   );
 }
 
-function HashtagSuggestions({ query, onSelect }: SuggestionsProps) {
+function HashtagSuggestions({ entity: { query }, style, onSelect }: SuggestionsProps) {
   return (
-    <SuggestionRow>
+    <SuggestionRow style={style}>
       {useHashtagSuggestions(query).map(({ tag }) => (
         <Chip key={tag} label={`#${tag}`} onPress={() => onSelect(tag)} />
       ))}
@@ -54,19 +67,12 @@ function HashtagSuggestions({ query, onSelect }: SuggestionsProps) {
   );
 }
 
-type EntitySuggestionsProps = Participants & {
-  entity: PartialEntity | undefined;
-  onSelect: (value: string) => void;
-};
-
-/** One line of completions for the mention or hashtag being typed. `participants` come first. */
-export function EntitySuggestions({ entity, participants, onSelect }: EntitySuggestionsProps) {
+/** One line of completions for the mention or hashtag being typed, or nothing. */
+export function EntitySuggestions({
+  entity,
+  ...props
+}: Omit<SuggestionsProps, "entity"> & { entity?: PartialEntity }) {
   if (!entity) return null;
-  return entity.type === "mention" ? (
-    <MentionSuggestions query={entity.query} participants={participants} onSelect={onSelect} />
-  ) : (
-    <HashtagSuggestions query={entity.query} onSelect={onSelect} />
-  );
+  const Suggestions = entity.type === "mention" ? MentionSuggestions : HashtagSuggestions;
+  return <Suggestions entity={entity} {...props} />;
 }
-
-const styles = StyleSheet.create({ row: { marginHorizontal: 4 - screenPadding } });

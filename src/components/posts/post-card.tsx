@@ -9,7 +9,7 @@ import { Card } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { radii, spacing } from "@/constants/theme";
-import { useFormatters } from "@/hooks/use-formatters";
+import { useRelativeTime } from "@/hooks/use-relative-time";
 
 import { PostActionBar } from "./post-action-bar";
 import { PostAuthor } from "./post-author";
@@ -23,7 +23,7 @@ type PostCardProps = { post: Schemas["Post"] & { isNearby?: boolean } };
 /** A list row with its own outer margins. It renders again only when its `post` object changes. */
 export const PostCard = memo(function PostCard({ post }: PostCardProps) {
   const { t } = useTranslation();
-  const { formatRelativeTime } = useFormatters();
+  const time = useRelativeTime(post.createdAt);
   // Undefined until the first opening, so that rows in a long list mount no menu.
   const [isMenuOpen, setIsMenuOpen] = useState<boolean>();
   const hasCaption = post.text !== "" || post.geckos.length > 0 || post.hidden;
@@ -34,7 +34,7 @@ export const PostCard = memo(function PostCard({ post }: PostCardProps) {
         author={post.author}
         details={[
           post.isNearby && !post.author.isFollowing && t("posts.nearby"),
-          formatRelativeTime(post.createdAt),
+          time,
           post.editedAt && t("posts.edited"),
         ]}
         trailing={
@@ -48,7 +48,10 @@ export const PostCard = memo(function PostCard({ post }: PostCardProps) {
       />
       <PostPhotos post={post} />
       <View style={postCardStyles.actions}>
-        <PostActionBar post={post} onComment={() => router.push(`/posts/${post.id}`)} />
+        <PostActionBar
+          post={post}
+          onComment={() => router.push(`/posts/${post.id}?section=comments`)}
+        />
       </View>
       {hasCaption && (
         <View style={postCardStyles.caption}>

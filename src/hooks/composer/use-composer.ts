@@ -86,8 +86,9 @@ export function useComposer(params: ComposerParams) {
       return false;
     }
     // A gecko can leave the collection while a draft tags it.
+    const isCollectionKnown = !collection.isPending && !collection.error;
     const geckoIds = content.geckoIds.filter(
-      (geckoId) => collection.isPending || collection.geckos.some(({ id }) => id === geckoId),
+      (geckoId) => !isCollectionKnown || collection.geckos.some(({ id }) => id === geckoId),
     );
     enqueue({
       type: "createPost",

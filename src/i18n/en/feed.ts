@@ -72,7 +72,7 @@ export default {
     storyNote: "Each photo shows for 5 seconds. Your story disappears after 24 hours.",
     offlineNote: "You’re offline. Share now, and it sends when you’re back.",
     description: {
-      addLabel: "Describe photo {{position}}",
+      addLabel: "Add a description to photo {{position}}",
       editLabel: "Edit the description of photo {{position}}",
       title: "Describe this photo",
       label: "Description",

@@ -9,7 +9,6 @@ import { HeaderAction } from "@/components/ui/header-buttons";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Notice } from "@/components/ui/notice";
 import { ReadOnlyNotice } from "@/components/ui/read-only-notice";
-import { FormScreen } from "@/components/ui/screen";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { Text } from "@/components/ui/text";
 import { spacing } from "@/constants/theme";
@@ -19,7 +18,7 @@ import { useIsReadOnly } from "@/hooks/session/use-is-read-only";
 import { useErrorMessage } from "@/hooks/use-error-message";
 import { useIsOnline } from "@/hooks/use-is-online";
 
-import { CaptionField } from "./caption-field";
+import { CaptionForm } from "./caption-form";
 import { ComposerPhotos } from "./composer-photos";
 
 const KINDS = ["post", "story"] as const;
@@ -57,39 +56,44 @@ export function ComposerScreen(params: ComposerParams) {
 
   return (
     <>
-      <FormScreen contentContainerStyle={styles.form}>
-        <ReadOnlyNotice />
-        {rejectionReason && (
-          <Notice
-            tone="danger"
-            title={t("common.notSent")}
-            message={getErrorMessage(rejectionReason)}
-          />
-        )}
-        {!isOnline && <Notice tone="warning" icon="offline" message={t("composer.offlineNote")} />}
-        <SegmentedControl
-          label={t("composer.kind")}
-          options={KINDS.map((kind) => ({ value: kind, label: t(`composer.kinds.${kind}`) }))}
-          value={content.kind}
-          onChange={(kind) => updateContent({ kind })}
-        />
-        <ComposerPhotos
-          photos={content.photos}
-          error={photoProblem && t(`composer.${photoProblem}`)}
-          onChange={(photos) => updateContent({ photos })}
-        />
-        <CaptionField
-          text={content.text}
-          placeholder={t(`composer.placeholder.${content.kind}`)}
-          onChange={(text) => updateContent({ text })}
-        />
+      <CaptionForm
+        text={content.text}
+        placeholder={t(`composer.placeholder.${content.kind}`)}
+        onChangeText={(text) => updateContent({ text })}
+        header={
+          <>
+            <ReadOnlyNotice />
+            {rejectionReason && (
+              <Notice
+                tone="danger"
+                title={t("common.notSent")}
+                message={getErrorMessage(rejectionReason)}
+              />
+            )}
+            {!isOnline && (
+              <Notice tone="warning" icon="offline" message={t("composer.offlineNote")} />
+            )}
+            <SegmentedControl
+              label={t("composer.kind")}
+              options={KINDS.map((kind) => ({ value: kind, label: t(`composer.kinds.${kind}`) }))}
+              value={content.kind}
+              onChange={(kind) => updateContent({ kind })}
+            />
+            <ComposerPhotos
+              photos={content.photos}
+              error={photoProblem && t(`composer.${photoProblem}`)}
+              onChange={(photos) => updateContent({ photos })}
+            />
+          </>
+        }
+      >
         <GeckoTagPicker
           selectedIds={content.geckoIds}
           onChange={(geckoIds) => updateContent({ geckoIds })}
         />
         {content.kind === "story" && <Footnote icon="clock" text={t("composer.storyNote")} />}
         <Footnote icon="shield" text={t("composer.privacyNote")} />
-      </FormScreen>
+      </CaptionForm>
       <ActionSheet
         isOpen={leavePrompt.isAsking}
         title={t("composer.leave.title")}
@@ -125,7 +129,6 @@ export function ComposerScreen(params: ComposerParams) {
 }
 
 const styles = StyleSheet.create({
-  form: { gap: 14 },
   footnote: {
     flexDirection: "row",
     alignItems: "center",

@@ -9,7 +9,6 @@ import { Notice } from "@/components/ui/notice";
 import { Photo } from "@/components/ui/photo";
 import { QueryFallback } from "@/components/ui/query-state";
 import { ReadOnlyNotice } from "@/components/ui/read-only-notice";
-import { FormScreen } from "@/components/ui/screen";
 import { Section } from "@/components/ui/section";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { radii, spacing } from "@/constants/theme";
@@ -20,7 +19,7 @@ import { useUserSession } from "@/hooks/session/use-user-session";
 import { useErrorMessage } from "@/hooks/use-error-message";
 import { createStyles } from "@/hooks/use-theme";
 
-import { CaptionField } from "./caption-field";
+import { CaptionForm } from "./caption-form";
 import { DescriptionField } from "./description-field";
 
 function EditPostForm({ post }: { post: Schemas["Post"] }) {
@@ -31,14 +30,17 @@ function EditPostForm({ post }: { post: Schemas["Post"] }) {
   const form = usePostEditForm(post);
 
   return (
-    <FormScreen>
-      <ReadOnlyNotice />
-      {form.saveError && <Notice tone="danger" message={getErrorMessage(form.saveError)} />}
-      <CaptionField
-        text={form.text}
-        placeholder={t("composer.placeholder.post")}
-        onChange={form.setText}
-      />
+    <CaptionForm
+      text={form.text}
+      placeholder={t("composer.placeholder.post")}
+      onChangeText={form.setText}
+      header={
+        <>
+          <ReadOnlyNotice />
+          {form.saveError && <Notice tone="danger" message={getErrorMessage(form.saveError)} />}
+        </>
+      }
+    >
       <Section title={t("composer.description.section")} footer={t("composer.description.hint")}>
         {post.photos.map((photo, index) => (
           <View key={photo.key} style={styles.photoRow}>
@@ -65,7 +67,7 @@ function EditPostForm({ post }: { post: Schemas["Post"] }) {
           ),
         }}
       />
-    </FormScreen>
+    </CaptionForm>
   );
 }
 

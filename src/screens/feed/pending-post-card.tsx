@@ -11,7 +11,7 @@ import { PhotoCarousel } from "@/components/ui/photo-carousel";
 import { minTouchTarget, spacing } from "@/constants/theme";
 import { useUploadProgress } from "@/hooks/photos/use-photo-upload";
 import { useCurrentUser } from "@/hooks/session/use-current-user";
-import { useFormatters } from "@/hooks/use-formatters";
+import { useRelativeTime } from "@/hooks/use-relative-time";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { usePlatformServices } from "@/platform/platform-context";
 import type { OperationItem } from "@/state/offline-queue/operation";
@@ -22,7 +22,7 @@ export const PendingPostCard = memo(function PendingPostCard({
 }: {
   item: OperationItem<"createPost">;
 }) {
-  const { formatRelativeTime } = useFormatters();
+  const time = useRelativeTime(item.createdAt);
   const { photoFiles } = usePlatformServices();
   const user = useCurrentUser();
   const isOnline = useIsOnline();
@@ -37,11 +37,7 @@ export const PendingPostCard = memo(function PendingPostCard({
 
   return (
     <Card role="article" isPadded={false} style={postCardStyles.card}>
-      <PostAuthor
-        author={user}
-        details={[formatRelativeTime(item.createdAt)]}
-        style={postCardStyles.header}
-      />
+      <PostAuthor author={user} details={[time]} style={postCardStyles.header} />
       <View>
         <PhotoCarousel photos={photoSources} />
         {item.status === "pending" && isOnline && (

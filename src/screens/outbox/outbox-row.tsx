@@ -12,7 +12,7 @@ import { Text } from "@/components/ui/text";
 import { radii, screenPadding, spacing } from "@/constants/theme";
 import { useOfflineQueue } from "@/hooks/offline-queue/use-offline-queue";
 import { useCopyText } from "@/hooks/use-copy-text";
-import { useFormatters } from "@/hooks/use-formatters";
+import { useRelativeTime } from "@/hooks/use-relative-time";
 import { usePlatformServices } from "@/platform/platform-context";
 import {
   getOperationPhotos,
@@ -22,7 +22,7 @@ import {
 
 export const OutboxRow = memo(function OutboxRow({ item }: { item: OperationItem }) {
   const { t } = useTranslation();
-  const { formatRelativeTime } = useFormatters();
+  const time = useRelativeTime(item.createdAt);
   const { photoFiles } = usePlatformServices();
   const { retryItem } = useOfflineQueue();
   const copyText = useCopyText();
@@ -38,10 +38,7 @@ export const OutboxRow = memo(function OutboxRow({ item }: { item: OperationItem
         <View accessible style={styles.lines}>
           <Text variant="headline">
             {title}
-            <Text
-              variant="caption"
-              color="textSecondary"
-            >{`  ${formatRelativeTime(item.createdAt)}`}</Text>
+            <Text variant="caption" color="textSecondary">{`  ${time}`}</Text>
           </Text>
           {text ? (
             <Text color="textSecondary" numberOfLines={3}>

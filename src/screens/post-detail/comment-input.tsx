@@ -84,6 +84,7 @@ export function CommentInput({ ref, postId, participants, onSubmit }: CommentInp
           <FieldError message={form.editError && getErrorMessage(form.editError)} />
           <EntitySuggestions
             entity={entity}
+            style={styles.suggestions}
             participants={participants.filter(({ id }) => id !== user.id)}
             onSelect={(value) => {
               completeWith(value);
@@ -104,5 +105,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.sm,
   },
+  suggestions: { marginHorizontal: -spacing.md },
   contextText: { flex: 1 },
 });

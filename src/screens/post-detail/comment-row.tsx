@@ -13,6 +13,7 @@ import { minTouchTarget, spacing } from "@/constants/theme";
 import { useCommentActions } from "@/hooks/comments/use-comment-actions";
 import { useIsReadOnly } from "@/hooks/session/use-is-read-only";
 import { useFormatters } from "@/hooks/use-formatters";
+import { useRelativeTime } from "@/hooks/use-relative-time";
 
 import { CommentLayout } from "./comment-layout";
 
@@ -64,10 +65,9 @@ export const CommentRow = memo(function CommentRow({
   ...layoutProps
 }: CommentRowProps) {
   const { t } = useTranslation();
-  const { formatRelativeTime } = useFormatters();
   const isReadOnly = useIsReadOnly();
   const { handle } = comment.author;
-  const time = formatRelativeTime(comment.createdAt);
+  const time = useRelativeTime(comment.createdAt);
 
   return (
     <CommentLayout

@@ -13,9 +13,13 @@ import { usePostDetail } from "@/hooks/posts/use-post-detail";
 
 import { PostDiscussion } from "./post-discussion";
 
-type PostDetailScreenProps = { postId: string; linkedCommentId?: string };
+type PostDetailScreenProps = { postId: string; linkedCommentId?: string; opensAtComments: boolean };
 
-export function PostDetailScreen({ postId, linkedCommentId }: PostDetailScreenProps) {
+export function PostDetailScreen({
+  postId,
+  linkedCommentId,
+  opensAtComments,
+}: PostDetailScreenProps) {
   const { t } = useTranslation();
   const { post, query } = usePostDetail(postId, linkedCommentId);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -34,6 +38,7 @@ export function PostDetailScreen({ postId, linkedCommentId }: PostDetailScreenPr
             post={post}
             query={query}
             linkedCommentId={linkedCommentId}
+            opensAtComments={opensAtComments}
             isLinkedCommentMissing={
               linkedCommentId !== undefined && query.firstPage?.missingCommentId === linkedCommentId
             }

@@ -32,6 +32,7 @@ type PostDiscussionProps = {
   query: PagedQuery<Schemas["CommentThread"]>;
   linkedCommentId?: string;
   isLinkedCommentMissing: boolean;
+  opensAtComments: boolean;
 };
 
 export function PostDiscussion({
@@ -39,6 +40,7 @@ export function PostDiscussion({
   query,
   linkedCommentId,
   isLinkedCommentMissing,
+  opensAtComments,
 }: PostDiscussionProps) {
   const { t } = useTranslation();
   const { id: postId, authorId: postAuthorId } = post;
@@ -46,7 +48,12 @@ export function PostDiscussion({
     ({ operation }) => operation.payload.postId === postId,
   );
   const rows = buildCommentRows(query.items, unsentItems, linkedCommentId);
-  const { listRef, onLoad, revealRow } = useRowReveal(rows, linkedCommentId);
+  // The first comment to arrive live on an empty post must not scroll the screen.
+  const [opensAtFirstRow] = useState(opensAtComments && post.commentCount > 0);
+  const { listRef, onLoad, revealRow } = useRowReveal(
+    rows,
+    opensAtFirstRow ? rows[0]?.key : linkedCommentId,
+  );
   const inputRef = useRef<CommentInputHandle>(null);
   const [menu, setMenu] = useState<{ comment: Comment; isOpen: boolean }>();
   useLiveComments(postId);

@@ -12,6 +12,7 @@ import { RichText } from "@/components/posts/rich-text";
 import { ModerationBadge } from "@/components/safety/moderation-badge";
 import { radii, screenPadding, spacing } from "@/constants/theme";
 import { useFormatters } from "@/hooks/use-formatters";
+import { useRelativeTime } from "@/hooks/use-relative-time";
 import { createStyles } from "@/hooks/use-theme";
 
 type PostSummaryProps = { post: Schemas["Post"]; onComment: () => void };
@@ -20,7 +21,8 @@ type PostSummaryProps = { post: Schemas["Post"]; onComment: () => void };
 export function PostSummary({ post, onComment }: PostSummaryProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatCountry, formatRelativeTime } = useFormatters();
+  const { formatCountry } = useFormatters();
+  const time = useRelativeTime(post.createdAt);
   const { author } = post;
   // The button stays after a tap on Follow, so that the tap can be undone.
   const [wasFollowing] = useState(author.isFollowing);
@@ -31,7 +33,7 @@ export function PostSummary({ post, onComment }: PostSummaryProps) {
         author={author}
         details={[
           author.country && formatCountry(author.country),
-          formatRelativeTime(post.createdAt),
+          time,
           post.editedAt && t("posts.edited"),
         ]}
         trailing={!(wasFollowing && author.isFollowing) && <FollowButton keeper={author} />}

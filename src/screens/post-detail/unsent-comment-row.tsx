@@ -6,7 +6,7 @@ import { RichText } from "@/components/posts/rich-text";
 import { Button } from "@/components/ui/button";
 import { spacing } from "@/constants/theme";
 import { useCurrentUser } from "@/hooks/session/use-current-user";
-import { useFormatters } from "@/hooks/use-formatters";
+import { useRelativeTime } from "@/hooks/use-relative-time";
 import type { OperationItem } from "@/state/offline-queue/operation";
 
 import { CommentLayout } from "./comment-layout";
@@ -25,7 +25,7 @@ export function UnsentCommentRow({
   onRestore,
 }: UnsentCommentRowProps) {
   const { t } = useTranslation();
-  const { formatRelativeTime } = useFormatters();
+  const time = useRelativeTime(item.createdAt);
   const user = useCurrentUser();
 
   return (
@@ -33,7 +33,7 @@ export function UnsentCommentRow({
       author={user}
       isReply={isReply}
       isByPostAuthor={user.id === postAuthorId}
-      detail={formatRelativeTime(item.createdAt)}
+      detail={time}
     >
       <View style={styles.content}>
         <RichText text={item.operation.payload.text} color="textSecondary" />

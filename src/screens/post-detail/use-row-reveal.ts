@@ -8,9 +8,9 @@ export function useRowReveal<Row extends { key: string }>(
 ) {
   const listRef = useRef<FlashListRef<Row>>(null);
   const [isLoaded, setIsLoaded] = useState(false);
-  const [request, setRequest] = useState({ key: initialKey });
+  const [request, setRequest] = useState<{ key?: string }>({});
   const handledRequestRef = useRef<typeof request>(undefined);
-  const index = rows.findIndex(({ key }) => key === request.key);
+  const index = rows.findIndex(({ key }) => key === (request.key ?? initialKey));
 
   useEffect(() => {
     if (!isLoaded || index < 0 || handledRequestRef.current === request) return;

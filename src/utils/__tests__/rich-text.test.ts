@@ -1,4 +1,4 @@
-import { completeEntity, findPartialEntity, tokenizeText } from "../rich-text";
+import { completeEntity, findPartialEntity, foldText, tokenizeText } from "../rich-text";
 
 const getEntities = (text) =>
   tokenizeText(text).flatMap((token) => token.handle ?? token.tag ?? []);
@@ -39,5 +39,34 @@ describe("autocomplete", () => {
       text: "Ask @fernhouse about it",
       caretIndex: 15,
     });
+  });
+});
+
+describe("foldText", () => {
+  const getFoldedText = (text) =>
+    foldText(text)
+      ?.map((token) => token.text)
+      .join("");
+
+  test("leaves a text that is barely over the limit whole", () => {
+    expect(foldText("a".repeat(175))).toBeNull();
+  });
+
+  test("keeps three lines", () => {
+    expect(getFoldedText("1\n2\n3\n4")).toBe("1\n2\n3");
+  });
+
+  test("ends at a word boundary", () => {
+    expect(getFoldedText(`${"a".repeat(145)} hatchling ${"b".repeat(50)}`)).toBe("a".repeat(145));
+  });
+
+  test("does not split an emoji", () => {
+    expect(getFoldedText("👨‍👩‍👧‍👦".repeat(200))).toBe("👨‍👩‍👧‍👦".repeat(150));
+  });
+
+  test("does not split a hashtag", () => {
+    expect(foldText(`${"宫".repeat(148)}#睫角守宫 ${"宫".repeat(50)}`).at(-1).text).toBe(
+      "#睫角守宫",
+    );
   });
 });

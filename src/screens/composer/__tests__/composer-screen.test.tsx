@@ -1,0 +1,191 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { ImageManipulator } from "expo-image-manipulator";
+import { launchImageLibraryAsync } from "expo-image-picker";
+import { router } from "expo-router";
+
+import { createCurrentUser } from "@/testing/factories";
+import { createFakeServices } from "@/testing/fake-services";
+import { apiServer, createProblemResponse, http } from "@/testing/mock-api";
+import { createPost } from "@/testing/post-factories";
+import { renderApp } from "@/testing/render-app";
+import { setOnline } from "@/testing/test-session";
+
+jest.mock("expo-image-picker", () => ({ launchImageLibraryAsync: jest.fn() }));
+jest.mock("expo-image-manipulator", () => ({
+  SaveFormat: { JPEG: "jpeg" },
+  ImageManipulator: {
+    manipulate: jest.fn((uri) => ({
+      release: jest.fn(),
+      renderAsync: async () => ({
+        release: jest.fn(),
+        saveAsync: async () => ({ uri, width: 2048, height: 1536 }),
+      }),
+    })),
+  },
+}));
+
+const pressButton = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
+const typeCaption = (text) => fireEvent.changeText(screen.getByLabelText("Caption"), text);
+
+async function openComposer(options) {
+  const requestBodies = [];
+  apiServer.use(
+    http.get("/feed", ({ response }) => response(200).json({ items: [], nextCursor: null })),
+    http.post("/posts", async ({ request, response }) => {
+      const body = await request.json();
+      requestBodies.push(body);
+      return response(201).json({
+        ...createPost({ id: body.id, text: body.text }),
+        isDeleted: false,
+      });
+    }),
+  );
+  const app = await renderApp("/", options);
+  await screen.findByText("Follow keepers or post your first gecko");
+  await pressButton("New post");
+  return { ...app, requestBodies };
+}
+
+async function pickPhotos(fileSizes) {
+  const assets = fileSizes.map((fileSize, index) => ({
+    uri: `file:///cache/${index}.heic`,
+    fileSize,
+  }));
+  launchImageLibraryAsync.mockResolvedValueOnce({ canceled: false, assets });
+  await pressButton("Gallery");
+  await screen.findByRole("button", { name: "Remove photo 1" });
+}
+
+describe("photos", () => {
+  test("over 15 MB are reported, and the others are kept at 2048 px", async () => {
+    await openComposer();
+
+    await pickPhotos([15 * 1024 * 1024, 15 * 1024 * 1024 + 1, undefined]);
+
+    expect(screen.getByText("2 of 10")).toBeOnTheScreen();
+    expect(screen.getByText("1 photo is over 15 MB and wasn’t added.")).toBeOnTheScreen();
+    expect(ImageManipulator.manipulate).toHaveBeenLastCalledWith("file:///cache/2.heic", {
+      maxWidth: 2048,
+      maxHeight: 2048,
+    });
+  });
+
+  test("are posted in the chosen order, whichever upload finishes first", async () => {
+    const services = createFakeServices();
+    const uploads = [];
+    services.photoFiles.uploadFile.mockImplementation(({ url }) => {
+      const key = new URL(url).searchParams.get("id");
+      return new Promise((resolve) => {
+        uploads.push({
+          key,
+          finish: () => resolve({ status: 201, body: JSON.stringify({ key }), headers: {} }),
+        });
+      });
+    });
+    const { requestBodies } = await openComposer({ services });
+    await pickPhotos([1, 1, 1]);
+    await pressButton("Options for photo 1 of 3");
+    await pressButton("Move later");
+    await pressButton("Share");
+
+    const [a, b, c] = uploads;
+    for (const upload of [c, a, b]) await act(async () => upload.finish());
+
+    await waitFor(() => expect(requestBodies[0]?.photoKeys).toEqual([b.key, a.key, c.key]));
+    expect(uploads).toHaveLength(3);
+  });
+
+  test("offer the gallery and Settings when the camera is denied", async () => {
+    const services = createFakeServices();
+    services.camera.requestPermission.mockResolvedValue("blocked");
+    await openComposer({ services });
+
+    await pressButton("Camera");
+    await pressButton("Open Settings");
+
+    expect(screen.getByRole("button", { name: "Use gallery" })).toBeOnTheScreen();
+    expect(services.openSystemSettings).toHaveBeenCalled();
+  });
+});
+
+describe("sharing", () => {
+  test("offline puts one pending post on the feed, which is sent on reconnect", async () => {
+    const { requestBodies, getPathname, services } = await openComposer();
+    await setOnline(false);
+    await pickPhotos([1]);
+    await typeCaption("No signal down here");
+
+    const shareButton = screen.getByRole("button", { name: "Share" });
+    await act(() => Promise.all([fireEvent.press(shareButton), fireEvent.press(shareButton)]));
+    expect(await screen.findByText("Sends when you’re back online")).toBeOnTheScreen();
+    expect(getPathname()).toBe("/");
+    await setOnline(true);
+
+    await screen.findByRole("button", { name: "Like" });
+    expect(screen.getAllByText("No signal down here")).toHaveLength(1);
+    expect(requestBodies).toHaveLength(1);
+    expect(services.photoFiles.deleteFile).toHaveBeenCalledTimes(1);
+  });
+
+  test("keeps an overlong caption and says why", async () => {
+    const { getPathname } = await openComposer();
+    await pickPhotos([1]);
+    await typeCaption("a".repeat(2001));
+
+    await pressButton("Share");
+
+    expect(getPathname()).toBe("/compose");
+    expect(screen.getByText(/characters or fewer/)).toBeOnTheScreen();
+  });
+
+  test("a refused post returns from the outbox with its text and photos", async () => {
+    await openComposer();
+    apiServer.use(
+      http.post("/posts", ({ response }) =>
+        response.untyped(createProblemResponse(422, "tagged_gecko_not_owned")),
+      ),
+    );
+    await pickPhotos([1, 1]);
+    await typeCaption("Keep me");
+    await pressButton("Share");
+
+    await pressButton("1 item wasn’t sent");
+    await pressButton("Edit draft");
+
+    expect(await screen.findByDisplayValue("Keep me")).toBeOnTheScreen();
+    expect(screen.getByText("2 of 10")).toBeOnTheScreen();
+  });
+});
+
+describe("the draft", () => {
+  test("returns after a restart, with its tag", async () => {
+    const user = createCurrentUser();
+    const { unmount } = await renderApp("/compose?geckoId=ember", { user });
+    await pickPhotos([1, 1]);
+    await typeCaption("Half written");
+    await unmount();
+
+    const { requestBodies, services } = await openComposer({ user });
+    expect(await screen.findByDisplayValue("Half written")).toBeOnTheScreen();
+    expect(services.photoFiles.deleteFile).not.toHaveBeenCalled();
+    await pressButton("Share");
+
+    await waitFor(() => expect(requestBodies[0]?.photoKeys).toHaveLength(2));
+    expect(requestBodies[0].geckoIds).toEqual(["ember"]);
+  });
+
+  test.each([
+    ["Keep draft", "Half written"],
+    ["Discard draft", ""],
+  ])("is asked about on Back; after %s the caption is %j", async (answer, expectedCaption) => {
+    const { getPathname } = await openComposer();
+    await typeCaption("Half written");
+
+    await act(async () => router.back());
+    expect(getPathname()).toBe("/compose");
+    await pressButton(answer);
+    await pressButton("New post");
+
+    expect(await screen.findByLabelText("Caption")).toHaveDisplayValue(expectedCaption);
+  });
+});

@@ -1,0 +1,174 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { useRelativeTime } from "@/hooks/use-relative-time";
+import { createCurrentUser } from "@/testing/factories";
+import { apiServer, createProblemResponse, http } from "@/testing/mock-api";
+import { createPost } from "@/testing/post-factories";
+import { renderApp } from "@/testing/render-app";
+
+// Every card calls this hook once a render, with its post's creation time.
+jest.mock("@/hooks/use-relative-time", () => ({
+  useRelativeTime: jest.fn(jest.requireActual("@/hooks/use-relative-time").useRelativeTime),
+}));
+
+/** The server lists `posts` as they are at the time of each request. */
+async function renderFeed(posts, options) {
+  apiServer.use(
+    http.get("/feed", ({ response }) => response(200).json({ items: posts, nextCursor: null })),
+    http.get("/posts", ({ response }) => response(200).json({ items: posts, nextCursor: null })),
+  );
+  const app = await renderApp("/", options);
+  await screen.findByText(posts[0].text);
+  const emitPostEvent = (name, { id, authorId }) =>
+    act(async () => app.socket.emitFromServer(name, { postId: id, authorId }));
+  return { ...app, emitPostEvent };
+}
+
+function recordLikeRequests() {
+  const methods = [];
+  const handleRequest = ({ request, response }) => {
+    methods.push(request.method);
+    return response(204).empty();
+  };
+  apiServer.use(
+    http.put("/posts/{id}/like", handleRequest),
+    http.delete("/posts/{id}/like", handleRequest),
+  );
+  return methods;
+}
+
+const pressButton = (name) => fireEvent.press(screen.getAllByRole("button", { name })[0]);
+
+describe("new posts", () => {
+  test("wait behind the pill until it is tapped", async () => {
+    const posts = [createPost({ text: "Old" })];
+    const { emitPostEvent } = await renderFeed(posts);
+
+    posts.unshift(createPost({ text: "New" }));
+    await emitPostEvent("feed:new", posts[0]);
+    expect(screen.queryByText("New")).toBeNull();
+    await pressButton("1 new post");
+
+    expect(await screen.findByText("New")).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: /new post$/ })).toBeNull();
+  });
+
+  test("are counted once, and not when already shown or deleted", async () => {
+    const [shownPost, newPost, deletedPost] = [createPost(), createPost(), createPost()];
+    const { emitPostEvent } = await renderFeed([shownPost]);
+
+    for (const post of [shownPost, newPost, newPost, deletedPost])
+      await emitPostEvent("feed:new", post);
+    await emitPostEvent("post:deleted", deletedPost);
+
+    expect(screen.getByRole("button", { name: "1 new post" })).toBeOnTheScreen();
+  });
+
+  test("that arrived during a disconnect are counted on reconnect", async () => {
+    const posts = [createPost({ text: "Old" })];
+    const { socket } = await renderFeed(posts);
+    await act(async () => socket.close());
+
+    posts.unshift(createPost({ text: "New" }), createPost({ text: "New" }));
+    await act(async () => socket.connect());
+
+    expect(await screen.findByRole("button", { name: "2 new posts" })).toBeOnTheScreen();
+    expect(screen.queryByText("New")).toBeNull();
+  });
+});
+
+describe("a like", () => {
+  test("renders only its own row", async () => {
+    const posts = [createPost({ text: "A" }), createPost({ text: "B" }), createPost({ text: "C" })];
+    const methods = recordLikeRequests();
+    await renderFeed(posts);
+    await screen.findByText("C");
+    useRelativeTime.mockClear();
+
+    await pressButton("Like");
+    await screen.findByRole("button", { name: "1 like" });
+    await waitFor(() => expect(methods).toEqual(["PUT"]));
+
+    expect(new Set(useRelativeTime.mock.calls.flat())).toEqual(new Set([posts[0].createdAt]));
+  });
+
+  test("ends in the last intent after fast taps", async () => {
+    const methods = recordLikeRequests();
+    await renderFeed([createPost()]);
+
+    for (const name of ["Like", "Unlike", "Like"])
+      await fireEvent.press(await screen.findByRole("button", { name }));
+
+    await waitFor(() => expect(methods).toEqual(["PUT", "DELETE", "PUT"]));
+    expect(screen.getByRole("button", { name: "1 like" })).toBeOnTheScreen();
+  });
+
+  test("is taken back when the server refuses it", async () => {
+    const refusal = Promise.withResolvers();
+    apiServer.use(http.put("/posts/{id}/like", () => refusal.promise));
+    await renderFeed([createPost({ likeCount: 4 })]);
+
+    await pressButton("Like");
+    await screen.findByRole("button", { name: "5 likes" });
+    refusal.resolve(createProblemResponse(404, "not_found"));
+
+    expect(await screen.findByRole("button", { name: "4 likes" })).toBeOnTheScreen();
+  });
+
+  test("follows a double tap on the photo", async () => {
+    const methods = recordLikeRequests();
+    await renderFeed([createPost()]);
+
+    await pressButton("Photo 1 of 1");
+    await pressButton("Photo 1 of 1");
+
+    await waitFor(() => expect(methods).toEqual(["PUT"]));
+  });
+});
+
+test("a comment elsewhere updates the count in place", async () => {
+  const post = createPost({
+    isNearby: true,
+    author: { ...createPost().author, isFollowing: false },
+  });
+  const { socket } = await renderFeed([post]);
+  const changedPost = { ...post, commentCount: 1, isNearby: undefined };
+  apiServer.use(
+    http.get("/posts", ({ response }) =>
+      response(200).json({ items: [changedPost], nextCursor: null }),
+    ),
+  );
+
+  await act(async () =>
+    socket.emitFromServer("comment:new", { postId: post.id, commentId: post.id }),
+  );
+
+  expect(await screen.findByRole("button", { name: "1 comment" })).toBeOnTheScreen();
+  expect(screen.getByText(/Nearby/)).toBeOnTheScreen();
+});
+
+test("the author can delete a post after confirming", async () => {
+  const user = createCurrentUser();
+  const post = createPost({ author: { ...user, isFollowing: false, followsViewer: false } });
+  apiServer.use(http.delete("/posts/{id}", ({ response }) => response(204).empty()));
+  const { services } = await renderFeed([post], { user });
+
+  await pressButton("Options for Mossy’s post");
+  await pressButton("Delete post");
+
+  expect(await screen.findByText("Follow keepers or post your first gecko")).toBeOnTheScreen();
+  expect(services.showConfirmation).toHaveBeenCalledWith(
+    expect.objectContaining({ title: "Delete this post?" }),
+  );
+});
+
+test("sharing sends a link that opens the post", async () => {
+  const post = createPost();
+  const { services } = await renderFeed([post]);
+
+  await pressButton("Share post");
+
+  expect(services.sharing.shareLink).toHaveBeenCalledWith({
+    url: expect.stringMatching(`/open/posts/${post.id}$`),
+  });
+});
