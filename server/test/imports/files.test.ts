@@ -111,6 +111,15 @@ describe("workbooks", () => {
     ]);
   });
 
+  test("reports a cell that holds a formula error", async () => {
+    const errorRow = '<row r="3"><c r="A3" t="e"><v>#REF!</v></c></row>';
+    const file = await replaceSheetXml((xml) => xml.replace("</sheetData>", `${errorRow}$&`));
+
+    const preview = await previewFile(await server.createUser(), file);
+
+    expect(listProblems(preview)).toContainEqual([3, 0, "spreadsheetError"]);
+  });
+
   test("reads the sheet that the keeper chooses", async () => {
     const file = await writeExcelFile([
       { sheet: "Males", data: [["Name"], ["Basalt"]] },
@@ -142,6 +151,11 @@ describe("refusals", () => {
     ],
     ["over 5 MB", "body_too_large", () => Buffer.alloc(5 * 1024 * 1024 + 1, "a")],
     ["5,001 rows", "import_too_many_rows", () => ["Name", ...Array(5001).fill("Fig")]],
+    [
+      "a million rows of separators",
+      "import_too_many_rows",
+      () => [`Name,Sex\nFig,m${"\n,".repeat(1e6)}`],
+    ],
     ["201 columns", "import_too_many_columns", () => [`Name${",x".repeat(200)}`, "Fig"]],
     [
       "a workbook that inflates to 33 MB",

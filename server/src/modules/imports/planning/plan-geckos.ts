@@ -101,12 +101,15 @@ function readTraits(
   if (!cell) return undefined;
   const morphText = readText(cells.morph, MAX_TRAIT_CELL_LENGTH, report);
   const traitsText = readText(cells.traits, MAX_TRAIT_CELL_LENGTH, report);
-  const { morph, traits } = selectMorph(morphText ? parseTraitList(morphText) : [current.morph]);
-  const { violation, ...selection } = resolveTraits({
-    morph,
-    traits: [...traits, ...(traitsText ? parseTraitList(traitsText) : current.traits)],
-  });
+  const morphValues = morphText ? parseTraitList(morphText) : [current.morph];
+  const traitValues = traitsText ? parseTraitList(traitsText) : current.traits;
+  if (!morphValues || !traitValues) {
+    report("invalidTraits", cell);
+    return undefined;
+  }
 
+  const { morph, traits } = selectMorph(morphValues);
+  const { violation, ...selection } = resolveTraits({ morph, traits: [...traits, ...traitValues] });
   if (violation) report("impossibleGenotype", cell, violation.names);
   else if (!geckoChangesSchema.safeParse(selection).success) report("invalidTraits", cell);
   else return selection;

@@ -1,7 +1,6 @@
 import type { ImportField } from "../fields.ts";
 import { indexSpellings, toKeyword } from "../values/keywords.ts";
 
-const MAX_HEADER_LENGTH = 80;
 /** A hint such as "(M/F)" or "(g)". Any other unit keeps a column from being read as grams. */
 const FORMAT_HINT = / (g|gr|grams?|in grams|m f( u)?|(dd mm|mm dd) y+|y+ mm dd|optional)$/;
 
@@ -61,7 +60,6 @@ const MATCH_BY_ALIAS = new Map(
 );
 
 export function findHeaderField(header: string): { field: ImportField; rank: number } | undefined {
-  if (header.length > MAX_HEADER_LENGTH) return undefined;
   const keyword = toKeyword(header.replace(/['’]s\b/, "")).replace(FORMAT_HINT, "");
   return MATCH_BY_ALIAS.get(keyword.replaceAll(" ", ""));
 }

@@ -1,12 +1,14 @@
 import { CsvError, parse } from "csv-parse/sync";
 
 import { ApiError } from "../../../http/api-error.ts";
-import { assertRowCount, HEADER_SEARCH_ROW_COUNT } from "../limits.ts";
+import { assertColumnCount, assertRowCount, HEADER_SEARCH_ROW_COUNT } from "../limits.ts";
 import { findBestHeader } from "./find-header.ts";
 import { cleanCell, countFilledCells, type Sheet, type SheetRow } from "./sheet.ts";
 
 const DELIMITERS = [",", ";", "\t", "|"];
-const SAMPLE_LENGTH = 64 * 1024;
+const SAMPLE_LENGTH = 16 * 1024;
+/** Rows of bare separators are skipped, but cost as much to parse as filled ones. */
+const MAX_BLANK_RECORD_COUNT = 25_000;
 const RECORD_OPTIONS = {
   record_delimiter: ["\r\n", "\n", "\r"],
   relax_column_count: true,
@@ -53,12 +55,14 @@ function parseRows(text: string, delimiter: string): SheetRow[] {
       delimiter,
       on_record: (record: string[], { empty_lines: emptyLineCount }) => {
         recordCount += 1;
+        assertColumnCount(record.length);
         const cells = record.map(cleanCell);
         if (countFilledCells(cells) > 0) {
           rows.push({ rowNumber: recordCount + emptyLineCount, cells });
         }
         // Stops early. The exact count is checked once the header's position is known.
         assertRowCount(rows.length - HEADER_SEARCH_ROW_COUNT);
+        assertRowCount(recordCount - MAX_BLANK_RECORD_COUNT);
         return null;
       },
     });

@@ -1,5 +1,5 @@
 import { ApiError } from "../../../http/api-error.ts";
-import { type ImportField, MULTI_COLUMN_FIELDS } from "../fields.ts";
+import type { ImportField } from "../fields.ts";
 import { assertColumnCount, assertRowCount } from "../limits.ts";
 import type { ImportOptions } from "../schemas.ts";
 import { isCrestedGecko } from "../values/parse-choices.ts";
@@ -66,7 +66,8 @@ function detectFields(headers: string[], rows: SheetRow[]): (ImportField | null)
         other?.field === match.field &&
         (other.rank < match.rank || (other.rank === match.rank && otherIndex < index)),
     );
-    return isOutranked && !MULTI_COLUMN_FIELDS.includes(match.field) ? null : match.field;
+    // Traits are often spread over columns, such as "Color" and "Pattern".
+    return isOutranked && match.field !== "traits" ? null : match.field;
   });
 }
 

@@ -1,4 +1,4 @@
-import { Unzip, UnzipInflate, zipSync } from "fflate";
+import { strToU8, Unzip, UnzipInflate, zipSync } from "fflate";
 
 import { ApiError } from "../../../http/api-error.ts";
 
@@ -8,6 +8,7 @@ const MAX_GRID_CELL_COUNT = 3_000_000;
 const INPUT_CHUNK_BYTES = 4096;
 const XML_PART_NAME = /\.xml(\.rels)?$/;
 const ROW_OR_CELL_TAG = /<(?:\w+:)?(?:row|c)\s[^<>]*>/g;
+const ERROR_CELL_TYPE = /(<(?:\w+:)?c\s[^<>]*\bt=")e"/g;
 const REFERENCE_ATTRIBUTE = /\sr\s*=\s*["']([^"']*)["']/g;
 
 /**
@@ -18,7 +19,7 @@ const REFERENCE_ATTRIBUTE = /\sr\s*=\s*["']([^"']*)["']/g;
 export function repackWorkbook(file: Buffer): Buffer {
   const parts = inflateXmlParts(file);
   const gridCellCount = [...parts.values()].reduce(
-    (total, part) => total + countGridCells(part.toString()),
+    (total, part) => total + countGridCells(part),
     0,
   );
   if (gridCellCount > MAX_GRID_CELL_COUNT) {
@@ -27,12 +28,18 @@ export function repackWorkbook(file: Buffer): Buffer {
       `Sheets span over ${MAX_GRID_CELL_COUNT} cells`,
     );
   }
-  return Buffer.from(zipSync(Object.fromEntries(parts), { level: 0 }));
+  const files = [...parts].map(([name, xml]) => [name, strToU8(exposeErrorCells(xml))] as const);
+  return Buffer.from(zipSync(Object.fromEntries(files), { level: 0 }));
+}
+
+/** The parser reads an error such as #REF! as an empty cell. As text, it can be reported. */
+function exposeErrorCells(xml: string): string {
+  return xml.replace(ERROR_CELL_TYPE, '$1str"');
 }
 
 /** Counts the bytes as they are inflated, because an archive's declared sizes can be false. */
-function inflateXmlParts(file: Buffer): Map<string, Buffer> {
-  const parts = new Map<string, Buffer>();
+function inflateXmlParts(file: Buffer): Map<string, string> {
+  const parts = new Map<string, string>();
   let inflatedByteCount = 0;
   let inflateError: Error | null = null;
 
@@ -44,7 +51,7 @@ function inflateXmlParts(file: Buffer): Map<string, Buffer> {
       if (error) return;
       inflatedByteCount += chunk.length;
       chunks.push(chunk);
-      if (isFinal) parts.set(entry.name, Buffer.concat(chunks));
+      if (isFinal) parts.set(entry.name, Buffer.concat(chunks).toString());
     };
     entry.start();
   });

@@ -1,3 +1,5 @@
+import { stripVTControlCharacters } from "node:util";
+
 export interface SheetRow {
   /** The 1-based number that a spreadsheet program shows beside the row. */
   rowNumber: number;
@@ -15,7 +17,7 @@ const INVISIBLE_CHARACTERS = /(?![\n\t])[\p{Cc}\u200B\uFEFF]/gu;
 const NO_BREAK_SPACES = /[\u00A0\u202F]/g;
 
 export function cleanCell(text: string): string {
-  return text
+  return stripVTControlCharacters(text)
     .normalize("NFC")
     .replace(/\r\n?/g, "\n")
     .replace(INVISIBLE_CHARACTERS, "")

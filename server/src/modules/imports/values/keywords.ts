@@ -1,7 +1,10 @@
 import { normalizeSearchText } from "../../../text/search-text.ts";
 
+const MAX_KEYWORD_LENGTH = 100;
+
 /** Folds letter case, accents, full-width forms and punctuation: "Weight（g）*" becomes "weight g". */
 export function toKeyword(text: string): string {
+  if (text.length > MAX_KEYWORD_LENGTH) return text;
   return normalizeSearchText(text)
     .replace(/[^\p{L}\p{N}♂♀]+/gu, " ")
     .trim();

@@ -1,3 +1,4 @@
+import { LIMITS } from "../../../limits.ts";
 import { findTrait, type TraitSelection } from "../../catalog/catalog.ts";
 import { matchTraitPhrases, type TraitPhrase } from "../../catalog/match-traits.ts";
 
@@ -5,14 +6,19 @@ import { matchTraitPhrases, type TraitPhrase } from "../../catalog/match-traits.
 const LIST_ITEM = /\s*"((?:[^"]|"")+)"\s*(?=[,;]|$)|([^,;/|+&\n、，]+)/g;
 /** These change the meaning of the next trait: "poss het Axanthic" does not carry the gene. */
 const QUALIFIER = /^(pos|poss|possible|possibly|prob|probable|ph|het|super|no|non|not|\d{1,2}%)$/i;
+const MAX_WORD_COUNT = LIMITS.traitMaxCount * 3;
 const CONNECTIVE = /^(and|with|w|x)$/i;
 
 /**
  * Splits a morph or traits cell into catalog ids and custom text. Quoted text stays whole.
  * Other text is matched longest phrase first, and each run of unknown words is one custom trait.
+ * Returns undefined for more words than a valid selection has, because matching them is slow.
  */
-export function parseTraitList(text: string): string[] {
-  return [...text.matchAll(LIST_ITEM)].flatMap(([, quotedItem, item = ""]) =>
+export function parseTraitList(text: string): string[] | undefined {
+  const items = [...text.matchAll(LIST_ITEM)];
+  const words = items.flatMap(([, , item = ""]) => item.match(/[\p{L}\p{N}]+/gu) ?? []);
+  if (words.length > MAX_WORD_COUNT) return undefined;
+  return items.flatMap(([, quotedItem, item = ""]) =>
     quotedItem === undefined ? parseListItem(item.trim()) : [quotedItem.replaceAll('""', '"')],
   );
 }
