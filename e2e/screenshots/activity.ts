@@ -14,7 +14,7 @@ test("requests and items", async ({ openApp, capture }) => {
   await capture(page, "items");
 
   await goOffline(page);
-  await page.getByText("You’re offline").scrollIntoViewIfNeeded();
+  await expect(page.getByText("You’re offline")).toBeVisible();
   await capture(page, "offline");
 });
 

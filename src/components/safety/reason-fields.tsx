@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { LIMITS } from "@/api/limits";
 import { FieldError } from "@/components/ui/field-error";
@@ -7,6 +7,7 @@ import { ListRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/section";
 import { TextField } from "@/components/ui/text-field";
 import { reportReasons } from "@/constants/safety";
+import { spacing } from "@/constants/theme";
 import type { ReasonForm } from "@/hooks/safety/use-reason-form";
 
 type ReasonFieldsProps = {
@@ -21,7 +22,7 @@ export function ReasonFields({ form, reasonLabel, textLabel, hasDescriptions }: 
   const { reason, text } = form;
   return (
     <>
-      <View role="radiogroup" aria-label={reasonLabel}>
+      <View role="radiogroup" aria-label={reasonLabel} style={styles.reasons}>
         <ListSection title={reasonLabel}>
           {reportReasons.map((option) => (
             <ListRow
@@ -46,3 +47,5 @@ export function ReasonFields({ form, reasonLabel, textLabel, hasDescriptions }: 
     </>
   );
 }
+
+const styles = StyleSheet.create({ reasons: { gap: spacing.sm } });

@@ -35,7 +35,7 @@ export default {
       hideMessage: "Only @{{handle}} and moderators will see it. They’re told the reason.",
       suspendTitle: "Suspend @{{handle}}?",
       suspendMessage:
-        "This is hidden, and they can read but not post, comment or message. They’re told the reason.",
+        "This will be hidden, and they’ll be able to read but not post, comment or message. They’re told the reason.",
       reasonLabel: "Reason",
       noteLabel: "Note to the author (optional)",
     },

@@ -22,9 +22,9 @@ export default {
       postMention: "{{actor}}님이 게시물에서 나를 언급했어요: “{{text}}”",
       commentMention: "{{actor}}님이 나를 언급했어요: “{{text}}”",
       follow: "{{actor}}님이 나를 팔로우하기 시작했어요.",
-      linkVerified: "{{actor}}님이 {{gecko}}의 부모 연결({{parent}})을 확인했어요.",
+      linkVerified: "{{actor}}님이 {{gecko}}의 부모 연결({{parent}})을 인증했어요.",
       linkRejected: "{{actor}}님이 {{gecko}}의 부모 연결({{parent}})을 거절했어요.",
-      linkWithdrawn: "{{actor}}님이 {{gecko}}의 부모 연결({{parent}}) 확인을 철회했어요.",
+      linkWithdrawn: "{{actor}}님이 {{gecko}}의 부모 연결({{parent}}) 인증을 철회했어요.",
       transferAccepted: "{{actor}}님이 {{gecko}} 양도를 수락했어요.",
       transferDeclined: "{{actor}}님이 {{gecko}} 양도를 거절했어요.",
       contentHidden: {

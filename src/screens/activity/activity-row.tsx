@@ -44,10 +44,6 @@ export function ActivityRow({ item }: ActivityRowProps) {
   const { formatRelativeTime } = useFormatters();
   const { sentence, details, href } = buildActivityRowModel(item, t);
   const age = formatRelativeTime(item.createdAt);
-  const sentenceText = sentence.map(({ text }) => text).join("");
-  const label = [!item.isRead && t("activity.new"), sentenceText, ...details, age]
-    .filter(Boolean)
-    .join(", ");
 
   const content = (
     <>
@@ -77,7 +73,7 @@ export function ActivityRow({ item }: ActivityRowProps) {
       <ActivitySource item={item} />
       <View style={styles.body}>
         {href ? (
-          <Pressable aria-label={label} style={styles.content} onPress={() => router.push(href)}>
+          <Pressable style={styles.content} onPress={() => router.push(href)}>
             {content}
           </Pressable>
         ) : (

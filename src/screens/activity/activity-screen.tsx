@@ -17,11 +17,8 @@ import { ActivityRow } from "./activity-row";
 
 function ActivityHeader() {
   return (
-    <View>
-      <OfflineBar />
-      <View style={styles.requests}>
-        <PendingRequests />
-      </View>
+    <View style={styles.requests}>
+      <PendingRequests />
     </View>
   );
 }
@@ -34,6 +31,7 @@ export function ActivityScreen() {
   return (
     <>
       <Stack.Screen options={{ title: t("activity.title") }} />
+      <OfflineBar />
       <PagedList
         query={query}
         data={insertPeriodHeadings(query.items, openedAt)}

@@ -1,6 +1,6 @@
 import { Stack } from "expo-router/stack";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import type { Schemas } from "@/api/types";
 import { Avatar } from "@/components/ui/avatar";
@@ -12,7 +12,6 @@ import { PagedList } from "@/components/ui/paged-list";
 import { Text } from "@/components/ui/text";
 import { screenPadding, spacing } from "@/constants/theme";
 import { useBlockedUsers, useUnblockUser } from "@/hooks/safety/use-blocked-users";
-import { createStyles } from "@/hooks/use-theme";
 
 function BlockedUserRow({ user }: { user: Schemas["UserSummary"] }) {
   const { t } = useTranslation();
@@ -22,7 +21,7 @@ function BlockedUserRow({ user }: { user: Schemas["UserSummary"] }) {
       title={user.displayName}
       subtitle={`@${user.handle}`}
       leading={<Avatar user={user} size={46} />}
-      style={useStyles().row}
+      style={styles.row}
       trailing={
         <Button
           size="small"
@@ -39,29 +38,24 @@ function BlockedUserRow({ user }: { user: Schemas["UserSummary"] }) {
 
 export function BlockedUsersScreen() {
   const { t } = useTranslation();
-  const styles = useStyles();
   const query = useBlockedUsers();
 
-  const header = (
-    <View>
-      <OfflineBar />
-      {query.items.length > 0 && (
-        <Text variant="caption" color="textSecondary" style={styles.explanation}>
-          {t("safety.blockedList.explanation")}
-        </Text>
-      )}
-    </View>
+  const explanation = (
+    <Text variant="caption" color="textSecondary" style={styles.explanation}>
+      {t("safety.blockedList.explanation")}
+    </Text>
   );
 
   return (
     <>
       <Stack.Screen options={{ title: t("safety.blockedList.title") }} />
+      <OfflineBar />
       <PagedList
         query={query}
         data={query.items}
         keyExtractor={(user) => user.id}
         renderItem={({ item }) => <BlockedUserRow user={item} />}
-        ListHeaderComponent={header}
+        ListHeaderComponent={query.items.length > 0 ? explanation : null}
         empty={
           <EmptyState
             icon="block"
@@ -74,7 +68,7 @@ export function BlockedUsersScreen() {
   );
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   row: { paddingHorizontal: screenPadding },
   explanation: { paddingHorizontal: screenPadding, paddingVertical: spacing.sm },
-}));
+});

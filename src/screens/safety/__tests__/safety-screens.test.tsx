@@ -82,7 +82,7 @@ describe("Activity", () => {
     apiServer.use(http.post("/activity/read", markRead));
     serveList("/activity", [createActivityItem({ isRead: false })]);
     await renderApp("/activity");
-    await screen.findByRole("button", { name: /^New, fernhouse started following you/ });
+    await screen.findByRole("button", { name: /fernhouse started following you.*New/ });
     expect(markRead).not.toHaveBeenCalled();
 
     await act(() => router.push("/settings/blocked"));
