@@ -1,3 +1,4 @@
+import type { Page } from "@playwright/test";
 import { randomUUID } from "node:crypto";
 
 import { createUser, PHOTO_PATHS, uploadPhoto, type TestUser } from "../support/api";
@@ -35,6 +36,25 @@ async function createFamily(user: TestUser): Promise<string> {
   return id;
 }
 
+/** Writes the certificate and the label as PDF files beside the screenshots. */
+async function saveDocuments(
+  page: Page,
+  user: TestUser,
+  id: string,
+  query: { language: "en" | "ko"; paper: "a4" | "letter" },
+) {
+  await page.goto("about:blank");
+  for (const kind of ["certificate", "label"] as const) {
+    const { data: html = "" } = await user.api.GET("/geckos/{id}/documents/{kind}", {
+      params: { path: { id, kind }, query },
+      parseAs: "text",
+    });
+    await page.setContent(html);
+    const size = kind === "label" ? { width: "3.5in", height: "2in" } : { format: query.paper };
+    await page.pdf({ ...size, path: `screenshots/sharing/${kind}-${query.language}.pdf` });
+  }
+}
+
 test("share screen, page, certificate and label", async ({ openApp, capture, page: webPage }) => {
   const user = await createUser("fernhouse");
   const id = await createFamily(user);
@@ -55,14 +75,28 @@ test("share screen, page, certificate and label", async ({ openApp, capture, pag
   await webPage.setViewportSize({ width: 393, height: 2100 });
   await capture(webPage, "page");
 
-  await webPage.goto("about:blank");
-  for (const kind of ["certificate", "label"] as const) {
-    const { data: html = "" } = await user.api.GET("/geckos/{id}/documents/{kind}", {
-      params: { path: { id, kind }, query: { paper: "a4" } },
-      parseAs: "text",
-    });
-    await webPage.setContent(html);
-    const size = kind === "label" ? { width: "3.5in", height: "2in" } : { format: "A4" };
-    await webPage.pdf({ ...size, path: `screenshots/sharing/${kind}.pdf` });
-  }
+  await saveDocuments(webPage, user, id, { language: "en", paper: "a4" });
+});
+
+test("documents with long text, a full pedigree and no photo", async ({ page }) => {
+  const user = await createUser();
+  const getName = (slot: number) => `${slot} 달빛 아래 초콜릿 익스트림 할리퀸 Moonlit Cocoa`;
+  const traits = Array.from({ length: 20 }, (_, index) => `Custom line ${index}`).join(";");
+  const rows = Array.from({ length: 15 }, (_, index) => {
+    const slot = index + 1;
+    return [
+      getName(slot),
+      slot % 2 ? "F" : "M",
+      "6/2023",
+      "LW",
+      traits,
+      getName(slot * 2),
+      getName(slot * 2 + 1),
+    ];
+  });
+  const csv = ["Name,Sex,DOB,Morph,Traits,Sire,Dam", ...rows].join("\n");
+  const id = (await importGeckos(user, csv))(getName(1));
+  await user.api.PUT("/geckos/{id}/share-link", { params: { path: { id } } });
+
+  await saveDocuments(page, user, id, { language: "ko", paper: "letter" });
 });

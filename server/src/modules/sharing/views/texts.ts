@@ -30,7 +30,8 @@ export const ENGLISH_TEXTS = {
   verifiedBloodline: "Verified bloodline",
   keptBy: "Kept by",
   openApp: "Open in Crestkin",
-  openHint: "Crestkin is the pedigree registry and community for crested gecko keepers.",
+  openHint:
+    "Crestkin is the pedigree app for crested gecko keepers. Install it on your phone first.",
   disclaimer:
     "Keepers enter these records themselves. A verified link was recorded or confirmed by the parent’s owner; it is not a DNA test.",
   certificate: "Pedigree certificate",
@@ -61,12 +62,12 @@ export const KOREAN_TEXTS: PageTexts = {
     unshared: "다른 사육자의 게코",
   },
   linkStates: {
-    recorded: "소유자가 기록함",
-    confirmed: "소유자가 확인함",
+    recorded: "소유자가 기록",
+    confirmed: "사육자가 확인",
     pending: "확인 대기 중",
-    stated: "사육자가 입력함",
+    stated: "사육자 기재",
   },
-  legend: { verified: "확인됨", pending: "대기 중", stated: "직접 입력", repeated: "중복 조상" },
+  legend: { verified: "인증", pending: "대기", stated: "기재", repeated: "중복" },
   ratings: { ok: "양호", caution: "주의", highRisk: "고위험" },
   species: "크레스티드 게코",
   idCode: "개체 번호",
@@ -83,9 +84,9 @@ export const KOREAN_TEXTS: PageTexts = {
   verifiedBloodline: "인증된 혈통",
   keptBy: "사육자",
   openApp: "Crestkin에서 열기",
-  openHint: "Crestkin은 크레스티드 게코 사육자를 위한 혈통 등록부이자 커뮤니티예요.",
+  openHint: "Crestkin은 크레스티드 게코 사육자를 위한 혈통 앱이에요. 먼저 휴대폰에 설치해 주세요.",
   disclaimer:
-    "사육자가 직접 입력한 기록이에요. 확인된 연결은 부모 개체의 소유자가 기록하거나 확인한 것이며, DNA 검사 결과는 아니에요.",
+    "사육자가 직접 입력한 기록이에요. 인증된 연결은 부모 개체의 소유자가 기록하거나 확인한 것이며, DNA 검사 결과는 아니에요.",
   certificate: "혈통서",
   issued: "발급일",
   scanHint: "스캔하면 최신 혈통과 사진, 성장 기록을 볼 수 있어요.",
@@ -94,7 +95,7 @@ export const KOREAN_TEXTS: PageTexts = {
   linkOffMessage:
     "사육자가 링크를 껐거나 게코가 새 집으로 갔어요. 사육자에게 새 링크를 요청해 주세요.",
   formatApproximate: (date) => `${date}경`,
-  formatConfirmedBy: (handle) => `@${handle} 님이 확인함`,
+  formatConfirmedBy: (handle) => `@${handle} 님이 확인`,
   formatKnownSlots: (count, total) => `조상 ${total}자리 중 ${count}자리가 기록되어 있어요.`,
   formatOccurrences: (count) => `${count}번 등장`,
   formatPhotoLabel: (name, position) => `${name} 사진 ${position}`,
