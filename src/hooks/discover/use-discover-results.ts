@@ -69,14 +69,14 @@ export function usePostResults({ query, origin, country, distanceKm }: DiscoverS
 export function useResultCount(segment: "geckos" | "keepers" | null, search: SortedSearch) {
   const { api } = useUserSession();
   const query = { ...toQueryParameters(search), segment: segment ?? "geckos" };
-  const { data } = useQuery({
+  const { data, isPaused } = useQuery({
     queryKey: discoverKeys.count(query),
     queryFn: ({ signal }) =>
       unwrapResponse(api.GET("/discover/count", { params: { query }, signal })),
     enabled: segment !== null,
     placeholderData: keepPreviousData,
   });
-  return segment === null ? undefined : data;
+  return segment === null || isPaused ? undefined : data;
 }
 
 export function useKeeperMap(search: DiscoverSearch, bounds: MapBounds, { enabled = true } = {}) {

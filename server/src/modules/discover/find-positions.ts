@@ -12,6 +12,7 @@ import { isOlderThan } from "../../http/pagination.ts";
 import type { Viewer } from "../visibility/viewer.ts";
 import { canDiscoverUser } from "../visibility/visibility.ts";
 import type { AccessMethod } from "./conditions.ts";
+import { executePrepared } from "./execute-prepared.ts";
 import { matchesLocation, selectDistance } from "./location-conditions.ts";
 import type { SearchPosition, SortedSearch } from "./request-schemas.ts";
 import type { ResultCount } from "./response-schemas.ts";
@@ -28,6 +29,8 @@ export interface SearchSource {
   /** The predicate of the table's index on `(created_at, id)`. */
   isInNewestIndex: SQL;
   getCondition: (method: AccessMethod) => SQL;
+  /** For a search with few possible forms, whose best plan does not depend on its values. */
+  isPrepared?: boolean;
 }
 
 type SearchPage = SortedSearch & { limit: number; cursor?: SearchPosition };
@@ -51,7 +54,7 @@ function orderByNewest(
       ? sql`true`
       : isOlderThan(table, { createdAt: new Date(cursor.sortValue), id: cursor.id });
   const window = sql`(select * from ${table} where ${isInNewestIndex} and ${isAfterCursor}
-    order by ${orderBy} limit ${NEWEST_WINDOW_SIZE}) ${table}`;
+    order by ${orderBy} limit ${sql.raw(String(NEWEST_WINDOW_SIZE))}) ${table}`;
   return {
     sortValue: sql`(extract(epoch from ${table.createdAt}) * 1000)::float8`,
     orderBy,
@@ -144,15 +147,19 @@ export async function findPositions(
   const selectMatches = (tables: SQL, method: AccessMethod) =>
     sql`select ${source.table.id}, ${sortValue} as "sortValue" from ${tables}
       where ${isResult(source, viewer, page, method)} and ${isAfterCursor}`;
+  const runQuery = (query: SQL) =>
+    source.isPrepared
+      ? executePrepared<SearchPosition>(database, query)
+      : database.execute<SearchPosition>(query);
 
-  const { rows: windowRows } = await database.execute<SearchPosition>(
+  const { rows: windowRows } = await runQuery(
     sql`${selectMatches(windowTables, "scan")} order by ${orderBy} limit ${page.limit}`,
   );
   if (windowRows.length === page.limit) return windowRows;
 
   const method = await chooseAccessMethod(database, viewer, page);
   const direction = isNearest ? sql`asc` : sql`desc`;
-  const { rows } = await database.execute<SearchPosition>(sql`
+  const { rows } = await runQuery(sql`
     with matches as materialized (${selectMatches(getAllTables(source), method)})
     select * from matches order by "sortValue" ${direction}, id ${direction} limit ${page.limit}`);
   return rows;

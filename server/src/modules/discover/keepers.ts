@@ -18,6 +18,7 @@ import { loadPage, sortByIds } from "./load-page.ts";
 import { isInAreas, matchesLocation } from "./location-conditions.ts";
 import type { KeeperPageQuery, SearchFilters, SortedSearch } from "./request-schemas.ts";
 import type { DiscoveredKeeper, ResultCount } from "./response-schemas.ts";
+import { parseSearchTerms } from "./search-terms.ts";
 
 const TOP_MORPH_COUNT = 2;
 
@@ -90,9 +91,20 @@ const getHandleOwnerQuery = definePreparedQuery((database) =>
     .prepare("discovered_handle_owner"),
 );
 
+function hasFilters(filters: SearchFilters): boolean {
+  return Boolean(matchesLocation(filters) ?? matchesGeckoFilters(filters));
+}
+
+/** One or two words of a name and no filter, which leaves the statements few possible forms. */
+function isNameSearch(search: KeeperPageQuery): boolean {
+  if (search.sort !== "newest" || search.areas || hasFilters(search)) return false;
+  const terms = parseSearchTerms(search.query);
+  return terms.length <= 2 && terms.every((term) => term.traitGroups.length === 0);
+}
+
 /** The handle that an unfiltered search spells out, with or without its "@". */
 function getSearchedHandle(filters: SearchFilters): string | undefined {
-  if (matchesLocation(filters) || matchesGeckoFilters(filters)) return undefined;
+  if (hasFilters(filters)) return undefined;
   return handleSchema.safeParse(filters.query.replace(/^@/, "")).data;
 }
 
@@ -116,8 +128,12 @@ export async function searchKeepers(
 ): Promise<Page<DiscoveredKeeper>> {
   const { areas, gridSize, limit, cursor, origin } = search;
   const condition = areas ? isInAreas(areas, gridSize) : isUnpinned(search);
+  const source = {
+    ...createKeeperSource(viewer, search, condition),
+    isPrepared: isNameSearch(search),
+  };
   const [positions, pinnedId] = await Promise.all([
-    findPositions(context.database, viewer, createKeeperSource(viewer, search, condition), {
+    findPositions(context.database, viewer, source, {
       ...search,
       limit: limit + 1,
     }),
