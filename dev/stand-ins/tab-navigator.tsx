@@ -31,12 +31,13 @@ function TabBar({ tabs, state, emitter, navigateToTab }: TabBarProps) {
           <Pressable
             key={name}
             role="tab"
-            aria-label={label}
             aria-selected={isSelected}
             style={[styles.tab, isSelected && styles.selectedTab]}
             onPress={selectTab}
           >
-            <SymbolView aria-hidden name={{ web: icon.android }} size={24} tintColor={color} />
+            <View aria-hidden>
+              <SymbolView name={{ web: icon.android }} size={24} tintColor={color} />
+            </View>
             <Text style={[styles.label, { color }]}>{label}</Text>
             {badge ? <Text style={styles.badge}>{badge}</Text> : null}
           </Pressable>

@@ -50,7 +50,7 @@ test("settings", async ({ openApp, capture }) => {
   await page.getByRole("button", { name: "Notifications" }).click();
   await page.getByRole("switch", { name: "Messages" }).click();
   await page.getByRole("switch", { name: "Weekly weigh-in reminder" }).click();
-  await expect(page.getByText("Sunday")).toBeVisible();
+  await expect(page.getByRole("button", { name: "Day Sunday" })).toBeVisible();
   await capture(page, "notifications");
 
   for (const title of ["Appearance", "Language", "About", "Delete account"]) {

@@ -26,7 +26,8 @@ const PROJECTS: [name: string, licence: string, repository: string][] = [
   ["TanStack Query", "MIT", "TanStack/query"],
   ["unicode-segmenter", "MIT", "cometkim/unicode-segmenter"],
   ["Zustand", "MIT", "pmndrs/zustand"],
-  ["Solway, Space Mono, Gowun Batang", "OFL 1.1", "google/fonts"],
+  ["Solway and Space Mono", "OFL 1.1", "google/fonts"],
+  ["Noto Serif KR", "OFL 1.1", "notofonts/noto-cjk"],
   ["Material Symbols", "Apache 2.0", "google/material-design-icons"],
   ["Unicode CLDR", "Unicode 3.0", "unicode-org/cldr"],
 ];
