@@ -1,6 +1,15 @@
+import type { Page } from "@playwright/test";
+
 import { createUser, PHOTO_PATHS, uploadPhoto } from "./support/api";
 import { createComment, createPost, pickGalleryPhotos } from "./support/posts";
 import { expect, goOffline, goOnline, test } from "./support/test";
+
+function waitForStoredText(page: Page, text: string) {
+  return page.waitForFunction(
+    (text) => Object.values(localStorage).some((value) => value.includes(text)),
+    text,
+  );
+}
 
 async function createAuthorAndFollower() {
   const [author, follower] = await Promise.all([createUser("author"), createUser("follower")]);
@@ -90,9 +99,7 @@ test("a cold start offline shows the feed and an opened post, and a comment send
   await createComment(author, postId, "Any ideas?");
   const page = await openApp(follower);
   await page.getByRole("button", { name: "1 comment" }).click();
-  await page.waitForFunction(() =>
-    Object.values(localStorage).some((value) => value.includes("Any ideas?")),
-  );
+  await waitForStoredText(page, "Any ideas?");
   await page.getByRole("button", { name: "Back" }).click();
 
   await goOffline(page);
@@ -107,4 +114,18 @@ test("a cold start offline shows the feed and an opened post, and a comment send
 
   await expect(page.getByRole("button", { name: "2 comments" })).toBeVisible();
   await expect(page.getByText("A damp towel")).toHaveCount(1);
+});
+
+test("posts loaded at launch appear at the top, above the cached ones", async ({ openApp }) => {
+  const { author, follower } = await createAuthorAndFollower();
+  const photoKeys = [await uploadPhoto(author)];
+  for (const text of ["Cached 1", "Cached 2"]) await createPost(author, text, photoKeys);
+  const page = await openApp(follower);
+  await waitForStoredText(page, "Cached 2");
+  for (const text of ["Fresh 1", "Fresh 2"]) await createPost(author, text, photoKeys);
+
+  await page.reload();
+
+  await expect(page.getByText("Fresh 2")).toBeInViewport();
+  await expect(page.getByText("Your story")).toBeInViewport();
 });

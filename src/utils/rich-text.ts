@@ -63,7 +63,7 @@ export function findPartialEntity(text: string, caretIndex: number): PartialEnti
 /** Replaces `entity` with the chosen handle or tag, followed by one space. */
 export function completeEntity(text: string, entity: PartialEntity, value: string) {
   const head = `${text.slice(0, entity.start)}${entity.type === "mention" ? "@" : "#"}${value} `;
-  return { text: head + text.slice(entity.end).replace(/^ /, ""), caretIndex: head.length };
+  return head + text.slice(entity.end).replace(/^ /, "");
 }
 
 const FOLDED_CHARACTER_COUNT = 150;

@@ -8,6 +8,7 @@ import { Text } from "@/components/ui/text";
 import { spacing } from "@/constants/theme";
 import { useDiscardItem } from "@/hooks/offline-queue/use-discard-item";
 import { useOfflineQueue } from "@/hooks/offline-queue/use-offline-queue";
+import { useIsNextToSend } from "@/hooks/offline-queue/use-queue-items";
 import { useErrorMessage } from "@/hooks/use-error-message";
 import { useIsOnline } from "@/hooks/use-is-online";
 import type { OperationItem } from "@/state/offline-queue/operation";
@@ -27,10 +28,11 @@ export function QueueItemStatus({ item, draftActions, canDiscardPending }: Queue
   const isOnline = useIsOnline();
   const { retryItem } = useOfflineQueue();
   const discardItem = useDiscardItem();
+  const onlineMessageKey = useIsNextToSend(item.id) ? "queue.sending" : "queue.waiting";
   const isPending = item.status === "pending";
   const color = isPending ? "textSecondary" : "danger";
   const messages = {
-    pending: t(isOnline ? "queue.sending" : "queue.waitingForConnection"),
+    pending: t(isOnline ? onlineMessageKey : "queue.waitingForConnection"),
     failed: t("common.notSent"),
     rejected: t("queue.rejected", { reason: getErrorMessage(item.rejectionReason) }),
   };

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
+import { useSharedValue } from "react-native-reanimated";
 
 import { LIMITS } from "@/api/limits";
 import { ActionSheet, type ActionSheetItem } from "@/components/ui/action-sheet";
@@ -15,11 +16,13 @@ import { usePhotoPicker } from "@/hooks/photos/use-photo-picker";
 import { createStyles } from "@/hooks/use-theme";
 import type { LocalPhoto } from "@/state/photos/local-photo";
 
+import { DraggableTile, type TileDrag } from "./draggable-tile";
 import { PhotoPickerNotice } from "./photo-picker-notice";
 import { getPickerPhotoId, PickerPhotoTile, type PickerPhoto } from "./picker-photo-tile";
 
 export type { PickerPhoto };
 
+const TILE_GAP = 10;
 const TILE_SIZES = { regular: { width: 150, height: 188 }, compact: { width: 104, height: 104 } };
 
 type PhotoPickerStripProps<Item> = {
@@ -51,14 +54,16 @@ export function PhotoPickerStrip<Item extends PickerPhoto>({
     maxCount: maxCount - photos.length,
     onPick: (pickedPhotos) => onChange([...photos, ...pickedPhotos.map((local) => ({ local }))]),
   });
+  const drag = useSharedValue<TileDrag>(null);
   const tileSize = TILE_SIZES[size];
   const canAdd = photos.length < maxCount && picker.importingCount === 0;
 
   const removePhoto = (index: number) => onChange(photos.filter((_, other) => other !== index));
 
-  function movePhoto(toIndex: number) {
+  function movePhoto(fromIndex: number, toIndex: number) {
+    drag.set(null);
     const reorderedPhotos = [...photos];
-    reorderedPhotos.splice(toIndex, 0, ...reorderedPhotos.splice(menu.index, 1));
+    reorderedPhotos.splice(toIndex, 0, ...reorderedPhotos.splice(fromIndex, 1));
     onChange(reorderedPhotos);
   }
 
@@ -66,17 +71,17 @@ export function PhotoPickerStrip<Item extends PickerPhoto>({
     menu.index > 0 && {
       label: t(hasCover ? "photoPicker.makeCover" : "photoPicker.moveFirst"),
       icon: "star",
-      onPress: () => movePhoto(0),
+      onPress: () => movePhoto(menu.index, 0),
     },
     menu.index > 1 && {
       label: t("photoPicker.moveEarlier"),
       icon: "arrowLeft",
-      onPress: () => movePhoto(menu.index - 1),
+      onPress: () => movePhoto(menu.index, menu.index - 1),
     },
     menu.index < photos.length - 1 && {
       label: t("photoPicker.moveLater"),
       icon: "arrowRight",
-      onPress: () => movePhoto(menu.index + 1),
+      onPress: () => movePhoto(menu.index, menu.index + 1),
     },
     {
       label: t("common.remove"),
@@ -108,17 +113,25 @@ export function PhotoPickerStrip<Item extends PickerPhoto>({
           contentContainerStyle={styles.tiles}
         >
           {photos.map((photo, index) => (
-            <PickerPhotoTile
+            <DraggableTile
               key={getPickerPhotoId(photo)}
-              photo={photo}
-              position={index + 1}
-              total={photos.length}
-              isCover={hasCover && index === 0}
-              size={tileSize}
-              footer={renderFooter?.(photo, index)}
-              onOpenMenu={() => setMenu({ isOpen: true, index })}
-              onRemove={() => removePhoto(index)}
-            />
+              index={index}
+              tileCount={photos.length}
+              stride={tileSize.width + TILE_GAP}
+              drag={drag}
+              onMove={movePhoto}
+            >
+              <PickerPhotoTile
+                photo={photo}
+                position={index + 1}
+                total={photos.length}
+                isCover={hasCover && index === 0}
+                size={tileSize}
+                footer={renderFooter?.(photo, index)}
+                onOpenMenu={() => setMenu({ isOpen: true, index })}
+                onRemove={() => removePhoto(index)}
+              />
+            </DraggableTile>
           ))}
           {Array.from({ length: picker.importingCount }, (_, index) => (
             <View key={index} style={[styles.importingTile, tileSize]}>
@@ -156,7 +169,7 @@ export function PhotoPickerStrip<Item extends PickerPhoto>({
 const useStyles = createStyles(({ colors }) => ({
   container: { gap: spacing.md },
   scroller: { flexGrow: 0, marginHorizontal: -screenPadding },
-  tiles: { gap: 10, paddingHorizontal: screenPadding },
+  tiles: { gap: TILE_GAP, paddingHorizontal: screenPadding },
   emptyTile: {
     alignItems: "center",
     justifyContent: "center",

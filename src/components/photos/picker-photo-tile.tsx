@@ -12,6 +12,7 @@ import { useUploadProgress } from "@/hooks/photos/use-photo-upload";
 import { usePlatformServices } from "@/platform/platform-context";
 import type { LocalPhoto } from "@/state/photos/local-photo";
 
+import { DRAG_DELAY_MS } from "./draggable-tile";
 import { UploadProgressBar } from "./upload-progress-bar";
 
 /** A photo in a form: newly picked, or already on the server. */
@@ -45,6 +46,9 @@ export function PickerPhotoTile(props: PickerPhotoTileProps) {
       <Pressable
         feedback="subtle"
         aria-label={t("photoPicker.photoOptions", { position, total })}
+        // A long press starts a drag, which must not also open the menu.
+        delayLongPress={DRAG_DELAY_MS}
+        onLongPress={() => undefined}
         onPress={onOpenMenu}
       >
         <Photo photo={source} style={[size, styles.photo]} />

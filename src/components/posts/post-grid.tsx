@@ -19,13 +19,16 @@ export const PostThumbnail = memo(function PostThumbnail({ post, style }: PostTh
   const { t } = useTranslation();
   const [photo] = post.photos;
   const summary = photo?.description || [...post.text].slice(0, SPOKEN_TEXT_LENGTH).join("");
+  const labelParts = [
+    t("posts.byAuthor", { name: post.author.displayName }),
+    post.photos.length > 1 && t("posts.photoCount", { count: post.photos.length }),
+    summary,
+  ];
 
   return (
     <Pressable
       feedback="subtle"
-      aria-label={[t("posts.byAuthor", { name: post.author.displayName }), summary]
-        .filter(Boolean)
-        .join(": ")}
+      aria-label={labelParts.filter(Boolean).join(", ")}
       style={[styles.cell, style]}
       onPress={() => router.push(`/posts/${post.id}`)}
     >

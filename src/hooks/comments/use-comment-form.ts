@@ -52,10 +52,14 @@ export function useCommentForm(postId: string) {
   // Two taps on Send within one render share this id, and so make one comment.
   const [commentId, setCommentId] = useState(() => randomUUID());
 
+  function changeDraft(nextDraft: CommentDraft) {
+    if (nextDraft.text === "" && !nextDraft.replyTarget) clearDraft();
+    else setDraft(nextDraft);
+  }
+
   function setText(text: string) {
     if (edit) changeEdit({ ...edit, text });
-    else if (text === "" && !draft.replyTarget) clearDraft();
-    else setDraft({ ...draft, text });
+    else changeDraft({ ...draft, text });
   }
 
   function getTextWithoutMention() {
@@ -74,7 +78,7 @@ export function useCommentForm(postId: string) {
 
   function cancelReplyOrEdit() {
     if (edit) changeEdit(null);
-    else setDraft({ text: getTextWithoutMention(), replyTarget: null });
+    else changeDraft({ text: getTextWithoutMention(), replyTarget: null });
   }
 
   /** Moves a refused comment back into the input, after anything typed since. */

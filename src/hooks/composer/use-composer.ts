@@ -50,7 +50,7 @@ export function useComposer(params: ComposerParams) {
   const collection = useOwnGeckos();
   const rejectedItem = useRejectedOperation(params.draftId, "createPost");
   const { draft, setDraft, clearDraft } = useDraft<PostContent | null>(
-    params.draftId ? `post.${params.draftId}` : "post",
+    params.draftId ?? "post",
     null,
   );
   const [content, setContent] = useState(() =>

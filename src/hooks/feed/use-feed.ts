@@ -1,4 +1,5 @@
 import { onlineManager } from "@tanstack/react-query";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 import { unwrapResponse } from "@/api/client";
@@ -21,12 +22,18 @@ export function useFeed() {
     fetchPage: ({ cursor, signal }) =>
       unwrapResponse(api.GET("/feed", { params: { query: { cursor } }, signal })),
     meta: { persist: true, persistedPageCount: OFFLINE_PAGE_COUNT },
-    // The feed reloads by itself only at launch. A request that waited for a connection would
-    // replace the rows under the reader.
-    refetchOnMount: onlineManager.isOnline(),
+    // The feed reloads by itself only at launch.
     refetchOnReconnect: false,
     refetchOnWindowFocus: false,
   });
+
+  // A reload that waits for a connection would later replace the rows under the reader.
+  const isWaitingWithRows = query.isPaused && query.items.length > 0;
+  useEffect(() => {
+    const isLoadingMore = queryClient.getQueryState(postKeys.feed)?.fetchMeta?.fetchMore;
+    if (isWaitingWithRows && !isLoadingMore)
+      void queryClient.cancelQueries({ queryKey: postKeys.feed });
+  }, [isWaitingWithRows, queryClient]);
 
   const loadedPostIds = query.items.map(({ id }) => id);
   const pendingItems = usePendingOperations("createPost")

@@ -1,7 +1,12 @@
 import { useStore } from "zustand";
 import { useShallow } from "zustand/shallow";
 
-import type { OperationItem, OperationType } from "@/state/offline-queue/operation";
+import {
+  getOperationDependencies,
+  type OperationItem,
+  type OperationType,
+} from "@/state/offline-queue/operation";
+import { findNextSendableItem } from "@/state/offline-queue/queue-dependencies";
 
 import { useOfflineQueue } from "./use-offline-queue";
 
@@ -52,6 +57,14 @@ export function useStalledItemCount() {
   return useStore(
     useOfflineQueue().store,
     ({ items }) => items.filter(({ status }) => status !== "pending").length,
+  );
+}
+
+/** False while the item waits behind another one. */
+export function useIsNextToSend(itemId: string) {
+  return useStore(
+    useOfflineQueue().store,
+    ({ items }) => findNextSendableItem(items, getOperationDependencies)?.id === itemId,
   );
 }
 

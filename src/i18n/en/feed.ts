@@ -16,6 +16,8 @@ export default {
     title: "Post",
     byAuthor: "Post by {{name}}",
     options: "Options for {{name}}’s post",
+    photoCount_one: "{{count}} photo",
+    photoCount_other: "{{count}} photos",
     nearby: "Nearby",
     edited: "edited",
     more: "more",

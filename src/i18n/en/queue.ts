@@ -6,6 +6,7 @@ export default {
       rejected: "Returned as drafts",
       pending: "Waiting to send",
     },
+    waiting: "Waiting to send",
     sending: "Sending…",
     waitingForConnection: "Sends when you’re back online",
     editDraft: "Edit draft",

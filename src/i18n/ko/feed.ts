@@ -14,6 +14,7 @@ export default {
     title: "게시물",
     byAuthor: "{{name}}님의 게시물",
     options: "{{name}}님의 게시물 옵션",
+    photoCount_other: "사진 {{count}}장",
     nearby: "근처",
     edited: "수정됨",
     more: "더 보기",

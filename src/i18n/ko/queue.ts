@@ -6,6 +6,7 @@ export default {
       rejected: "임시 저장으로 돌아옴",
       pending: "전송 대기 중",
     },
+    waiting: "전송 대기 중",
     sending: "보내는 중…",
     waitingForConnection: "다시 연결되면 전송돼요",
     editDraft: "이어서 수정",

@@ -1,10 +1,7 @@
-import type { FlashListRef } from "@shopify/flash-list";
-import { useIsFocused, useScrollToTop } from "expo-router";
-import { useHeaderHeight } from "expo-router/react-navigation";
+import { useIsFocused } from "expo-router";
 import { Stack } from "expo-router/stack";
-import { useEffect, useEffectEvent, useRef } from "react";
+import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform } from "react-native";
 
 import type { Schemas } from "@/api/types";
 import { PostCard, PostCardSkeleton } from "@/components/posts/post-card";
@@ -17,6 +14,7 @@ import { EmptyFeed } from "./empty-feed";
 import { FeedHeaderButtons, FeedListHeader } from "./feed-header";
 import { NewPostsPill } from "./new-posts-pill";
 import { PendingPostCard } from "./pending-post-card";
+import { useFeedScroll } from "./use-feed-scroll";
 
 type FeedRow = OperationItem<"createPost"> | Schemas["FeedPost"];
 
@@ -31,28 +29,15 @@ export function FeedScreen() {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { query, rows, pendingPostCount, newPostCount, isCountIncomplete } = useFeed();
-  const listRef = useRef<FlashListRef<FeedRow>>(null);
-  const headerHeight = useHeaderHeight();
-  // On iOS the list runs under the large-title header, so its top is a negative offset.
-  const topInset = Platform.OS === "ios" ? headerHeight : 0;
-  useScrollToTop(listRef);
-
-  function scrollToTop() {
-    listRef.current?.scrollToOffset({ offset: -topInset, animated: false });
-  }
+  const { listRef, topInset, scrollToTop, onScroll } = useFeedScroll<FeedRow>(
+    rows[0] && getRowKey(rows[0]),
+    pendingPostCount,
+  );
 
   async function showNewPosts() {
     scrollToTop();
     await query.refresh();
-    scrollToTop();
   }
-
-  const previousPendingCountRef = useRef(pendingPostCount);
-  const revealSharedPost = useEffectEvent(scrollToTop);
-  useEffect(() => {
-    if (pendingPostCount > previousPendingCountRef.current) revealSharedPost();
-    previousPendingCountRef.current = pendingPostCount;
-  }, [pendingPostCount]);
 
   // An empty feed has no reading position to protect when the user comes back to it.
   const isFocused = useIsFocused();
@@ -73,6 +58,7 @@ export function FeedScreen() {
         getItemType={getRowType}
         renderItem={renderRow}
         scrollToOverflowEnabled
+        onScroll={onScroll}
         ListHeaderComponent={FeedListHeader}
         skeleton={<PostCardSkeleton />}
         empty={<EmptyFeed />}

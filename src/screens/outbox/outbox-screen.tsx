@@ -40,6 +40,7 @@ export function OutboxScreen() {
             <OutboxRow item={row} />
           )
         }
+        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={<OfflineBar />}
         empty={
           <EmptyState

@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { Redirect, router } from "expo-router";
 import { Stack } from "expo-router/stack";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -23,6 +23,7 @@ export function PostDetailScreen({
   const { t } = useTranslation();
   const { post, query } = usePostDetail(postId, linkedCommentId);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  if (post?.kind === "story") return <Redirect href={`/stories/${post.authorId}`} />;
 
   const renderMenuButton = () => (
     <HeaderButtons>

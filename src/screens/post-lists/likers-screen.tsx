@@ -18,6 +18,7 @@ export function LikersScreen({ postId }: { postId: string }) {
         data={query.items}
         keyExtractor={(keeper) => keeper.id}
         renderItem={({ item }) => <KeeperRow keeper={item} />}
+        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={<OfflineBar />}
         empty={
           <EmptyState

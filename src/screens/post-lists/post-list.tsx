@@ -19,6 +19,7 @@ export function PostList({ query, empty }: PostListProps) {
       renderItem={({ item }) => <PostCard post={item} />}
       ListHeaderComponent={<OfflineBar />}
       ListHeaderComponentStyle={styles.header}
+      maintainVisibleContentPosition={{ disabled: true }}
       skeleton={<PostCardSkeleton />}
       empty={empty}
     />

@@ -20,8 +20,8 @@ export type OfflineQueueOptions<TOperation> = {
   sendOperation: (operation: TOperation, signal: AbortSignal) => Promise<void>;
   /** False while the device has a network that does not reach the server. */
   isServerReachable: () => boolean;
-  /** Called once an operation has left the queue for good, sent or discarded. */
-  onRelease: (operation: TOperation) => void;
+  /** Called once an item has left the queue: sent, discarded or queued again as a new item. */
+  onRelease: (item: QueueItem<TOperation>) => void;
   reportError: (error: unknown) => void;
 };
 
@@ -70,7 +70,7 @@ export function createOfflineQueue<TOperation>(options: OfflineQueueOptions<TOpe
   function completeItem(item: Item) {
     retryCounts.delete(item.id);
     removeItem(item.id);
-    options.onRelease(item.operation);
+    options.onRelease(item);
     resolveWaiters(item.id, { status: "sent" });
   }
 
@@ -171,7 +171,7 @@ export function createOfflineQueue<TOperation>(options: OfflineQueueOptions<TOpe
     if (item?.status === "failed") replaceItem({ ...item, status: "pending" });
     if (item?.status === "rejected") {
       enqueue(item.operation);
-      removeItem(item.id);
+      discardItem(item.id);
     }
     resumeSending();
   }
@@ -183,7 +183,7 @@ export function createOfflineQueue<TOperation>(options: OfflineQueueOptions<TOpe
     if (item.status !== "rejected") rejectDependants(item);
     retryCounts.delete(itemId);
     removeItem(itemId);
-    options.onRelease(item.operation);
+    options.onRelease(item);
     void sendNextItem();
   }
 

@@ -1,6 +1,7 @@
 import { createContext } from "react";
 
 import type { PlatformServices } from "@/platform/platform-services";
+import { deleteDraft } from "@/state/drafts";
 import type { LocalPhoto } from "@/state/photos/local-photo";
 import { deleteUnusedPhotoFiles, getRegisteredFileNames } from "@/state/photos/photo-cleanup";
 import { createPhotoUploader } from "@/state/photos/photo-uploader";
@@ -12,6 +13,7 @@ import {
   getOperationPhotos,
   sendOperation,
   type Operation,
+  type OperationItem,
 } from "./operation";
 import type { RejectionReason } from "./queue-item";
 
@@ -37,7 +39,9 @@ export function createSessionQueue(
     await sendOperation(operation, { ...session, getPhotoKey });
   }
 
-  function deleteOperationPhotos(operation: Operation) {
+  function releaseItem({ id, operation }: OperationItem) {
+    // An editor keeps its corrections to a refused item as a draft under the item's id.
+    deleteDraft(storage, id);
     const fileNames = getOperationPhotos(operation).map(({ fileName }) => fileName);
     deleteUnusedPhotoFiles(storage, photoFiles, fileNames);
   }
@@ -47,7 +51,7 @@ export function createSessionQueue(
     getDependencies: getOperationDependencies,
     sendOperation: uploadAndSend,
     isServerReachable: () => !session.store.getState().isServerUnreachable,
-    onRelease: deleteOperationPhotos,
+    onRelease: releaseItem,
     reportError,
   });
 
