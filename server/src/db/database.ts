@@ -2,6 +2,7 @@ import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
 import pg from "pg";
 import type { Logger } from "pino";
 import { enableAfterCommit } from "./after-commit.ts";
+import { releaseLostClients } from "./lost-clients.ts";
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 export type Transaction = Parameters<Parameters<Database["transaction"]>[0]>[0];
@@ -28,6 +29,7 @@ export function createPool(databaseUrl: string, poolSize: number, logger: Logger
 
 export function createDatabase(databaseUrl: string, poolSize: number, logger: Logger): Database {
   const pool = createPool(databaseUrl, poolSize, logger);
+  releaseLostClients(pool);
   return enableAfterCommit(drizzle(pool, { casing: "snake_case" }));
 }
 

@@ -3,6 +3,7 @@ import type pg from "pg";
 import { Server } from "socket.io";
 import type { Dependencies } from "../context.ts";
 import { createPool } from "../db/database.ts";
+import { releaseLostClients } from "../db/lost-clients.ts";
 
 /** One connection holds LISTEN and one sends NOTIFY, which keeps events in order. */
 const ADAPTER_POOL_SIZE = 2;
@@ -12,20 +13,12 @@ const EVENT_MAX_BYTES = 256 * 1024;
 
 /**
  * Events from other processes are lost while the adapter's LISTEN connection is down. Once it
- * delivers again, `onResume` runs. The adapter never releases a lost client, so that is done here.
+ * delivers again, `onResume` runs.
  */
 function watchListenConnection(pool: pg.Pool, onResume: () => void): void {
-  const checkedOutClients = new Set<pg.PoolClient>();
   let wasConnectionLost = false;
-
-  pool.on("acquire", (client) => checkedOutClients.add(client));
-  pool.on("release", (_error, client) => checkedOutClients.delete(client));
+  releaseLostClients(pool, () => (wasConnectionLost = true));
   pool.on("connect", (client) => {
-    client.once("end", () => {
-      if (!checkedOutClients.has(client)) return;
-      wasConnectionLost = true;
-      client.release(true);
-    });
     client.on("notification", () => {
       if (wasConnectionLost) onResume();
       wasConnectionLost = false;
