@@ -17,6 +17,9 @@ export const EXTERNAL_ANCESTORS = [
   { handle: "isar_geckos", name: "Old Copper", sex: "male", breederName: "P. de Wit" },
   { handle: "isar_geckos", name: "Cinder", sex: "female", breederName: "P. de Wit" },
   { handle: "fernhouse", name: "Kanak", sex: "male", breederName: "Pines Isle Reptiles" },
+  { handle: "fernhouse", name: "Lagune", sex: "female", breederName: "Pines Isle Reptiles" },
+  { handle: "eclair_geckos", name: "Mistral", sex: "male", breederName: "Élevage du Sud" },
+  { handle: "eclair_geckos", name: "Perle", sex: "female", breederName: "Élevage du Sud" },
 ] as const;
 
 /** Parents come first. Atlas is the sire of both of Ember's parents. */
@@ -28,10 +31,10 @@ const ROWS: Row[] = [
   ["Garnet", "isar_geckos", "male", 112, "red-harlequin", "Rusty", "Ruby"],
   ["Paprika", "isar_geckos", "female", 111, "red-dalmatian", "Rusty", "Ruby"],
   ["Raven", "rheincrest", "female", 110, "dark-extreme-harlequin", "Flint", "Hazel"],
-  ["Sol", "eclair_geckos", "male", 96, "orange-tiger"],
+  ["Sol", "eclair_geckos", "male", 96, "orange-tiger", "Mistral", "Perle"],
   ["Luna", "eclair_geckos", "female", 94, "lilly-white"],
   ["Titan", "rheincrest", "male", 88, "halloween-harlequin", "Garnet", "Raven"],
-  ["Amber", "fernhouse", "female", 86, "orange-tiger", "Kanak"],
+  ["Amber", "fernhouse", "female", 86, "orange-tiger", "Kanak", "Lagune"],
   ["Bramble", "mossy", "male", 90, "olive-flame"],
   ["Atlas", "fernhouse", "male", 66, "halloween-harlequin", "Titan", "Amber"],
   ["Cobalt", "fernhouse", "male", 65, "dark-extreme-harlequin", "Titan", "Amber"],

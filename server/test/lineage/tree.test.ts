@@ -186,7 +186,7 @@ describe("a removed ancestor", () => {
   it("is what a deleted account's gecko becomes, before and after the erasure", async () => {
     const { child } = await createHalfSiblingMating(stranger);
 
-    await stranger.delete("/me").expect(204);
+    await stranger.delete(`/me?handle=${stranger.handle}`).expect(204);
     const beforeErasure = await getLineage(keeper, child.id);
     server.clock.advance({ days: 30 });
     await server.runJobs();

@@ -63,7 +63,7 @@ function SearchStatus({
   );
 }
 
-function SectionHeader({ title, note }: OptionSection) {
+function SectionHeader({ section: { title, note } }: { section: OptionSection }) {
   return (
     <View style={styles.sectionHeader}>
       <SectionTitle style={styles.sectionTitle}>{title}</SectionTitle>
@@ -120,7 +120,7 @@ export function GeckoOptionList({ sections, onSelect, renderActions }: GeckoOpti
         keyExtractor={(row) => ("option" in row ? row.option.id : row.section.key)}
         getItemType={(row) => ("option" in row ? "option" : "section")}
         renderItem={({ item }) =>
-          "option" in item ? renderOption(item.option) : <SectionHeader {...item.section} />
+          "option" in item ? renderOption(item.option) : <SectionHeader section={item.section} />
         }
         empty={null}
         ListHeaderComponent={<>{renderActions?.(query.trim())}</>}

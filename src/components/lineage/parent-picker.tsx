@@ -107,7 +107,7 @@ function PickerBody({ role, onClose, onSelect, onRemove }: ParentPickerProps) {
         title={t(`lineage.picker.addExternal.${role}`)}
         onPress={() => setNewAncestorName(query)}
       />
-      {onRemove && (
+      {onRemove && query === "" && (
         <ListRow
           isDestructive
           icon="close"

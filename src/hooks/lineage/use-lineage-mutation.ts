@@ -3,10 +3,14 @@ import { useMutation } from "@tanstack/react-query";
 import { geckoKeys } from "@/api/query-keys/geckos";
 import { useUserSession } from "@/hooks/session/use-user-session";
 import { useErrorMessage } from "@/hooks/use-error-message";
-import { showToast } from "@/state/toast";
+import { showToast, type Toast } from "@/state/toast";
 import { playHaptic } from "@/utils/haptics";
 
-type LineageAction = { send: () => Promise<unknown>; successMessage: string };
+type LineageAction<Result> = {
+  send: () => Promise<Result>;
+  successMessage: string;
+  getToastAction?: (result: Result) => Toast["action"];
+};
 
 /**
  * A write to links or ownership. These need the other keeper's current state, so they go straight
@@ -26,18 +30,23 @@ export function useLineageMutation<Result, Variables = void>(
 /** Runs a one-tap write and reports its outcome in a toast. */
 export function useLineageAction() {
   const getErrorMessage = useErrorMessage();
-  const { mutateAsync, isPending } = useLineageMutation(({ send }: LineageAction) => send());
+  const { mutateAsync, isPending } = useLineageMutation((run: () => Promise<void>) => run());
 
-  async function runAction(action: LineageAction): Promise<boolean> {
+  async function runAction<Result>(action: LineageAction<Result>): Promise<boolean> {
+    const { send, successMessage, getToastAction } = action;
+    async function sendAndReport() {
+      const result = await send();
+      playHaptic("success");
+      showToast(successMessage, { tone: "success", action: getToastAction?.(result) });
+    }
+
     try {
-      await mutateAsync(action);
+      await mutateAsync(sendAndReport);
+      return true;
     } catch (error) {
       showToast(getErrorMessage(error), { tone: "error" });
       return false;
     }
-    playHaptic("success");
-    showToast(action.successMessage, { tone: "success" });
-    return true;
   }
 
   return { runAction, isPending };

@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { unwrapResponse } from "@/api/client";
@@ -18,6 +19,10 @@ export function useTransferActions() {
       send: () =>
         unwrapResponse(api.POST(`/transfers/{id}/${answer}`, { params: { path: { id } } })),
       successMessage: t(`lineage.transferActions.${answer}.done`, { name }),
+      getToastAction: ({ geckoId, state }) =>
+        state === "accepted"
+          ? { label: t("lineage.transfer.view"), onPress: () => router.push(`/geckos/${geckoId}`) }
+          : undefined,
     });
   }
 

@@ -152,6 +152,7 @@ export default {
       noNotes: "There are no notes on this gecko or its weights.",
       notesFooter: "Edit them first if they hold anything that you want to keep to yourself.",
       send: "Send",
+      view: "View",
       sent: "Transfer sent to @{{handle}}",
       pendingTitle: "Waiting for {{keeper}}",
       pendingMessage: "{{name}} stays yours until they accept the transfer.",

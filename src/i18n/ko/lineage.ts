@@ -61,7 +61,7 @@ export default {
       addExternal: { sire: "Crestkin에 없는 부 개체 추가", dam: "Crestkin에 없는 모 개체 추가" },
       remove: { sire: "부 개체 지우기", dam: "모 개체 지우기" },
       noMatch: "일치하는 게코가 없어요.",
-      hint: "다른 사육자의 공개 게코는 개체 번호로 찾을 수 있어요. @핸들을 덧붙이면 범위가 좁아져요.",
+      hint: "다른 사육자의 공개 게코는 개체 번호로 찾을 수 있어요. @아이디를 덧붙이면 범위가 좁아져요.",
       offline: "오프라인이라 내 게코만 표시돼요.",
     },
     external: {
@@ -131,14 +131,15 @@ export default {
     },
     transfer: {
       title: "양도",
-      handle: "새 사육자의 핸들",
-      handleInvalid: "핸들은 영문, 숫자, 밑줄 3~20자예요.",
+      handle: "새 사육자의 아이디",
+      handleInvalid: "아이디는 영문, 숫자, 밑줄 3~20자예요.",
       explanation:
         "상대가 수락하면 {{name}}의 사진, 체중, 부모, 자손 기록이 모두 함께 넘어가요. 그 전에는 비공개 게코라도 이름, 대표 사진, 성별, 부화일만 상대에게 보여요.",
       notesTitle: "함께 넘어가는 메모",
       noNotes: "이 게코와 체중 기록에는 메모가 없어요.",
       notesFooter: "나만 알고 싶은 내용이 있다면 먼저 수정하세요.",
       send: "보내기",
+      view: "보기",
       sent: "@{{handle}} 님에게 양도 요청을 보냈어요",
       pendingTitle: "{{keeper}} 님의 답변을 기다리는 중",
       pendingMessage: "상대가 수락할 때까지 {{name}} 개체는 내 컬렉션에 남아요.",
@@ -189,8 +190,8 @@ export default {
     parent_link_conflict:
       "{{name}}$t(lineage.conflictKinds.{{kind}}) 연결과 맞지 않아요. $t(lineage.conflictRemedies.{{relation}})",
     parent_link_decided: "이미 답변한 요청이에요.",
-    transfer_recipient_not_found: "@{{handle}} 핸들을 쓰는 사육자가 없어요.",
-    transfer_to_self: "내 핸들이에요.",
+    transfer_recipient_not_found: "@{{handle}} 아이디를 쓰는 사육자가 없어요.",
+    transfer_to_self: "내 아이디예요.",
     transfer_pending: "이미 대기 중인 양도가 있어요. 먼저 취소하세요.",
     transfer_closed: "이미 답변했거나 취소된 양도예요.",
   },

@@ -65,9 +65,8 @@ function TreeView({ lineage, tree, onSlotPress }: ViewProps) {
   const focusY = (tree.slots[0]?.y ?? 0) + TREE_NODE_HEIGHT / 2;
 
   return (
-    <View style={styles.fill}>
+    <View style={styles.canvas}>
       <DotGrid />
-      <OfflineBar />
       <View style={styles.fill} onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
         {frame && frame.width > 0 && (
           <ZoomableCanvas
@@ -75,7 +74,14 @@ function TreeView({ lineage, tree, onSlotPress }: ViewProps) {
             frame={frame}
             focusY={focusY}
           >
-            <TreeDiagram tree={tree} onSlotPress={onSlotPress} />
+            {(isPanning) => (
+              <TreeDiagram
+                tree={tree}
+                onSlotPress={(slot) => {
+                  if (!isPanning()) onSlotPress(slot);
+                }}
+              />
+            )}
           </ZoomableCanvas>
         )}
       </View>
@@ -136,6 +142,7 @@ function Lineage({ lineage }: { lineage: Schemas["Lineage"] }) {
           ),
         }}
       />
+      <OfflineBar />
       <Content lineage={lineage} tree={tree} onSlotPress={handleSlotPress} />
       {parentPicker}
     </>
@@ -171,6 +178,7 @@ export function LineageScreen({ geckoId }: { geckoId: string }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  canvas: { flex: 1, overflow: "hidden" },
   summary: { marginHorizontal: screenPadding },
   skeleton: { flex: 1, alignItems: "center", justifyContent: "center", overflow: "hidden" },
 });

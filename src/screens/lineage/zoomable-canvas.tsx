@@ -9,6 +9,7 @@ import {
 } from "react-native-gesture-handler";
 import Animated, {
   Easing,
+  ReduceMotion,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
@@ -27,19 +28,22 @@ import {
 const ZOOM_STEP = 1.5;
 /** A fling travels as far as its release velocity would carry it in this time. */
 const FLING_SECONDS = 0.12;
+const PRESS_SUPPRESSION_TIMING = { duration: 150, reduceMotion: ReduceMotion.Never };
 
 type ZoomableCanvasProps = {
   content: Size;
   frame: Size;
   /** The height in the content that starts in the middle of the frame. */
   focusY: number;
-  children: ReactNode;
+  /** `isPanning` is true just after a drag, whose release must not count as a press. */
+  children: (isPanning: () => boolean) => ReactNode;
 };
 
 /** Pans and pinches its children. The buttons do the same for anyone who cannot pinch. */
 export function ZoomableCanvas({ content, frame, focusY, children }: ZoomableCanvasProps) {
   const { t } = useTranslation();
   const viewport = useSharedValue(getInitialViewport(content, frame, focusY));
+  const pressSuppression = useSharedValue(0);
 
   useEffect(() => {
     viewport.set(clampViewport(viewport.get(), content, frame));
@@ -55,6 +59,8 @@ export function ZoomableCanvas({ content, frame, focusY, children }: ZoomableCan
     averageTouches: true,
     onUpdate: ({ changeX, changeY }) => viewport.set(getMovedViewport(changeX, changeY)),
     onDeactivate: ({ velocityX, velocityY }) => {
+      pressSuppression.set(1);
+      pressSuppression.set(withTiming(0, PRESS_SUPPRESSION_TIMING));
       const target = getMovedViewport(velocityX * FLING_SECONDS, velocityY * FLING_SECONDS);
       viewport.set(withTiming(target, { easing: Easing.out(Easing.quad) }));
     },
@@ -72,6 +78,10 @@ export function ZoomableCanvas({ content, frame, focusY, children }: ZoomableCan
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
   });
 
+  function isPanning() {
+    return pressSuppression.get() > 0;
+  }
+
   function zoomAtCenter(factor: number) {
     const center = { x: frame.width / 2, y: frame.height / 2 };
     viewport.set(withTiming(zoomViewport(viewport.get(), factor, center, content, frame)));
@@ -80,8 +90,10 @@ export function ZoomableCanvas({ content, frame, focusY, children }: ZoomableCan
   return (
     <>
       <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={styles.frame}>
-          <Animated.View style={[styles.content, transformStyle]}>{children}</Animated.View>
+        <View collapsable={false} style={StyleSheet.absoluteFill}>
+          <Animated.View style={[styles.content, transformStyle]}>
+            {children(isPanning)}
+          </Animated.View>
         </View>
       </GestureDetector>
       <View style={styles.controls}>
@@ -109,7 +121,12 @@ export function ZoomableCanvas({ content, frame, focusY, children }: ZoomableCan
 }
 
 const styles = StyleSheet.create({
-  frame: { ...StyleSheet.absoluteFill, overflow: "hidden" },
   content: { position: "absolute", left: 0, top: 0, transformOrigin: "top left" },
-  controls: { position: "absolute", left: screenPadding, bottom: spacing.md, gap: spacing.sm },
+  controls: {
+    position: "absolute",
+    right: screenPadding,
+    bottom: spacing.md,
+    flexDirection: "row",
+    gap: spacing.sm,
+  },
 });

@@ -11,7 +11,11 @@ function getMateKey(mate: Offspring["mate"]): string {
   return isNamedRelative(mate) ? mate.id : mate.kind;
 }
 
-/** Groups keep the order of their first item, so that a further page moves none of them. */
+function getHatchDate({ child }: Offspring): string {
+  return (child.kind === "gecko" && child.hatchDate) || "";
+}
+
+/** Groups keep the order of their first item; inside each, the youngest comes first. */
 export function groupOffspringByMate(offspring: Offspring[]): OffspringGroup[] {
   const groups = new Map<string, OffspringGroup>();
   for (const item of offspring) {
@@ -19,6 +23,9 @@ export function groupOffspringByMate(offspring: Offspring[]): OffspringGroup[] {
     const group = groups.get(key) ?? { key, mate: item.mate, items: [] };
     group.items.push(item);
     groups.set(key, group);
+  }
+  for (const { items } of groups.values()) {
+    items.sort((first, second) => getHatchDate(second).localeCompare(getHatchDate(first)));
   }
   return [...groups.values()];
 }

@@ -6,7 +6,7 @@ export type Viewport = { x: number; y: number; scale: number };
 const MARGIN = 16;
 const MAX_SCALE = 2;
 /** Below this, the names are too small to read. */
-const MIN_INITIAL_SCALE = 0.7;
+const MIN_INITIAL_SCALE = 0.8;
 
 export function getFitScale(content: Size, frame: Size): number {
   "worklet";

@@ -1,6 +1,7 @@
 import { and, eq, isNull, sql } from "drizzle-orm";
 import { z } from "zod";
 import type { Context } from "../../context.ts";
+import { splitIntoBatches } from "../../db/batches.ts";
 import { getFirstRow, type QueryExecutor, type Transaction } from "../../db/database.ts";
 import { geckos } from "../../db/schema/geckos.ts";
 import { createIdConflictError, createNotFoundError } from "../../http/api-error.ts";
@@ -8,7 +9,6 @@ import { createTextSchema, idSchema } from "../../http/schemas.ts";
 import { LIMITS } from "../../limits.ts";
 import type { Viewer } from "../visibility/viewer.ts";
 import { assertEditKeepsLinksValid } from "./link-conflicts.ts";
-import { INSERT_BATCH_SIZE } from "./link-queries.ts";
 import { emitLineageChanged, runPedigreeWrite } from "./pedigree-write.ts";
 import { selectVisibleRelativeId } from "./relatives.ts";
 import { releaseGeckoLinks } from "./release-links.ts";
@@ -81,8 +81,7 @@ export async function insertExternalAncestors(
     updatedAt: now,
   }));
   let insertedCount = 0;
-  for (let start = 0; start < rows.length; start += INSERT_BATCH_SIZE) {
-    const batch = rows.slice(start, start + INSERT_BATCH_SIZE);
+  for (const batch of splitIntoBatches(rows)) {
     const result = await transaction.insert(geckos).values(batch).onConflictDoNothing();
     insertedCount += result.rowCount ?? 0;
   }

@@ -1,14 +1,12 @@
 import { and, eq, getTableColumns, sql, type SQL } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
+import { splitIntoBatches } from "../../db/batches.ts";
 import type { QueryExecutor, Transaction } from "../../db/database.ts";
 import { geckos } from "../../db/schema/geckos.ts";
 import { parentLinks, type ParentLinkRow } from "../../db/schema/lineage.ts";
 import { equalsAny } from "../../db/sql.ts";
 import { isLinkActive } from "./pedigree-queries.ts";
 import type { ParentRole } from "./pedigree.ts";
-
-/** PostgreSQL takes 65,535 parameters in one statement. */
-export const INSERT_BATCH_SIZE = 1000;
 
 export const childGeckos = alias(geckos, "child");
 export const parentGeckos = alias(geckos, "parent");
@@ -42,9 +40,7 @@ export function listGeckoLinks(executor: QueryExecutor, geckoIds: readonly strin
 }
 
 export async function insertLinks(transaction: Transaction, rows: ParentLinkRow[]): Promise<void> {
-  for (let start = 0; start < rows.length; start += INSERT_BATCH_SIZE) {
-    await transaction.insert(parentLinks).values(rows.slice(start, start + INSERT_BATCH_SIZE));
-  }
+  for (const batch of splitIntoBatches(rows)) await transaction.insert(parentLinks).values(batch);
 }
 
 /** The only writer of the columns of `geckos` that are derived from `parent_links`. */

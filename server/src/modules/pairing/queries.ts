@@ -1,9 +1,8 @@
-import { and, arrayOverlaps, desc, eq, ne, not, notInArray, sql, type SQL } from "drizzle-orm";
+import { and, desc, eq, ne, not, notInArray, sql, type SQL } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
 import { geckos, type GeckoRow } from "../../db/schema/geckos.ts";
 import { users } from "../../db/schema/users.ts";
-import { equalsAny } from "../../db/sql.ts";
 import { createNotFoundError } from "../../http/api-error.ts";
 import { isOlderThan, type TimePosition } from "../../http/pagination.ts";
 import { geckoSummaryColumns } from "../geckos/summary.ts";
@@ -48,7 +47,7 @@ export interface CandidateFilter {
 
 function hasAnyTrait(traits: string[]): SQL {
   if (traits.length === 0) return sql`false`;
-  return sql`(${equalsAny(geckos.morph, traits)} or ${arrayOverlaps(geckos.traits, traits)})`;
+  return sql`(array_append(${geckos.traits}, ${geckos.morph}) && ${sql.param(traits)})`;
 }
 
 function isUnreadyFemale(now: Date): SQL {

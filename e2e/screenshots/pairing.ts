@@ -1,0 +1,50 @@
+import { createUser } from "../support/api";
+import { createGecko } from "../support/gecko-records";
+import { signInWithGeckos } from "../support/sample-family";
+import { expect, test } from "../support/screenshot-test";
+
+test("pairing check", async ({ openApp, capture }) => {
+  const { user, getGeckoId } = await signInWithGeckos("fernhouse");
+  const page = await openApp(user, `/pairing?geckoId=${getGeckoId("Mochi")}`);
+  await expect(page.getByText("Plan a pairing")).toBeVisible();
+  await capture(page, "start");
+
+  await page.getByRole("button", { name: "Choose a male" }).click();
+  await page.getByRole("button", { name: /^Basalt, / }).click();
+  await expect(page.getByText("6.25%")).toBeVisible();
+  await capture(page, "caution");
+
+  await page.getByRole("button", { name: "Open Mochi" }).scrollIntoViewIfNeeded();
+  await capture(page, "caution-end");
+
+  await page.getByRole("button", { name: /^Basalt, / }).click();
+  await page.getByRole("button", { name: /^Snowcap, / }).click();
+  await expect(page.getByText("Don’t breed this pair")).toBeVisible();
+  await capture(page, "lethal");
+
+  await page.getByRole("button", { name: "Open Mochi" }).scrollIntoViewIfNeeded();
+  await capture(page, "lethal-end");
+});
+
+test("matches", async ({ openApp, capture }) => {
+  const { user, getGeckoId } = await signInWithGeckos("fernhouse");
+  const page = await openApp(user, `/geckos/${getGeckoId("Ember")}/matches`);
+  await page.getByRole("button", { name: "Add a goal trait" }).click();
+  for (const trait of ["Pinstripe", "Tricolor"]) {
+    await page.getByRole("searchbox").fill(trait);
+    await page.getByRole("checkbox", { name: trait, exact: true }).click();
+  }
+  await page.getByRole("button", { name: "Done" }).click();
+  await expect(page.getByText("Brings Pinstripe, Tricolor").first()).toBeVisible();
+  await capture(page, "matches");
+
+  await page.getByText("Each match starts at 100").scrollIntoViewIfNeeded();
+  await capture(page, "matches-end");
+});
+
+test("matches of an unsexed gecko", async ({ openApp, capture }) => {
+  const user = await createUser();
+  const page = await openApp(user, `/geckos/${await createGecko(user)}/matches`);
+  await expect(page.getByText("Sex needed first")).toBeVisible();
+  await capture(page, "matches-unsexed");
+});

@@ -1,0 +1,39 @@
+import {
+  clampViewport,
+  getFitViewport,
+  getInitialViewport,
+  zoomViewport,
+} from "@/utils/lineage/viewport";
+
+const FRAME = { width: 400, height: 632 };
+const LARGE = { width: 700, height: 2000 };
+
+describe("the tree's viewport", () => {
+  it("fits large content inside the margin, centred", () => {
+    expect(getFitViewport(LARGE, FRAME)).toEqual({ x: 95, y: 16, scale: 0.3 });
+  });
+
+  it("does not enlarge small content", () => {
+    expect(getFitViewport({ width: 200, height: 232 }, FRAME)).toEqual({
+      x: 100,
+      y: 200,
+      scale: 1,
+    });
+  });
+
+  it("starts large content at a readable scale, on the gecko", () => {
+    expect(getInitialViewport(LARGE, FRAME, 1000)).toEqual({ x: 16, y: -484, scale: 0.8 });
+  });
+
+  it("cannot be dragged away from the content", () => {
+    const viewport = clampViewport({ x: 900, y: -9000, scale: 1 }, LARGE, FRAME);
+
+    expect(viewport).toEqual({ x: 16, y: -1384, scale: 1 });
+  });
+
+  it("zooms around the focus, up to twice the size", () => {
+    const viewport = zoomViewport({ x: 0, y: 0, scale: 1 }, 5, { x: 100, y: 200 }, LARGE, FRAME);
+
+    expect(viewport).toEqual({ x: -100, y: -200, scale: 2 });
+  });
+});
