@@ -71,7 +71,7 @@ test("first gecko", async ({ openApp, capture }) => {
   await capture(page, "list-offline");
 
   await getButton(page, /Pending/).click();
-  await expect(page.getByText("Hatched")).toBeVisible();
+  await expect(page.getByText("No hatch date")).toBeVisible();
   await capture(page, "detail-offline");
 });
 

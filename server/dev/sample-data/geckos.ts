@@ -43,7 +43,13 @@ const FEATURED_GECKOS: Omit<SampleGecko, "handle">[] = [
     status: "forBreeding",
     views: ["leaf", "portrait", "branch"],
   },
-  { name: "Domino", sex: "male", ageMonths: 38, illustratedMorph: "yellow-dalmatian" },
+  {
+    name: "Domino",
+    sex: "male",
+    ageMonths: 38,
+    illustratedMorph: "yellow-dalmatian",
+    views: ["leaf", "portrait"],
+  },
   {
     name: "Tiramisu",
     sex: "female",

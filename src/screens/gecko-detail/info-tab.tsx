@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { KeeperRow } from "@/components/keepers/keeper-row";
 import { OwnershipHistory } from "@/components/lineage/ownership-history";
 import { PostGrid } from "@/components/posts/post-grid";
-import { Button, ButtonRow } from "@/components/ui/button";
+import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { ListSection, Section } from "@/components/ui/section";
@@ -24,15 +24,19 @@ import { useAgeLabel } from "./use-age-label";
 
 type GeckoProps = { gecko: DisplayedGecko };
 
-function HatchCard({ gecko }: GeckoProps) {
+function AgeCard({ gecko }: GeckoProps) {
   const { t } = useTranslation();
   const { formatDate, formatMonthYear } = useFormatters();
   const ageLabel = useAgeLabel(gecko);
   const { hatchDate, hatchApprox } = gecko;
-  const label = t("geckos.detail.hatched");
-  if (!hatchDate) return <StatCard label={label} value="—" caption={t("geckos.detail.unknown")} />;
-  const value = hatchApprox ? `~${formatMonthYear(hatchDate)}` : formatDate(hatchDate);
-  return <StatCard label={label} value={value} caption={ageLabel} />;
+  const date = hatchDate && (hatchApprox ? formatMonthYear(hatchDate) : formatDate(hatchDate));
+  return (
+    <StatCard
+      label={t("geckos.detail.age")}
+      value={ageLabel ?? "—"}
+      caption={date ? t("geckos.detail.hatched", { date }) : t("geckos.detail.noHatchDate")}
+    />
+  );
 }
 
 function KeeperCard({ gecko }: GeckoProps) {
@@ -43,21 +47,21 @@ function KeeperCard({ gecko }: GeckoProps) {
     <Card isPadded={false} style={styles.keeper}>
       <KeeperRow keeper={gecko.owner} />
       <View style={styles.keeperActions}>
-        <ButtonRow>
-          {!isReadOnly && (
-            <Button
-              label={t("geckos.actions.message")}
-              onPress={() => router.push({ pathname: "/chat/[userId]", params: chatParams })}
-            />
-          )}
-          {gecko.sex !== "unsexed" && (
-            <Button
-              variant="tonal"
-              label={t("geckos.actions.pairingCheck")}
-              onPress={() => router.push(`/pairing?geckoId=${gecko.id}`)}
-            />
-          )}
-        </ButtonRow>
+        {!isReadOnly && (
+          <Button
+            label={t("geckos.actions.message")}
+            style={styles.keeperAction}
+            onPress={() => router.push({ pathname: "/chat/[userId]", params: chatParams })}
+          />
+        )}
+        {gecko.sex !== "unsexed" && (
+          <Button
+            variant="tonal"
+            label={t("geckos.actions.pairingCheck")}
+            style={styles.keeperAction}
+            onPress={() => router.push(`/pairing?geckoId=${gecko.id}`)}
+          />
+        )}
       </View>
     </Card>
   );
@@ -90,7 +94,7 @@ export function InfoTab({ gecko, isOwn }: GeckoProps & { isOwn: boolean }) {
   return (
     <>
       <StatCardRow>
-        <HatchCard gecko={gecko} />
+        <AgeCard gecko={gecko} />
         <LatestWeightCard latestWeight={gecko.latestWeight} />
       </StatCardRow>
       {!isOwn && <KeeperCard gecko={gecko} />}
@@ -131,5 +135,12 @@ export function InfoTab({ gecko, isOwn }: GeckoProps & { isOwn: boolean }) {
 
 const styles = StyleSheet.create({
   keeper: { paddingTop: 6, paddingBottom: 14 },
-  keeperActions: { paddingHorizontal: screenPadding, paddingTop: spacing.xs },
+  keeperActions: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: spacing.sm,
+    paddingHorizontal: screenPadding,
+    paddingTop: spacing.xs,
+  },
+  keeperAction: { flexGrow: 1 },
 });

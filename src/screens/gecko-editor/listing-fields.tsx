@@ -1,6 +1,5 @@
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import type { Schemas } from "@/api/types";
 import { Chip, ChipGroup } from "@/components/ui/chip";
@@ -9,10 +8,12 @@ import { SwitchRow } from "@/components/ui/switch-row";
 import { spacing } from "@/constants/theme";
 import type { GeckoForm } from "@/hooks/geckos/use-gecko-form";
 import { useConfirm } from "@/hooks/use-confirm";
+import { createStyles } from "@/hooks/use-theme";
 import { GECKO_STATUSES } from "@/utils/geckos/collection-filter";
 
 export function ListingFields({ form: { control } }: { form: GeckoForm }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const confirm = useConfirm();
   const status = useController({ control, name: "status" });
   const visibility = useController({ control, name: "visibility" });
@@ -55,7 +56,7 @@ export function ListingFields({ form: { control } }: { form: GeckoForm }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ isLargeText }) => ({
   statuses: { padding: spacing.md },
-  status: { flexGrow: 1, minWidth: "45%" },
-});
+  status: { flexGrow: 1, flexBasis: isLargeText ? "100%" : "45%" },
+}));

@@ -137,7 +137,7 @@ describe("gecko detail", () => {
   it("shows the hatch date unchanged in Los Angeles", async () => {
     await openScreen("/geckos/:id", { geckoFields: { hatchDate: "2024-03-01" } });
 
-    expect(await screen.findByText("Mar 1, 2024")).toBeVisible();
+    expect(await screen.findByText("Hatched Mar 1, 2024")).toBeVisible();
   });
 
   it("offers a suspended owner no edit", async () => {
