@@ -53,6 +53,10 @@ test("import", async ({ openApp, capture }) => {
   await page.getByRole("checkbox", { name: "Skip the errors" }).click();
   await page.getByRole("radio", { name: /^Geckos/ }).click();
   await capture(page, "updates");
+  await page.setViewportSize({ width: 393, height: 2000 });
+  await capture(page, "updates-full");
+  await page.getByRole("radio", { name: /^Problems/ }).click();
+  await capture(page, "problems-full");
 });
 
 test("import questions and refusals", async ({ openApp, capture }) => {

@@ -1,7 +1,6 @@
 export default {
   sharing: {
     title: "Share pedigree",
-    linkOn: "Link on",
     offline: "You’re offline. Changing the link and printing need a connection.",
     unsentTitle: "Not sent yet",
     unsentMessage: "You can share this gecko once it has reached Crestkin.",
@@ -20,7 +19,7 @@ export default {
       makePublicAndTurnOn: "Make public and share",
     },
     link: {
-      title: "Share link",
+      title: "The link is on",
       hint: "Closed to search engines. It ends if you transfer this gecko or make it private.",
       share: "Share link",
       copy: "Copy",
@@ -28,6 +27,7 @@ export default {
     },
     documents: {
       title: "With its QR code",
+      hint: "To show a private ancestor by name, make it public first.",
       certificate: {
         title: "Pedigree certificate",
         hint: "One page, with three generations of ancestors.",

@@ -1,7 +1,6 @@
 export default {
   sharing: {
     title: "혈통 공유",
-    linkOn: "링크 켜짐",
     offline: "오프라인 상태예요. 링크를 바꾸거나 인쇄하려면 연결이 필요해요.",
     unsentTitle: "아직 전송되지 않았어요",
     unsentMessage: "이 게코가 Crestkin에 저장되면 공유할 수 있어요.",
@@ -19,7 +18,7 @@ export default {
       makePublicAndTurnOn: "공개하고 공유하기",
     },
     link: {
-      title: "공유 링크",
+      title: "링크가 켜져 있어요",
       hint: "검색 엔진에는 나오지 않아요. 게코를 양도하거나 비공개로 바꾸면 링크가 꺼져요.",
       share: "링크 공유",
       copy: "복사",
@@ -27,6 +26,7 @@ export default {
     },
     documents: {
       title: "QR 코드 인쇄물",
+      hint: "비공개 조상의 이름을 표시하려면 먼저 공개로 바꿔 주세요.",
       certificate: { title: "혈통서", hint: "조상 3세대가 담긴 한 장짜리 문서예요." },
       label: { title: "사육장 라벨", hint: "89 × 51mm 크기예요." },
       print: "인쇄",

@@ -2,8 +2,9 @@ import { useTranslation } from "react-i18next";
 
 import type { Schemas } from "@/api/types";
 import { DateRow } from "@/components/geckos/date-row";
-import { Card } from "@/components/ui/card";
 import { Chip, ChipGroup } from "@/components/ui/chip";
+import { ListRow } from "@/components/ui/list-row";
+import { ListSection } from "@/components/ui/section";
 import type { ImportController } from "@/hooks/imports/use-import";
 import { useFormatters } from "@/hooks/use-formatters";
 
@@ -29,17 +30,17 @@ function DateOrderQuestion({
       message={t(`imports.questions.dateOrderHints.${field}`)}
       isAnswered={answer !== undefined}
     >
-      <ChipGroup>
+      <ListSection>
         {choices.map(({ order, date }) => (
-          <Chip
+          <ListRow
             key={order}
-            label={t(`imports.questions.dateOrders.${order}`)}
-            detail={date ? formatDate(date) : undefined}
+            title={t(`imports.questions.dateOrders.${order}`)}
+            value={date && formatDate(date)}
             isSelected={answer === order}
             onPress={() => controller.changeOptions({ [optionName]: order })}
           />
         ))}
-      </ChipGroup>
+      </ListSection>
     </QuestionCard>
   );
 }
@@ -54,14 +55,14 @@ function WeightDateQuestion({ preview, controller }: QuestionProps) {
       message={t("weightDateHint", { count: preview.undatedWeightCount })}
       isAnswered={weightDate !== undefined}
     >
-      <Card isPadded={false}>
+      <ListSection>
         <DateRow
           label={t("weighedOn")}
           placeholder={t("chooseDate")}
           value={weightDate ?? null}
           onChange={(date) => controller.changeOptions({ weightDate: date })}
         />
-      </Card>
+      </ListSection>
     </QuestionCard>
   );
 }

@@ -23,8 +23,8 @@ export function PreviewSummary({ fileName, preview, controller, onPickFile }: Pr
   const { t } = useTranslation(undefined, { keyPrefix: "imports.preview" });
   const [isSheetMenuOpen, setIsSheetMenuOpen] = useState(false);
   const { summary, sheetNames, sheetIndex } = preview;
-  const countNames = preview.blockers.includes("nameColumn") ? [] : COUNT_NAMES;
-  const counts = countNames.flatMap((name) =>
+  const isMapped = !preview.blockers.includes("nameColumn");
+  const counts = COUNT_NAMES.flatMap((name) =>
     summary[name] > 0 ? t(`counts.${name}`, { total: summary[name] }) : [],
   );
   const skippedHeaders = preview.columns
@@ -33,11 +33,15 @@ export function PreviewSummary({ fileName, preview, controller, onPickFile }: Pr
 
   return (
     <>
-      <ListSection footer={skippedHeaders && t("skippedColumns", { headers: skippedHeaders })}>
+      <ListSection
+        footer={
+          isMapped && skippedHeaders ? t("skippedColumns", { headers: skippedHeaders }) : undefined
+        }
+      >
         <ListRow
           icon="table"
           title={fileName}
-          subtitle={counts.join(" · ")}
+          subtitle={isMapped ? counts.join(" · ") : undefined}
           hasChevron={false}
           trailing={
             <Text variant="label" weight="semibold" color="accent">

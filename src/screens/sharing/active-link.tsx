@@ -48,7 +48,7 @@ export function ActiveLink({ gecko, url, isChanging, onTurnOff }: ActiveLinkProp
           </ButtonRow>
         </Card>
       </Section>
-      <Section title={t("documents.title")}>
+      <Section title={t("documents.title")} footer={t("documents.hint")}>
         <DocumentCard gecko={gecko} kind="certificate" />
         <DocumentCard gecko={gecko} kind="label" />
       </Section>

@@ -40,6 +40,7 @@ export function DocumentCard({ gecko, kind }: { gecko: OwnGecko; kind: DocumentK
                 size="small"
                 variant="tonal"
                 icon={action}
+                style={styles.action}
                 label={t(action)}
                 aria-label={t(`${action}Label`, { title })}
                 isDisabled={!isOnline || (isPending && lastAction !== action)}
@@ -58,5 +59,6 @@ export function DocumentCard({ gecko, kind }: { gecko: OwnGecko; kind: DocumentK
 const useStyles = createStyles(({ isLargeText }) => ({
   row: isLargeText ? { gap: spacing.md } : { flexDirection: "row", alignItems: "center", gap: 14 },
   body: { flex: isLargeText ? undefined : 1, gap: 2 },
+  action: { paddingHorizontal: 10 },
   actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm, marginTop: spacing.sm },
 }));

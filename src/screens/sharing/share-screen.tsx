@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { GeckoRow } from "@/components/geckos/gecko-row";
-import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
 import { NotFoundState } from "@/components/ui/error-state";
@@ -47,11 +46,7 @@ function GeckoSharing({ gecko }: { gecko: OwnGecko }) {
   return (
     <>
       <Card isPadded={false}>
-        <GeckoRow
-          gecko={gecko}
-          style={styles.geckoRow}
-          trailing={query.data?.url && <Badge icon="link" label={t("sharing.linkOn")} />}
-        />
+        <GeckoRow gecko={gecko} style={styles.geckoRow} />
       </Card>
       {changeError && <Notice tone="danger" message={getErrorMessage(changeError)} />}
       {!isOnline && query.data && (
@@ -98,5 +93,5 @@ export function ShareScreen({ geckoId }: { geckoId: string }) {
 
 const styles = StyleSheet.create({
   skeleton: { gap: spacing.lg },
-  geckoRow: { flexWrap: "wrap", paddingHorizontal: spacing.md, paddingVertical: spacing.md },
+  geckoRow: { paddingHorizontal: spacing.md, paddingVertical: spacing.md },
 });

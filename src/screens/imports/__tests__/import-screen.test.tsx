@@ -127,7 +127,7 @@ describe("import", () => {
     await pickFile();
     await fireEvent.press(await screen.findByRole("checkbox", { name: "Skip the error" }));
 
-    await fireEvent.press(screen.getByRole("checkbox", { name: "Day first" }));
+    await fireEvent.press(screen.getByRole("radio", { name: "Day first" }));
 
     expect(await screen.findByRole("checkbox", { name: "Skip the errors" })).not.toBeChecked();
   });

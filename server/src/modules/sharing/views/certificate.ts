@@ -60,7 +60,7 @@ function renderIdentity(pedigree: PrintablePedigree, locale: Locale): Html {
           ${gecko.name} ${renderSexSign(gecko.sex, locale)}
         </h1>
         <p class="morph">
-          <b class="single-line">${getMorphLabel(gecko, locale)}</b
+          <b class="single-line">${getMorphLabel(gecko, locale) || locale.texts.species}</b
           >${renderVerifiedChip(pedigree, locale)}
         </p>
       </div>

@@ -1,4 +1,5 @@
 import { html, type Html } from "../../../html/html.ts";
+import { findTrait, type TraitSelection } from "../../catalog/catalog.ts";
 import type { GeckoDetail } from "../../geckos/schemas.ts";
 import { WINDOW_SLOT_COUNT } from "../../lineage/pedigree.ts";
 import type { SharedPedigree } from "../shared-pedigree.ts";
@@ -37,8 +38,11 @@ export function renderSexSign(sex: GeckoDetail["sex"], { texts }: Locale): Html 
   );
 }
 
-export function getMorphLabel({ morph }: GeckoDetail, { texts, formatTrait }: Locale): string {
-  return formatTrait(morph) || texts.species;
+/** Falls back to a morph among the traits, where a marketplace export leaves it. */
+export function getMorphLabel(gecko: TraitSelection, { formatTrait }: Locale): string {
+  return formatTrait(
+    gecko.morph || (gecko.traits.find((trait) => findTrait(trait)?.isMorph) ?? ""),
+  );
 }
 
 function renderFact(label: string, value: string): Html {

@@ -2,7 +2,7 @@ import { html, type Html } from "../../../html/html.ts";
 import type { ParentLink } from "../../lineage/schemas.ts";
 import type { SharedAncestor, SharedPedigree } from "../shared-pedigree.ts";
 import type { Locale } from "./locale.ts";
-import { renderSexSign } from "./parts.ts";
+import { getMorphLabel, renderSexSign } from "./parts.ts";
 
 /** Nested lists: each branch is a box beside the list of its two parents, joined by an elbow. */
 export const PEDIGREE_STYLES = `
@@ -47,7 +47,7 @@ function getLinkLabel(link: ParentLink, { texts }: Locale): string {
 function getDetails({ relative, occurrenceCount }: SharedAncestor, locale: Locale): string {
   return [
     occurrenceCount > 1 && locale.texts.formatOccurrences(occurrenceCount),
-    relative.kind === "gecko" && (locale.formatTrait(relative.morph) || relative.idCode),
+    relative.kind === "gecko" && (getMorphLabel(relative, locale) || relative.idCode),
     relative.kind === "external" && relative.breederName,
   ]
     .filter(Boolean)

@@ -38,7 +38,7 @@ section { display: grid; grid-template-columns: minmax(0, 1fr); gap: 10px; }
 function renderPreviewTags({ url, gecko }: SharedPedigree, locale: Locale): Html {
   const { texts } = locale;
   const description = [
-    getMorphLabel(gecko, locale),
+    getMorphLabel(gecko, locale) || texts.species,
     texts.sexes[gecko.sex],
     gecko.hatchDate && `${texts.hatched} ${locale.formatHatchDate(gecko)}`,
   ];
@@ -98,7 +98,7 @@ export function renderSharePage(pedigree: SharedPedigree, locale: Locale): strin
       <section>
         <div>
           <h1>${gecko.name} ${renderSexSign(gecko.sex, locale)}</h1>
-          <p class="secondary">${getMorphLabel(gecko, locale)}</p>
+          <p class="secondary">${getMorphLabel(gecko, locale) || texts.species}</p>
         </div>
         <div class="chips">
           ${renderVerifiedChip(pedigree, locale)}
