@@ -36,7 +36,16 @@ test("photos and offline", async ({ openApp, capture }) => {
   await page.getByRole("button", { name: /: Photo$/ }).click();
   await expect(page.getByRole("img", { name: "Photo 1 of 1" }).last()).toBeVisible();
   await capture(page, "photo-viewer");
-  await page.getByRole("button", { name: "Close" }).click();
+  await page.mouse.dblclick(200, 400, { delay: 30 });
+  await expect(page.locator('img[src*="/large"]')).toBeVisible();
+  await capture(page, "photo-viewer-zoomed");
+  await page.mouse.dblclick(200, 400, { delay: 30 });
+  await expect(page.locator('img[src*="/large"]')).toBeHidden();
+  await page.mouse.move(200, 400);
+  await page.mouse.down();
+  await page.mouse.move(200, 700, { steps: 10 });
+  await page.mouse.up();
+  await expect(page.getByRole("button", { name: "Close" })).toBeHidden();
 
   await goOffline(page);
   await sendChatMessage(page, "Saturday works.");

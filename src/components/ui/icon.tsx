@@ -11,12 +11,22 @@ const heartPath =
 const bookmarkPath =
   "M7.5 3.5H16.5A2 2 0 0 1 18.5 5.5V20.5L12 16.5 5.5 20.5V5.5A2 2 0 0 1 7.5 3.5Z";
 
-/** Icons that one of the platforms' symbol sets lacks, on a 24 × 24 grid. */
+/** Icons that a platform's symbol set lacks, and those that share a row with them. 24 × 24. */
 const vectorIcons = {
   heart: { path: heartPath, isFilled: false, strokeWidth: 1.9 },
   heartFilled: { path: heartPath, isFilled: true, strokeWidth: 1.9 },
   bookmark: { path: bookmarkPath, isFilled: false, strokeWidth: 1.9 },
   bookmarkFilled: { path: bookmarkPath, isFilled: true, strokeWidth: 1.9 },
+  comment: {
+    path: "M3.4 20.6 4.8 15.9A8.4 8.4 0 1 1 8.1 19.2Z",
+    isFilled: false,
+    strokeWidth: 1.9,
+  },
+  send: {
+    path: "M20.5 3.5 3.5 10.2 10.8 13.2 13.8 20.5ZM10.8 13.2 20.5 3.5",
+    isFilled: false,
+    strokeWidth: 1.9,
+  },
   male: {
     path: "M4 14A6 6 0 1 0 16 14A6 6 0 1 0 4 14M14.3 9.7 20 4M14.5 4H20V9.5",
     isFilled: false,

@@ -61,6 +61,7 @@ export function ZoomablePhoto({ photo, label, onZoomChange, onDismiss }: Zoomabl
   });
   const doubleTap = useTapGesture({
     numberOfTaps: 2,
+    maxDistance: 24,
     onActivate: () => animateToScale(scale.get() > 1 ? 1 : doubleTapScale),
   });
   const zoomedPan = usePanGesture({
@@ -112,5 +113,5 @@ export function ZoomablePhoto({ photo, label, onZoomChange, onDismiss }: Zoomabl
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  photo: { flex: 1, backgroundColor: "transparent" },
+  photo: { flex: 1, backgroundColor: "transparent", pointerEvents: "none" },
 });

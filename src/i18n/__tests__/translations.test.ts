@@ -1,3 +1,6 @@
+import { readdirSync } from "node:fs";
+import path from "node:path";
+
 import { i18n } from "@/i18n";
 import { en } from "@/i18n/en";
 import { ko } from "@/i18n/ko";
@@ -37,6 +40,18 @@ describe("translations", () => {
     });
 
     expect(mismatchedEntries).toEqual([]);
+  });
+
+  it("defines each section and error code in one file", () => {
+    const directory = path.join(__dirname, "../en");
+    const fileNames = readdirSync(directory).filter((name) => name !== "index.ts");
+
+    const keys = fileNames.flatMap((name) => {
+      const { errors = {}, ...sections } = jest.requireActual(path.join(directory, name)).default;
+      return [...Object.keys(sections), ...Object.keys(errors).map((code) => `errors.${code}`)];
+    });
+
+    expect(keys.filter((key, index) => keys.indexOf(key) !== index)).toEqual([]);
   });
 
   it.each([
