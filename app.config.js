@@ -3,12 +3,11 @@ const { version } = require("./package.json");
 const APPLICATION_ID = "app.crestkin";
 const BRAND_COLOR = "#2F6141";
 
-const { GOOGLE_MAPS_API_KEY, SENTRY_AUTH_TOKEN, EXPO_PUBLIC_API_URL } = process.env;
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
 
 // Universal links need an https origin; the server hosts their association files.
-const linkHost = EXPO_PUBLIC_API_URL?.startsWith("https://")
-  ? new URL(EXPO_PUBLIC_API_URL).hostname
-  : undefined;
+const linkHost = apiUrl?.startsWith("https://") ? new URL(apiUrl).hostname : undefined;
 
 const permissionTexts = require("./assets/locales/en.json").ios;
 
@@ -92,9 +91,9 @@ module.exports = {
         enableRemoteNotifications: false,
       },
     ],
-    ["react-native-maps", { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
-    ["@sentry/react-native/expo", { disableAutoUpload: !SENTRY_AUTH_TOKEN }],
+    ["react-native-maps", { androidGoogleMapsApiKey: googleMapsApiKey }],
+    ["@sentry/react-native/expo", { disableAutoUpload: !process.env.SENTRY_AUTH_TOKEN }],
   ],
-  extra: { hasGoogleMapsKey: Boolean(GOOGLE_MAPS_API_KEY) },
+  extra: { hasGoogleMapsKey: Boolean(googleMapsApiKey) },
   experiments: { typedRoutes: true, reactCompiler: true },
 };

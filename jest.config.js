@@ -46,7 +46,7 @@ function createProject({ watchPlugins, passWithNoTests, ...preset }, testMatch) 
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`,
       ...preset.transformIgnorePatterns.slice(1),
     ],
-    setupFiles: [...preset.setupFiles, "<rootDir>/src/testing/jest-mocks.js"],
+    setupFiles: [...preset.setupFiles, "<rootDir>/src/testing/jest-mocks.ts"],
     setupFilesAfterEnv: ["<rootDir>/src/testing/jest-setup.ts"],
     clearMocks: true,
     fakeTimers: { doNotFake: ["nextTick", "queueMicrotask", "setImmediate", "clearImmediate"] },
@@ -56,7 +56,7 @@ function createProject({ watchPlugins, passWithNoTests, ...preset }, testMatch) 
 /** @type {import("jest").Config} */
 module.exports = {
   // A test's first render loads its modules, which takes long on a cold transform cache.
-  testTimeout: 120_000,
+  testTimeout: 300_000,
   projects: [
     createProject(iosPreset, ["**/__tests__/**/*.test.ts?(x)"]),
     createProject(androidPreset, ["**/__tests__/**/*.platforms.test.ts?(x)"]),

@@ -61,3 +61,14 @@ test("deleting the account returns to Sign-in with a confirmation", async ({ ope
   await expect(page.getByText("Your account has been deleted")).toBeVisible();
   await expect(user.api.GET("/me")).rejects.toThrow("401");
 });
+
+test("a desktop window shows the app at phone size, and sign-in works in it", async ({ page }) => {
+  await page.setViewportSize({ width: 1280, height: 900 });
+  await page.goto("/");
+  const app = page.frameLocator("iframe");
+
+  await signInWithProvider(page, "Google", app);
+
+  await expect(app.getByRole("heading", { name: "Welcome to Crestkin" })).toBeVisible();
+  expect(await page.locator("iframe").boundingBox()).toMatchObject({ width: 393, height: 852 });
+});

@@ -36,7 +36,7 @@ export const previewServices: PlatformServices = {
   printing: previewPrinting,
   pickDocument,
   openSystemSettings: async () => undefined,
-  clearImageCaches: async () => undefined,
+  clearCaches: async () => undefined,
   setColorScheme: () => undefined,
   subscribeToConnectivity,
   reportError: console.error,

@@ -1,13 +1,13 @@
-import type { Page } from "@playwright/test";
+import type { FrameLocator, Page } from "@playwright/test";
 
-/** Goes through the test provider's popup. `loginName` is the name on one of its buttons. */
+/** Signs in as a new user through the test provider's popup. */
 export async function signInWithProvider(
   page: Page,
   provider: "Apple" | "Google",
-  loginName = "New keeper",
+  app: Page | FrameLocator = page,
 ): Promise<void> {
   const popupPromise = page.waitForEvent("popup");
-  await page.getByRole("button", { name: `Continue with ${provider}` }).click();
+  await app.getByRole("button", { name: `Continue with ${provider}` }).click();
   const popup = await popupPromise;
-  await popup.getByRole("button", { name: loginName }).click();
+  await popup.getByRole("button", { name: "New keeper" }).click();
 }

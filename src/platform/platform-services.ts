@@ -114,7 +114,8 @@ export type PlatformServices = {
   /** Resolves to null when the user cancels. */
   pickDocument: (mimeTypes: string[]) => Promise<PickedDocument | null>;
   openSystemSettings: () => Promise<void>;
-  clearImageCaches: () => Promise<void>;
+  /** Deletes cached images and the last shared file. */
+  clearCaches: () => Promise<void>;
   /** Applies the appearance setting to native chrome: dialogs, keyboard, tab bar. */
   setColorScheme: (appearance: "system" | "light" | "dark") => void;
   /** Calls `listener` with the current state and on each change. Returns the unsubscribe function. */

@@ -1,4 +1,5 @@
 import {
+  focusManager,
   hydrate,
   type DehydratedState,
   type InfiniteData,
@@ -116,8 +117,12 @@ export function persistQueries(queryClient: QueryClient, storage: MMKV): () => v
     }
   });
 
+  // Timers stop in the background, where the system can also end the process.
+  const unsubscribeFromFocus = focusManager.subscribe(writeChangedQueries);
+
   return () => {
     unsubscribe();
+    unsubscribeFromFocus();
     writeChangedQueries();
   };
 }

@@ -83,7 +83,7 @@ export function createFakeServices() {
     printing: { printHtml: createAsyncMock(), sharePdf: createAsyncMock() },
     pickDocument: jest.fn(async () => null),
     openSystemSettings: createAsyncMock(),
-    clearImageCaches: createAsyncMock(),
+    clearCaches: createAsyncMock(),
     setColorScheme: jest.fn(),
     subscribeToConnectivity: () => () => undefined,
     reportError: jest.fn(),

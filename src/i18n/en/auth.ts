@@ -40,7 +40,7 @@ export default {
     displayNamePlaceholder: "Your name or your breeding name",
     displayNameRequired: "Enter a name.",
     handle: "Handle",
-    handleRule: "Use {{min}} to {{max}} letters (A–Z), digits or underscores.",
+    handleRule: "Use {{min}} to {{max}} English letters, digits or underscores.",
     handleChecking: "Checking…",
     handleAvailable: "@{{handle}} is available.",
     useSuggestion: "Use @{{handle}}",

@@ -15,7 +15,7 @@ import { nativeNotifications } from "./notifications";
 import { Pager } from "./pager";
 import { nativePhotoFiles } from "./photo-files";
 import { nativePrinting } from "./printing";
-import { nativeSharing } from "./sharing";
+import { deleteOutgoingFiles, nativeSharing } from "./sharing";
 import { nativeTokenStore } from "./token-store";
 
 export const nativeServices: PlatformServices = {
@@ -28,7 +28,8 @@ export const nativeServices: PlatformServices = {
   printing: nativePrinting,
   pickDocument,
   openSystemSettings: () => Linking.openSettings(),
-  async clearImageCaches() {
+  async clearCaches() {
+    deleteOutgoingFiles();
     await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
   },
   setColorScheme: (appearance) =>

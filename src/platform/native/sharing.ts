@@ -4,13 +4,20 @@ import { Platform, Share } from "react-native";
 
 import type { SharingService } from "../platform-services";
 
+const getOutgoingDirectory = () => new Directory(Paths.cache, "outgoing");
+
+export function deleteOutgoingFiles(): void {
+  const directory = getOutgoingDirectory();
+  if (directory.exists) directory.delete();
+}
+
 /**
  * The receiving app can read a shared file after the share sheet closes, so each file is deleted
  * when the next one is shared.
  */
 export function createOutgoingFile(fileName: string): File {
-  const directory = new Directory(Paths.cache, "outgoing");
-  if (directory.exists) directory.delete();
+  deleteOutgoingFiles();
+  const directory = getOutgoingDirectory();
   directory.create();
   return new File(directory, fileName.replace(/[\\/:*?"<>|%#]/g, "_"));
 }

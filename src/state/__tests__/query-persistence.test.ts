@@ -1,4 +1,4 @@
-import { QueryClient } from "@tanstack/react-query";
+import { focusManager, QueryClient } from "@tanstack/react-query";
 import { createMMKV } from "react-native-mmkv";
 
 import { persistQueries, restoreQueries } from "@/state/query-persistence";
@@ -22,6 +22,7 @@ function fetchData(queryClient, name, data, meta = { persist: true }) {
 }
 
 beforeEach(() => jest.useFakeTimers());
+afterEach(() => focusManager.setFocused(undefined));
 
 test("a persisted query is restored synchronously, marked for a refetch", async () => {
   await fetchData(startClient(), "geckos", ["Ember"]);
@@ -50,6 +51,14 @@ test("a burst of changes to one query writes only that query, once", async () =>
   jest.advanceTimersByTime(1000);
 
   expect(changedKeys).toEqual(['query:["feed"]']);
+});
+
+test("pending changes are written as the app leaves the foreground", async () => {
+  await fetchData(startClient(), "geckos", ["Ember"]);
+
+  focusManager.setFocused(false);
+
+  expect(startClient().getQueryData(["geckos"])).toEqual(["Ember"]);
 });
 
 test("a failed refetch keeps the stored data", async () => {

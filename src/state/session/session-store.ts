@@ -67,7 +67,7 @@ export function createSessionStore(services: PlatformServices): SessionStore {
       storage.clearAll();
       storage.trim();
       photoFiles.deleteUserFiles(userId);
-      await services.clearImageCaches();
+      await services.clearCaches();
     }
 
     return {

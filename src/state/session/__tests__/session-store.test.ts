@@ -69,7 +69,7 @@ describe("the session store", () => {
 
     expect(session.storage.getAllKeys()).toEqual([]);
     expect(services.photoFiles.deleteUserFiles).toHaveBeenCalledWith(user.id);
-    expect(services.clearImageCaches).toHaveBeenCalled();
+    expect(services.clearCaches).toHaveBeenCalled();
     expect(services.notifications.clearNotifications).toHaveBeenCalled();
   });
 });

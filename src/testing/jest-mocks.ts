@@ -15,7 +15,7 @@ jest.mock("react-native-mmkv", () => {
   const { storagesById } = require("./fake-storage");
   return {
     ...mmkv,
-    createMMKV({ id }) {
+    createMMKV({ id }: { id: string }) {
       if (!storagesById.has(id)) storagesById.set(id, mmkv.createMMKV({ id }));
       return storagesById.get(id);
     },
