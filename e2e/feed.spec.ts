@@ -89,6 +89,9 @@ test("posts that arrive offline leave the feed still, then show once and in orde
     .sort(([first], [second]) => first - second)
     .map(([, text]) => text);
   expect(texts.slice(0, 45)).toEqual(Array.from({ length: 45 }, (_, index) => `New ${44 - index}`));
+
+  await page.getByRole("tab", { name: "Feed" }).click();
+  await expect(page.getByText("New 44")).toBeInViewport();
 });
 
 test("a cold start offline shows the feed and an opened post, and a comment sends later", async ({
@@ -128,4 +131,22 @@ test("posts loaded at launch appear at the top, above the cached ones", async ({
 
   await expect(page.getByText("Fresh 2")).toBeInViewport();
   await expect(page.getByText("Your story")).toBeInViewport();
+});
+
+test("dragging a photo changes its position", async ({ openApp }) => {
+  const page = await openApp(await createUser(), "/compose");
+  await pickGalleryPhotos(page, PHOTO_PATHS.slice(0, 2));
+  const getTile = (position: number) =>
+    page.getByRole("button", { name: `Options for photo ${position} of 2` });
+  const draggedSource = await getTile(1).locator("img").getAttribute("src");
+  const restingBox = await getTile(1).boundingBox();
+
+  await getTile(1).hover();
+  await page.mouse.down();
+  await expect.poll(() => getTile(1).boundingBox()).not.toEqual(restingBox);
+  await page.mouse.move(250, 260, { steps: 8 });
+  await page.mouse.up();
+
+  await expect(getTile(2).locator("img")).toHaveAttribute("src", draggedSource ?? "");
+  await expect(page.getByText("Move later")).toBeHidden();
 });

@@ -45,8 +45,8 @@ export function DraggableTile({
       const toIndex = clamp(index + Math.round(translationX / stride), 0, tileCount - 1);
       drag.set({ fromIndex: index, toIndex, translationX });
     },
-    onDeactivate: () => {
-      scheduleOnRN(onMove, index, drag.get()?.toIndex ?? index);
+    onDeactivate: ({ canceled }) => {
+      scheduleOnRN(onMove, index, canceled ? index : (drag.get()?.toIndex ?? index));
     },
   });
 

@@ -13,7 +13,7 @@ import { Spinner } from "@/components/ui/spinner";
 import { Text } from "@/components/ui/text";
 import { radii, screenPadding, spacing } from "@/constants/theme";
 import { usePhotoPicker } from "@/hooks/photos/use-photo-picker";
-import { createStyles } from "@/hooks/use-theme";
+import { createStyles, useTheme } from "@/hooks/use-theme";
 import type { LocalPhoto } from "@/state/photos/local-photo";
 
 import { DraggableTile, type TileDrag } from "./draggable-tile";
@@ -55,7 +55,9 @@ export function PhotoPickerStrip<Item extends PickerPhoto>({
     onPick: (pickedPhotos) => onChange([...photos, ...pickedPhotos.map((local) => ({ local }))]),
   });
   const drag = useSharedValue<TileDrag>(null);
-  const tileSize = TILE_SIZES[size];
+  const { width, height } = TILE_SIZES[size];
+  // A wider tile has room for its footer's text.
+  const tileSize = { width: useTheme().isLargeText ? width * 1.4 : width, height };
   const canAdd = photos.length < maxCount && picker.importingCount === 0;
 
   const removePhoto = (index: number) => onChange(photos.filter((_, other) => other !== index));

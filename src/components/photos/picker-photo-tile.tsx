@@ -71,7 +71,7 @@ export function PickerPhotoTile(props: PickerPhotoTileProps) {
 }
 
 const styles = StyleSheet.create({
-  photo: { borderRadius: radii.medium },
+  photo: { borderRadius: radii.medium, pointerEvents: "none" },
   removeButton: { position: "absolute", top: 9, right: 9 },
   footer: {
     position: "absolute",

@@ -34,22 +34,29 @@ export function CommentLayout(props: CommentLayoutProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const avatarSize = isReply ? REPLY_AVATAR_SIZE : AVATAR_SIZE;
+  const openProfile = () => router.push(`/keepers/${author.id}`);
 
   return (
     <View
       role="article"
       style={[styles.row, isReply && styles.reply, isHighlighted && styles.highlighted]}
     >
+      {/* Screen readers get the same action from the byline. */}
       <Pressable
-        aria-label={author.displayName}
-        accessibilityHint={t("keepers.openProfile")}
+        aria-hidden
+        tabIndex={-1}
         hitSlop={(minTouchTarget - avatarSize) / 2}
-        onPress={() => router.push(`/keepers/${author.id}`)}
+        onPress={openProfile}
       >
         <Avatar user={author} size={avatarSize} />
       </Pressable>
       <View style={styles.body}>
-        <View accessible style={styles.byline}>
+        <Pressable
+          accessibilityHint={t("keepers.openProfile")}
+          hitSlop={spacing.sm}
+          style={styles.byline}
+          onPress={openProfile}
+        >
           <Text variant="label" weight="semibold" style={styles.handle}>
             {author.handle}
           </Text>
@@ -57,7 +64,7 @@ export function CommentLayout(props: CommentLayoutProps) {
           <Text variant="caption" color="textSecondary">
             {detail}
           </Text>
-        </View>
+        </Pressable>
         {children}
       </View>
       {trailing}
@@ -76,6 +83,12 @@ const useStyles = createStyles(({ colors, isLargeText }) => ({
   reply: { paddingLeft: screenPadding + (isLargeText ? spacing.md : AVATAR_SIZE + AVATAR_GAP) },
   highlighted: { backgroundColor: colors.highlightSurface },
   body: { flex: 1, gap: 2, marginLeft: AVATAR_GAP },
-  byline: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 6 },
+  byline: {
+    alignSelf: "flex-start",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: 6,
+  },
   handle: { flexShrink: 1 },
 }));

@@ -50,5 +50,3 @@ export function createPhotoUploader(uploadMedia: UserSession["uploadMedia"]) {
 
   return { progressStore, uploadPhoto, uploadPhotos };
 }
-
-export type PhotoUploader = ReturnType<typeof createPhotoUploader>;
