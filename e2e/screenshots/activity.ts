@@ -14,7 +14,7 @@ test("requests and items", async ({ openApp, capture }) => {
   await capture(page, "items");
 
   await goOffline(page);
-  await expect(page.getByText("You’re offline")).toBeVisible();
+  await expect(page.getByRole("status").getByText("You’re offline")).toBeVisible();
   await capture(page, "offline");
 });
 
