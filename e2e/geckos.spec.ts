@@ -1,4 +1,4 @@
-import { createUser } from "./support/api";
+import { createUser, PHOTO_PATHS } from "./support/api";
 import { createGecko, listGrams, logWeight } from "./support/gecko-records";
 import { expect, goOffline, goOnline, test } from "./support/test";
 
@@ -20,6 +20,10 @@ test("a keeper adds, edits and deletes a gecko", async ({ openApp }) => {
 
   await page.getByRole("button", { name: "Add gecko" }).click();
   await page.getByRole("textbox", { name: "Name" }).fill("Pesto");
+  const fileChooser = page.waitForEvent("filechooser");
+  await page.getByRole("button", { name: "Gallery" }).click();
+  await (await fileChooser).setFiles(PHOTO_PATHS[0]);
+  await expect(page.getByText("Cover", { exact: true })).toBeVisible();
   await page.getByRole("button", { name: /^Morph/ }).click();
   await page.getByRole("searchbox").fill("LW");
   await page.getByRole("radio", { name: "Lilly White" }).click();
@@ -32,7 +36,9 @@ test("a keeper adds, edits and deletes a gecko", async ({ openApp }) => {
   await page.getByRole("button", { name: "Save" }).click();
   await expect
     .poll(async () => (await user.api.GET("/geckos")).data?.items)
-    .toMatchObject([{ morph: "lilly-white", status: "forBreeding", visibility: "public" }]);
+    .toMatchObject([
+      { morph: "lilly-white", status: "forBreeding", visibility: "public", photos: [{}] },
+    ]);
 
   await page.getByRole("button", { name: "More options" }).click();
   await page.getByRole("button", { name: "Delete gecko" }).click();

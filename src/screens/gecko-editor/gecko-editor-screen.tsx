@@ -5,18 +5,14 @@ import { useTranslation } from "react-i18next";
 
 import { LIMITS } from "@/api/limits";
 import { CollectionFallback } from "@/components/geckos/collection-fallback";
+import { FormHeader } from "@/components/geckos/form-header";
 import { ParentFields } from "@/components/lineage/parent-fields";
 import { PhotoPickerStrip } from "@/components/photos/photo-picker-strip";
-import { HeaderAction } from "@/components/ui/header-buttons";
-import { Notice } from "@/components/ui/notice";
-import { ReadOnlyNotice } from "@/components/ui/read-only-notice";
 import { FormScreen } from "@/components/ui/screen";
 import { TextField } from "@/components/ui/text-field";
 import { useGeckoForm, type GeckoForm, type GeckoFormOptions } from "@/hooks/geckos/use-gecko-form";
 import { useOwnGeckos } from "@/hooks/geckos/use-own-geckos";
 import { useRejectedOperation } from "@/hooks/offline-queue/use-queue-items";
-import { useIsReadOnly } from "@/hooks/session/use-is-read-only";
-import { useErrorMessage } from "@/hooks/use-error-message";
 import { useLengthValidator } from "@/hooks/use-length-validator";
 
 import { IdentityFields } from "./identity-fields";
@@ -40,29 +36,15 @@ function ParentSection({ form, geckoId }: { form: GeckoForm; geckoId?: string })
 function GeckoEditor(options: GeckoFormOptions) {
   const { t } = useTranslation();
   const form = useGeckoForm(options);
-  const isReadOnly = useIsReadOnly();
-  const getErrorMessage = useErrorMessage();
   const createLengthValidator = useLengthValidator();
-  const refusal = options.draft?.rejectionReason;
 
   return (
     <FormScreen>
-      <Stack.Screen
-        options={{
-          headerRight: () => (
-            <HeaderAction
-              label={t("common.save")}
-              isLoading={form.isSubmitting}
-              isDisabled={isReadOnly}
-              onPress={form.save}
-            />
-          ),
-        }}
+      <FormHeader
+        isSubmitting={form.isSubmitting}
+        onSave={form.save}
+        rejectionReason={options.draft?.rejectionReason}
       />
-      <ReadOnlyNotice />
-      {refusal && (
-        <Notice tone="danger" title={t("common.notSent")} message={getErrorMessage(refusal)} />
-      )}
       <Controller
         control={form.control}
         name="photos"

@@ -7,18 +7,15 @@ import { StyleSheet } from "react-native";
 import { LIMITS } from "@/api/limits";
 import { CollectionFallback } from "@/components/geckos/collection-fallback";
 import { DateRow } from "@/components/geckos/date-row";
+import { FormHeader } from "@/components/geckos/form-header";
 import { GeckoRow } from "@/components/geckos/gecko-row";
 import { Button } from "@/components/ui/button";
-import { HeaderAction } from "@/components/ui/header-buttons";
-import { Notice } from "@/components/ui/notice";
-import { ReadOnlyNotice } from "@/components/ui/read-only-notice";
 import { FormScreen } from "@/components/ui/screen";
 import { ListSection } from "@/components/ui/section";
 import { TextFieldRow } from "@/components/ui/text-field-row";
 import { useOwnGeckos } from "@/hooks/geckos/use-own-geckos";
 import { useRejectedOperation } from "@/hooks/offline-queue/use-queue-items";
 import { useIsReadOnly } from "@/hooks/session/use-is-read-only";
-import { useErrorMessage } from "@/hooks/use-error-message";
 import { useLengthValidator } from "@/hooks/use-length-validator";
 import { useGramsParser } from "@/hooks/weights/use-grams-parser";
 import { useOwnWeights } from "@/hooks/weights/use-own-weights";
@@ -33,7 +30,6 @@ type WeightFormProps = { gecko: OwnGecko; entryId?: string; draftId?: string };
 function WeightForm({ gecko, entryId, draftId }: WeightFormProps) {
   const { t } = useTranslation();
   const isReadOnly = useIsReadOnly();
-  const getErrorMessage = useErrorMessage();
   const createLengthValidator = useLengthValidator();
   const readGrams = useGramsParser();
   const entries = useOwnWeights(gecko.id);
@@ -42,27 +38,15 @@ function WeightForm({ gecko, entryId, draftId }: WeightFormProps) {
   const [savedEntry] = useState(entries.find(({ id }) => id === editedId));
   const form = useWeightForm({ gecko, entries, savedEntry, draft });
   const date = useWatch({ control: form.control, name: "date" });
-  const refusal = draft?.rejectionReason;
 
   return (
     <FormScreen>
-      <Stack.Screen
-        options={{
-          title: t(savedEntry ? "growth.edit" : "growth.log"),
-          headerRight: () => (
-            <HeaderAction
-              label={t("common.save")}
-              isLoading={form.isSubmitting}
-              isDisabled={isReadOnly}
-              onPress={form.save}
-            />
-          ),
-        }}
+      <Stack.Screen options={{ title: t(savedEntry ? "growth.edit" : "growth.log") }} />
+      <FormHeader
+        isSubmitting={form.isSubmitting}
+        onSave={form.save}
+        rejectionReason={draft?.rejectionReason}
       />
-      <ReadOnlyNotice />
-      {refusal && (
-        <Notice tone="danger" title={t("common.notSent")} message={getErrorMessage(refusal)} />
-      )}
       <GeckoRow gecko={gecko} style={styles.gecko} />
       <Controller
         control={form.control}

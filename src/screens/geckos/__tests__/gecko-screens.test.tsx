@@ -5,6 +5,7 @@ import { createCurrentUser } from "@/testing/factories";
 import { createGecko, createWeightEntry, serveCollection } from "@/testing/gecko-factories";
 import { apiServer, createProblemResponse, http } from "@/testing/mock-api";
 import { renderApp } from "@/testing/render-app";
+import { setOnline } from "@/testing/test-session";
 import { getTodayDate } from "@/utils/calendar-date";
 
 const pressButton = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
@@ -84,6 +85,22 @@ describe("gecko editor", () => {
 
     expect(await screen.findByText("Fig already has the code A1. Choose another.")).toBeVisible();
     expect(screen.getByLabelText("Name")).toHaveDisplayValue("Pip");
+  });
+
+  it("returns a gecko that was refused in the background as a draft", async () => {
+    const { waitForClose } = await openScreen("/gecko-editor");
+    const refusal = createProblemResponse(422, "date_in_future");
+    apiServer.use(http.post("/geckos", ({ response }) => response.untyped(refusal)));
+    await setOnline(false);
+    await typeText("Name", "Pip");
+    await pressButton("Save");
+    await waitForClose();
+
+    await setOnline(true);
+    await act(() => router.push("/outbox"));
+    await pressButton(/^Edit/);
+
+    expect(await screen.findByLabelText("Name")).toHaveDisplayValue("Pip");
   });
 
   it("stays open when the keeper declines to discard changes", async () => {
