@@ -131,7 +131,7 @@ test("check 11: a weight and a message are pending offline, then sync", async ({
   await page.getByRole("textbox", { name: "Weight in grams" }).fill("12.5");
   await page.getByRole("button", { name: "Save" }).click();
   await page.getByRole("radio", { name: "Growth" }).click();
-  await expect(page.getByRole("button", { name: /12\.5 g.*Pending$/ })).toBeVisible();
+  await expect(page.getByRole("button", { name: /Pending, .*12\.5 g$/ })).toBeVisible();
   await page.getByRole("button", { name: "Back" }).click();
   await page.getByRole("tab", { name: "Messages" }).click();
   await page.getByRole("button", { name: ben.handle }).click();
