@@ -188,11 +188,11 @@ export default {
         unsexed: "is unsexed. A dam must be recorded as female.",
       },
     },
-    conflictKinds: {
-      gecko: "",
-      external: "",
-      private: "a private gecko",
-      removed: "a removed gecko",
+    conflicts: {
+      gecko: "That contradicts the link to {{name}}.",
+      external: "That contradicts the link to {{name}}.",
+      private: "That contradicts the link to a private gecko.",
+      removed: "That contradicts the link to a removed gecko.",
     },
     conflictRemedies: {
       sire: "Change or remove the sire first.",
@@ -206,7 +206,7 @@ export default {
     parent_sex: "{{name}} $t(lineage.sexRefusals.{{role}}.{{sex}})",
     parent_hatch_date: "{{name}} hatched after {{childName}}, so can’t be a parent.",
     parent_link_conflict:
-      "That contradicts the link to {{name}}$t(lineage.conflictKinds.{{kind}}). $t(lineage.conflictRemedies.{{relation}})",
+      "$t(lineage.conflicts.{{kind}}) $t(lineage.conflictRemedies.{{relation}})",
     parent_link_decided: "That request has already been answered.",
     transfer_recipient_not_found: "No keeper has the handle @{{handle}}.",
     transfer_to_self: "That’s your own handle.",

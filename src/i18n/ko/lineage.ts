@@ -175,7 +175,12 @@ export default {
         unsexed: "개체는 미구분이에요. 모는 암컷으로 기록돼 있어야 해요.",
       },
     },
-    conflictKinds: { gecko: "", external: "", private: "비공개 게코", removed: "삭제된 게코" },
+    conflicts: {
+      gecko: "{{name}} 연결과 맞지 않아요.",
+      external: "{{name}} 연결과 맞지 않아요.",
+      private: "비공개 게코와의 연결과 맞지 않아요.",
+      removed: "삭제된 게코와의 연결과 맞지 않아요.",
+    },
     conflictRemedies: {
       sire: "먼저 부 개체를 바꾸거나 지우세요.",
       dam: "먼저 모 개체를 바꾸거나 지우세요.",
@@ -188,7 +193,7 @@ export default {
     parent_sex: "{{name}} $t(lineage.sexRefusals.{{role}}.{{sex}})",
     parent_hatch_date: "{{name}} 개체는 {{childName}}보다 늦게 부화해서 부모가 될 수 없어요.",
     parent_link_conflict:
-      "{{name}}$t(lineage.conflictKinds.{{kind}}) 연결과 맞지 않아요. $t(lineage.conflictRemedies.{{relation}})",
+      "$t(lineage.conflicts.{{kind}}) $t(lineage.conflictRemedies.{{relation}})",
     parent_link_decided: "이미 답변한 요청이에요.",
     transfer_recipient_not_found: "@{{handle}} 아이디를 쓰는 사육자가 없어요.",
     transfer_to_self: "내 아이디예요.",

@@ -16,8 +16,12 @@ import {
 import { apiServer, http } from "@/testing/mock-api";
 import { renderHookWithProviders, renderWithProviders } from "@/testing/render-with-providers";
 
-const user = createCurrentUser();
-const ember = createRelative("Ember", { sex: "female", owner: user });
+let user, ember;
+
+beforeEach(() => {
+  user = createCurrentUser();
+  ember = createRelative("Ember", { sex: "female", owner: user });
+});
 
 function serveSire(relative, linkFields = {}) {
   const nodes = [createLineageNode(1, ember), createLineageNode(2, relative, linkFields)];
