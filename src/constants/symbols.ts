@@ -20,6 +20,7 @@ export const symbols = {
   checkDouble: ["checkmark.circle.fill", "done_all"],
   chevronLeft: ["chevron.left", "chevron_left"],
   chevronRight: ["chevron.right", "chevron_right"],
+  circle: ["circle", "radio_button_unchecked"],
   clock: ["clock", "schedule"],
   close: ["xmark", "close"],
   compose: ["square.and.pencil", "edit_square"],

@@ -36,7 +36,10 @@ function DateOrderQuestion({
             key={order}
             title={t(`imports.questions.dateOrders.${order}`)}
             value={date && formatDate(date)}
-            isSelected={answer === order}
+            role="radio"
+            aria-checked={answer === order}
+            icon={answer === order ? "checkCircle" : "circle"}
+            hasChevron={false}
             onPress={() => controller.changeOptions({ [optionName]: order })}
           />
         ))}
