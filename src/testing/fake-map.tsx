@@ -1,5 +1,16 @@
-import { View } from "react-native";
+import { Pressable, View } from "react-native";
 
-import type { MapService } from "@/platform/map-view-types";
+import type { MapService, MapViewProps } from "@/platform/map-view-types";
 
-export const fakeMap: MapService = { isAvailable: true, View: () => <View testID="map" /> };
+/** Shows every marker as a button. Its camera never moves. */
+function FakeMapView({ markers }: MapViewProps) {
+  return (
+    <View testID="map">
+      {markers.map(({ key, accessibilityLabel, onPress }) => (
+        <Pressable key={key} role="button" aria-label={accessibilityLabel} onPress={onPress} />
+      ))}
+    </View>
+  );
+}
+
+export const fakeMap: MapService = { isAvailable: true, View: FakeMapView };

@@ -1,0 +1,136 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { createDiscoveredGecko, createDiscoveredKeeper } from "@/testing/discover-factories";
+import { createFakeServices } from "@/testing/fake-services";
+import { apiServer, http } from "@/testing/mock-api";
+import { renderApp } from "@/testing/render-app";
+
+const findButton = (name) => screen.findByRole("button", { name });
+const pressButton = async (name) => fireEvent.press(await findButton(name));
+const pressRadio = async (name) => fireEvent.press(await screen.findByRole("radio", { name }));
+const getSearchField = () => screen.getByLabelText("Morph, name, ID code or keeper");
+const readParameters = (request) => Object.fromEntries(new URL(request.url).searchParams);
+
+/** `findNames` gives the geckos for a request's parameters. Resolves to the requests' parameters. */
+async function openDiscover(findNames, options = {}) {
+  const searches = [];
+  apiServer.use(
+    http.get("/discover/geckos", async ({ request, response }) => {
+      searches.push(readParameters(request));
+      const names = await findNames(readParameters(request));
+      return response(200).json({ items: names.map(createDiscoveredGecko), nextCursor: null });
+    }),
+    http.get("/discover/count", async ({ request, response }) => {
+      const names = await findNames(readParameters(request));
+      return response(200).json({ count: names.length, isCapped: false });
+    }),
+  );
+  await renderApp("/discover", options);
+  await screen.findByText("Browse by morph");
+  return searches;
+}
+
+test("a slow earlier reply does not replace a later one", async () => {
+  let resolveSlowReply;
+  const slowReply = new Promise((resolve) => (resolveSlowReply = resolve));
+  const searches = await openDiscover(({ query }) => (query === "mo" ? slowReply : [query]));
+  await fireEvent.changeText(getSearchField(), "mo");
+  await waitFor(() => expect(searches.at(-1).query).toBe("mo"));
+
+  await fireEvent.changeText(getSearchField(), "mochi");
+  await findButton(/^mochi/);
+  resolveSlowReply(["Moss"]);
+
+  await expect(findButton(/^Moss/)).rejects.toThrow();
+  expect(await findButton(/^mochi/)).toBeOnTheScreen();
+});
+
+test("one character asks for more and is not searched", async () => {
+  const searches = await openDiscover(() => []);
+
+  await fireEvent.changeText(getSearchField(), "m");
+
+  await screen.findByText("Type at least two characters to search.");
+  expect(searches.map(({ query }) => query)).toEqual([""]);
+});
+
+test("with no result, the offered removal also takes the typed filter out of the field", async () => {
+  await openDiscover(({ sex }) => (sex ? [] : ["Mochi"]));
+  await fireEvent.changeText(getSearchField(), "male mochi");
+
+  await pressButton(/Remove “Male”.*1 gecko/);
+
+  await findButton(/^Mochi/);
+  expect(getSearchField()).toHaveDisplayValue("mochi");
+});
+
+test("the filter sheet counts its draft and applies it only with its button", async () => {
+  const searches = await openDiscover(({ sex }) => (sex ? ["Mochi"] : ["Mochi", "Onyx"]));
+  await pressButton("Filters");
+
+  await pressRadio("Female");
+  await findButton("Show 1 gecko");
+  expect(searches.at(-1).sex).toBeUndefined();
+  await pressButton("Show 1 gecko");
+
+  await findButton("Remove Female");
+  await waitFor(() => expect(searches.at(-1).sex).toBe("female"));
+});
+
+test("a submitted search returns as a recent search", async () => {
+  await openDiscover(() => []);
+  await fireEvent.changeText(getSearchField(), "red lilly");
+  await fireEvent(getSearchField(), "submitEditing");
+  await pressButton("Clear search");
+
+  await pressButton("red lilly");
+
+  expect(getSearchField()).toHaveDisplayValue("red lilly");
+});
+
+test("turning location on sends the grid cell and no coordinates", async () => {
+  const mapRequests = [];
+  apiServer.use(
+    http.get("/discover/map", ({ request, response }) => {
+      mapRequests.push(readParameters(request));
+      return response(200).json({ gridSize: 1, areas: [] });
+    }),
+  );
+  await openDiscover(() => []);
+  await pressRadio("Map");
+
+  await pressButton("Turn on location");
+
+  await waitFor(() => expect(mapRequests.at(-1).origin).toBe("1423:1848"));
+  expect(JSON.stringify(mapRequests)).not.toMatch(/52\.37|4\.89/);
+});
+
+test("a blocked permission leads to the system settings", async () => {
+  const services = createFakeServices();
+  services.location.getPermission.mockResolvedValue("blocked");
+  apiServer.use(
+    http.get("/discover/map", ({ response }) => response(200).json({ gridSize: 1, areas: [] })),
+  );
+  await openDiscover(() => [], { services });
+  await pressRadio("Map");
+
+  await pressButton("Open Settings");
+
+  expect(services.openSystemSettings).toHaveBeenCalledTimes(1);
+});
+
+test("a device without a map lists the keepers", async () => {
+  const services = createFakeServices();
+  services.map = { ...services.map, isAvailable: false };
+  apiServer.use(
+    http.get("/discover/keepers", ({ response }) =>
+      response(200).json({ items: [createDiscoveredKeeper()], nextCursor: null }),
+    ),
+  );
+  await openDiscover(() => [], { services });
+
+  await pressRadio("Map");
+
+  await screen.findByText("Fernhouse Geckos");
+  expect(screen.queryByTestId("map")).toBeNull();
+});
