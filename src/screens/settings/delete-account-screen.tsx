@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { Stack } from "expo-router/stack";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { ListRow } from "@/components/ui/list-row";
@@ -22,6 +23,7 @@ export function DeleteAccountScreen() {
           size="small"
           variant="secondary"
           label={t("exportFirst")}
+          style={styles.exportButton}
           onPress={() => router.push("/settings/export")}
         />
       </Notice>
@@ -56,3 +58,5 @@ export function DeleteAccountScreen() {
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({ exportButton: { flexShrink: 1 } });
