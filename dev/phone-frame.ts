@@ -19,13 +19,17 @@ export function showPhoneFrame(): void {
   document.body.append(frame);
 }
 
-/** As on a phone, multiline inputs grow with their text and scroll bars take no width. */
+/**
+ * As on a phone, multiline inputs grow with their text, scroll bars take no width, and a covered
+ * screen keeps its layout, so that its list keeps the scroll position.
+ */
 export function addPhoneStyles(): void {
   const style = document.createElement("style");
   style.textContent = `
     textarea { field-sizing: content; }
     * { scrollbar-width: none; }
     html { word-break: keep-all; }
+    [inert][style*="display: none"] { display: flex !important; visibility: hidden; }
   `;
   document.head.append(style);
 }
