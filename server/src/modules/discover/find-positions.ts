@@ -50,9 +50,9 @@ function orderByNewest(
   const { cursor } = page;
   const orderBy = sql`${table.createdAt} desc, ${table.id} desc`;
   const isAfterCursor =
-    cursor?.sortValue == null
-      ? sql`true`
-      : isOlderThan(table, { createdAt: new Date(cursor.sortValue), id: cursor.id });
+    typeof cursor?.sortValue === "number"
+      ? isOlderThan(table, { createdAt: new Date(cursor.sortValue), id: cursor.id })
+      : sql`true`;
   const window = sql`(select * from ${table} where ${isInNewestIndex} and ${isAfterCursor}
     order by ${orderBy} limit ${sql.raw(String(NEWEST_WINDOW_SIZE))}) ${table}`;
   return {
@@ -80,9 +80,9 @@ function orderByNearest(
     sortValue: distance,
     orderBy: sql`"sortValue", ${table.id}`,
     isAfterCursor:
-      cursor?.sortValue == null
-        ? sql`true`
-        : sql`(${distance}, ${table.id}) > (${cursor.sortValue}::float8, ${cursor.id}::uuid)`,
+      typeof cursor?.sortValue === "number"
+        ? sql`(${distance}, ${table.id}) > (${cursor.sortValue}::float8, ${cursor.id}::uuid)`
+        : sql`true`,
     windowTables: userId ? sql`${window}, ${selectJoinedRows(table, userId)}` : window,
   };
 }
