@@ -74,7 +74,7 @@ test("check 5: a dashed link turns solid when the sire's keeper verifies it", as
   const breederPage = await openApp(breeder, "/activity");
   await breederPage.getByRole("button", { name: "Verify" }).click();
 
-  const verifiedName = `Basalt, Sire of Pumpkin, Confirmed by @${breeder.handle}`;
+  const verifiedName = `Basalt, Verified, Sire of Pumpkin, Confirmed by @${breeder.handle}`;
   await expect(buyerPage.getByRole("button", { name: verifiedName })).toContainText("Verified");
   await expect(sireEdge).not.toHaveAttribute("stroke-dasharray");
 });

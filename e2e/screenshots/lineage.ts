@@ -31,6 +31,7 @@ test("tree", async ({ openApp, capture }) => {
   await page.mouse.down();
   await page.mouse.move(100, 560, { steps: 8 });
   await page.mouse.up();
+  await expect(page.getByRole("img", { name: /^Ember, / }).last()).not.toBeInViewport();
   await capture(page, "tree-panned");
 
   await getButton(page, "Fit to screen").click();

@@ -5,7 +5,6 @@ import { StyleSheet, View } from "react-native";
 import type { Schemas } from "@/api/types";
 import { GeckoRow } from "@/components/geckos/gecko-row";
 import { ActionSheet, type ActionSheetItem } from "@/components/ui/action-sheet";
-import { Badge } from "@/components/ui/badge";
 import { IconButton } from "@/components/ui/icon-button";
 import { ListRow } from "@/components/ui/list-row";
 import { useLinkActions } from "@/hooks/lineage/use-link-actions";
@@ -73,10 +72,8 @@ export function OffspringRow({ offspring: { child, link }, canDecide }: Offsprin
               child.hatchDate &&
                 (child.hatchApprox ? formatMonthYear : formatDate)(child.hatchDate),
               isOwn ? child.idCode : `@${child.owner.handle}`,
+              link.state === "pending" && describeLink(t, link),
             ])}
-            trailing={
-              link.state === "pending" && <Badge tone="warning" label={t("common.pending")} />
-            }
             onPress={() => openRelative(child)}
           />
         ) : (

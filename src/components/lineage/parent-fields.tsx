@@ -40,7 +40,7 @@ function ParentRow({ role, field, error, onChange }: ParentRowProps) {
         value={parent?.name}
         placeholder={placeholder}
         aria-label={joinDetails(
-          [title, parent?.name ?? placeholder, isPending && t("common.pending")],
+          [title, isPending && t("common.pending"), parent?.name ?? placeholder],
           ", ",
         )}
         trailing={

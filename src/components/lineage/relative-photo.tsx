@@ -24,7 +24,7 @@ export function RelativePhoto({ relative, size = 40 }: RelativePhotoProps) {
   const styles = useStyles();
   const frame = { width: size, height: size, borderRadius: size / 4 };
   const kind = relative?.kind ?? "unknown";
-  if (kind === "gecko") return <Photo photo={relative?.coverPhoto} style={frame} />;
+  if (kind === "gecko") return <Photo photo={relative?.coverPhoto} style={[styles.photo, frame]} />;
 
   const isExternal = kind === "external";
   return (
@@ -39,6 +39,8 @@ export function RelativePhoto({ relative, size = 40 }: RelativePhotoProps) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  // A drag that starts on a photo belongs to the tree around it.
+  photo: { pointerEvents: "none" },
   tile: { alignItems: "center", justifyContent: "center", backgroundColor: colors.surfaceMuted },
   externalTile: { backgroundColor: colors.accentSurface },
 }));

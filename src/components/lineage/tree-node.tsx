@@ -11,7 +11,7 @@ import { radii, spacing } from "@/constants/theme";
 import { createStyles } from "@/hooks/use-theme";
 import { isNamedRelative, joinDetails } from "@/utils/lineage/relatives";
 import { TREE_NODE_HEIGHT, TREE_NODE_WIDTH } from "@/utils/lineage/tree-layout";
-import { describeSlot, getSlotTitle, type TreeSlot } from "@/utils/lineage/tree-slots";
+import { listSlotDetails, getSlotTitle, type TreeSlot } from "@/utils/lineage/tree-slots";
 
 import { RelativePhoto } from "./relative-photo";
 
@@ -66,7 +66,10 @@ export function TreeNode({ slot, onPress }: TreeNodeProps) {
   const styles = useStyles();
   const { node, editableChild } = slot;
   const title = getSlotTitle(t, slot);
-  const label = joinDetails([title, describeSlot(t, slot, ", ")], ", ");
+  // The label starts with the visible text, so that voice control can match it.
+  const caption = node && isNamedRelative(node.relative) && getCaption(t, node);
+  const details = listSlotDetails(t, slot).filter((detail) => detail !== caption);
+  const label = joinDetails([title, caption, ...details], ", ");
   const style = [
     styles.node,
     { left: slot.x, top: slot.y },

@@ -11,10 +11,11 @@ import { Skeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { radii, spacing } from "@/constants/theme";
 import { useGecko } from "@/hooks/geckos/use-gecko";
-import { createStyles } from "@/hooks/use-theme";
+import { createStyles, useTheme } from "@/hooks/use-theme";
 import { playHaptic } from "@/utils/haptics";
 
-const ASPECT_RATIO = 1.05;
+/** At large text sizes the slots stack, each as wide as the screen. */
+const getAspectRatio = (isLargeText: boolean) => (isLargeText ? 1.9 : 1.05);
 
 type SlotProps = { sex: "male" | "female"; onPress: () => void };
 
@@ -33,9 +34,10 @@ function EmptySlot({ sex, onPress }: SlotProps) {
 
 function ChosenSlot({ geckoId, ...props }: SlotProps & { geckoId: string }) {
   const { data, error, isPaused } = useGecko(geckoId);
-  if (data) return <GeckoCard gecko={data} aspectRatio={ASPECT_RATIO} onPress={props.onPress} />;
+  const aspectRatio = getAspectRatio(useTheme().isLargeText);
+  if (data) return <GeckoCard gecko={data} aspectRatio={aspectRatio} onPress={props.onPress} />;
   if (error || isPaused) return <EmptySlot {...props} />;
-  return <Skeleton aspectRatio={ASPECT_RATIO} radius={radii.card} />;
+  return <Skeleton aspectRatio={aspectRatio} radius={radii.card} />;
 }
 
 type PairSlotProps = {
@@ -78,13 +80,13 @@ export function PairSlot({ sex, geckoId, onChange }: PairSlotProps) {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  slot: { flex: 1 },
+const useStyles = createStyles(({ colors, isLargeText }) => ({
+  slot: isLargeText ? { width: "100%" } : { flex: 1 },
   empty: {
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.sm,
-    aspectRatio: ASPECT_RATIO,
+    aspectRatio: getAspectRatio(isLargeText),
     padding: spacing.sm,
     borderRadius: radii.card,
     borderWidth: 1,

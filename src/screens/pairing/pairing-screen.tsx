@@ -149,7 +149,7 @@ export function PairingScreen({ geckoId, ...pairIds }: PairingScreenProps) {
 }
 
 const styles = StyleSheet.create({
-  pair: { flexDirection: "row", gap: 10 },
+  pair: { flexDirection: "row", flexWrap: "wrap", gap: 10 },
   skeleton: { gap: spacing.lg },
   padded: { padding: screenPadding },
   matchesButton: { marginTop: spacing.lg },

@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
 
@@ -27,13 +28,14 @@ const MAX_LOW_SCORE = 75;
 const MAX_SHOWN_DISTANCE_KM = 500;
 
 function ScoreRing({ score }: { score: number }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
   const center = RING_SIZE / 2;
   const circle = { cx: center, cy: center, r: RING_RADIUS, fill: "none", strokeWidth: RING_WIDTH };
 
   return (
-    <View style={styles.ring}>
+    <View role="img" aria-label={t("pairing.matches.score", { score })} style={styles.ring}>
       <View style={styles.ringDrawing}>
         <Svg width={RING_SIZE} height={RING_SIZE}>
           <Circle {...circle} stroke={colors.surfaceMuted} />
@@ -76,12 +78,10 @@ export function SuggestionCard({ suggestion }: { suggestion: Schemas["PairingSug
       ? t("pairing.matches.yours")
       : joinDetails([`@${handle}`, describeLocation()]);
   const reasons = suggestion.reasons.map((reason) => describeReason(context, reason));
-  const spokenParts = [gecko.name, t("pairing.matches.score", { score }), morph, origin];
 
   return (
     <Pressable
       feedback="subtle"
-      aria-label={joinDetails([...spokenParts, ...reasons.map(({ text }) => text)], ". ")}
       onPress={() => router.push({ pathname: "/pairing", params: { maleId, femaleId } })}
     >
       <Card>

@@ -61,14 +61,15 @@ export function getSlotTitle(t: TFunction, { node, role, editableChild }: TreeSl
   return t(editableChild ? `lineage.addParent.${role}` : `lineage.unknownParent.${role}`);
 }
 
+export function listSlotDetails(t: TFunction, { node, role, child }: TreeSlot) {
+  return [
+    child && t(`lineage.parentOf.${role}`, { name: getAncestorName(t, child) }),
+    node?.link && describeLink(t, node.link),
+    node && node.occurrenceCount > 1 && t("lineage.appears", { times: node.occurrenceCount }),
+  ];
+}
+
 /** "Sire of Ember · Confirmed by @mossy · Appears 2×". */
-export function describeSlot(t: TFunction, { node, role, child }: TreeSlot, separator?: string) {
-  return joinDetails(
-    [
-      child && t(`lineage.parentOf.${role}`, { name: getAncestorName(t, child) }),
-      node?.link && describeLink(t, node.link),
-      node && node.occurrenceCount > 1 && t("lineage.appears", { times: node.occurrenceCount }),
-    ],
-    separator,
-  );
+export function describeSlot(t: TFunction, slot: TreeSlot): string {
+  return joinDetails(listSlotDetails(t, slot));
 }

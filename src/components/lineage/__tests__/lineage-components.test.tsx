@@ -76,7 +76,7 @@ describe("LineageTab", () => {
       user: { ...user, status: "suspended" },
     });
 
-    expect(await screen.findByLabelText("Unknown dam, Dam of Ember")).toBeOnTheScreen();
+    expect(await screen.findByText("Unknown dam")).toBeOnTheScreen();
     expect(screen.queryByText("Add dam")).toBeNull();
   });
 });
@@ -102,7 +102,7 @@ describe("ParentFields", () => {
       { user },
     );
 
-    expect(await screen.findByLabelText("Sire, Basalt, Pending")).toBeOnTheScreen();
+    expect(await screen.findByLabelText("Sire, Pending, Basalt")).toBeOnTheScreen();
     expect(screen.getByText(/even if it’s private/)).toBeOnTheScreen();
   });
 });
