@@ -61,7 +61,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ["**/*.{ts,mts,tsx}"],
+    files: ["**/*.{ts,tsx}"],
     rules: {
       "@typescript-eslint/ban-ts-comment": "error",
       "@typescript-eslint/consistent-type-assertions": ["error", { assertionStyle: "never" }],
