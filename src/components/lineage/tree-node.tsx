@@ -18,6 +18,10 @@ import { RelativePhoto } from "./relative-photo";
 /** A node has a fixed size, so its text does not scale; the tree zooms, and has a list form. */
 const FIXED_TEXT_PROPS = { allowFontScaling: false, numberOfLines: 1 };
 
+function getName(t: TFunction, { relative }: Schemas["LineageNode"]) {
+  return isNamedRelative(relative) ? relative.name : t(`lineage.kinds.${relative.kind}`);
+}
+
 function getCaption(t: TFunction, { relative, link, occurrenceCount }: Schemas["LineageNode"]) {
   if (!link) return relative.kind === "gecko" ? relative.idCode : t("lineage.linkStates.stated");
   if (link.state === "pending") return t("common.pending");
@@ -43,7 +47,7 @@ function NodeContent({ node }: { node: Schemas["LineageNode"] }) {
             variant={isNamed ? "cardTitle" : "headline"}
             style={styles.name}
           >
-            {isNamed ? relative.name : t(`lineage.kinds.${relative.kind}`)}
+            {getName(t, node)}
           </Text>
           {isNamed && <SexIcon sex={relative.sex} size={13} />}
         </View>
@@ -67,9 +71,9 @@ export function TreeNode({ slot, onPress }: TreeNodeProps) {
   const { node, editableChild } = slot;
   const title = getSlotTitle(t, slot);
   // The label starts with the visible text, so that voice control can match it.
-  const caption = node && isNamedRelative(node.relative) && getCaption(t, node);
+  const caption = node && getCaption(t, node);
   const details = listSlotDetails(t, slot).filter((detail) => detail !== caption);
-  const label = joinDetails([title, caption, ...details], ", ");
+  const label = joinDetails([node ? getName(t, node) : title, caption, ...details], ", ");
   const style = [
     styles.node,
     { left: slot.x, top: slot.y },
