@@ -1,4 +1,4 @@
-import { subDays } from "date-fns";
+import { subDays } from "date-fns/subDays";
 import { and, count, countDistinct, desc, eq, gt, isNotNull, ne, sql } from "drizzle-orm";
 import type { Context } from "../../context.ts";
 import { geckos } from "../../db/schema/geckos.ts";

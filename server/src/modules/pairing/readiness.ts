@@ -1,5 +1,7 @@
-import { differenceInMonths, formatISO, parseISO, subMonths } from "date-fns";
-
+import { differenceInMonths } from "date-fns/differenceInMonths";
+import { formatISO } from "date-fns/formatISO";
+import { parseISO } from "date-fns/parseISO";
+import { subMonths } from "date-fns/subMonths";
 import { convertTenthsToGrams } from "../weights/rules.ts";
 import type { Readiness } from "./schemas.ts";
 

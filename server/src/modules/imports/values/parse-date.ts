@@ -1,5 +1,6 @@
-import { addDays, format, isExists } from "date-fns";
-
+import { addDays } from "date-fns/addDays";
+import { formatISO } from "date-fns/formatISO";
+import { isExists } from "date-fns/isExists";
 import { toKeyword } from "./keywords.ts";
 
 export const DATE_ORDERS = ["dayFirst", "monthFirst", "yearFirst"] as const;
@@ -45,7 +46,7 @@ export function parseDate(text: string, order: DateOrder): ParsedDate | undefine
 function parseUnmarkedDate(text: string, order: DateOrder): ParsedDate | undefined {
   if (/^\d{5}(\.\d+)?$/.test(text)) {
     const date = addDays(SPREADSHEET_EPOCH, Math.floor(Number(text)));
-    return parseUnmarkedDate(format(date, "yyyy-MM-dd"), order);
+    return parseUnmarkedDate(formatISO(date, { representation: "date" }), order);
   }
   if (/^\d{8}$/.test(text)) return buildDate(text.slice(0, 4), text.slice(4, 6), text.slice(6));
 
@@ -91,7 +92,7 @@ function buildDate(yearText: string, month?: string, day?: string): ParsedDate |
   const dayOfMonth = Number(day ?? 1);
   if (year < EARLIEST_YEAR || !isExists(year, monthIndex, dayOfMonth)) return undefined;
   return {
-    date: format(new Date(year, monthIndex, dayOfMonth), "yyyy-MM-dd"),
+    date: formatISO(new Date(year, monthIndex, dayOfMonth), { representation: "date" }),
     isApproximate: day === undefined,
   };
 }
