@@ -1,5 +1,6 @@
 import { DateTimePicker } from "@expo/ui/community/datetime-picker";
-import { formatISO, parseISO } from "date-fns";
+import { formatISO } from "date-fns/formatISO";
+import { parseISO } from "date-fns/parseISO";
 import { Platform } from "react-native";
 
 import type { DatePickerProps } from "../view-types";
