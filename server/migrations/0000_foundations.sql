@@ -2,13 +2,19 @@ CREATE EXTENSION IF NOT EXISTS cube;
 --> statement-breakpoint
 
 -- Every two-character substring. A GIN index on it serves searches in any script.
+-- PL/pgSQL is compiled once a connection; an SQL body would be planned again for each statement.
 -- The high cost makes the planner try cheaper conditions first.
 CREATE FUNCTION text_bigrams(search_text text) RETURNS text[]
-LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE COST 10000
-RETURN ARRAY(
-  SELECT DISTINCT substr(search_text, start_index, 2)
-  FROM generate_series(1, length(search_text) - 1) AS start_index
-);
+LANGUAGE plpgsql IMMUTABLE STRICT PARALLEL SAFE COST 10000 AS $$
+DECLARE
+  characters text[] := string_to_array(search_text, NULL);
+  bigrams text[] := '{}';
+BEGIN
+  FOR start_index IN 1..cardinality(characters) - 1 LOOP
+    bigrams[start_index] := characters[start_index] || characters[start_index + 1];
+  END LOOP;
+  RETURN bigrams;
+END $$;
 --> statement-breakpoint
 
 CREATE FUNCTION geo_cell_latitude(geo_cell text) RETURNS float8

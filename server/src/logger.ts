@@ -17,6 +17,9 @@ function serializeError(error: unknown): object {
   return { message: String(error) };
 }
 
-export function createLogger(level: Config["LOG_LEVEL"], destination?: DestinationStream): Logger {
+export function createLogger(
+  level: Config["LOG_LEVEL"],
+  destination: DestinationStream = pino.destination({ sync: true }),
+): Logger {
   return pino({ level, serializers: { error: serializeError } }, destination);
 }

@@ -101,11 +101,14 @@ export async function createComment(
   postId: string,
   input: CreateComment,
 ): Promise<CreatedComment> {
-  let row = await findCommentRow(context, viewer, input.id);
-  if (!row) {
+  try {
     await publishComment(context, viewer, postId, input);
-    row = await findCommentRow(context, viewer, input.id);
+  } catch (error) {
+    // A replay succeeds even when its post or its parent has gone since.
+    const isReplay = error instanceof ApiError && (await findCommentRow(context, viewer, input.id));
+    if (!isReplay) throw error;
   }
+  const row = await findCommentRow(context, viewer, input.id);
   if (row?.authorId !== viewer.viewerId || row.postId !== postId) {
     throw createIdConflictError("Comment", input.id);
   }

@@ -26,6 +26,11 @@ export const STORY_LIFETIME_HOURS = 24;
 
 export type Author = Pick<Session, "user" | "viewer">;
 
+/** Behind a subquery, the array's length cannot make PostgreSQL plan the statement on each run. */
+function selectIds(placeholderName: string) {
+  return sql`(select ${sql.placeholder(placeholderName)}::uuid[])::uuid[]`;
+}
+
 const getPreconditionsQuery = definePreparedQuery((database) =>
   database
     .select({
@@ -33,9 +38,9 @@ const getPreconditionsQuery = definePreparedQuery((database) =>
         sql`exists (select from ${posts} where ${posts.id} = ${sql.placeholder("postId")})`,
       ),
       ownedPhotoKeys: selectSubquery<string[]>(sql`array(select ${media.key} from ${media}
-        where ${media.key} = any(${sql.placeholder("photoKeys")}) and ${media.ownerId} = ${users.id})`),
+        where ${media.key} = any(${selectIds("photoKeys")}) and ${media.ownerId} = ${users.id})`),
       ownedGeckoIds: selectSubquery<string[]>(sql`array(select ${geckos.id} from ${geckos}
-        where ${geckos.id} = any(${sql.placeholder("geckoIds")}) and ${geckos.ownerId} = ${users.id}
+        where ${geckos.id} = any(${selectIds("geckoIds")}) and ${geckos.ownerId} = ${users.id}
           and ${isInCollection()})`),
     })
     .from(users)
