@@ -365,6 +365,7 @@ CREATE INDEX "comment_likes_user_index" ON "comment_likes" USING btree ("user_id
 CREATE INDEX "comments_post_index" ON "comments" USING btree ("post_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "comments_parent_index" ON "comments" USING btree ("parent_id","created_at","id") WHERE "comments"."parent_id" is not null;--> statement-breakpoint
 CREATE INDEX "comments_author_index" ON "comments" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "comments_mention_index" ON "comments" USING gin ("mentions" jsonb_path_ops) WHERE "comments"."mentions" <> '[]';--> statement-breakpoint
 CREATE UNIQUE INDEX "geckos_id_code_unique" ON "geckos" USING btree ("owner_id",lower("id_code")) WHERE "geckos"."deleted_at" is null and not "geckos"."is_external";--> statement-breakpoint
 CREATE INDEX "geckos_owner_index" ON "geckos" USING btree ("owner_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "geckos_public_id_code_index" ON "geckos" USING btree ((lower("id_code") collate "C")) WHERE "geckos"."deleted_at" is null and not "geckos"."is_external"
@@ -411,6 +412,7 @@ CREATE INDEX "posts_geo_cell_index" ON "posts" USING btree ("geo_cell","created_
 CREATE INDEX "posts_newest_index" ON "posts" USING btree ("created_at","id") WHERE "posts"."kind" = 'post';--> statement-breakpoint
 CREATE INDEX "posts_search_index" ON "posts" USING gin (text_bigrams("search_text"));--> statement-breakpoint
 CREATE INDEX "posts_gecko_index" ON "posts" USING gin ("gecko_ids") WHERE "posts"."gecko_ids" <> '{}';--> statement-breakpoint
+CREATE INDEX "posts_mention_index" ON "posts" USING gin ("mentions" jsonb_path_ops) WHERE "posts"."mentions" <> '[]';--> statement-breakpoint
 CREATE INDEX "posts_story_expiry_index" ON "posts" USING btree ("expires_at") WHERE "posts"."kind" = 'story';--> statement-breakpoint
 CREATE INDEX "saved_posts_user_index" ON "saved_posts" USING btree ("user_id","created_at","post_id");--> statement-breakpoint
 CREATE INDEX "story_views_user_index" ON "story_views" USING btree ("user_id");--> statement-breakpoint

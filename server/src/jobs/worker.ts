@@ -1,7 +1,7 @@
 import { Logger as WorkerLogger, parseCronItems, run, type RunnerOptions } from "graphile-worker";
 import type { Context } from "../context.ts";
 import { createPool } from "../db/database.ts";
-import { ACCOUNT_JOBS } from "../modules/accounts/jobs.ts";
+import { eraseAccountJob, revokeProviderGrantJob } from "../modules/accounts/jobs.ts";
 import { deleteExpiredActivityJob } from "../modules/activity/jobs.ts";
 import { deleteExpiredSignInsJob } from "../modules/auth/jobs.ts";
 import { deleteAbandonedUploadsJob, deleteUnusedMediaJob } from "../modules/media/jobs.ts";
@@ -18,7 +18,8 @@ const JOBS: Job[] = [
   deleteOldStoriesJob,
   deleteExpiredActivityJob,
   eraseReportEvidenceJob,
-  ...ACCOUNT_JOBS,
+  eraseAccountJob,
+  revokeProviderGrantJob,
 ];
 
 async function runJob(context: Context, job: Job, payload: unknown): Promise<void> {

@@ -4,7 +4,7 @@ import type { Context } from "../context.ts";
 import { follows } from "../db/schema/users.ts";
 import { authorizeSession } from "../http/access.ts";
 import { toProblem } from "../http/problem.ts";
-import type { Session } from "../modules/auth/sessions.ts";
+import { findSession, type Session } from "../modules/auth/sessions.ts";
 import { listBlockedUserIds } from "../modules/visibility/blocks.ts";
 import { getHandshakeToken, type SocketEvent } from "./add-socket-event.ts";
 import {
@@ -39,6 +39,17 @@ async function authenticateSocket(context: Context, socket: Socket): Promise<voi
   await socket.join(await listRooms(context, session));
 }
 
+/**
+ * A room operation reaches only connected sockets, so a sign-out or block that commits during the
+ * handshake misses this one. Both are read again once the socket is connected.
+ */
+async function recheckAccess(context: Context, socket: Socket): Promise<void> {
+  const session = await findSession(context, getHandshakeToken(socket) ?? "");
+  if (!session) return void socket.disconnect(true);
+  const blockedUserIds = await listBlockedUserIds(context.database, session.user.id);
+  await socket.join(blockedUserIds.map(getBlockedRoom));
+}
+
 function isAcknowledgement(value: unknown): value is (result: unknown) => void {
   return typeof value === "function";
 }
@@ -69,5 +80,10 @@ export function acceptConnections(context: Context, server: Server, events: Sock
   });
   server.on("connection", (socket) => {
     for (const event of events) listenForEvent(context, socket, event);
+    recheckAccess(context, socket).catch((error: unknown) => {
+      context.logger.warn({ error }, "Socket access check failed");
+      // Closing the transport, not the socket, makes the client reconnect by itself.
+      socket.conn.close();
+    });
   });
 }

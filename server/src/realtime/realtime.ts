@@ -8,6 +8,8 @@ interface Audience {
   actorId?: string;
   /** The owner of the record that the event is about, whose blocks apply in the same way. */
   ownerId?: string;
+  /** For an event about a comment, the author of its post, whose blocks apply too. */
+  postAuthorId?: string;
 }
 
 /** Reaches the sockets of every server process. Call it after the transaction has committed. */
@@ -24,10 +26,12 @@ export interface Realtime {
 
 export function createRealtime(socketServer: Server): Realtime {
   return {
-    emit(name, payload, { rooms, actorId, ownerId }) {
+    emit(name, payload, { rooms, actorId, ownerId, postAuthorId }) {
       // Socket.IO reads an empty room list as "everyone".
       if (rooms.length === 0) return;
-      const excludedRooms = [actorId, ownerId].filter((id) => id !== undefined).map(getBlockedRoom);
+      const excludedRooms = [actorId, ownerId, postAuthorId]
+        .filter((id) => id !== undefined)
+        .map(getBlockedRoom);
       socketServer.to(rooms).except(excludedRooms).emit<string>(name, payload);
     },
     joinRoom: (userId, room) => socketServer.in(getUserRoom(userId)).socketsJoin(room),

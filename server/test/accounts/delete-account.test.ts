@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { sql } from "drizzle-orm";
 import { describe, expect, it, vi } from "vitest";
 import { createGecko } from "../support/geckos.ts";
+import { sendTestMessage } from "../support/messages.ts";
 import { signIn, startProvider } from "../support/sign-in.ts";
 import { createTestClient } from "../support/test-client.ts";
 import { startTestServer } from "../support/test-server.ts";
@@ -62,6 +63,21 @@ describe("DELETE /me", () => {
     await viewer.get(`/posts/${postId}`).expect(404);
     await viewer.get(`/geckos/${gecko.id}`).expect(404);
     await server.getPublicUrl(shareLink.url).expect(404);
+  });
+
+  it.each([
+    ["a follower", (peer, user) => peer.put(`/users/${user.id}/follow`).expect(204)],
+    ["a conversation's other member", sendTestMessage],
+  ])("tells the open app of %s", async (_peerName, arrangeRelation) => {
+    const [user, peer] = [await server.createUser(), await server.createUser()];
+    await arrangeRelation(peer, user);
+    const socket = await peer.connectSocket();
+
+    await deleteAccount(user).expect(204);
+
+    expect(await socket.waitForEvents("user:visibility")).toEqual([
+      { userId: user.id, isVisible: false },
+    ]);
   });
 
   it("cancels a pending transfer", async () => {

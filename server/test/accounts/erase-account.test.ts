@@ -1,9 +1,11 @@
-import { randomUUID } from "node:crypto";
 import { sql } from "drizzle-orm";
 import { describe, expect, it, vi } from "vitest";
 import { eraseAccountJob } from "../../src/modules/accounts/jobs.ts";
+import { eraseUser, listTablesContaining } from "../support/accounts.ts";
 import { createGecko, createWeight } from "../support/geckos.ts";
 import { sendTestMessage } from "../support/messages.ts";
+import { createComment, createPost } from "../support/posts.ts";
+import { createDecision, postReport } from "../support/safety.ts";
 import { startTestServer } from "../support/test-server.ts";
 
 const server = await startTestServer();
@@ -11,55 +13,21 @@ const server = await startTestServer();
 /** Every piece of text that the deleted user writes contains it. */
 const MARKER = "erasable";
 
-async function createRecord(user, path, fields) {
-  const id = randomUUID();
-  await user.post(path, { id, ...fields }).expect(201);
-  return id;
-}
-
-async function createPost(user, fields) {
-  return createRecord(user, "/posts", { photoKeys: [await user.uploadPhoto()], ...fields });
-}
-
-async function eraseUser(user) {
-  await user.delete(`/me?handle=${user.handle}`).expect(204);
-  await server.runJobs();
-}
-
-/** Searches every column of every table, so that a new table is covered without a change here. */
-async function listTablesContaining(...values) {
-  const { rows: tables } = await server.database.execute(
-    sql`select tablename as name from pg_tables where schemaname = 'public'`,
-  );
-  const tableNames = [];
-  for (const { name } of tables) {
-    const { rowCount } = await server.database.execute(
-      sql`select from ${sql.identifier(name)} as record where record::text ~* ${values.join("|")}`,
-    );
-    if (rowCount > 0) tableNames.push(name);
-  }
-  return tableNames;
-}
-
 async function createCommunityRecords(user, peer) {
-  const postId = await createPost(user, { text: `#${MARKER}` });
-  const storyId = await createPost(peer, { kind: "story" });
-  const peerPostId = await createPost(peer, { text: "Shed day" });
-  const commentId = await createRecord(user, `/posts/${peerPostId}/comments`, { text: MARKER });
-  await createRecord(peer, `/posts/${postId}/comments`, { text: "Lovely" });
-  await peer.put(`/comments/${commentId}/like`);
-  await user.put(`/posts/${peerPostId}/like`);
-  await user.put(`/posts/${peerPostId}/save`);
-  await user.put(`/users/${peer.id}/follow`);
-  await user.put(`/stories/${storyId}/view`, { seenPhotoCount: 1 }).expect(204);
-  await peer.put(`/users/${user.id}/follow`);
+  const post = await createPost(user, { text: `#${MARKER}` });
+  const story = await createPost(peer, { kind: "story" });
+  const peerPost = await createPost(peer);
+  const comment = await createComment(user, peerPost.id, { text: MARKER });
+  await createComment(peer, post.id);
+  await peer.put(`/comments/${comment.id}/like`).expect(204);
+  await user.put(`/posts/${peerPost.id}/like`).expect(204);
+  await user.put(`/posts/${peerPost.id}/save`).expect(204);
+  await user.put(`/users/${peer.id}/follow`).expect(204);
+  await user.put(`/stories/${story.id}/view`, { seenPhotoCount: 1 }).expect(204);
+  await peer.put(`/users/${user.id}/follow`).expect(204);
   await sendTestMessage(user, peer, { text: MARKER, photoKey: await user.uploadPhoto() });
-  await peer.post("/reports", {
-    id: randomUUID(),
-    targetType: "post",
-    targetId: postId,
-    reason: "spam",
-  });
+  await postReport(peer, "post", post.id).expect(201);
+  await postReport(user, "post", peerPost.id, { detail: MARKER }).expect(201);
 }
 
 /** Full siblings, owned by `breeder`, whose sire and grandsire belong to `user`. */
@@ -85,22 +53,22 @@ describe("the erase job", () => {
     await createDependentPedigree(user, peer);
     await createGecko(user, { name: MARKER });
     await user.put(`/users/${blockedUser.id}/block`);
-    expect((await listTablesContaining(user.id, MARKER)).length).toBeGreaterThan(12);
+    expect((await listTablesContaining(server, user.id, MARKER)).length).toBeGreaterThan(12);
 
-    await eraseUser(user);
+    await eraseUser(server, user);
 
-    expect(await listTablesContaining(user.id, MARKER)).toEqual([]);
+    expect(await listTablesContaining(server, user.id, MARKER)).toEqual([]);
   });
 
   it("deletes the user's files and those of their conversations, and no others", async () => {
     const [user, peer] = [await server.createUser(), await server.createUser()];
     const keptKey = await peer.uploadPhoto();
-    await createRecord(peer, "/posts", { photoKeys: [keptKey] });
-    await createPost(user, {});
+    await createPost(peer, { photoKeys: [keptKey] });
+    await createPost(user);
     await user.patch("/me", { avatarKey: await user.uploadPhoto() }).expect(200);
     await sendTestMessage(peer, user, { photoKey: await peer.uploadPhoto() });
 
-    await eraseUser(user);
+    await eraseUser(server, user);
 
     expect((await server.listStoredFiles()).sort()).toEqual(
       ["large", "medium", "small"].map((size) => `${keptKey}-${size}.jpg`),
@@ -112,7 +80,7 @@ describe("the erase job", () => {
     const { grandsire, sire } = await createDependentPedigree(user, breeder);
     await createGecko(user, { sireId: sire.id });
 
-    await eraseUser(user);
+    await eraseUser(server, user);
 
     const { rows } = await server.database.execute(
       sql`select id, name, sex, sire_id from geckos where owner_id is null order by sire_id`,
@@ -127,7 +95,7 @@ describe("the erase job", () => {
     const [user, breeder] = [await server.createUser(), await server.createUser()];
     const { pair } = await createDependentPedigree(user, breeder);
 
-    await eraseUser(user);
+    await eraseUser(server, user);
 
     expect((await breeder.get("/pairing", pair).expect(200)).body.coefficient).toBe(0.25);
   });
@@ -135,15 +103,11 @@ describe("the erase job", () => {
   it("keeps the moderation log, without the user's id", async () => {
     const [user, reporter] = [await server.createUser(), await server.createUser()];
     const moderator = await server.createUser({ role: "moderator" });
-    const target = { targetType: "post", targetId: await createPost(user, {}) };
-    await reporter.post("/reports", { id: randomUUID(), ...target, reason: "spam" });
-    await createRecord(moderator, "/moderation/actions", {
-      ...target,
-      type: "hide",
-      reason: "spam",
-    });
+    const post = await createPost(user);
+    await postReport(reporter, "post", post.id).expect(201);
+    await createDecision(moderator, "hide", "post", post.id);
 
-    await eraseUser(user);
+    await eraseUser(server, user);
 
     const { rows } = await server.database.execute(
       sql`select type, author_id from moderation_actions`,
@@ -154,7 +118,7 @@ describe("the erase job", () => {
 
   it("resumes after a storage failure", async () => {
     const user = await server.createUser();
-    await createPost(user, {});
+    await createPost(user);
     await user.delete(`/me?handle=${user.handle}`).expect(204);
     const runJob = () => eraseAccountJob.run(server.context, { userId: user.id });
     vi.spyOn(server.context.storage, "deleteFile").mockRejectedValueOnce(new Error("Disk error"));
@@ -163,7 +127,7 @@ describe("the erase job", () => {
     await runJob();
 
     expect(await server.listStoredFiles()).toEqual([]);
-    expect(await listTablesContaining(user.id)).toEqual([]);
+    expect(await listTablesContaining(server, user.id)).toEqual([]);
   });
 
   it("does nothing to an account that was not deleted", async () => {

@@ -1,4 +1,4 @@
-import { describe, expect, test } from "vitest";
+import { describe, expect, it } from "vitest";
 import { arrangeDiscussion, createComment, listAllItems, listTexts } from "../support/posts.ts";
 import { startTestServer } from "../support/test-server.ts";
 
@@ -16,7 +16,7 @@ async function createThread(user, postId, replyTexts) {
 const getTexts = (comments) => comments.map(({ text }) => text);
 
 describe("threads", () => {
-  test("show two replies and a cursor for the rest", async () => {
+  it("show two replies and a cursor for the rest", async () => {
     const { commenter, reader, postId, postPath } = await arrangeDiscussion(server);
     const { comment } = await createThread(commenter, postId, ["1", "2", "3", "4"]);
 
@@ -28,7 +28,7 @@ describe("threads", () => {
     expect(await listTexts(reader, `/comments/${comment.id}/replies`, query)).toEqual(["3", "4"]);
   });
 
-  test("of one millisecond are paged once each", async () => {
+  it("of one millisecond are paged once each", async () => {
     const { commenter, postId, postPath } = await arrangeDiscussion(server);
     server.clock.freeze();
     const comments = await Promise.all([1, 2, 3, 4].map(() => createComment(commenter, postId)));
@@ -38,7 +38,7 @@ describe("threads", () => {
     expect(items.map(({ id }) => id)).toEqual(comments.map(({ id }) => id).sort());
   });
 
-  test("include a linked reply from beyond the first two", async () => {
+  it("include a linked reply from beyond the first two", async () => {
     const { commenter, reader, postId } = await arrangeDiscussion(server);
     const { comment, replies } = await createThread(commenter, postId, ["1", "2", "3", "4"]);
 
@@ -47,7 +47,7 @@ describe("threads", () => {
     expect([body.id, getTexts(body.replies.items)]).toEqual([comment.id, ["1", "2", "4"]]);
   });
 
-  test("leave out a linked reply that was deleted", async () => {
+  it("leave out a linked reply that was deleted", async () => {
     const { commenter, reader, postId } = await arrangeDiscussion(server);
     const { replies } = await createThread(commenter, postId, ["1", "2"]);
     await commenter.delete(`/comments/${replies[1].id}`);
@@ -57,7 +57,7 @@ describe("threads", () => {
     expect([body.replyCount, getTexts(body.replies.items)]).toEqual([1, ["1"]]);
   });
 
-  test("load with their post in four statements, however many there are", async () => {
+  it("load with their post in four statements, however many there are", async () => {
     const { commenter, postId, postPath } = await arrangeDiscussion(server);
     const countStatements = () => server.countStatements(() => commenter.get(postPath).expect(200));
     await createThread(commenter, postId, ["1"]);
@@ -70,7 +70,7 @@ describe("threads", () => {
 });
 
 describe("a block", () => {
-  test("hides a comment and its count from the blocker only", async () => {
+  it("hides a comment and its count from the blocker only", async () => {
     const { author, commenter, reader, postId, postPath } = await arrangeDiscussion(server);
     await createComment(commenter, postId);
 
@@ -83,7 +83,7 @@ describe("a block", () => {
     expect((await author.get(postPath)).body.commentCount).toBe(1);
   });
 
-  test("hides the replies under a blocked user's comment", async () => {
+  it("hides the replies under a blocked user's comment", async () => {
     const { author, commenter, reader, postId, postPath } = await arrangeDiscussion(server);
     const comment = await createComment(commenter, postId);
     const reply = await createComment(author, postId, { parentId: comment.id });
@@ -95,7 +95,7 @@ describe("a block", () => {
     await reader.get(`/comments/${reply.id}/thread`).expect(404);
   });
 
-  test("by the post's author hides other users' comments on the post too", async () => {
+  it("by the post's author hides other users' comments on the post too", async () => {
     const { author, commenter, reader, postId, postPath } = await arrangeDiscussion(server);
     const comment = await createComment(commenter, postId);
 
@@ -107,7 +107,7 @@ describe("a block", () => {
 });
 
 describe("live events", () => {
-  test("reach a stranger who has the post open, with ids only", async () => {
+  it("reach a stranger who has the post open, with ids only", async () => {
     const { commenter, reader, postId } = await arrangeDiscussion(server);
     const socket = await reader.connectSocket();
     await socket.send("post:subscribe", { postId });
@@ -121,7 +121,7 @@ describe("live events", () => {
     }
   });
 
-  test("stop after unsubscribing", async () => {
+  it("stop after unsubscribing", async () => {
     const { commenter, reader, postId } = await arrangeDiscussion(server);
     const socket = await reader.connectSocket();
     await socket.send("post:subscribe", { postId });
@@ -134,7 +134,7 @@ describe("live events", () => {
     expect(socket.getEvents("comment:new")).toEqual([]);
   });
 
-  test("skip a blocked user's comment", async () => {
+  it("skip a blocked user's comment", async () => {
     const { author, commenter, reader, postId } = await arrangeDiscussion(server);
     await reader.put(`/users/${commenter.id}/block`);
     const socket = await reader.connectSocket();
@@ -146,7 +146,7 @@ describe("live events", () => {
     expect(await socket.waitForEvents("comment:new")).toEqual([{ postId, commentId }]);
   });
 
-  test("cannot be subscribed to for a post that the user cannot see", async () => {
+  it("cannot be subscribed to for a post that the user cannot see", async () => {
     const { author, reader, postId } = await arrangeDiscussion(server);
     await author.put(`/users/${reader.id}/block`);
     const socket = await reader.connectSocket();

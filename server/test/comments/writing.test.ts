@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { describe, expect, test } from "vitest";
+import { describe, expect, it } from "vitest";
 import {
   arrangeDiscussion,
   createComment,
@@ -12,7 +12,7 @@ import { startTestServer } from "../support/test-server.ts";
 const server = await startTestServer();
 
 describe("a comment", () => {
-  test.each([
+  it.each([
     ["1,000 characters", `${"a".repeat(999)}👨‍👩‍👧‍👦`, 201],
     ["1,001 characters", "a".repeat(1001), 422],
     ["only spaces", "  \n ", 422],
@@ -22,14 +22,14 @@ describe("a comment", () => {
     expect((await sendComment(commenter, postId, { text })).status).toBe(expectedStatus);
   });
 
-  test("is refused when the post's author has blocked the commenter", async () => {
+  it("is refused when the post's author has blocked the commenter", async () => {
     const { author, commenter, postId } = await arrangeDiscussion(server);
     await author.put(`/users/${commenter.id}/block`);
 
     expect((await sendComment(commenter, postId)).status).toBe(404);
   });
 
-  test("is refused from a suspended user", async () => {
+  it("is refused from a suspended user", async () => {
     const { postId } = await arrangeDiscussion(server);
 
     expect(
@@ -39,7 +39,7 @@ describe("a comment", () => {
 });
 
 describe("a reply", () => {
-  test("to a reply joins the same thread", async () => {
+  it("to a reply joins the same thread", async () => {
     const { author, commenter, postId } = await arrangeDiscussion(server);
     const comment = await createComment(commenter, postId);
     const reply = await createComment(author, postId, { parentId: comment.id });
@@ -49,7 +49,7 @@ describe("a reply", () => {
     expect(secondReply.parentId).toBe(comment.id);
   });
 
-  test("to a comment on another post is refused", async () => {
+  it("to a comment on another post is refused", async () => {
     const { author, commenter, postId } = await arrangeDiscussion(server);
     const [otherPost] = await insertPosts(server, [{ authorId: author.id }]);
     const comment = await createComment(commenter, otherPost.id);
@@ -59,7 +59,7 @@ describe("a reply", () => {
     expect([response.status, response.body.code]).toEqual([422, "parent_comment_not_found"]);
   });
 
-  test("notifies each user once, also when it mentions them", async () => {
+  it("notifies each user once, also when it mentions them", async () => {
     const { author, commenter, reader, postId } = await arrangeDiscussion(server);
     const comment = await createComment(author, postId);
     const text = `@${author.handle} @${reader.handle}`;
@@ -73,7 +73,7 @@ describe("a reply", () => {
 });
 
 describe("a replayed request", () => {
-  test("makes one comment and one event, also when two arrive at once", async () => {
+  it("makes one comment and one event, also when two arrive at once", async () => {
     const { author, commenter, postId, postPath } = await arrangeDiscussion(server);
     const socket = await author.connectSocket();
     const fields = { id: randomUUID(), text: "Once" };
@@ -90,7 +90,7 @@ describe("a replayed request", () => {
     expect(events.map(({ commentId }) => commentId)).toEqual([fields.id, laterComment.id]);
   });
 
-  test("does not revive a deleted comment", async () => {
+  it("does not revive a deleted comment", async () => {
     const { author, commenter, postId, postPath } = await arrangeDiscussion(server);
     const { id } = await createComment(commenter, postId);
     await author.delete(`/comments/${id}`).expect(204);
@@ -101,7 +101,7 @@ describe("a replayed request", () => {
     expect(await listTexts(author, `${postPath}/comments`)).toEqual([]);
   });
 
-  test("from another user is a conflict", async () => {
+  it("from another user is a conflict", async () => {
     const { commenter, reader, postId } = await arrangeDiscussion(server);
     const { id } = await createComment(commenter, postId);
 
@@ -110,7 +110,7 @@ describe("a replayed request", () => {
 });
 
 describe("editing", () => {
-  test("marks the comment as edited", async () => {
+  it("marks the comment as edited", async () => {
     const { commenter, postId } = await arrangeDiscussion(server);
     const { id } = await createComment(commenter, postId);
 
@@ -119,7 +119,7 @@ describe("editing", () => {
     expect(body).toMatchObject({ text: "Better", editedAt: expect.any(String) });
   });
 
-  test("is not open to the post's author", async () => {
+  it("is not open to the post's author", async () => {
     const { author, commenter, postId } = await arrangeDiscussion(server);
     const { id } = await createComment(commenter, postId);
 
@@ -128,7 +128,7 @@ describe("editing", () => {
 });
 
 describe("deleting", () => {
-  test.each([
+  it.each([
     ["commenter", 204],
     ["author", 204],
     ["reader", 404],
@@ -139,7 +139,7 @@ describe("deleting", () => {
     expect((await discussion[role].delete(`/comments/${id}`)).status).toBe(expectedStatus);
   });
 
-  test("a top-level comment takes its replies with it", async () => {
+  it("a top-level comment takes its replies with it", async () => {
     const { commenter, reader, postId, postPath } = await arrangeDiscussion(server);
     const comment = await createComment(commenter, postId);
     await createComment(reader, postId, { parentId: comment.id });
@@ -153,7 +153,7 @@ describe("deleting", () => {
   });
 });
 
-test("a comment can be liked and unliked", async () => {
+it("likes and unlikes a comment", async () => {
   const { commenter, reader, postId } = await arrangeDiscussion(server);
   const path = `/comments/${(await createComment(commenter, postId)).id}`;
 

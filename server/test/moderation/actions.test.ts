@@ -175,7 +175,7 @@ describe("undo", () => {
     await reader.get(`/posts/${post.id}`).expect(404);
   });
 
-  it("lifts a suspension only when no other stands", async () => {
+  it("lifts a suspension only when every other is undone", async () => {
     const { author, moderator, decide } = await createReportedPost();
     await reportAsNewUsers(server, 1, "user", author.id);
     const postAction = await decide("suspend");
@@ -187,7 +187,7 @@ describe("undo", () => {
     expect(await getStatus(author)).toBe("active");
   });
 
-  it("is refused while a newer action on the target stands", async () => {
+  it("is refused while a newer action on the target is not undone", async () => {
     const { post, moderator, decide } = await createReportedPost();
     const dismissal = await decide("dismiss");
     await reportAsNewUsers(server, 1, "post", post.id);

@@ -111,6 +111,12 @@ describe("appointing a moderator", () => {
     await user.get("/moderation/queue").expect(200);
   });
 
+  it("skips an account whose handle is only the suggestion for Profile setup", async () => {
+    await server.createUser({ handle: "ines", termsAcceptedAt: null });
+
+    expect(await setUserRole(server.database, "ines", "moderator")).toBe(false);
+  });
+
   it("reports an unknown handle", async () => {
     expect(await setUserRole(server.database, "nobody", "moderator")).toBe(false);
   });

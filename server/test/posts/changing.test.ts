@@ -1,4 +1,4 @@
-import { describe, expect, test } from "vitest";
+import { describe, expect, it } from "vitest";
 import { createPost, listAllItems, listTexts } from "../support/posts.ts";
 import { startTestServer } from "../support/test-server.ts";
 
@@ -11,7 +11,7 @@ async function arrangePost(fields = {}) {
 }
 
 describe("editing", () => {
-  test("marks the post as edited and moves it between hashtags", async () => {
+  it("marks the post as edited and moves it between hashtags", async () => {
     const { author, path } = await arrangePost({ text: "#before" });
 
     const { body } = await author.patch(path, { text: "#after" }).expect(200);
@@ -21,7 +21,7 @@ describe("editing", () => {
     expect(await listTexts(author, "/hashtags/after/posts")).toEqual(["#after"]);
   });
 
-  test("only a description leaves the post unmarked", async () => {
+  it("only a description leaves the post unmarked", async () => {
     const { author, path } = await arrangePost({ text: "Same" });
 
     const { body } = await author.patch(path, { text: "Same", photoDescriptions: ["A gecko"] });
@@ -29,7 +29,7 @@ describe("editing", () => {
     expect([body.editedAt, body.photos[0].description]).toEqual([null, "A gecko"]);
   });
 
-  test("keeps a mention on its user after the handle has changed hands", async () => {
+  it("keeps a mention on its user after the handle has changed hands", async () => {
     const original = await server.createUser({ handle: "mossy" });
     const { author, path } = await arrangePost({ text: "Hi @mossy" });
     await original.patch("/me", { handle: "renamed" }).expect(200);
@@ -40,7 +40,7 @@ describe("editing", () => {
     expect(body.mentions).toEqual([{ handle: "mossy", userId: original.id }]);
   });
 
-  test("is for the author alone", async () => {
+  it("is for the author alone", async () => {
     const { author, reader, path } = await arrangePost({ text: "Mine" });
 
     await reader.patch(path, { text: "Yours" }).expect(404);
@@ -50,7 +50,7 @@ describe("editing", () => {
 });
 
 describe("deleting", () => {
-  test("removes the post and its files, and tells followers", async () => {
+  it("removes the post and its files, and tells followers", async () => {
     const { author, reader, post, path } = await arrangePost();
     await reader.put(`/users/${author.id}/follow`);
     const socket = await reader.connectSocket();
@@ -65,7 +65,7 @@ describe("deleting", () => {
     ]);
   });
 
-  test("is for the author alone", async () => {
+  it("is for the author alone", async () => {
     const { reader, path } = await arrangePost();
 
     await reader.delete(path).expect(404);
@@ -73,7 +73,7 @@ describe("deleting", () => {
     expect((await reader.get(path)).status).toBe(200);
   });
 
-  test("leaves the post out of a batch", async () => {
+  it("leaves the post out of a batch", async () => {
     const { author, reader, post, path } = await arrangePost();
     const keptPost = await createPost(author, { text: "Kept" });
 
@@ -86,7 +86,7 @@ describe("deleting", () => {
 });
 
 describe("likes", () => {
-  test("count once however often they are sent", async () => {
+  it("count once however often they are sent", async () => {
     const { author, reader, path } = await arrangePost();
 
     await Promise.all([
@@ -98,7 +98,7 @@ describe("likes", () => {
     expect((await author.get(path)).body).toMatchObject({ likeCount: 1, isLiked: false });
   });
 
-  test("can be taken back, with their activity", async () => {
+  it("can be taken back, with their activity", async () => {
     const { author, reader, path } = await arrangePost();
     await reader.put(`${path}/like`);
 
@@ -108,7 +108,7 @@ describe("likes", () => {
     expect((await author.get("/activity/unread")).body.count).toBe(0);
   });
 
-  test("are listed newest first, and neither list nor count crosses a block", async () => {
+  it("are listed newest first, and neither list nor count crosses a block", async () => {
     const { author, reader, path } = await arrangePost();
     const blocked = await server.createUser();
     for (const user of [author, blocked, reader]) await user.put(`${path}/like`);
@@ -120,7 +120,7 @@ describe("likes", () => {
     expect((await reader.get(path)).body.likeCount).toBe(2);
   });
 
-  test("are refused on a story", async () => {
+  it("are refused on a story", async () => {
     const { reader, path } = await arrangePost({ kind: "story" });
 
     expect((await reader.put(`${path}/like`)).status).toBe(404);
@@ -128,7 +128,7 @@ describe("likes", () => {
 });
 
 describe("saved posts", () => {
-  test("are private and ordered by the time of saving", async () => {
+  it("are private and ordered by the time of saving", async () => {
     const { author, reader, path } = await arrangePost({ text: "Older" });
     const newerPost = await createPost(author, { text: "Newer" });
 
@@ -140,7 +140,7 @@ describe("saved posts", () => {
     expect(await listTexts(author, "/me/saved-posts")).toEqual([]);
   });
 
-  test("can be removed", async () => {
+  it("can be removed", async () => {
     const { reader, path } = await arrangePost();
     await reader.put(`${path}/save`);
 
@@ -149,7 +149,7 @@ describe("saved posts", () => {
     expect(await listTexts(reader, "/me/saved-posts")).toEqual([]);
   });
 
-  test("disappear when their author blocks the user", async () => {
+  it("disappear when their author blocks the user", async () => {
     const { author, reader, path } = await arrangePost();
     await reader.put(`${path}/save`);
 
@@ -160,7 +160,7 @@ describe("saved posts", () => {
 });
 
 describe("hashtags", () => {
-  test.each([
+  it.each([
     ["#LillyWhite!", "lillywhite"],
     ["오늘의 #크레스티드게코", "크레스티드게코"],
     ["今日の＃ｸﾚｽ", "クレス"],
@@ -171,7 +171,7 @@ describe("hashtags", () => {
     expect(await listTexts(reader, `/hashtags/${encodeURIComponent(tag)}/posts`)).toEqual([text]);
   });
 
-  test("show a keeper who is not discoverable only to followers", async () => {
+  it("show a keeper who is not discoverable only to followers", async () => {
     const author = await server.createUser({ discoverable: false });
     const [follower, stranger] = [await server.createUser(), await server.createUser()];
     await follower.put(`/users/${author.id}/follow`);
@@ -183,7 +183,7 @@ describe("hashtags", () => {
     expect((await stranger.get("/hashtags", { prefix: "sh" })).body.items).toEqual([]);
   });
 
-  test("are suggested by prefix, most used first", async () => {
+  it("are suggested by prefix, most used first", async () => {
     const { author, reader } = await arrangePost({ text: "#lavender #lilly #tiger clutch #2" });
     await createPost(author, { text: "#lilly" });
 

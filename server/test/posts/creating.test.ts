@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { describe, expect, test } from "vitest";
+import { describe, expect, it } from "vitest";
 import { createGecko } from "../support/geckos.ts";
 import { createPost, listTexts, sendPost } from "../support/posts.ts";
 import { startTestServer } from "../support/test-server.ts";
@@ -7,7 +7,7 @@ import { startTestServer } from "../support/test-server.ts";
 const server = await startTestServer();
 
 describe("photos", () => {
-  test("keep the author's order, not the order of their uploads", async () => {
+  it("keep the author's order, not the order of their uploads", async () => {
     const author = await server.createUser();
     const [c, a, b] = [
       await author.uploadPhoto(),
@@ -27,7 +27,7 @@ describe("photos", () => {
     ]);
   });
 
-  test.each([0, 11])("are refused when there are %i", async (photoCount) => {
+  it.each([0, 11])("are refused when there are %i", async (photoCount) => {
     const photoKeys = Array.from({ length: photoCount }, () => randomUUID());
 
     const response = await sendPost(await server.createUser(), { photoKeys });
@@ -36,7 +36,7 @@ describe("photos", () => {
     expect(response.body.errors[0].field).toBe("photoKeys");
   });
 
-  test("cannot be another user's uploads", async () => {
+  it("cannot be another user's uploads", async () => {
     const [author, other] = [await server.createUser(), await server.createUser()];
 
     const response = await sendPost(author, { photoKeys: [await other.uploadPhoto()] });
@@ -46,7 +46,7 @@ describe("photos", () => {
 });
 
 describe("text", () => {
-  test.each([
+  it.each([
     [1999, 201],
     [2000, 422],
   ])("of %i letters and one family emoji gets status %i", async (letterCount, expectedStatus) => {
@@ -55,7 +55,7 @@ describe("text", () => {
     expect((await sendPost(await server.createUser(), { text })).status).toBe(expectedStatus);
   });
 
-  test("binds mentions to users, ignoring case, unknown handles and e-mail addresses", async () => {
+  it("binds mentions to users, ignoring case, unknown handles and e-mail addresses", async () => {
     const author = await server.createUser();
     const mossy = await server.createUser({ handle: "Mossy" });
     await server.createUser({ handle: "example" });
@@ -66,7 +66,7 @@ describe("text", () => {
     expect((await mossy.get("/activity/unread")).body.count).toBe(1);
   });
 
-  test("does not mention a user across a block", async () => {
+  it("does not mention a user across a block", async () => {
     const [author, blocker] = [await server.createUser(), await server.createUser()];
     await blocker.put(`/users/${author.id}/block`);
 
@@ -77,7 +77,7 @@ describe("text", () => {
 });
 
 describe("tagged geckos", () => {
-  test("must be the author's own", async () => {
+  it("must be the author's own", async () => {
     const [author, other] = [await server.createUser(), await server.createUser()];
     const gecko = await createGecko(other, { visibility: "public" });
 
@@ -86,7 +86,7 @@ describe("tagged geckos", () => {
     expect([response.status, response.body.code]).toEqual([422, "tagged_gecko_not_owned"]);
   });
 
-  test("show only to their owner when private", async () => {
+  it("show only to their owner when private", async () => {
     const [author, reader] = [await server.createUser(), await server.createUser()];
     const privateGecko = await createGecko(author, { name: "Secret" });
     const publicGecko = await createGecko(author, { name: "Ember", visibility: "public" });
@@ -99,7 +99,7 @@ describe("tagged geckos", () => {
     expect(response.text).not.toContain(privateGecko.id);
   });
 
-  test("list their posts for those who can see the gecko", async () => {
+  it("list their posts for those who can see the gecko", async () => {
     const [author, reader] = [await server.createUser(), await server.createUser()];
     const gecko = await createGecko(author);
     await createPost(author, { text: "Tagged", geckoIds: [gecko.id] });
@@ -111,7 +111,7 @@ describe("tagged geckos", () => {
 });
 
 describe("a replayed request", () => {
-  test("makes one post and one event, also when two arrive at once", async () => {
+  it("makes one post and one event, also when two arrive at once", async () => {
     const author = await server.createUser();
     const socket = await author.connectSocket();
     const fields = { id: randomUUID(), text: "Once", photoKeys: [await author.uploadPhoto()] };
@@ -129,7 +129,7 @@ describe("a replayed request", () => {
     expect(events.map(({ postId }) => postId)).toEqual([fields.id, laterPost.id]);
   });
 
-  test("does not revive a deleted post", async () => {
+  it("does not revive a deleted post", async () => {
     const author = await server.createUser();
     const fields = { id: randomUUID(), photoKeys: [await author.uploadPhoto()] };
     await createPost(author, fields);
@@ -142,7 +142,7 @@ describe("a replayed request", () => {
     expect(await listTexts(author, "/feed")).toEqual([]);
   });
 
-  test("from another user is a conflict", async () => {
+  it("from another user is a conflict", async () => {
     const post = await createPost(await server.createUser());
 
     const response = await sendPost(await server.createUser(), { id: post.id });
@@ -151,7 +151,7 @@ describe("a replayed request", () => {
   });
 });
 
-test("a suspended user cannot post", async () => {
+it("refuses a post from a suspended user", async () => {
   const author = await server.createUser({ status: "suspended" });
 
   const response = await sendPost(author, { photoKeys: [randomUUID()] });

@@ -1,5 +1,5 @@
 import * as fc from "fast-check";
-import { describe, expect, test } from "vitest";
+import { describe, expect, it } from "vitest";
 import { posts } from "../../src/db/schema/posts.ts";
 import { createGecko } from "../support/geckos.ts";
 import {
@@ -24,7 +24,7 @@ async function createFollowedUser(follower, fields = {}) {
 }
 
 describe("contents", () => {
-  test("are own, followed and nearby posts, newest first, with the nearby ones marked", async () => {
+  it("are own, followed and nearby posts, newest first, with the nearby ones marked", async () => {
     const reader = await server.createUser({ geoCell: UTRECHT });
     await createPost(reader, { text: "Own" });
     await createPost(await createFollowedUser(reader, { geoCell: BERLIN }), { text: "Followed" });
@@ -40,7 +40,7 @@ describe("contents", () => {
     ]);
   });
 
-  test("leave out a neighbour who is no longer discoverable", async () => {
+  it("leave out a neighbour who is no longer discoverable", async () => {
     const reader = await server.createUser({ geoCell: UTRECHT });
     const neighbour = await server.createUser({ geoCell: UTRECHT });
     await createPost(neighbour);
@@ -50,7 +50,7 @@ describe("contents", () => {
     expect(await listTexts(reader, "/feed")).toEqual([]);
   });
 
-  test("leave out stories", async () => {
+  it("leave out stories", async () => {
     const reader = await server.createUser();
 
     await createPost(reader, { kind: "story" });
@@ -58,7 +58,7 @@ describe("contents", () => {
     expect(await listTexts(reader, "/feed")).toEqual([]);
   });
 
-  test("include a hidden post only for its author", async () => {
+  it("include a hidden post only for its author", async () => {
     const reader = await server.createUser();
     const author = await createFollowedUser(reader);
 
@@ -70,7 +70,7 @@ describe("contents", () => {
 });
 
 describe("live events", () => {
-  test("give one row and one event for an author who is both followed and nearby", async () => {
+  it("give one row and one event for an author who is both followed and nearby", async () => {
     const reader = await server.createUser({ geoCell: UTRECHT });
     const author = await createFollowedUser(reader, { geoCell: AMSTERDAM });
     const socket = await reader.connectSocket();
@@ -83,7 +83,7 @@ describe("live events", () => {
     expect(await listTexts(reader, "/feed")).toEqual(["Once"]);
   });
 
-  test("reach neighbours, except across a block", async () => {
+  it("reach neighbours, except across a block", async () => {
     const reader = await server.createUser({ geoCell: UTRECHT });
     const blocker = await server.createUser({ geoCell: AMSTERDAM });
     const neighbour = await server.createUser({ geoCell: AMSTERDAM });
@@ -101,7 +101,7 @@ describe("live events", () => {
 });
 
 describe("paging", () => {
-  test("returns four posts of one millisecond once each, at page size 2", async () => {
+  it("returns four posts of one millisecond once each, at page size 2", async () => {
     const reader = await server.createUser();
     server.clock.freeze();
     const rows = await insertPosts(server, Array(4).fill({ authorId: reader.id }));
@@ -116,7 +116,7 @@ describe("paging", () => {
     );
   });
 
-  test("is not shifted by a post that arrives between pages", async () => {
+  it("is not shifted by a post that arrives between pages", async () => {
     const reader = await server.createUser();
     await insertPosts(
       server,
@@ -129,7 +129,7 @@ describe("paging", () => {
     expect(await listTexts(reader, "/feed", { limit: 2, cursor: nextCursor })).toEqual(["1"]);
   });
 
-  test("lists every visible post once and in order, for any posts and page size", async () => {
+  it("lists every visible post once and in order, for any posts and page size", async () => {
     const reader = await server.createUser({ geoCell: UTRECHT });
     const blocked = await server.createUser({ geoCell: AMSTERDAM });
     await reader.put(`/users/${blocked.id}/block`);
@@ -177,7 +177,7 @@ describe("paging", () => {
     await fc.assert(property, { seed: 2016, numRuns: 25 });
   });
 
-  test("runs two statements whatever the page size", async () => {
+  it("runs two statements whatever the page size", async () => {
     const reader = await server.createUser();
     const fields = {
       photoKeys: [await reader.uploadPhoto()],
@@ -194,7 +194,7 @@ describe("paging", () => {
   });
 });
 
-test("a keeper's posts are not found across a block", async () => {
+it("answers 404 for a keeper's posts across a block", async () => {
   const [author, reader] = [await server.createUser(), await server.createUser()];
   await createPost(author, { text: "Visible" });
   expect(await listTexts(reader, `/users/${author.id}/posts`)).toEqual(["Visible"]);

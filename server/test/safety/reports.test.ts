@@ -128,6 +128,28 @@ describe("a report's snapshot", () => {
     ]);
   });
 
+  it("keeps a post's photo descriptions after its text", async () => {
+    const { post } = await createAuthorWithPost({
+      text: "For sale",
+      photoDescriptions: ["Call me"],
+    });
+
+    await reportAsNewUsers(server, 1, "post", post.id);
+
+    const [{ evidence }] = (await getQueue(await createModerator())).items;
+    expect(evidence.text).toBe("For sale\n\nCall me");
+  });
+
+  it("keeps a profile's handle after a rename", async () => {
+    const user = await server.createUser({ handle: "fake_vet", displayName: "Sam" });
+    await reportAsNewUsers(server, 1, "user", user.id);
+
+    await user.patch("/me", { handle: "sam" }).expect(200);
+
+    const [{ evidence }] = (await getQueue(await createModerator())).items;
+    expect(evidence.title).toBe("Sam · @fake_vet");
+  });
+
   it("shows a message with the ones before it, and none after", async () => {
     const [sender, recipient] = [await server.createUser(), await server.createUser()];
     await sendTestMessage(recipient, sender, { text: "Is she available?" });

@@ -26,6 +26,9 @@ export const comments = pgTable(
       .on(table.parentId, table.createdAt, table.id)
       .where(sql`${table.parentId} is not null`),
     index("comments_author_index").on(table.authorId),
+    index("comments_mention_index")
+      .using("gin", table.mentions.op("jsonb_path_ops"))
+      .where(sql`${table.mentions} <> '[]'`),
   ],
 );
 

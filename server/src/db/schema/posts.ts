@@ -45,6 +45,9 @@ export const posts = pgTable(
     index("posts_gecko_index")
       .using("gin", table.geckoIds)
       .where(sql`${table.geckoIds} <> '{}'`),
+    index("posts_mention_index")
+      .using("gin", table.mentions.op("jsonb_path_ops"))
+      .where(sql`${table.mentions} <> '[]'`),
     index("posts_story_expiry_index")
       .on(table.expiresAt)
       .where(sql`${table.kind} = 'story'`),

@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, or } from "drizzle-orm";
+import { and, eq, isNotNull } from "drizzle-orm";
 import type { Context } from "../../context.ts";
 import type { Transaction } from "../../db/database.ts";
 import { geckos } from "../../db/schema/geckos.ts";
@@ -12,6 +12,9 @@ import { EMPTY_GECKO_FIELDS } from "../geckos/rules.ts";
 import { releaseUserLinks } from "../lineage/release-links.ts";
 import { releaseMedia } from "../media/jobs.ts";
 import { deleteMedia } from "../media/service.ts";
+import { deleteMentionsOfUser } from "../mentions/queries.ts";
+import { hasMember } from "../messages/members.ts";
+import { eraseUserReports } from "../moderation/erase-reports.ts";
 import { createViewer, type Viewer } from "../visibility/viewer.ts";
 import { refreshLatestWeights } from "../weights/queries.ts";
 
@@ -44,15 +47,11 @@ async function eraseGeckos(context: Context, transaction: Transaction, viewer: V
 
 /** A conversation goes for both members, which leaves the other member's photos in it unused. */
 async function releaseConversationPhotos(transaction: Transaction, userId: string) {
-  const isMember = or(
-    eq(conversations.firstMemberId, userId),
-    eq(conversations.secondMemberId, userId),
-  );
   const rows = await transaction
     .select({ photoKey: messages.photoKey })
     .from(messages)
     .innerJoin(conversations, eq(conversations.id, messages.conversationId))
-    .where(and(isMember, isNotNull(messages.photoKey)));
+    .where(and(hasMember(userId), isNotNull(messages.photoKey)));
   await releaseMedia(
     transaction,
     rows.flatMap(({ photoKey }) => photoKey ?? []),
@@ -65,12 +64,9 @@ export async function eraseAccount(context: Context, userId: string): Promise<vo
   const [user] = await database.select().from(users).where(eq(users.id, userId));
   if (user?.status !== "deleted") return;
 
-  const mediaRows = await database.select().from(media).where(eq(media.ownerId, userId));
-  await deleteMedia(
-    context,
-    mediaRows.map(({ key }) => key),
-  );
-
+  await deleteMedia(context, eq(media.ownerId, userId));
+  await eraseUserReports(context, userId);
+  await deleteMentionsOfUser(database, userId);
   await Promise.all(Object.values(rateLimiters).map((limiter) => limiter.delete(userId)));
 
   // Its own transaction, so that the pedigree lock is not held during the cascade below.

@@ -27,5 +27,3 @@ export const revokeProviderGrantJob: Job<{
     await identityProvider.revokeRefreshToken(refreshToken);
   },
 };
-
-export const ACCOUNT_JOBS: Job[] = [eraseAccountJob, revokeProviderGrantJob];

@@ -5,8 +5,9 @@ import { identities, sessions, signInCodes } from "../../db/schema/auth.ts";
 import { users, type UserRow } from "../../db/schema/users.ts";
 import { ApiError } from "../../http/api-error.ts";
 import { enqueueJob } from "../../jobs/job.ts";
-import { getUserRoom } from "../../realtime/rooms.ts";
+import { getAuthorRoom, getUserRoom } from "../../realtime/rooms.ts";
 import { releaseUserLinks } from "../lineage/release-links.ts";
+import { listPeerIds } from "../messages/members.ts";
 import { createViewer } from "../visibility/viewer.ts";
 import { eraseAccountJob, revokeProviderGrantJob } from "./jobs.ts";
 
@@ -34,11 +35,17 @@ export async function deleteAccount(
       field: "handle",
     });
   }
-  await context.database.transaction(async (transaction) => {
+  const peerIds = await context.database.transaction(async (transaction) => {
     await releaseUserLinks(context, transaction, createViewer(user, context.clock.now()));
     await transaction.update(users).set({ status: "deleted" }).where(eq(users.id, user.id));
     await deleteCredentials(transaction, user.id);
     await enqueueJob(transaction, eraseAccountJob, { userId: user.id });
+    return listPeerIds(transaction, user.id);
   });
   context.realtime.disconnectRoom(getUserRoom(user.id));
+  context.realtime.emit(
+    "user:visibility",
+    { userId: user.id, isVisible: false },
+    { rooms: [getAuthorRoom(user.id), ...peerIds.map(getUserRoom)], actorId: user.id },
+  );
 }

@@ -13,8 +13,9 @@ import { selectPhoto } from "../media/queries.ts";
 import type { UploadedMedia } from "../media/schemas.ts";
 import { selectKeeperFields } from "../users/summary.ts";
 import { VIEWER_PLACEHOLDERS as viewer } from "../visibility/viewer.ts";
-import { canSeeComment, canSeeGecko, canSeePost, canSeeUser } from "../visibility/visibility.ts";
+import { canSeeGecko, canSeeUser } from "../visibility/visibility.ts";
 import type { ActivityItem } from "./schemas.ts";
+import { canSeeActivitySubject } from "./subject-visibility.ts";
 
 const MAX_UNREAD_COUNT = 100;
 /** More than the two lines that a row shows. */
@@ -28,7 +29,7 @@ const isLike = sql`${activities.kind} in ('postLike', 'commentLike')`;
 /** The visible likes on the same post or comment as the `activities` row in scope. */
 const fromGroupedLikes = sql`from ${activities} ${likes}
   join ${users} ${authors} on ${authors.id} = ${likes.actorId}
-  where ${likes.kind} in ('postLike', 'commentLike')
+  where ${likes.kind} in ('postLike', 'commentLike') and ${likes.kind} = ${activities.kind}
     and coalesce(${likes.commentId}, ${likes.postId})
       = coalesce(${activities.commentId}, ${activities.postId})
     and ${canSeeUser(viewer, authors)}`;
@@ -38,13 +39,11 @@ const isGroupHead = sql`(not ${isLike} or (select true ${fromGroupedLikes}
   and ${isOlderThan(activities, likes)}
   order by ${likes.createdAt}, ${likes.id} limit 1) is null)`;
 
-/** Needs the actor joined as `users`, and `posts` and `comments` joined. */
+/** Needs the actor joined as `users`. */
 const isListed = and(
   eq(activities.recipientId, viewer.viewerId),
   sql`(${activities.actorId} is null or ${canSeeUser(viewer)})`,
-  sql`(${activities.postId} is null or (select ${canSeePost(viewer, posts, authors)}
-    from ${users} ${authors} where ${authors.id} = ${posts.authorId}))`,
-  sql`(${activities.commentId} is null or ${canSeeComment(viewer)})`,
+  canSeeActivitySubject(viewer),
   isGroupHead,
 );
 
@@ -121,8 +120,6 @@ export const getUnreadActivityQuery = definePreparedQuery((database) =>
     .select({ id: activities.id })
     .from(activities)
     .leftJoin(users, eq(users.id, activities.actorId))
-    .leftJoin(posts, eq(posts.id, activities.postId))
-    .leftJoin(comments, eq(comments.id, activities.commentId))
     .where(and(not(activities.isRead), isListed))
     .limit(MAX_UNREAD_COUNT)
     .prepare("activity_unread"),

@@ -6,6 +6,7 @@ import { activities, type ActivityKind } from "../../db/schema/activities.ts";
 import { users } from "../../db/schema/users.ts";
 import { getUserRoom } from "../../realtime/rooms.ts";
 import { isNotBlocked } from "../visibility/blocks.ts";
+import { canSeeActivitySubject } from "./subject-visibility.ts";
 
 export interface ActivityInput {
   kind: ActivityKind;
@@ -19,6 +20,12 @@ export interface ActivityInput {
   moderationActionId?: string;
 }
 
+type RecordedActivity = {
+  id: string;
+  isSubjectVisible: boolean | null;
+  actorHandle: string | null;
+};
+
 /** These happen once, so a second record is a replay or an edit. Other kinds can recur. */
 const SINGLE_OCCURRENCE_KINDS: ActivityKind[] = [
   "postLike",
@@ -28,6 +35,9 @@ const SINGLE_OCCURRENCE_KINDS: ActivityKind[] = [
   "mention",
   "follow",
 ];
+
+/** These can be on another user's post, which the recipient may be unable to see. */
+const FOREIGN_POST_KINDS: ActivityKind[] = ["mention", "reply", "commentLike"];
 
 /**
  * Adds an item to the recipient's Activity and emits `activity:new` once the transaction commits.
@@ -45,23 +55,26 @@ export async function recordActivity(
   const conflictAction = SINGLE_OCCURRENCE_KINDS.includes(kind)
     ? sql`nothing`
     : sql`update set created_at = excluded.created_at, is_read = false`;
-  const { rows } = await executor.execute<{ id: string; actorHandle: string | null }>(sql`
+  const isSubjectVisible = FOREIGN_POST_KINDS.includes(kind)
+    ? canSeeActivitySubject(recipient)
+    : sql`true`;
+  const { rows } = await executor.execute<RecordedActivity>(sql`
     insert into ${activities} (recipient_id, kind, actor_id, post_id, comment_id, gecko_id,
       parent_gecko_id, moderation_action_id, created_at)
     select ${recipientId}, ${kind}, ${actorId}, ${postId}, ${commentId}, ${input.geckoId ?? null},
       ${input.parentGeckoId ?? null}, ${input.moderationActionId ?? null}, ${recipient.now}
     where ${actorId ? isNotBlocked(recipient, sql`${actorId}::uuid`) : sql`true`}
     on conflict on constraint activities_event_unique do ${conflictAction}
-    returning id, (select ${users.handle} from ${users}
+    returning id, ${isSubjectVisible} as "isSubjectVisible", (select ${users.handle} from ${users}
       where ${users.id} = ${activities.actorId} and not ${users.hidden}) as "actorHandle"`);
 
   const [row] = rows;
-  // The item of a hidden actor stays out of Activity until the actor is restored.
-  if (!row || (actorId && !row.actorHandle)) return;
+  // An item with a hidden actor or subject stays out of Activity until that is restored.
+  if (!row?.isSubjectVisible || (actorId && !row.actorHandle)) return;
   runAfterCommit(() =>
     context.realtime.emit(
       "activity:new",
-      { ...row, kind, actorId, postId, commentId },
+      { id: row.id, actorHandle: row.actorHandle, kind, actorId, postId, commentId },
       { rooms: [getUserRoom(recipientId)] },
     ),
   );

@@ -1,5 +1,6 @@
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 import type { Context } from "../../context.ts";
+import { acquireAdvisoryLock } from "../../db/advisory-lock.ts";
 import { identities } from "../../db/schema/auth.ts";
 import { createPendingUser } from "../users/registration.ts";
 import type { ProviderIdentity, ProviderName } from "./identity-provider.ts";
@@ -17,7 +18,7 @@ export async function findOrCreateUserId(
 
   return database.transaction(async (transaction) => {
     // Two first sign-ins at once would otherwise create two users.
-    await transaction.execute(sql`select pg_advisory_xact_lock(hashtext(${issuer + subject}))`);
+    await acquireAdvisoryLock(transaction, `identity:${issuer}:${subject}`);
     const [identity] = await transaction.select().from(identities).where(isThisIdentity);
     if (identity) {
       if (encryptedRefreshToken) {

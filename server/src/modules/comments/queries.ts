@@ -8,16 +8,16 @@ import { posts } from "../../db/schema/posts.ts";
 import { users } from "../../db/schema/users.ts";
 import { createNotFoundError } from "../../http/api-error.ts";
 import { countLikes, hasViewerRow } from "../likes/counts.ts";
+import { selectVisibleMentions } from "../mentions/queries.ts";
 import { postReferenceFields } from "../posts/queries.ts";
 import { selectUserSummary, toUserSummary } from "../users/summary.ts";
 import { VIEWER_PLACEHOLDERS, type Viewer } from "../visibility/viewer.ts";
-import { canSeeComment, canSeePost } from "../visibility/visibility.ts";
+import { canSeeComment, canSeeParentComment, canSeePost } from "../visibility/visibility.ts";
 import { countReplies } from "./counts.ts";
 import type { Comment } from "./schemas.ts";
 
 const viewer = VIEWER_PLACEHOLDERS;
 const postAuthors = alias(users, "post_authors");
-const parents = alias(comments, "parents");
 
 /** The start of a prepared query for comments, with their authors in `users`. */
 export function selectComments(executor: QueryExecutor) {
@@ -30,7 +30,7 @@ export function selectComments(executor: QueryExecutor) {
       authorId: comments.authorId,
       author: selectUserSummary(),
       text: comments.text,
-      mentions: comments.mentions,
+      mentions: selectVisibleMentions(viewer, comments.mentions),
       likeCount: countLikes(viewer, commentLikes, isLikeOfComment),
       isLiked: hasViewerRow(viewer, commentLikes, isLikeOfComment),
       replyCount: countReplies(viewer, comments.id),
@@ -92,12 +92,11 @@ const getCommentReferenceQuery = definePreparedQuery((database) =>
     .from(comments)
     .innerJoin(posts, eq(posts.id, comments.postId))
     .innerJoin(postAuthors, eq(postAuthors.id, posts.authorId))
-    .innerJoin(parents, eq(parents.id, sql`coalesce(${comments.parentId}, ${comments.id})`))
     .where(
       and(
         isRequestedComment,
         canSeeComment(viewer),
-        canSeeComment(viewer, parents),
+        canSeeParentComment(viewer),
         canSeePost(viewer, posts, postAuthors),
       ),
     )

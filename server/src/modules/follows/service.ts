@@ -1,5 +1,6 @@
-import { and, desc, eq, sql } from "drizzle-orm";
+import { and, desc, eq } from "drizzle-orm";
 import type { Context } from "../../context.ts";
+import { runAfterCommit } from "../../db/after-commit.ts";
 import type { Transaction } from "../../db/database.ts";
 import { follows, users } from "../../db/schema/users.ts";
 import { ApiError } from "../../http/api-error.ts";
@@ -12,21 +13,12 @@ import {
 } from "../../http/pagination.ts";
 import { getAuthorRoom } from "../../realtime/rooms.ts";
 import { recordActivity, removeActivity } from "../activity/record-activity.ts";
+import { lockUserPair } from "../users/pair-lock.ts";
 import { assertCanSeeUser } from "../users/profile.ts";
 import type { Keeper } from "../users/schemas.ts";
 import { selectKeeperFields, toKeeper } from "../users/summary.ts";
 import type { Viewer } from "../visibility/viewer.ts";
 import { canSeeUser } from "../visibility/visibility.ts";
-
-/** Orders the writes that concern two users, so that a follow cannot slip past a concurrent block. */
-export async function lockUserPair(
-  transaction: Transaction,
-  firstUserId: string,
-  secondUserId: string,
-): Promise<void> {
-  const pairKey = [firstUserId, secondUserId].sort().join();
-  await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${pairKey}, 0))`);
-}
 
 function toActivity(followerId: string, followeeId: string) {
   return { kind: "follow", actorId: followerId, recipientId: followeeId } as const;
@@ -40,23 +32,33 @@ export async function followUser(context: Context, viewer: Viewer, followeeId: s
   await context.database.transaction(async (transaction) => {
     await lockUserPair(transaction, followerId, followeeId);
     await assertCanSeeUser(transaction, viewer, followeeId);
-    await transaction
+    const { rowCount } = await transaction
       .insert(follows)
       .values({ followerId, followeeId, createdAt: viewer.now })
       .onConflictDoNothing();
-    await recordActivity(context, transaction, toActivity(followerId, followeeId));
+    if (rowCount) await recordActivity(context, transaction, toActivity(followerId, followeeId));
   });
   context.realtime.joinRoom(followerId, getAuthorRoom(followeeId));
 }
 
-export async function unfollowUser(context: Context, followerId: string, followeeId: string) {
-  await context.database.transaction(async (transaction) => {
-    await transaction
-      .delete(follows)
-      .where(and(eq(follows.followerId, followerId), eq(follows.followeeId, followeeId)));
-    await removeActivity(context, transaction, toActivity(followerId, followeeId));
-  });
-  context.realtime.leaveRoom(followerId, getAuthorRoom(followeeId));
+export async function deleteFollow(
+  context: Context,
+  transaction: Transaction,
+  followerId: string,
+  followeeId: string,
+): Promise<void> {
+  const { rowCount } = await transaction
+    .delete(follows)
+    .where(and(eq(follows.followerId, followerId), eq(follows.followeeId, followeeId)));
+  if (!rowCount) return;
+  await removeActivity(context, transaction, toActivity(followerId, followeeId));
+  runAfterCommit(() => context.realtime.leaveRoom(followerId, getAuthorRoom(followeeId)));
+}
+
+export function unfollowUser(context: Context, followerId: string, followeeId: string) {
+  return context.database.transaction((transaction) =>
+    deleteFollow(context, transaction, followerId, followeeId),
+  );
 }
 
 /** The followers of `userId`, or the keepers they follow, most recent first. */

@@ -130,7 +130,7 @@ export const ENGLISH_CONTENT: LegalContent = {
         ],
         [
           "What stays",
-          "Geckos in other keepers’ pedigrees stay with no name, photos, notes or owner, so that those trees stay whole. Moderation decisions and the reports you made stay, no longer linked to your account.",
+          "Geckos in other keepers’ pedigrees stay with no name, photos, notes or owner, so that those trees stay whole. Moderation decisions stay, no longer linked to your account.",
         ],
       ],
     },

@@ -1,5 +1,6 @@
 import { and, desc, eq } from "drizzle-orm";
 import type { Context } from "../../context.ts";
+import type { Transaction } from "../../db/database.ts";
 import { commentLikes } from "../../db/schema/comments.ts";
 import { postLikes } from "../../db/schema/posts.ts";
 import { users } from "../../db/schema/users.ts";
@@ -11,13 +12,29 @@ import {
   type TimePageQuery,
 } from "../../http/pagination.ts";
 import { getPostRoom, getUserRoom } from "../../realtime/rooms.ts";
-import { recordActivity, removeActivity } from "../activity/record-activity.ts";
+import { recordActivity, removeActivity, type ActivityInput } from "../activity/record-activity.ts";
 import { getCommentReference } from "../comments/queries.ts";
 import { getPostReference } from "../posts/queries.ts";
 import type { Keeper } from "../users/schemas.ts";
 import { selectKeeperFields, toKeeper } from "../users/summary.ts";
 import type { Viewer } from "../visibility/viewer.ts";
 import { canSeeUser } from "../visibility/visibility.ts";
+
+/** Keeps Activity in step with `writeLike`. Returns false for a repeat, which changes no row. */
+function saveLike(
+  context: Context,
+  activity: ActivityInput & { actorId: string },
+  isLiked: boolean,
+  writeLike: (transaction: Transaction) => Promise<{ rowCount: number | null }>,
+): Promise<boolean> {
+  return context.database.transaction(async (transaction) => {
+    const { rowCount } = await writeLike(transaction);
+    if (!rowCount) return false;
+    if (isLiked) await recordActivity(context, transaction, activity);
+    else await removeActivity(context, transaction, activity);
+    return true;
+  });
+}
 
 export async function setPostLike(
   context: Context,
@@ -26,22 +43,16 @@ export async function setPostLike(
   isLiked: boolean,
 ) {
   const { authorId } = await getPostReference(context, viewer, postId);
-  const userId = viewer.viewerId;
+  const { viewerId: userId, now: createdAt } = viewer;
   const activity = { kind: "postLike", recipientId: authorId, actorId: userId, postId } as const;
-
-  await context.database.transaction(async (transaction) => {
-    if (isLiked) {
-      const like = { postId, userId, createdAt: viewer.now };
-      await transaction.insert(postLikes).values(like).onConflictDoNothing();
-      await recordActivity(context, transaction, activity);
-    } else {
-      await transaction
-        .delete(postLikes)
-        .where(and(eq(postLikes.postId, postId), eq(postLikes.userId, userId)));
-      await removeActivity(context, transaction, activity);
-    }
-  });
-
+  const isChanged = await saveLike(context, activity, isLiked, (transaction) =>
+    isLiked
+      ? transaction.insert(postLikes).values({ postId, userId, createdAt }).onConflictDoNothing()
+      : transaction
+          .delete(postLikes)
+          .where(and(eq(postLikes.postId, postId), eq(postLikes.userId, userId))),
+  );
+  if (!isChanged) return;
   // Likes are too frequent to send to every follower's feed.
   const rooms = [getPostRoom(postId), getUserRoom(authorId)];
   context.realtime.emit(
@@ -58,7 +69,7 @@ export async function setCommentLike(
   isLiked: boolean,
 ) {
   const { authorId, post } = await getCommentReference(context, viewer, commentId);
-  const userId = viewer.viewerId;
+  const { viewerId: userId, now: createdAt } = viewer;
   const target = { postId: post.id, commentId };
   const activity = {
     kind: "commentLike",
@@ -66,21 +77,23 @@ export async function setCommentLike(
     actorId: userId,
     ...target,
   } as const;
-
-  await context.database.transaction(async (transaction) => {
-    if (isLiked) {
-      const like = { commentId, userId, createdAt: viewer.now };
-      await transaction.insert(commentLikes).values(like).onConflictDoNothing();
-      await recordActivity(context, transaction, activity);
-    } else {
-      await transaction
-        .delete(commentLikes)
-        .where(and(eq(commentLikes.commentId, commentId), eq(commentLikes.userId, userId)));
-      await removeActivity(context, transaction, activity);
-    }
+  const isChanged = await saveLike(context, activity, isLiked, (transaction) =>
+    isLiked
+      ? transaction
+          .insert(commentLikes)
+          .values({ commentId, userId, createdAt })
+          .onConflictDoNothing()
+      : transaction
+          .delete(commentLikes)
+          .where(and(eq(commentLikes.commentId, commentId), eq(commentLikes.userId, userId))),
+  );
+  if (!isChanged) return;
+  context.realtime.emit("comment:changed", target, {
+    rooms: [getPostRoom(post.id)],
+    actorId: userId,
+    ownerId: authorId,
+    postAuthorId: post.authorId,
   });
-  const audience = { rooms: [getPostRoom(post.id)], actorId: userId, ownerId: authorId };
-  context.realtime.emit("comment:changed", target, audience);
 }
 
 export async function listPostLikers(

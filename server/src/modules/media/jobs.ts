@@ -1,5 +1,5 @@
 import { subDays } from "date-fns/subDays";
-import { and, between, type SQL } from "drizzle-orm";
+import { between, sql, type SQL } from "drizzle-orm";
 import { z } from "zod";
 import type { Context } from "../../context.ts";
 import type { QueryExecutor } from "../../db/database.ts";
@@ -14,15 +14,8 @@ const UNATTACHED_UPLOAD_DAYS = 30;
 /** Each run covers this many days of uploads, so that missed runs leave nothing behind. */
 const SWEEP_WINDOW_DAYS = 14;
 
-async function deleteUnusedMedia(context: Context, condition: SQL): Promise<void> {
-  const rows = await context.database
-    .select({ key: media.key })
-    .from(media)
-    .where(and(condition, isMediaUnused));
-  await deleteMedia(
-    context,
-    rows.map(({ key }) => key),
-  );
+function deleteUnusedMedia(context: Context, condition: SQL): Promise<void> {
+  return deleteMedia(context, sql`${condition} and ${isMediaUnused}`);
 }
 
 export const deleteUnusedMediaJob: Job<{ keys: string[] }> = {

@@ -1,5 +1,5 @@
-import { and, eq, sql, type SQL, type SQLWrapper } from "drizzle-orm";
-import type { QueryExecutor } from "../../db/database.ts";
+import { sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import type { Transaction } from "../../db/database.ts";
 import { media } from "../../db/schema/media.ts";
 import { equalsAny, selectSubquery } from "../../db/sql.ts";
 import { ApiError } from "../../http/api-error.ts";
@@ -21,18 +21,24 @@ export function selectPhotos(keys: SQLWrapper): SQL<UploadedMedia[]> {
     from ${media} where ${media.key} = any(${keys})`);
 }
 
-/** Only a key's owner can attach it to a record. */
+/** Keeps `deleteMedia` off the photos until the transaction ends. Returns those that exist. */
+export function lockMedia(transaction: Transaction, keys: string[]) {
+  return transaction
+    .select({ key: media.key, ownerId: media.ownerId })
+    .from(media)
+    .where(equalsAny(media.key, keys))
+    .for("share");
+}
+
+/** Only a key's owner can attach it to a record. Call it in the transaction that attaches it. */
 export async function assertOwnsMedia(
-  executor: QueryExecutor,
+  transaction: Transaction,
   ownerId: string,
   keys: string[],
   field: string,
 ): Promise<void> {
   if (keys.length === 0) return;
-  const ownedRows = await executor
-    .select({ key: media.key })
-    .from(media)
-    .where(and(equalsAny(media.key, keys), eq(media.ownerId, ownerId)));
+  const ownedRows = (await lockMedia(transaction, keys)).filter((row) => row.ownerId === ownerId);
   const missingKey = keys.find((key) => !ownedRows.some((row) => row.key === key));
   if (missingKey) throw createPhotoNotFoundError(field, missingKey);
 }

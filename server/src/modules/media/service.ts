@@ -1,4 +1,4 @@
-import { eq } from "drizzle-orm";
+import { and, eq, type SQL } from "drizzle-orm";
 import type { Context } from "../../context.ts";
 import { getFirstRow } from "../../db/database.ts";
 import { media } from "../../db/schema/media.ts";
@@ -45,10 +45,20 @@ export async function uploadMedia(
   return { key, width: row.width, height: row.height, thumbhash: row.thumbhash };
 }
 
-/** Deletes files before their row, so that a failure leaves a row for the retry to find. */
-export async function deleteMedia({ database, storage }: Context, keys: string[]): Promise<void> {
-  for (const key of keys) {
-    await Promise.all(PHOTO_SIZES.map((size) => storage.deleteFile(getMediaFileName(key, size))));
-    await database.delete(media).where(eq(media.key, key));
+/**
+ * Deletes the photos that meet `condition`. Each is checked again under its row lock, so that a
+ * concurrent attach wins or is refused. The deletion commits after the files are gone, so that a
+ * failure leaves a row for the retry to find.
+ */
+export async function deleteMedia({ database, storage }: Context, condition: SQL): Promise<void> {
+  const candidates = await database.select({ key: media.key }).from(media).where(condition);
+  for (const { key } of candidates) {
+    const isCandidate = eq(media.key, key);
+    await database.transaction(async (transaction) => {
+      await transaction.select({ key: media.key }).from(media).where(isCandidate).for("update");
+      const { rowCount } = await transaction.delete(media).where(and(isCandidate, condition));
+      if (!rowCount) return;
+      await Promise.all(PHOTO_SIZES.map((size) => storage.deleteFile(getMediaFileName(key, size))));
+    });
   }
 }

@@ -1,4 +1,4 @@
-import { and, count, desc, eq, inArray, or, sql } from "drizzle-orm";
+import { and, count, desc, eq, inArray, sql } from "drizzle-orm";
 import type { Context } from "../../context.ts";
 import { getFirstRow, type Database } from "../../db/database.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
@@ -11,13 +11,13 @@ import { selectUserSummary, toUserSummary } from "../users/summary.ts";
 import { VIEWER_PLACEHOLDERS, type Viewer } from "../visibility/viewer.ts";
 import { canSeeUser } from "../visibility/visibility.ts";
 import { isShownInChat, isUnread, selectMessageFields, toMessage } from "./fields.ts";
+import { hasMember, selectPeerId } from "./members.ts";
 import type { Conversation, ConversationQuery } from "./schemas.ts";
 
 const { viewerId } = VIEWER_PLACEHOLDERS;
 const newestFirst = [desc(conversations.lastMessageAt), desc(conversations.id)];
 
-const isPeer = sql`${users.id} = case when ${conversations.firstMemberId} = ${viewerId}
-  then ${conversations.secondMemberId} else ${conversations.firstMemberId} end`;
+const isPeer = eq(users.id, selectPeerId(viewerId));
 
 /** The id of the conversation's latest message that the viewer can see. */
 const lastShownMessageId = sql`(select ${messages.id} from ${messages}
@@ -32,7 +32,7 @@ function selectPageIds(database: Database) {
     .innerJoin(users, isPeer)
     .where(
       and(
-        or(eq(conversations.firstMemberId, viewerId), eq(conversations.secondMemberId, viewerId)),
+        hasMember(viewerId),
         isOlderThan(
           { createdAt: conversations.lastMessageAt, id: conversations.id },
           { createdAt: sql.placeholder("createdAt"), id: sql.placeholder("id") },

@@ -1,4 +1,4 @@
-import { and, desc, eq, gt, isNotNull, isNull, lt, lte, sql, type SQLWrapper } from "drizzle-orm";
+import { and, desc, eq, gt, isNotNull, isNull, lt, lte, sql } from "drizzle-orm";
 import type { Context } from "../../context.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
 import { conversations, messages } from "../../db/schema/messages.ts";
@@ -10,13 +10,8 @@ import { selectUserSummary, toUserSummary } from "../users/summary.ts";
 import { VIEWER_PLACEHOLDERS, type Viewer } from "../visibility/viewer.ts";
 import { canSeeUser } from "../visibility/visibility.ts";
 import { isShownInChat, selectMessageFields, toMessage } from "./fields.ts";
+import { hasMembers } from "./members.ts";
 import type { MessagePage, MessageQuery } from "./schemas.ts";
-
-function hasMembers(userId: string | SQLWrapper, otherUserId: string | SQLWrapper) {
-  const memberIds = sql`${userId}::uuid, ${otherUserId}::uuid`;
-  return sql`(${conversations.firstMemberId} = least(${memberIds})
-    and ${conversations.secondMemberId} = greatest(${memberIds}))`;
-}
 
 const getChatQuery = definePreparedQuery((database) => {
   const lastReadMessage = database

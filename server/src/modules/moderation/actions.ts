@@ -14,7 +14,7 @@ import { getUserRoom } from "../../realtime/rooms.ts";
 import { recordActivity } from "../activity/record-activity.ts";
 import type { Target } from "../safety/schemas.ts";
 import type { NewModerationAction } from "./schemas.ts";
-import { findStandingAction, hasTarget, lockTarget, refreshTargetState } from "./target-state.ts";
+import { findEffectiveAction, hasTarget, lockTarget, refreshTargetState } from "./target-state.ts";
 
 async function findAction(transaction: Transaction, id: string) {
   const [action] = await transaction
@@ -44,7 +44,7 @@ async function notifyAuthor(
   });
 }
 
-/** An account is suspended while any suspension of it stands. Returns whether one does. */
+/** An account is suspended until every suspension of it is undone. Returns whether it is. */
 async function refreshSuspension(context: Context, transaction: Transaction, userId: string) {
   const isLiveUser = and(eq(users.id, userId), ne(users.status, "deleted"));
   // Decisions on two different targets of one author must count each other.
@@ -155,14 +155,14 @@ export function undoAction(context: Context, moderatorId: string, actionId: stri
     assertNotAuthor(moderatorId, action.authorId, action);
 
     await lockTarget(transaction, action);
-    const standingAction = await findStandingAction(transaction, action);
+    const effectiveAction = await findEffectiveAction(transaction, action);
     const { rowCount } = await transaction
       .update(moderationActions)
       .set({ undoneAt: context.clock.now(), undoneById: moderatorId })
       .where(and(eq(moderationActions.id, actionId), isNull(moderationActions.undoneAt)));
     if (!rowCount) return;
-    if (standingAction?.id !== actionId) {
-      throw new ApiError("newer_action_exists", `Undo action ${standingAction?.id} first`);
+    if (effectiveAction?.id !== actionId) {
+      throw new ApiError("newer_action_exists", `Undo action ${effectiveAction?.id} first`);
     }
     await revertAction(context, transaction, action);
   });

@@ -1,4 +1,4 @@
-import { eq } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 import type { Context } from "../../context.ts";
 import { runAfterCommit } from "../../db/after-commit.ts";
 import type { Transaction } from "../../db/database.ts";
@@ -45,7 +45,7 @@ export async function announceTargetVisibility(
       snapshot: reports.snapshot,
     })
     .from(reports)
-    .where(eq(reports.targetId, targetId));
+    .where(and(eq(reports.targetId, targetId), eq(reports.targetType, targetType)));
   const [firstReport] = targetReports;
   if (!firstReport) return;
 
@@ -58,7 +58,11 @@ export async function announceTargetVisibility(
   ];
   runAfterCommit(() => {
     const payload = { targetType, targetId, authorId, isHidden };
-    context.realtime.emit("content:visibility", payload, { rooms, actorId: authorId });
+    context.realtime.emit("content:visibility", payload, {
+      rooms,
+      actorId: authorId,
+      postAuthorId: post?.authorId,
+    });
     // The post's comment count has changed.
     if (targetType === "comment" && post) emitPostEvent(context, "post:changed", post);
   });

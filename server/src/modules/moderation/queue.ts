@@ -92,7 +92,7 @@ export async function listOpenCases(
       .orderBy(asc(reports.createdAt), asc(reports.id))
       .limit(limit + 1),
     context.database
-      .select({ openCount: countDistinct(reports.targetId) })
+      .select({ openCount: countDistinct(sql`(${reports.targetId}, ${reports.targetType})`) })
       .from(reports)
       .innerJoin(users, isAuthor)
       .where(isQueued),

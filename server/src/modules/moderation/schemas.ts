@@ -29,7 +29,7 @@ export const moderationCaseSchema = z
     targetId: z.uuid(),
     author: userSummarySchema,
     authorStatus: z.enum(USER_STATUSES),
-    earlierActionCount: z.int().meta({ description: "Hides and suspensions that still stand." }),
+    earlierActionCount: z.int().meta({ description: "Hides and suspensions that are not undone." }),
     isHidden: z.boolean(),
     evidence: z.union([evidenceSchema, z.null()]),
     laterEvidence: z

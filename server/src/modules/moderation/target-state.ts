@@ -1,5 +1,6 @@
 import { and, desc, eq, isNull, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import type { Context } from "../../context.ts";
+import { acquireAdvisoryLock } from "../../db/advisory-lock.ts";
 import { runAfterCommit } from "../../db/after-commit.ts";
 import type { Transaction } from "../../db/database.ts";
 import { comments } from "../../db/schema/comments.ts";
@@ -29,14 +30,12 @@ export function hasTarget(table: TargetColumns, target: Target | TargetColumns):
 }
 
 /** Orders the reports and decisions on one target, so that concurrent reports count each other. */
-export async function lockTarget(transaction: Transaction, { targetId }: Target): Promise<void> {
-  await transaction.execute(
-    sql`select pg_advisory_xact_lock(hashtextextended(${`report:${targetId}`}, 0))`,
-  );
+export function lockTarget(transaction: Transaction, { targetId }: Target): Promise<void> {
+  return acquireAdvisoryLock(transaction, `report:${targetId}`);
 }
 
 /** The latest action on the target that has not been undone. */
-export async function findStandingAction(transaction: Transaction, target: Target) {
+export async function findEffectiveAction(transaction: Transaction, target: Target) {
   const [action] = await transaction
     .select({ id: moderationActions.id, type: moderationActions.type })
     .from(moderationActions)
@@ -47,7 +46,7 @@ export async function findStandingAction(transaction: Transaction, target: Targe
 }
 
 /**
- * Derives `hidden` and `underReview` from the target's open reports and its standing action. The
+ * Derives `hidden` and `underReview` from the target's open reports and its effective action. The
  * caller holds `lockTarget`. `isRestored` says that a hidden target became visible.
  */
 export async function refreshTargetState(
@@ -59,7 +58,7 @@ export async function refreshTargetState(
     context.realtime.emit("moderation:changed", {}, { rooms: [MODERATORS_ROOM] }),
   );
 
-  const action = await findStandingAction(transaction, target);
+  const action = await findEffectiveAction(transaction, target);
   const openReportCount = await transaction.$count(
     reports,
     and(hasTarget(reports, target), eq(reports.state, "open")),

@@ -13,6 +13,7 @@ import { countLikes, hasViewerRow } from "../likes/counts.ts";
 import { selectPhoto, selectPhotos } from "../media/queries.ts";
 import type { UploadedMedia } from "../media/schemas.ts";
 import { toOptionalPhoto, toPhoto } from "../media/signed-urls.ts";
+import { selectVisibleMentions } from "../mentions/queries.ts";
 import { selectKeeperFields, toKeeper } from "../users/summary.ts";
 import { VIEWER_PLACEHOLDERS, type SqlViewer, type Viewer } from "../visibility/viewer.ts";
 import { canSeeGecko, canSeePost } from "../visibility/visibility.ts";
@@ -48,7 +49,7 @@ export function selectPostFields(viewer: SqlViewer) {
     authorId: posts.authorId,
     author: selectKeeperFields(viewer),
     text: posts.text,
-    mentions: posts.mentions,
+    mentions: selectVisibleMentions(viewer, posts.mentions),
     photos: selectPhotos(posts.photoKeys),
     photoDescriptions: posts.photoDescriptions,
     geckos: selectTaggedGeckos(viewer),

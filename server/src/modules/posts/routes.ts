@@ -3,9 +3,6 @@ import { timePageQuerySchema } from "../../http/pagination.ts";
 import { idParamsSchema, noContentSchema } from "../../http/schemas.ts";
 import { postDetailSchema } from "../comments/schemas.ts";
 import { getPostDetail } from "../comments/threads.ts";
-import { addHashtagRoutes } from "../hashtags/routes.ts";
-import { addLikeRoutes } from "../likes/routes.ts";
-import { addSavedPostRoutes } from "../saved-posts/routes.ts";
 import { deletePost, updatePost } from "./change-post.ts";
 import { createPost } from "./create-post.ts";
 import { listGeckoPosts, listPostsById, listUserPosts } from "./lists.ts";
@@ -98,8 +95,4 @@ export function addPostRoutes(api: Api): void {
     handle: ({ context, viewer, params, query }) =>
       listGeckoPosts(context, viewer, params.id, query),
   });
-
-  addLikeRoutes(api);
-  addSavedPostRoutes(api);
-  addHashtagRoutes(api);
 }

@@ -1,8 +1,9 @@
-import { and, desc, eq, ne } from "drizzle-orm";
+import { and, desc, eq, isNotNull, ne, sql } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
 import type { Context } from "../../context.ts";
 import { runAfterCommit } from "../../db/after-commit.ts";
-import type { Transaction } from "../../db/database.ts";
-import { blocks, follows, users } from "../../db/schema/users.ts";
+import { blocks, users } from "../../db/schema/users.ts";
+import { selectSubquery } from "../../db/sql.ts";
 import { ApiError, createNotFoundError } from "../../http/api-error.ts";
 import {
   getTimePosition,
@@ -11,21 +12,16 @@ import {
   type Page,
   type TimePageQuery,
 } from "../../http/pagination.ts";
-import { getAuthorRoom, getBlockedRoom, getUserRoom } from "../../realtime/rooms.ts";
-import { removeActivity } from "../activity/record-activity.ts";
-import { lockUserPair } from "../follows/service.ts";
+import { getBlockedRoom, getUserRoom } from "../../realtime/rooms.ts";
+import { deleteFollow } from "../follows/service.ts";
 import { cancelRequestsBetweenUsers } from "../lineage/release-links.ts";
+import { lockUserPair } from "../users/pair-lock.ts";
 import type { UserSummary } from "../users/schemas.ts";
 import { selectUserSummary, toUserSummary } from "../users/summary.ts";
 import { listBlockedUserIds } from "../visibility/blocks.ts";
 import type { Viewer } from "../visibility/viewer.ts";
 
-function listBothDirections(firstId: string, secondId: string) {
-  return [
-    [firstId, secondId],
-    [secondId, firstId],
-  ] as const;
-}
+const reverseBlocks = alias(blocks, "reverse_blocks");
 
 function announceVisibility(
   context: Context,
@@ -34,36 +30,17 @@ function announceVisibility(
   isVisible: boolean,
 ) {
   const { realtime } = context;
-  for (const [userId, otherId] of listBothDirections(firstId, secondId)) {
-    if (isVisible) {
-      realtime.leaveRoom(userId, getBlockedRoom(otherId));
-    } else {
-      realtime.joinRoom(userId, getBlockedRoom(otherId));
-      realtime.leaveRoom(userId, getAuthorRoom(otherId));
-    }
+  for (const [userId, otherId] of [
+    [firstId, secondId],
+    [secondId, firstId],
+  ] as const) {
+    if (isVisible) realtime.leaveRoom(userId, getBlockedRoom(otherId));
+    else realtime.joinRoom(userId, getBlockedRoom(otherId));
     realtime.emit(
       "user:visibility",
       { userId: otherId, isVisible },
       { rooms: [getUserRoom(userId)] },
     );
-  }
-}
-
-async function deleteFollows(
-  context: Context,
-  transaction: Transaction,
-  firstId: string,
-  secondId: string,
-) {
-  for (const [followerId, followeeId] of listBothDirections(firstId, secondId)) {
-    await transaction
-      .delete(follows)
-      .where(and(eq(follows.followerId, followerId), eq(follows.followeeId, followeeId)));
-    await removeActivity(context, transaction, {
-      kind: "follow",
-      recipientId: followeeId,
-      actorId: followerId,
-    });
   }
 }
 
@@ -75,7 +52,11 @@ export async function blockUser(context: Context, viewer: Viewer, blockedId: str
   }
   await context.database.transaction(async (transaction) => {
     await lockUserPair(transaction, blockerId, blockedId);
-    const isExistingUser = and(eq(users.id, blockedId), ne(users.status, "deleted"));
+    const isExistingUser = and(
+      eq(users.id, blockedId),
+      ne(users.status, "deleted"),
+      isNotNull(users.termsAcceptedAt),
+    );
     if ((await transaction.$count(users, isExistingUser)) === 0) {
       throw createNotFoundError("User", blockedId);
     }
@@ -85,7 +66,8 @@ export async function blockUser(context: Context, viewer: Viewer, blockedId: str
       .onConflictDoNothing();
     if (!rowCount) return;
 
-    await deleteFollows(context, transaction, blockerId, blockedId);
+    await deleteFollow(context, transaction, blockerId, blockedId);
+    await deleteFollow(context, transaction, blockedId, blockerId);
     await cancelRequestsBetweenUsers(context, transaction, viewer, blockedId);
     runAfterCommit(() => announceVisibility(context, blockerId, blockedId, false));
   });
@@ -111,8 +93,11 @@ export async function listBlockedUsers(
   { limit, cursor }: TimePageQuery,
 ): Promise<Page<UserSummary>> {
   const position = { createdAt: blocks.createdAt, id: blocks.blockedId };
+  const isProfileHidden = selectSubquery<boolean>(sql`${users.hidden} or exists (
+    select from ${blocks} ${reverseBlocks}
+    where ${reverseBlocks.blockerId} = ${users.id} and ${reverseBlocks.blockedId} = ${blockerId})`);
   const rows = await context.database
-    .select({ summary: selectUserSummary(), isHidden: users.hidden, ...position })
+    .select({ summary: selectUserSummary(), isProfileHidden, ...position })
     .from(blocks)
     .innerJoin(users, eq(users.id, blocks.blockedId))
     .where(
@@ -125,11 +110,13 @@ export async function listBlockedUsers(
     .orderBy(desc(position.createdAt), desc(position.id))
     .limit(limit + 1);
 
-  // A hidden profile stays listed, so that it can be unblocked, but only by its handle.
-  return toPage(rows, limit, getTimePosition, ({ summary, isHidden }) =>
+  // A user who is hidden, or who blocks the caller too, is listed by handle only, for unblocking.
+  return toPage(rows, limit, getTimePosition, ({ summary, isProfileHidden }) =>
     toUserSummary(
       context,
-      isHidden ? { ...summary, displayName: summary.handle, avatar: null } : summary,
+      isProfileHidden
+        ? { ...summary, displayName: summary.handle, avatar: null, country: null }
+        : summary,
     ),
   );
 }

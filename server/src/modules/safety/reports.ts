@@ -2,6 +2,7 @@ import { and, eq } from "drizzle-orm";
 import type { Context } from "../../context.ts";
 import { reports } from "../../db/schema/moderation.ts";
 import { ApiError, createIdConflictError, createNotFoundError } from "../../http/api-error.ts";
+import { lockMedia } from "../media/queries.ts";
 import { hasTarget, lockTarget, refreshTargetState } from "../moderation/target-state.ts";
 import type { Viewer } from "../visibility/viewer.ts";
 import type { NewReport, Report } from "./schemas.ts";
@@ -30,6 +31,7 @@ export function createReport(context: Context, viewer: Viewer, input: NewReport)
       throw new ApiError("cannot_report_own_content", `targetId ${input.targetId} is the caller's`);
     }
 
+    await lockMedia(transaction, photoKeys);
     const [report] = await transaction
       .insert(reports)
       .values({

@@ -8,7 +8,13 @@ import type { ReportSnapshot, TargetType } from "../../db/schema/moderation.ts";
 import { posts } from "../../db/schema/posts.ts";
 import { users } from "../../db/schema/users.ts";
 import type { Viewer } from "../visibility/viewer.ts";
-import { canSeeComment, canSeeGecko, canSeePost, canSeeUser } from "../visibility/visibility.ts";
+import {
+  canSeeComment,
+  canSeeGecko,
+  canSeeParentComment,
+  canSeePost,
+  canSeeUser,
+} from "../visibility/visibility.ts";
 import type { Target } from "./schemas.ts";
 
 const CONTEXT_MESSAGE_COUNT = 4;
@@ -27,11 +33,14 @@ type SnapshotReader = (
 
 const readPost: SnapshotReader = async (transaction, viewer, id) => {
   const [row] = await transaction
-    .select({ authorId: users.id, kind: posts.kind, text: posts.text, photoKeys: posts.photoKeys })
+    .select({ post: posts })
     .from(posts)
     .innerJoin(users, eq(users.id, posts.authorId))
     .where(and(eq(posts.id, id), canSeePost(viewer)));
-  return row && { ...row, snapshot: { isStory: row.kind === "story", text: row.text } };
+  if (!row) return undefined;
+  const { authorId, kind, photoKeys, photoDescriptions } = row.post;
+  const text = [row.post.text, ...photoDescriptions].filter(Boolean).join("\n\n");
+  return { authorId, snapshot: { isStory: kind === "story", text }, photoKeys };
 };
 
 const readComment: SnapshotReader = async (transaction, viewer, id) => {
@@ -46,7 +55,14 @@ const readComment: SnapshotReader = async (transaction, viewer, id) => {
     .innerJoin(users, eq(users.id, comments.authorId))
     .innerJoin(posts, eq(posts.id, comments.postId))
     .innerJoin(postAuthors, eq(postAuthors.id, posts.authorId))
-    .where(and(eq(comments.id, id), canSeeComment(viewer), canSeePost(viewer, posts, postAuthors)));
+    .where(
+      and(
+        eq(comments.id, id),
+        canSeeComment(viewer),
+        canSeeParentComment(viewer),
+        canSeePost(viewer, posts, postAuthors),
+      ),
+    );
   if (!row) return undefined;
 
   const { authorId, text, post } = row;
@@ -62,7 +78,7 @@ const readUser: SnapshotReader = async (transaction, viewer, id) => {
   return (
     user && {
       authorId: user.id,
-      snapshot: { title: user.displayName, text: user.bio },
+      snapshot: { title: `${user.displayName} · @${user.handle}`, text: user.bio },
       photoKeys: user.avatarKey ? [user.avatarKey] : [],
     }
   );
@@ -88,13 +104,22 @@ const readGecko: SnapshotReader = async (transaction, viewer, id) => {
   return { ...row, snapshot: { title: `${row.name} · ${row.idCode}`, traits } };
 };
 
-/** Only the recipient can report a message, which shares the few before it with the moderators. */
+/**
+ * Only the recipient can report a message, which shares the few before it with the moderators.
+ * Blocks do not apply: a sender could otherwise prevent a report by blocking the recipient.
+ */
 const readMessage: SnapshotReader = async (transaction, viewer, id) => {
   const [row] = await transaction
     .select({ message: messages })
     .from(messages)
     .innerJoin(users, eq(users.id, messages.senderId))
-    .where(and(eq(messages.id, id), eq(messages.recipientId, viewer.viewerId), canSeeUser(viewer)));
+    .where(
+      and(
+        eq(messages.id, id),
+        eq(messages.recipientId, viewer.viewerId),
+        ne(users.status, "deleted"),
+      ),
+    );
   if (!row) return undefined;
 
   const { conversationId, sequenceNumber, senderId, text, photoKey } = row.message;

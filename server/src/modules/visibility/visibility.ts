@@ -5,6 +5,7 @@
  * needs its author or owner joined.
  */
 import { sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
 import { comments } from "../../db/schema/comments.ts";
 import { geckos } from "../../db/schema/geckos.ts";
 import { posts } from "../../db/schema/posts.ts";
@@ -59,11 +60,21 @@ export function canSeePost(
     and ${canSeeUser(viewer, author)})`;
 }
 
-/** The comment's post must pass `canSeePost` too. */
+/** The comment must pass `canSeeParentComment` too, and its post `canSeePost`. */
 export function canSeeComment(viewer: SqlViewer, comment: CommentColumns = comments): SQL {
   return sql`(${comment.deletedAt} is null
     and ${isNotHiddenFrom(viewer, comment.hidden, comment.authorId)}
     and ${canSeeUserId(viewer, comment.authorId)})`;
+}
+
+/** A reply is visible only while its top-level comment is. */
+export function canSeeParentComment(
+  viewer: SqlViewer,
+  { parentId }: Columns<"parentId"> = comments,
+): SQL {
+  const parent = alias(comments, "parent_comment");
+  return sql`(${parentId} is null or (select ${canSeeComment(viewer, parent)}
+    from ${comments} ${parent} where ${parent.id} = ${parentId}))`;
 }
 
 /** A gecko in someone's collection: neither deleted nor an external ancestor. */

@@ -1,0 +1,28 @@
+import { sql } from "drizzle-orm";
+import { onTestFinished, vi } from "vitest";
+import { connectClient } from "../../src/db/migrate.ts";
+
+/** Blocks every statement on `tableName` until the returned function is called. */
+export async function lockTable(server, tableName) {
+  const client = await connectClient(server.settings.DATABASE_URL);
+  onTestFinished(() => client.end());
+  await client.query(`begin; lock table ${tableName} in access exclusive mode`);
+  return () => client.query("rollback");
+}
+
+async function countBlockedStatements(server) {
+  const { rowCount } = await server.database.execute(
+    sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
+  );
+  return rowCount;
+}
+
+/** Resolves once `pending` has settled or `blockedCount` statements wait for a lock. */
+export async function waitUntilBlockedOrSettled(server, pending, blockedCount = 1) {
+  let isSettled = false;
+  void Promise.allSettled([pending]).then(() => (isSettled = true));
+  await vi.waitUntil(
+    async () => isSettled || (await countBlockedStatements(server)) >= blockedCount,
+    { timeout: 15_000, interval: 5 },
+  );
+}
