@@ -4,6 +4,7 @@ import type { PlatformServices } from "@/platform/platform-services";
 import { showConfirmation } from "./confirmation-dialog";
 import { DatePicker } from "./date-picker";
 import { pickDocument, previewPrinting, previewSharing } from "./documents";
+import { HighlightedTextInput } from "./highlighted-text-input";
 import { previewMap } from "./map-view";
 import { previewNavigation } from "./navigation";
 import { previewNotifications } from "./notifications";
@@ -42,6 +43,7 @@ export const previewServices: PlatformServices = {
   reportError: console.error,
   showConfirmation,
   navigation: previewNavigation,
+  HighlightedTextInput,
   Pager,
   DatePicker,
   map: previewMap,

@@ -1,7 +1,12 @@
 import type { ComponentType } from "react";
 
 import type { MapService } from "./map-view-types";
-import type { DatePickerProps, NavigationService, PagerProps } from "./view-types";
+import type {
+  DatePickerProps,
+  HighlightedTextInputProps,
+  NavigationService,
+  PagerProps,
+} from "./view-types";
 
 /** "denied" can be requested again; "blocked" changes only in the system settings. */
 export type PermissionState = "undetermined" | "granted" | "denied" | "blocked";
@@ -124,6 +129,7 @@ export type PlatformServices = {
   /** Resolves to true when the user confirms. */
   showConfirmation: (confirmation: Confirmation) => Promise<boolean>;
   navigation: NavigationService;
+  HighlightedTextInput: ComponentType<HighlightedTextInputProps>;
   Pager: ComponentType<PagerProps>;
   DatePicker: ComponentType<DatePickerProps>;
   map: MapService;

@@ -1,7 +1,7 @@
 import type { NativeStackNavigationOptions } from "expo-router";
 import type { AndroidSymbol, SFSymbol } from "expo-symbols";
-import type { ComponentType, ReactElement, ReactNode } from "react";
-import type { StyleProp, ViewStyle } from "react-native";
+import type { ComponentProps, ComponentType, ReactElement, ReactNode } from "react";
+import type { StyleProp, TextInput, TextStyle, ViewStyle } from "react-native";
 
 export type TabDefinition = {
   /** The route name inside the `(tabs)` group. */
@@ -32,6 +32,12 @@ export type PagerProps = {
   style?: StyleProp<ViewStyle>;
   /** One keyed element for each page. */
   children: ReactElement[];
+};
+
+export type HighlightedTextInputProps = ComponentProps<typeof TextInput> & {
+  /** Their `text` values concatenate to `value`. */
+  segments: readonly { text: string; isHighlighted: boolean }[];
+  highlightStyle: TextStyle;
 };
 
 /** Mount it to open it: a calendar below the field on iOS, a dialog on Android. */

@@ -89,6 +89,7 @@ export function createFakeServices() {
     reportError: jest.fn(),
     showConfirmation: jest.fn(async () => true),
     navigation: { AppFrame: Fragment, TabNavigator, stackOptions: {}, sheetOptions: {} },
+    HighlightedTextInput: TextInput,
     Pager,
     DatePicker,
     map: fakeMap,

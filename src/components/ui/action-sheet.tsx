@@ -14,17 +14,19 @@ export type ActionSheetItem = Pick<
 type ActionSheetProps = {
   isOpen: boolean;
   onClose: () => void;
+  /** The sheet has left the screen, and no item was selected. */
+  onCancel?: () => void;
   title?: string;
   items: readonly ActionSheetItem[];
 };
 
 /** A menu. An item's `onPress` runs after dismissal, so it can open a dialog, picker or sheet. */
-export function ActionSheet({ items, ...props }: ActionSheetProps) {
+export function ActionSheet({ items, onCancel, ...props }: ActionSheetProps) {
   const { t } = useTranslation();
   const selectedActionRef = useRef<(() => void) | null>(null);
 
   function runSelectedAction() {
-    const action = selectedActionRef.current;
+    const action = selectedActionRef.current ?? onCancel;
     selectedActionRef.current = null;
     action?.();
   }

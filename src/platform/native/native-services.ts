@@ -8,6 +8,7 @@ import { subscribeToConnectivity } from "./connectivity";
 import { reportError } from "./crash-reporting";
 import { DatePicker } from "./date-picker";
 import { pickDocument } from "./document-picker";
+import { HighlightedTextInput } from "./highlighted-text-input";
 import { nativeLocation } from "./location";
 import { nativeMap } from "./map-view";
 import { nativeNavigation } from "./navigation";
@@ -38,6 +39,7 @@ export const nativeServices: PlatformServices = {
   reportError,
   showConfirmation,
   navigation: nativeNavigation,
+  HighlightedTextInput,
   Pager,
   DatePicker,
   map: nativeMap,
