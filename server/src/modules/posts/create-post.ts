@@ -1,19 +1,18 @@
 import { addHours } from "date-fns/addHours";
 import { and, eq, sql } from "drizzle-orm";
 import type { Context } from "../../context.ts";
-import { getFirstRow } from "../../db/database.ts";
+import type { Transaction } from "../../db/database.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
 import { geckos } from "../../db/schema/geckos.ts";
-import { media } from "../../db/schema/media.ts";
 import { posts } from "../../db/schema/posts.ts";
 import { users } from "../../db/schema/users.ts";
-import { selectSubquery } from "../../db/sql.ts";
+import { equalsAny } from "../../db/sql.ts";
 import { ApiError, createIdConflictError } from "../../http/api-error.ts";
 import { getUserRoom } from "../../realtime/rooms.ts";
 import { normalizeSearchText } from "../../text/search-text.ts";
 import type { Session } from "../auth/sessions.ts";
 import { insertHashtags } from "../hashtags/service.ts";
-import { createPhotoNotFoundError } from "../media/queries.ts";
+import { assertOwnsMedia } from "../media/queries.ts";
 import { recordMentions, resolveMentions } from "../mentions/service.ts";
 import { getListedGeoCell } from "../users/location.ts";
 import { VIEWER_PLACEHOLDERS, type Viewer } from "../visibility/viewer.ts";
@@ -25,28 +24,6 @@ import type { CreatedPost, CreatePost } from "./schemas.ts";
 export const STORY_LIFETIME_HOURS = 24;
 
 export type Author = Pick<Session, "user" | "viewer">;
-
-/** Behind a subquery, the array's length cannot make PostgreSQL plan the statement on each run. */
-function selectIds(placeholderName: string) {
-  return sql`(select ${sql.placeholder(placeholderName)}::uuid[])::uuid[]`;
-}
-
-const getPreconditionsQuery = definePreparedQuery((database) =>
-  database
-    .select({
-      isIdTaken: selectSubquery<boolean>(
-        sql`exists (select from ${posts} where ${posts.id} = ${sql.placeholder("postId")})`,
-      ),
-      ownedPhotoKeys: selectSubquery<string[]>(sql`array(select ${media.key} from ${media}
-        where ${media.key} = any(${selectIds("photoKeys")}) and ${media.ownerId} = ${users.id})`),
-      ownedGeckoIds: selectSubquery<string[]>(sql`array(select ${geckos.id} from ${geckos}
-        where ${geckos.id} = any(${selectIds("geckoIds")}) and ${geckos.ownerId} = ${users.id}
-          and ${isInCollection()})`),
-    })
-    .from(users)
-    .where(eq(users.id, sql.placeholder("authorId")))
-    .prepare("post_preconditions"),
-);
 
 // No visibility condition: a replay also returns a post that has since expired or been deleted.
 const getCreatedPostQuery = definePreparedQuery((database) =>
@@ -72,21 +49,20 @@ async function getCreatedPost(context: Context, viewer: Viewer, postId: string) 
   return { ...toPost(context, row), isDeleted: row.isDeleted };
 }
 
-function assertOwnsAttachments(
-  { photoKeys, geckoIds = [] }: CreatePost,
-  { ownedPhotoKeys, ownedGeckoIds }: { ownedPhotoKeys: string[]; ownedGeckoIds: string[] },
-): void {
-  const foreignPhotoKey = photoKeys.find((key) => !ownedPhotoKeys.includes(key));
-  if (foreignPhotoKey) throw createPhotoNotFoundError("photoKeys", foreignPhotoKey);
-
-  const foreignGeckoId = geckoIds.find((id) => !ownedGeckoIds.includes(id));
+async function assertOwnsGeckos(transaction: Transaction, ownerId: string, geckoIds: string[]) {
+  if (geckoIds.length === 0) return;
+  const ownedGeckos = await transaction
+    .select({ id: geckos.id })
+    .from(geckos)
+    .where(and(equalsAny(geckos.id, geckoIds), eq(geckos.ownerId, ownerId), isInCollection()));
+  const foreignGeckoId = geckoIds.find((id) => !ownedGeckos.some((gecko) => gecko.id === id));
   if (foreignGeckoId) {
     const detail = `geckoIds ${foreignGeckoId} is not in the caller's collection`;
     throw new ApiError("tagged_gecko_not_owned", detail, { field: "geckoIds" });
   }
 }
 
-/** Inserts and announces the post, unless a concurrent request with its id does so first. */
+/** Inserts and announces the post, unless a post with its id exists already. */
 async function publishPost(context: Context, { user, viewer }: Author, input: CreatePost) {
   const { kind = "post", text = "" } = input;
   const isStory = kind === "story";
@@ -105,6 +81,8 @@ async function publishPost(context: Context, { user, viewer }: Author, input: Cr
   const isInserted = await context.database.transaction(async (transaction) => {
     const { rowCount } = await transaction.insert(posts).values(post).onConflictDoNothing();
     if (rowCount === 0) return false;
+    await assertOwnsMedia(transaction, user.id, input.photoKeys, "photoKeys");
+    await assertOwnsGeckos(transaction, user.id, input.geckoIds ?? []);
     if (!isStory) {
       await insertHashtags(transaction, post);
       await recordMentions(
@@ -127,17 +105,6 @@ export async function createPost(
   author: Author,
   input: CreatePost,
 ): Promise<CreatedPost> {
-  const preconditions = getFirstRow(
-    await getPreconditionsQuery(context.database).execute({
-      postId: input.id,
-      authorId: author.user.id,
-      photoKeys: input.photoKeys,
-      geckoIds: input.geckoIds ?? [],
-    }),
-  );
-  if (!preconditions.isIdTaken) {
-    assertOwnsAttachments(input, preconditions);
-    await publishPost(context, author, input);
-  }
+  await publishPost(context, author, input);
   return getCreatedPost(context, author.viewer, input.id);
 }
