@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 
 import { createUser, signIn, type TestUser } from "../support/api";
 import { apiUrl } from "../support/addresses";
-import { expect, goOffline, test } from "../support/screenshot-test";
+import { expect, goOffline, goOnline, test } from "../support/screenshot-test";
 
 const getButton = (page: Page, name: string | RegExp) =>
   page.getByRole("button", { name, exact: true }).last();
@@ -73,6 +73,35 @@ test("first gecko", async ({ openApp, capture }) => {
   await getButton(page, /Pending/).click();
   await expect(page.getByText("No hatch date")).toBeVisible();
   await capture(page, "detail-offline");
+
+  await page.route(`${apiUrl}/geckos`, (route) => route.abort());
+  await goOnline(page);
+  await expect(getButton(page, "Review")).toBeVisible({ timeout: 30_000 });
+  await page.getByRole("radio", { name: "Lineage" }).click();
+  await capture(page, "detail-not-sent");
+
+  await page.route(`${apiUrl}/gecko-versions`, (route) => route.abort());
+  await page.goto("/geckos");
+  await expect(page.getByText("Couldn’t update your collection")).toBeVisible();
+  await capture(page, "list-sync-failed");
+});
+
+test("tags", async ({ openApp, capture }) => {
+  const user = await signIn("fernhouse");
+  const page = await openApp(user, "/compose");
+  await getButton(page, "Tag a gecko").click();
+  await page.getByRole("checkbox", { name: /^Basalt/ }).click();
+  await capture(page, "tag-picker");
+
+  await page.route(`${apiUrl}/geckos/*/posts?*`, (route) => route.abort());
+  await page.goto(`/geckos/${await findPublicGeckoId(user)}`);
+  await getButton(page, "Retry").scrollIntoViewIfNeeded();
+  await capture(page, "posts-failed");
+
+  await page.unrouteAll();
+  await getButton(page, "Retry").click();
+  await expect(page.getByText("Couldn’t load the posts.")).toBeHidden();
+  await capture(page, "posts");
 });
 
 test("another keeper's gecko", async ({ openApp, capture }) => {

@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { createUser } from "../support/api";
+import { createUser, signIn } from "../support/api";
 import { chooseFile, chooseWeightDate, importGeckos, readFixture } from "../support/imports";
 import { expect, goOffline, goOnline, test } from "../support/screenshot-test";
 
@@ -82,6 +82,27 @@ test("import questions and refusals", async ({ openApp, capture }) => {
   await chooseFile(page, /Change$/, "geckos.csv", Buffer.from("Name\nÉclair", "latin1"));
   await expect(page.getByText("Couldn’t read geckos.csv")).toBeVisible();
   await capture(page, "refusal");
+
+  await chooseFile(page, "Choose another file", "photos.xlsx", Buffer.alloc(6_000_000));
+  await expect(page.getByText("Couldn’t read photos.xlsx")).toBeVisible();
+  await capture(page, "too-large");
+});
+
+test("import of a workbook, and by a suspended keeper", async ({ openApp, capture }) => {
+  const page = await openApp(await createUser(), "/import");
+  await page.route(/\/imports\/preview/, async (route) => {
+    const response = await route.fetch();
+    const sheetNames = ["Breeders", "Hatchlings 2026", "Sold"];
+    await route.fulfill({ response, json: { ...(await response.json()), sheetNames } });
+  });
+  await chooseFile(page, "Choose a file", "geckos.xlsx", readFixture("clean.csv"));
+  await page.getByRole("button", { name: /^Sheet/ }).click();
+  await expect(page.getByRole("radio", { name: "Sold" })).toBeInViewport();
+  await capture(page, "sheet-menu");
+
+  const suspendedPage = await openApp(await signIn("cheapcrests"), "/import");
+  await expect(suspendedPage.getByText("Your account is suspended")).toBeVisible();
+  await capture(suspendedPage, "read-only");
 });
 
 test("export", async ({ openApp, capture }) => {

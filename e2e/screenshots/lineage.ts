@@ -4,7 +4,7 @@ import { apiUrl } from "../support/addresses";
 import { createUser } from "../support/api";
 import { createGecko } from "../support/gecko-records";
 import { signInWithGeckos } from "../support/sample-family";
-import { expect, test } from "../support/screenshot-test";
+import { expect, goOffline, goOnline, test } from "../support/screenshot-test";
 
 const getButton = (page: Page, name: string | RegExp) =>
   page.getByRole("button", { name, exact: true }).last();
@@ -104,6 +104,15 @@ test("states", async ({ openApp, capture }) => {
   await expect(getButton(page, /^Add sire/)).toBeVisible();
   await scrollToTabs(page);
   await capture(page, "tab-empty");
+
+  await goOffline(page);
+  await page.goto(`/geckos/${crypto.randomUUID()}/lineage`);
+  await expect(page.getByText("You’re offline", { exact: true })).toBeVisible();
+  await capture(page, "tree-offline");
+
+  await goOnline(page);
+  await expect(page.getByText("Nothing here")).toBeVisible();
+  await capture(page, "tree-not-found");
 
   await page.route(`${apiUrl}/geckos/*/lineage`, () => undefined);
   await page.goto(`/geckos/${crypto.randomUUID()}/lineage`);

@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 import { randomUUID } from "node:crypto";
 
 import { createUser, PHOTO_PATHS, uploadPhoto, type TestUser } from "../support/api";
+import { createGecko } from "../support/gecko-records";
 import { importGeckos } from "../support/imports";
 import { expect, goOffline, test } from "../support/screenshot-test";
 
@@ -76,6 +77,25 @@ test("share screen, page, certificate and label", async ({ openApp, capture, pag
   await capture(webPage, "page");
 
   await saveDocuments(webPage, user, id, { language: "en", paper: "a4" });
+});
+
+test("share screen states", async ({ openApp, capture }) => {
+  const user = await createUser();
+  const { promise: isReleased, resolve: releaseResponse } = Promise.withResolvers<void>();
+  const page = await openApp(user, `/geckos/${await createGecko(user)}/share`, {
+    prepare: (newPage) =>
+      newPage.route(/\/share-link$/, (route) => isReleased.then(() => route.abort())),
+  });
+  await expect(page.getByText("Ember")).toBeVisible();
+  await capture(page, "loading");
+
+  releaseResponse();
+  await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();
+  await capture(page, "error");
+
+  await page.goto(`/geckos/${randomUUID()}/share`);
+  await expect(page.getByText("This gecko isn’t here")).toBeVisible();
+  await capture(page, "not-found");
 });
 
 test("documents with long text, a full pedigree and no photo", async ({ page }) => {

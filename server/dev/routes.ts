@@ -40,4 +40,19 @@ export function addDevRoutes(api: Api, clock: AdjustableClock): void {
     response: noContentSchema,
     handle: ({ body }) => clock.setOffset(body.offsetMs),
   });
+
+  addRoute(api, {
+    method: "post",
+    path: "/dev/time-zone",
+    operationId: "setDevTimeZone",
+    summary: "Sets the time zone of the server process",
+    access: "anonymous",
+    request: {
+      body: z.object({ timeZone: z.enum(["UTC", ...Intl.supportedValuesOf("timeZone")]) }),
+    },
+    response: noContentSchema,
+    handle({ body }) {
+      process.env.TZ = body.timeZone;
+    },
+  });
 }

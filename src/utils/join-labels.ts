@@ -1,4 +1,7 @@
-/** Joins the parts that are present into one line: "@mossy · Sweden". */
-export function joinLabels(parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(" · ");
+/** Joins the parts that are present, by default into one line: "@mossy · Sweden". */
+export function joinLabels(
+  parts: (string | false | null | undefined)[],
+  separator = " · ",
+): string {
+  return parts.filter(Boolean).join(separator);
 }

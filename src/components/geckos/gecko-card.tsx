@@ -31,7 +31,7 @@ type GeckoCardProps = {
 export function GeckoCard({
   gecko,
   caption,
-  onPress = () => router.push(`/geckos/${gecko.id}`),
+  onPress,
   aspectRatio = GECKO_CARD_ASPECT_RATIO,
   style,
 }: GeckoCardProps) {
@@ -41,9 +41,15 @@ export function GeckoCard({
   const model = createGeckoCardModel(gecko, { t, formatters, morphLabel, caption });
   const [morph, suffix] = model.details;
   const color = gecko.coverPhoto ? "onPhoto" : "text";
+  const openGecko = () => router.push(`/geckos/${gecko.id}`);
 
   return (
-    <Pressable feedback="subtle" aria-label={model.spokenLabel} onPress={onPress} style={style}>
+    <Pressable
+      feedback="subtle"
+      aria-label={model.spokenLabel}
+      onPress={onPress ?? openGecko}
+      style={style}
+    >
       <Photo photo={gecko.coverPhoto} style={[styles.photo, { aspectRatio }]}>
         {gecko.coverPhoto && <PhotoScrim />}
         <View style={styles.caption}>

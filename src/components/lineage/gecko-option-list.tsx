@@ -13,7 +13,7 @@ import { Text } from "@/components/ui/text";
 import { screenPadding, spacing } from "@/constants/theme";
 import { usePickerOptions, type PickerOption } from "@/hooks/lineage/use-picker-options";
 import { useErrorMessage } from "@/hooks/use-error-message";
-import { joinDetails } from "@/utils/lineage/relatives";
+import { joinLabels } from "@/utils/join-labels";
 
 export type OptionSection = {
   key: string;
@@ -58,7 +58,7 @@ function SearchStatus({
   }
   return (
     <Text variant="caption" color="textSecondary" align="center">
-      {joinDetails([hasNoMatch && t("lineage.picker.noMatch"), t("lineage.picker.hint")], " ")}
+      {joinLabels([hasNoMatch && t("lineage.picker.noMatch"), t("lineage.picker.hint")], " ")}
     </Text>
   );
 }
@@ -92,7 +92,7 @@ export function GeckoOptionList({ sections, onSelect, renderActions }: GeckoOpti
 
   function renderOption(option: PickerOption) {
     const { sex, detail, ownerHandle } = option;
-    const subtitle = joinDetails([
+    const subtitle = joinLabels([
       t(`geckos.sexes.${sex}`),
       detail,
       ownerHandle && `@${ownerHandle}`,

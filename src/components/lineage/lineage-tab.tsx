@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { Schemas } from "@/api/types";
+import { GeckoUnsent } from "@/components/geckos/gecko-unsent";
 import { Button, ButtonRow } from "@/components/ui/button";
 import { Card, Divider } from "@/components/ui/card";
-import { EmptyState } from "@/components/ui/empty-state";
 import { ListRow } from "@/components/ui/list-row";
 import { QueryState } from "@/components/ui/query-state";
 import { ListSection } from "@/components/ui/section";
@@ -15,15 +15,13 @@ import { radii, spacing } from "@/constants/theme";
 import { useLineage } from "@/hooks/lineage/use-lineage-queries";
 import { useLinkActions } from "@/hooks/lineage/use-link-actions";
 import { createStyles, useTheme } from "@/hooks/use-theme";
-import { getSlotGeneration } from "@/utils/lineage/tree-layout";
+import { getSlotGeneration, NEAR_GENERATION_COUNT } from "@/utils/lineage/tree-layout";
 import { getSlotTitle, type Tree, type TreeSlot } from "@/utils/lineage/tree-slots";
 
 import { LineageSummary } from "./lineage-summary";
 import { SlotRow } from "./slot-row";
 import { TreeDiagram } from "./tree-diagram";
 import { useTree } from "./use-tree";
-
-const PREVIEW_GENERATION_COUNT = 2;
 
 type SlotsProps = { tree: Tree; onSlotPress: (slot: TreeSlot) => void };
 
@@ -77,7 +75,7 @@ function LineageContent({ gecko, lineage }: { gecko: TabGecko; lineage: Schemas[
   const { t } = useTranslation();
   const styles = useStyles();
   const { isLargeText } = useTheme();
-  const { tree, handleSlotPress, parentPicker } = useTree(lineage, PREVIEW_GENERATION_COUNT);
+  const { tree, handleSlotPress, parentPicker } = useTree(lineage, NEAR_GENERATION_COUNT);
 
   return (
     <View style={styles.tab}>
@@ -119,18 +117,6 @@ function LineageContent({ gecko, lineage }: { gecko: TabGecko; lineage: Schemas[
   );
 }
 
-/** Shown for a gecko that is still in the offline queue, which the server does not know yet. */
-export function UnsentGeckoState() {
-  const { t } = useTranslation();
-  return (
-    <EmptyState
-      icon="clock"
-      title={t("lineage.unsent.title")}
-      message={t("lineage.unsent.message")}
-    />
-  );
-}
-
 export function LineageTab({ gecko }: { gecko: TabGecko }) {
   const styles = useStyles();
   const skeleton = (
@@ -140,7 +126,7 @@ export function LineageTab({ gecko }: { gecko: TabGecko }) {
     </SkeletonGroup>
   );
   return (
-    <QueryState query={useLineage(gecko.id)} skeleton={skeleton} notFound={<UnsentGeckoState />}>
+    <QueryState query={useLineage(gecko.id)} skeleton={skeleton} notFound={<GeckoUnsent />}>
       {(lineage) => <LineageContent gecko={gecko} lineage={lineage} />}
     </QueryState>
   );

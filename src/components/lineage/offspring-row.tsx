@@ -10,7 +10,8 @@ import { ListRow } from "@/components/ui/list-row";
 import { useLinkActions } from "@/hooks/lineage/use-link-actions";
 import { useUserSession } from "@/hooks/session/use-user-session";
 import { useFormatters } from "@/hooks/use-formatters";
-import { describeLink, isNamedRelative, joinDetails } from "@/utils/lineage/relatives";
+import { joinLabels } from "@/utils/join-labels";
+import { describeLink, isNamedRelative } from "@/utils/lineage/relatives";
 
 import { RelativePhoto } from "./relative-photo";
 import { useOpenRelative } from "./use-open-relative";
@@ -68,7 +69,7 @@ export function OffspringRow({ offspring: { child, link }, canDecide }: Offsprin
         {child.kind === "gecko" ? (
           <GeckoRow
             gecko={child}
-            subtitle={joinDetails([
+            subtitle={joinLabels([
               child.hatchDate &&
                 (child.hatchApprox ? formatMonthYear : formatDate)(child.hatchDate),
               isOwn ? child.idCode : `@${child.owner.handle}`,

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { Schemas } from "@/api/types";
+import { GeckoUnsent } from "@/components/geckos/gecko-unsent";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ListRow } from "@/components/ui/list-row";
@@ -18,7 +19,6 @@ import { createStyles } from "@/hooks/use-theme";
 import { groupOffspringByMate, type OffspringGroup } from "@/utils/lineage/offspring-groups";
 import { isNamedRelative } from "@/utils/lineage/relatives";
 
-import { UnsentGeckoState } from "./lineage-tab";
 import { OffspringRow } from "./offspring-row";
 import { RelativePhoto } from "./relative-photo";
 import { useOpenRelative } from "./use-open-relative";
@@ -63,7 +63,7 @@ function MateSection({ group: { mate, items }, canEdit, hasFinalCount }: MateSec
 }
 
 type OffspringTabProps = {
-  gecko: Pick<Schemas["Gecko"], "id" | "name" | "ownerId">;
+  gecko: Pick<Schemas["Gecko"], "id" | "name" | "sex" | "ownerId">;
 };
 
 export function OffspringTab({ gecko }: OffspringTabProps) {
@@ -80,17 +80,24 @@ export function OffspringTab({ gecko }: OffspringTabProps) {
         isPaused={query.isPaused}
         onRetry={query.retry}
         skeleton={<SkeletonRows count={3} />}
-        notFound={<UnsentGeckoState />}
+        notFound={<GeckoUnsent />}
       />
     );
   }
   if (query.items.length === 0) {
     const messageKey = isOwn ? "ownEmptyMessage" : "emptyMessage";
+    const params = gecko.sex === "male" ? { sireId: gecko.id } : { damId: gecko.id };
+    const addHatchling = {
+      label: t("geckos.actions.addHatchling"),
+      onPress: () => router.push({ pathname: "/gecko-editor", params }),
+    };
     return (
       <EmptyState
         icon="lineage"
         title={t("lineage.offspring.emptyTitle")}
         message={t(`lineage.offspring.${messageKey}`, { name: gecko.name })}
+        action={canEdit && gecko.sex !== "unsexed" ? addHatchling : undefined}
+        style={styles.empty}
       />
     );
   }
@@ -119,5 +126,6 @@ export function OffspringTab({ gecko }: OffspringTabProps) {
 
 const useStyles = createStyles(({ colors }) => ({
   tab: { gap: spacing.md },
+  empty: { paddingVertical: spacing.xl },
   mate: { backgroundColor: colors.surfaceMuted },
 }));

@@ -7,7 +7,8 @@ import { ListSection } from "@/components/ui/section";
 import { useLineage } from "@/hooks/lineage/use-lineage-queries";
 import { useLinkActions } from "@/hooks/lineage/use-link-actions";
 import { useParentField } from "@/hooks/lineage/use-parent-field";
-import { joinDetails, PARENT_ROLES, type ParentRole } from "@/utils/lineage/relatives";
+import { joinLabels } from "@/utils/join-labels";
+import { PARENT_ROLES, type ParentRole } from "@/utils/lineage/relatives";
 
 import { ParentPicker } from "./parent-picker";
 import { RelativePhoto } from "./relative-photo";
@@ -39,7 +40,7 @@ function ParentRow({ role, field, error, onChange }: ParentRowProps) {
         title={title}
         value={parent?.name}
         placeholder={placeholder}
-        aria-label={joinDetails(
+        aria-label={joinLabels(
           [title, isPending && t("common.pending"), parent?.name ?? placeholder],
           ", ",
         )}

@@ -12,7 +12,7 @@ import { usePendingRequests } from "@/hooks/lineage/use-lineage-queries";
 import { useLinkActions } from "@/hooks/lineage/use-link-actions";
 import { useTransferActions } from "@/hooks/lineage/use-transfer-actions";
 import { useFormatters } from "@/hooks/use-formatters";
-import { joinDetails } from "@/utils/lineage/relatives";
+import { joinLabels } from "@/utils/join-labels";
 
 import { RequestCard } from "./request-card";
 
@@ -21,7 +21,7 @@ function useGeckoDetails({ name, sex, hatchDate }: Schemas["RequestedGecko"]): s
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const hatched = hatchDate && t("lineage.requests.hatched", { date: formatDate(hatchDate) });
-  return joinDetails([name, t(`geckos.sexes.${sex}`), hatched]);
+  return joinLabels([name, t(`geckos.sexes.${sex}`), hatched]);
 }
 
 function LinkRequestCard({ request }: { request: Schemas["LinkRequest"] }) {
@@ -67,7 +67,7 @@ function TransferRequestCard({ request }: { request: Schemas["TransferRequest"] 
       photos={<Photo photo={gecko.coverPhoto} style={styles.photo} />}
       sender={sender}
       message={t("lineage.requests.offer", { handle: sender.handle, name: gecko.name })}
-      details={joinDetails([useGeckoDetails(gecko), idCodeNote], "\n")}
+      details={joinLabels([useGeckoDetails(gecko), idCodeNote], "\n")}
       approval={{
         label: t("lineage.transferActions.accept.label"),
         send: () => acceptTransfer(id, gecko.name),

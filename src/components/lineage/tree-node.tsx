@@ -9,7 +9,8 @@ import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
 import { radii, spacing } from "@/constants/theme";
 import { createStyles } from "@/hooks/use-theme";
-import { isNamedRelative, joinDetails } from "@/utils/lineage/relatives";
+import { joinLabels } from "@/utils/join-labels";
+import { isNamedRelative } from "@/utils/lineage/relatives";
 import { TREE_NODE_HEIGHT, TREE_NODE_WIDTH } from "@/utils/lineage/tree-layout";
 import { listSlotDetails, getSlotTitle, type TreeSlot } from "@/utils/lineage/tree-slots";
 
@@ -73,7 +74,7 @@ export function TreeNode({ slot, onPress }: TreeNodeProps) {
   // The label starts with the visible text, so that voice control can match it.
   const caption = node && getCaption(t, node);
   const details = listSlotDetails(t, slot).filter((detail) => detail !== caption);
-  const label = joinDetails([node ? getName(t, node) : title, caption, ...details], ", ");
+  const label = joinLabels([node ? getName(t, node) : title, caption, ...details], ", ");
   const style = [
     styles.node,
     { left: slot.x, top: slot.y },

@@ -3,7 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import { useUserSession } from "@/hooks/session/use-user-session";
 import { useConfirm } from "@/hooks/use-confirm";
-import { getAncestorName, joinDetails, type Relative } from "@/utils/lineage/relatives";
+import { joinLabels } from "@/utils/join-labels";
+import { getAncestorName, type Relative } from "@/utils/lineage/relatives";
 
 /** Returns a function that opens a relative's screen, or explains why it has none. */
 export function useOpenRelative() {
@@ -15,7 +16,7 @@ export function useOpenRelative() {
     if (relative.kind !== "external") return t(`lineage.explanations.${relative.kind}`);
     const { owner, breederName } = relative;
     const origin = t("lineage.explanations.external", { handle: owner.handle });
-    return joinDetails([origin, breederName && t("lineage.bredBy", { breederName })], "\n");
+    return joinLabels([origin, breederName && t("lineage.bredBy", { breederName })], "\n");
   }
 
   return function openRelative(relative: Relative): void {

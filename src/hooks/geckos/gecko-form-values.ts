@@ -9,19 +9,22 @@ export function rememberVisibility(storage: MMKV, visibility: Schemas["GeckoVisi
   storage.set(LAST_VISIBILITY_KEY, visibility);
 }
 
-/** A first gecko is private; later ones start from the last choice. A sibling shares the clutch. */
-export function createNewGeckoFields(storage: MMKV, sibling?: OwnGecko): GeckoFields {
+/** What a new gecko takes from its sibling, or from the pair that it hatched from. */
+export type Clutch = Partial<Pick<GeckoFields, "sireId" | "damId" | "hatchDate" | "hatchApprox">>;
+
+/** A first gecko is private; later ones start from the last choice. */
+export function createNewGeckoFields(storage: MMKV, clutch?: Clutch): GeckoFields {
   return {
     name: "",
     idCode: "",
     sex: "unsexed",
-    hatchDate: sibling?.hatchDate ?? null,
-    hatchApprox: sibling?.hatchApprox ?? false,
+    hatchDate: clutch?.hatchDate ?? null,
+    hatchApprox: clutch?.hatchApprox ?? false,
     morph: "",
     traits: [],
     photos: [],
-    sireId: sibling?.sireId ?? null,
-    damId: sibling?.damId ?? null,
+    sireId: clutch?.sireId ?? null,
+    damId: clutch?.damId ?? null,
     status: "active",
     visibility: storage.getString(LAST_VISIBILITY_KEY) === "public" ? "public" : "private",
     notes: "",

@@ -1,4 +1,5 @@
 import { randomUUID } from "expo-crypto";
+import { router } from "expo-router";
 import { useState } from "react";
 import { useForm, useFormState, useWatch, type FieldErrors } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -24,13 +25,14 @@ import {
   rememberVisibility,
   toGeckoFields,
   trimGeckoFields,
+  type Clutch,
 } from "./gecko-form-values";
 
 export type GeckoFormOptions = {
   collection: OwnGecko[];
   /** The gecko to edit. Without it, the form creates one. */
   gecko?: OwnGecko;
-  sibling?: OwnGecko;
+  clutch?: Clutch;
   /** A refused save, whose content the form starts with. */
   draft?: OperationItem<"createGecko" | "updateGecko">;
 };
@@ -43,7 +45,7 @@ function getDraftFields(draft: GeckoFormOptions["draft"]): Partial<GeckoFields> 
   return type === "createGecko" ? payload.fields : payload.changes;
 }
 
-export function useGeckoForm({ collection, gecko, sibling, draft }: GeckoFormOptions) {
+export function useGeckoForm({ collection, gecko, clutch, draft }: GeckoFormOptions) {
   const { t } = useTranslation();
   const { storage } = useUserSession();
   const { handle } = useCurrentUser();
@@ -61,7 +63,7 @@ export function useGeckoForm({ collection, gecko, sibling, draft }: GeckoFormOpt
   // Fixed when the form opens, so that a change from another device is not sent back as an edit.
   const [initialFields] = useState(() => {
     if (gecko) return toGeckoFields(gecko);
-    const fields = createNewGeckoFields(storage, sibling);
+    const fields = createNewGeckoFields(storage, clutch);
     return { ...fields, idCode: suggestIdCode(fields.hatchDate) };
   });
   const [generatedIdCode, setGeneratedIdCode] = useState(gecko ? null : initialFields.idCode);
@@ -116,6 +118,14 @@ export function useGeckoForm({ collection, gecko, sibling, draft }: GeckoFormOpt
     reportInvalidFields({ [field]: { type: "server" } });
   }
 
+  /** The form returns to a relative's screen, which does not show the new gecko. */
+  function announceAddition(name: string) {
+    showToast(t("geckos.editor.added", { name }), {
+      tone: "success",
+      action: { label: t("geckos.actions.view"), onPress: () => router.push(`/geckos/${geckoId}`) },
+    });
+  }
+
   async function submitFields(values: GeckoFields) {
     if (gecko && !hasChanges) return closeScreen();
     const fields = trimGeckoFields(values);
@@ -128,7 +138,7 @@ export function useGeckoForm({ collection, gecko, sibling, draft }: GeckoFormOpt
     hideToast();
     playHaptic("success");
     closeScreen();
-    if (sibling) showToast(t("geckos.editor.added", { name: fields.name }), { tone: "success" });
+    if (clutch) announceAddition(fields.name);
   }
 
   const save = useSingleFlight(handleSubmit(submitFields, reportInvalidFields));

@@ -21,7 +21,7 @@ export function useTransferActions() {
       successMessage: t(`lineage.transferActions.${answer}.done`, { name }),
       getToastAction: ({ geckoId, state }) =>
         state === "accepted"
-          ? { label: t("lineage.transfer.view"), onPress: () => router.push(`/geckos/${geckoId}`) }
+          ? { label: t("geckos.actions.view"), onPress: () => router.push(`/geckos/${geckoId}`) }
           : undefined,
     });
   }

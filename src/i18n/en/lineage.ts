@@ -39,8 +39,6 @@ export default {
     legend: { verified: "Verified", pending: "Pending", stated: "Stated", repeated: "Repeated" },
     openTree: "Open full tree",
     fitToScreen: "Fit to screen",
-    zoomIn: "Zoom in",
-    zoomOut: "Zoom out",
     showList: "Show as a list",
     showTree: "Show as a tree",
     choose: "Choose",
@@ -51,9 +49,16 @@ export default {
     cancelRequestFor: "Cancel the request for {{name}}",
     requestDisclosure:
       "The other keeper is asked to confirm. They see your gecko’s name, cover photo, sex and hatch date, even if it’s private.",
-    unsent: {
-      title: "Not sent yet",
-      message: "This appears once the gecko has been saved to your account.",
+    privateAncestors: {
+      title_one: "{{count}} ancestor is private",
+      title_other: "{{count}} ancestors are private",
+      message: "A buyer sees “Private ancestor” instead of {{names}}, and nothing further back.",
+      action_one: "Make the ancestor public",
+      action_other: "Make the ancestors public",
+      confirmTitle_one: "Make {{count}} gecko public?",
+      confirmTitle_other: "Make {{count}} geckos public?",
+      confirmMessage:
+        "Signed-in keepers can then see {{names}}, with weights and pedigree. Notes stay private.",
     },
     picker: {
       title: { sire: "Choose the sire", dam: "Choose the dam" },
@@ -152,7 +157,6 @@ export default {
       noNotes: "There are no notes on this gecko or its weights.",
       notesFooter: "Edit them first if they hold anything that you want to keep to yourself.",
       send: "Send",
-      view: "View",
       sent: "Transfer sent to @{{handle}}",
       pendingTitle: "Waiting for {{keeper}}",
       pendingMessage: "{{name}} stays yours until they accept the transfer.",

@@ -2,8 +2,6 @@ export default {
   sharing: {
     title: "Share pedigree",
     offline: "You’re offline. Changing the link and printing need a connection.",
-    unsentTitle: "Not sent yet",
-    unsentMessage: "You can share this gecko once it has reached Crestkin.",
     offer: {
       title: "Hand a buyer the pedigree",
       message:
@@ -27,7 +25,6 @@ export default {
     },
     documents: {
       title: "With its QR code",
-      hint: "To show a private ancestor by name, make it public first.",
       certificate: {
         title: "Pedigree certificate",
         hint: "One page, with three generations of ancestors.",

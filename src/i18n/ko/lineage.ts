@@ -38,8 +38,6 @@ export default {
     legend: { verified: "인증", pending: "대기", stated: "기재", repeated: "중복" },
     openTree: "전체 혈통도 보기",
     fitToScreen: "화면에 맞추기",
-    zoomIn: "확대",
-    zoomOut: "축소",
     showList: "목록으로 보기",
     showTree: "혈통도로 보기",
     choose: "선택",
@@ -50,7 +48,14 @@ export default {
     cancelRequestFor: "{{name}} 연결 요청 취소",
     requestDisclosure:
       "상대 사육자에게 확인을 요청해요. 비공개 게코라도 이름, 대표 사진, 성별, 부화일이 상대에게 보여요.",
-    unsent: { title: "아직 전송되지 않았어요", message: "게코가 계정에 저장되면 여기에 표시돼요." },
+    privateAncestors: {
+      title_other: "조상 {{count}}마리가 비공개예요",
+      message: "입양자에게는 {{names}} 대신 “비공개 조상”만 보이고, 그 윗대는 보이지 않아요.",
+      action_other: "조상 공개하기",
+      confirmTitle_other: "게코 {{count}}마리를 공개할까요?",
+      confirmMessage:
+        "로그인한 사육자가 {{names}} 개체와 체중, 혈통을 볼 수 있어요. 메모는 공개되지 않아요.",
+    },
     picker: {
       title: { sire: "부 개체 선택", dam: "모 개체 선택" },
       search: "이름 또는 개체 번호",
@@ -139,7 +144,6 @@ export default {
       noNotes: "이 게코와 체중 기록에는 메모가 없어요.",
       notesFooter: "나만 알고 싶은 내용이 있다면 먼저 수정하세요.",
       send: "보내기",
-      view: "보기",
       sent: "@{{handle}} 님에게 양도 요청을 보냈어요",
       pendingTitle: "{{keeper}} 님의 답변을 기다리는 중",
       pendingMessage: "상대가 수락할 때까지 {{name}} 개체는 내 컬렉션에 남아요.",

@@ -2,8 +2,6 @@ export default {
   sharing: {
     title: "혈통 공유",
     offline: "오프라인 상태예요. 링크를 바꾸거나 인쇄하려면 연결이 필요해요.",
-    unsentTitle: "아직 전송되지 않았어요",
-    unsentMessage: "이 게코가 Crestkin에 저장되면 공유할 수 있어요.",
     offer: {
       title: "입양자에게 혈통을 건네세요",
       message:
@@ -26,7 +24,6 @@ export default {
     },
     documents: {
       title: "QR 코드 인쇄물",
-      hint: "비공개 조상의 이름을 표시하려면 먼저 공개로 바꿔 주세요.",
       certificate: { title: "혈통서", hint: "조상 3세대가 담긴 한 장짜리 문서예요." },
       label: { title: "사육장 라벨", hint: "89 × 51mm 크기예요." },
       print: "인쇄",

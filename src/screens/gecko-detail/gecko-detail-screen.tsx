@@ -1,14 +1,15 @@
 import { FlashList } from "@shopify/flash-list";
-import { Stack } from "expo-router";
+import { Stack, useIsFocused } from "expo-router";
+import { StatusBar } from "expo-status-bar";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { GeckoNotFound } from "@/components/geckos/gecko-not-found";
+import { GeckoUnsent } from "@/components/geckos/gecko-unsent";
 import { LineageTab } from "@/components/lineage/lineage-tab";
 import { OffspringTab } from "@/components/lineage/offspring-tab";
-import { EmptyState } from "@/components/ui/empty-state";
 import { QueryState } from "@/components/ui/query-state";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
@@ -33,10 +34,9 @@ type Tab = (typeof TABS)[number];
 type TabContentProps = { tab: Tab; gecko: DisplayedGecko; isOwn: boolean; canEdit: boolean };
 
 function TabContent({ tab, gecko, isOwn, canEdit }: TabContentProps) {
-  const { t } = useTranslation();
-  if (tab === "info") return <InfoTab gecko={gecko} isOwn={isOwn} />;
+  if (tab === "info") return <InfoTab gecko={gecko} isOwn={isOwn} canEdit={canEdit} />;
   if (tab === "growth") return <GrowthSummary gecko={gecko} isOwn={isOwn} canEdit={canEdit} />;
-  if (gecko.isUnsent) return <EmptyState icon="clock" title={t("geckos.detail.notSynced")} />;
+  if (gecko.isUnsent) return <GeckoUnsent />;
   return tab === "lineage" ? <LineageTab gecko={gecko} /> : <OffspringTab gecko={gecko} />;
 }
 
@@ -48,7 +48,9 @@ function GeckoDetail({ gecko, initialTab }: { gecko: DisplayedGecko; initialTab?
   const canEdit = !useIsReadOnly() && isOwn;
   const [tab, setTab] = useState<Tab>(TABS.find((name) => name === initialTab) ?? "info");
   const [isHeroCovered, setIsHeroCovered] = useState(false);
-  const heroHeight = useHeroHeight(gecko.photos.length > 0);
+  const hasPhoto = gecko.photos.length > 0;
+  const isPhotoUnderStatusBar = useIsFocused() && hasPhoto && !isHeroCovered;
+  const heroHeight = useHeroHeight(hasPhoto);
   const heroScrollDistance = heroHeight - insets.top - HEADER_HEIGHT - spacing.xxl;
   const weightRows = tab === "growth" ? getGrowthPoints(gecko.weights).reverse() : [];
 
@@ -74,7 +76,7 @@ function GeckoDetail({ gecko, initialTab }: { gecko: DisplayedGecko; initialTab?
         }
         ListHeaderComponent={
           <>
-            <GeckoHero gecko={gecko} />
+            <GeckoHero gecko={gecko} canEdit={canEdit} />
             <View style={styles.body}>
               <GeckoNotices gecko={gecko} isOwn={isOwn} />
               <SegmentedControl
@@ -88,6 +90,7 @@ function GeckoDetail({ gecko, initialTab }: { gecko: DisplayedGecko; initialTab?
           </>
         }
       />
+      {isPhotoUnderStatusBar && <StatusBar style="light" />}
       <Stack.Screen
         options={{
           title: isHeroCovered ? gecko.name : "",

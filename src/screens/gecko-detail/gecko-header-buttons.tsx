@@ -9,9 +9,7 @@ import { HeaderButton, HeaderButtons } from "@/components/ui/header-buttons";
 import type { IconName } from "@/components/ui/icon";
 import { useDeleteGecko } from "@/hooks/geckos/use-delete-gecko";
 import type { DisplayedGecko } from "@/hooks/geckos/use-gecko";
-import { useErrorMessage } from "@/hooks/use-error-message";
-import { usePlatformServices } from "@/platform/platform-context";
-import { showToast } from "@/state/toast";
+import { useShareSheet } from "@/hooks/use-share-sheet";
 import { isInKeepersCare } from "@/utils/geckos/collection-filter";
 
 type GeckoHeaderButtonsProps = { gecko: DisplayedGecko; isOwn: boolean; canEdit: boolean };
@@ -31,7 +29,7 @@ function useMenuItems({ gecko, isOwn, canEdit }: GeckoHeaderButtonsProps): Actio
     onBlocked: () => router.back(),
   });
   const canPair = gecko.sex !== "unsexed" && !isUnsent;
-  const canHandOver = canEdit && !isUnsent;
+  const canShareOrTransfer = canEdit && !isUnsent;
 
   const items: (ActionSheetItem | false)[] = [
     canPair &&
@@ -43,9 +41,9 @@ function useMenuItems({ gecko, isOwn, canEdit }: GeckoHeaderButtonsProps): Actio
     canEdit &&
       createLinkItem(t("geckos.actions.addSibling"), "add", `/gecko-editor?siblingOfId=${id}`),
     canEdit && createLinkItem(t("geckos.actions.post"), "compose", `/compose?geckoId=${id}`),
-    canHandOver &&
+    canShareOrTransfer &&
       createLinkItem(t("geckos.actions.sharePedigree"), "certificate", `/geckos/${id}/share`),
-    canHandOver &&
+    canShareOrTransfer &&
       createLinkItem(t("geckos.actions.transfer"), "transfer", `/geckos/${id}/transfer`),
     canEdit && {
       label: t("geckos.actions.delete"),
@@ -60,15 +58,12 @@ function useMenuItems({ gecko, isOwn, canEdit }: GeckoHeaderButtonsProps): Actio
 export function GeckoHeaderButtons(props: GeckoHeaderButtonsProps) {
   const { gecko, canEdit } = props;
   const { t } = useTranslation();
-  const { sharing } = usePlatformServices();
-  const getErrorMessage = useErrorMessage();
+  const shareLink = useShareSheet();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const menuItems = useMenuItems(props);
 
   function shareGecko() {
-    sharing
-      .shareLink({ url: createShareUrl(`/geckos/${gecko.id}`), title: gecko.name })
-      .catch((error: unknown) => showToast(getErrorMessage(error), { tone: "error" }));
+    shareLink({ url: createShareUrl(`/geckos/${gecko.id}`), title: gecko.name });
   }
 
   return (

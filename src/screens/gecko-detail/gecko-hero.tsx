@@ -1,9 +1,13 @@
+import { LinearGradient } from "expo-linear-gradient";
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SexIcon } from "@/components/geckos/sex-icon";
 import { ModerationBadge } from "@/components/safety/moderation-badge";
 import { Badge } from "@/components/ui/badge";
+import { IconButton } from "@/components/ui/icon-button";
 import { Photo, PhotoFade } from "@/components/ui/photo";
 import { PhotoCarousel } from "@/components/ui/photo-carousel";
 import { Text } from "@/components/ui/text";
@@ -17,13 +21,20 @@ import { useAgeLabel } from "./use-age-label";
 const MAX_HERO_HEIGHT = 420;
 const NO_PHOTO_HERO_HEIGHT = 250;
 const TITLE_OVERLAP = 28;
+const SCRIM_COLORS = ["rgba(12, 16, 11, 0.55)", "rgba(12, 16, 11, 0)"] as const;
 
 export function useHeroHeight(hasPhoto: boolean): number {
   const { width } = useWindowDimensions();
   return hasPhoto ? Math.min(width * 0.88, MAX_HERO_HEIGHT) : NO_PHOTO_HERO_HEIGHT;
 }
 
-export function GeckoHero({ gecko }: { gecko: DisplayedGecko }) {
+/** Keeps the light status bar readable over a bright photo. */
+function StatusBarScrim() {
+  const height = useSafeAreaInsets().top + spacing.xl;
+  return <LinearGradient colors={SCRIM_COLORS} style={[styles.statusBarScrim, { height }]} />;
+}
+
+export function GeckoHero({ gecko, canEdit }: { gecko: DisplayedGecko; canEdit: boolean }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
@@ -46,7 +57,17 @@ export function GeckoHero({ gecko }: { gecko: DisplayedGecko }) {
             <Photo photo={null} style={styles.silhouette} />
           </View>
         )}
+        {photos.length > 0 && <StatusBarScrim />}
         <PhotoFade />
+        {canEdit && photos.length === 0 && (
+          <IconButton
+            variant="floating"
+            icon="camera"
+            label={t("geckos.actions.addPhotos")}
+            style={styles.addPhotos}
+            onPress={() => router.push(`/gecko-editor?id=${gecko.id}`)}
+          />
+        )}
       </View>
       <View style={styles.titles}>
         <View style={styles.titleRow}>
@@ -77,7 +98,6 @@ export function GeckoHero({ gecko }: { gecko: DisplayedGecko }) {
           {gecko.hasVerifiedBloodline && (
             <Badge icon="verified" label={t("geckos.verifiedBloodline")} style={styles.badge} />
           )}
-
           <ModerationBadge state={gecko} style={styles.badge} />
         </View>
       </View>
@@ -86,9 +106,11 @@ export function GeckoHero({ gecko }: { gecko: DisplayedGecko }) {
 }
 
 const styles = StyleSheet.create({
+  statusBarScrim: { position: "absolute", top: 0, left: 0, right: 0, pointerEvents: "none" },
   placeholder: { justifyContent: "flex-end" },
   // Leaves the top of the hero to the header buttons.
   silhouette: { height: "70%" },
+  addPhotos: { position: "absolute", right: screenPadding, bottom: TITLE_OVERLAP + spacing.lg },
   counter: { top: "52%", right: screenPadding },
   titles: { marginTop: -TITLE_OVERLAP, paddingHorizontal: screenPadding },
   titleRow: {
@@ -97,6 +119,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "space-between",
     columnGap: spacing.md,
+    rowGap: spacing.xs,
     marginBottom: 2,
   },
   nameRow: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: spacing.sm },

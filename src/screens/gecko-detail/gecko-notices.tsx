@@ -1,11 +1,18 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
+import { PendingTransferNotice } from "@/components/lineage/pending-transfer-notice";
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import { ReadOnlyNotice } from "@/components/ui/read-only-notice";
 import type { DisplayedGecko } from "@/hooks/geckos/use-gecko";
+import { useOwnership } from "@/hooks/lineage/use-lineage-queries";
 import { useIsOnline } from "@/hooks/use-is-online";
+
+function TransferNotice({ gecko }: { gecko: DisplayedGecko }) {
+  const transfer = useOwnership(gecko.id).data?.pendingTransfer;
+  return transfer && <PendingTransferNotice transfer={transfer} geckoName={gecko.name} />;
+}
 
 export function GeckoNotices({ gecko, isOwn }: { gecko: DisplayedGecko; isOwn: boolean }) {
   const { t } = useTranslation();
@@ -14,6 +21,7 @@ export function GeckoNotices({ gecko, isOwn }: { gecko: DisplayedGecko; isOwn: b
   return (
     <>
       {isOwn && <ReadOnlyNotice />}
+      {isOwn && !gecko.isUnsent && <TransferNotice gecko={gecko} />}
       {isWaitingForConnection && (
         <Notice tone="warning" icon="offline" message={t("geckos.detail.pending")} />
       )}

@@ -4,7 +4,6 @@ import { StyleSheet, View } from "react-native";
 
 import { KeeperRow } from "@/components/keepers/keeper-row";
 import { OwnershipHistory } from "@/components/lineage/ownership-history";
-import { PostGrid } from "@/components/posts/post-grid";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
@@ -14,12 +13,12 @@ import { Text } from "@/components/ui/text";
 import { screenPadding, spacing } from "@/constants/theme";
 import { useCatalog } from "@/hooks/geckos/use-catalog";
 import type { DisplayedGecko } from "@/hooks/geckos/use-gecko";
-import { useGeckoPosts } from "@/hooks/posts/use-post-lists";
 import { useIsReadOnly } from "@/hooks/session/use-is-read-only";
 import { useFormatters } from "@/hooks/use-formatters";
 import { listTraitValues } from "@/utils/geckos/trait-labels";
 
 import { LatestWeightCard } from "./latest-weight-card";
+import { TaggedPosts } from "./tagged-posts";
 import { useAgeLabel } from "./use-age-label";
 
 type GeckoProps = { gecko: DisplayedGecko };
@@ -67,26 +66,11 @@ function KeeperCard({ gecko }: GeckoProps) {
   );
 }
 
-function TaggedPosts({ geckoId }: { geckoId: string }) {
-  const { t } = useTranslation();
-  const posts = useGeckoPosts(geckoId);
-  if (posts.items.length === 0) return null;
-  return (
-    <Section title={t("geckos.detail.posts")}>
-      <PostGrid posts={posts.items} />
-      {posts.hasNextPage && (
-        <Button
-          variant="plain"
-          label={t(posts.isFetchNextPageError ? "common.retry" : "geckos.detail.morePosts")}
-          isLoading={posts.isFetchingNextPage}
-          onPress={posts.isFetchNextPageError ? posts.retry : posts.loadMore}
-        />
-      )}
-    </Section>
-  );
-}
-
-export function InfoTab({ gecko, isOwn }: GeckoProps & { isOwn: boolean }) {
+export function InfoTab({
+  gecko,
+  isOwn,
+  canEdit,
+}: GeckoProps & { isOwn: boolean; canEdit: boolean }) {
   const { t } = useTranslation();
   const { getTraitName, getTraitDescription } = useCatalog();
   const traitValues = listTraitValues(gecko);
@@ -125,8 +109,8 @@ export function InfoTab({ gecko, isOwn }: GeckoProps & { isOwn: boolean }) {
       </ListSection>
       {!gecko.isUnsent && (
         <>
-          <TaggedPosts geckoId={gecko.id} />
-          <OwnershipHistory gecko={gecko} />
+          <OwnershipHistory geckoId={gecko.id} />
+          <TaggedPosts geckoId={gecko.id} canTag={canEdit} />
         </>
       )}
     </>

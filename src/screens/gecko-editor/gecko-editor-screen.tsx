@@ -83,14 +83,22 @@ function GeckoEditor(options: GeckoFormOptions) {
   );
 }
 
-type GeckoEditorScreenProps = { geckoId?: string; siblingOfId?: string; draftId?: string };
+type GeckoEditorScreenProps = {
+  geckoId?: string;
+  siblingOfId?: string;
+  sireId?: string;
+  damId?: string;
+  draftId?: string;
+};
 
-export function GeckoEditorScreen({ geckoId, siblingOfId, draftId }: GeckoEditorScreenProps) {
+export function GeckoEditorScreen(props: GeckoEditorScreenProps) {
+  const { geckoId, siblingOfId, sireId, damId, draftId } = props;
   const { t } = useTranslation();
   const collection = useOwnGeckos();
   const [draft] = useState(useRejectedOperation(draftId, "createGecko", "updateGecko"));
   const gecko = collection.geckos.find(({ id }) => id === geckoId);
   const sibling = collection.geckos.find(({ id }) => id === siblingOfId);
+  const clutch = sibling ?? ((sireId ?? damId) ? { sireId, damId } : undefined);
   const isRecordMissing = geckoId ? !gecko : Boolean(siblingOfId) && !sibling;
   // A new gecko's ID code continues the collection's series, unless that cannot be fetched.
   const isLoading = collection.isPending && !collection.isPaused;
@@ -103,7 +111,7 @@ export function GeckoEditorScreen({ geckoId, siblingOfId, draftId }: GeckoEditor
       {isRecordMissing || isLoading ? (
         <CollectionFallback collection={collection} />
       ) : (
-        <GeckoEditor collection={collection.geckos} gecko={gecko} sibling={sibling} draft={draft} />
+        <GeckoEditor collection={collection.geckos} gecko={gecko} clutch={clutch} draft={draft} />
       )}
     </>
   );

@@ -100,7 +100,7 @@ export function CollectionScreen() {
     <EmptyState
       title={t("geckos.list.emptyTitle")}
       message={t("geckos.list.emptyMessage")}
-      style={styles.firstGecko}
+      style={!isLargeText && styles.firstGecko}
       {...(!isReadOnly && {
         action: { label: t("geckos.actions.add"), icon: "add", onPress: openEditor },
         secondaryAction: { label: t("geckos.actions.import"), onPress: openImport },

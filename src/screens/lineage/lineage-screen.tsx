@@ -1,5 +1,5 @@
 import { Stack } from "expo-router/stack";
-import { useState } from "react";
+import { useRef, useState, type Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -23,6 +23,7 @@ import { getAncestorName } from "@/utils/lineage/relatives";
 import {
   getSlotGeneration,
   layOutTree,
+  NEAR_GENERATION_COUNT,
   TREE_GENERATION_COUNT,
   TREE_NODE_HEIGHT,
   TREE_NODE_WIDTH,
@@ -30,7 +31,7 @@ import {
 import type { Tree, TreeSlot } from "@/utils/lineage/tree-slots";
 import type { Size } from "@/utils/lineage/viewport";
 
-import { ZoomableCanvas } from "./zoomable-canvas";
+import { ZoomableCanvas, type ZoomableCanvasHandle } from "./zoomable-canvas";
 
 const GENERATION_KEYS = [
   "parents",
@@ -39,9 +40,11 @@ const GENERATION_KEYS = [
   "fourth",
   "fifth",
 ] as const;
-const SKELETON_LAYOUT = layOutTree(new Set([1, 2, 3]), 2);
+const SKELETON_LAYOUT = layOutTree(new Set([1, 2, 3]), NEAR_GENERATION_COUNT);
 
 type ViewProps = { lineage: Schemas["Lineage"]; tree: Tree; onSlotPress: (slot: TreeSlot) => void };
+
+type TreeViewProps = ViewProps & { canvasRef: Ref<ZoomableCanvasHandle> };
 
 function DotGrid() {
   const { colors } = useTheme();
@@ -59,20 +62,21 @@ function DotGrid() {
   );
 }
 
-function TreeView({ lineage, tree, onSlotPress }: ViewProps) {
+function TreeView({ lineage, tree, onSlotPress, canvasRef }: TreeViewProps) {
   const { bottom } = useSafeAreaInsets();
   const [frame, setFrame] = useState<Size>();
-  const focusY = (tree.slots[0]?.y ?? 0) + TREE_NODE_HEIGHT / 2;
 
   return (
-    <View style={styles.canvas}>
+    <View style={styles.fill}>
       <DotGrid />
-      <View style={styles.fill} onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
+      <View style={styles.canvas} onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
         {frame && frame.width > 0 && (
           <ZoomableCanvas
+            key={frame.width}
+            ref={canvasRef}
             content={{ width: tree.width, height: tree.height }}
             frame={frame}
-            focusY={focusY}
+            initialArea={tree.nearArea}
           >
             {(isPanning) => (
               <TreeDiagram
@@ -122,7 +126,8 @@ function Lineage({ lineage }: { lineage: Schemas["Lineage"] }) {
   const isList = isListChosen ?? isLargeText;
   const { tree, handleSlotPress, parentPicker } = useTree(lineage, TREE_GENERATION_COUNT);
   const [root] = lineage.nodes;
-  const Content = isList ? ListView : TreeView;
+  const canvasRef = useRef<ZoomableCanvasHandle>(null);
+  const viewProps = { lineage, tree, onSlotPress: handleSlotPress };
 
   return (
     <>
@@ -133,6 +138,13 @@ function Lineage({ lineage }: { lineage: Schemas["Lineage"] }) {
           fullScreenGestureEnabled: false,
           headerRight: () => (
             <HeaderButtons>
+              {!isList && (
+                <HeaderButton
+                  icon="expand"
+                  label={t("lineage.fitToScreen")}
+                  onPress={() => canvasRef.current?.toggleFit()}
+                />
+              )}
               <HeaderButton
                 icon={isList ? "lineage" : "list"}
                 label={t(isList ? "lineage.showTree" : "lineage.showList")}
@@ -143,7 +155,7 @@ function Lineage({ lineage }: { lineage: Schemas["Lineage"] }) {
         }}
       />
       <OfflineBar />
-      <Content lineage={lineage} tree={tree} onSlotPress={handleSlotPress} />
+      {isList ? <ListView {...viewProps} /> : <TreeView {...viewProps} canvasRef={canvasRef} />}
       {parentPicker}
     </>
   );

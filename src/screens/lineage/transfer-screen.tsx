@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import { GeckoRow } from "@/components/geckos/gecko-row";
 import { KeeperRow } from "@/components/keepers/keeper-row";
 import { PendingTransferNotice } from "@/components/lineage/pending-transfer-notice";
+import { PrivateAncestorsNotice } from "@/components/lineage/private-ancestors-notice";
 import { Card } from "@/components/ui/card";
 import { NotFoundState } from "@/components/ui/error-state";
 import { HeaderAction } from "@/components/ui/header-buttons";
@@ -27,7 +28,7 @@ import { useFormatters } from "@/hooks/use-formatters";
 
 const MAX_SUGGESTED_KEEPER_COUNT = 3;
 
-function TravellingNotes({ gecko }: { gecko: DisplayedGecko }) {
+function TransferredNotes({ gecko }: { gecko: DisplayedGecko }) {
   const { t } = useTranslation();
   const { formatDate, formatGrams } = useFormatters();
   const notedWeights = gecko.weights.flatMap(({ note, ...entry }) =>
@@ -113,7 +114,8 @@ function TransferForm({ gecko }: { gecko: DisplayedGecko }) {
       ) : (
         <RecipientFields gecko={gecko} />
       )}
-      <TravellingNotes gecko={gecko} />
+      <PrivateAncestorsNotice geckoId={gecko.id} />
+      <TransferredNotes gecko={gecko} />
     </FormScreen>
   );
 }

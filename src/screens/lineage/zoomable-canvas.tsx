@@ -1,5 +1,4 @@
-import { useEffect, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
+import { useEffect, useImperativeHandle, type ReactNode, type Ref } from "react";
 import { StyleSheet, View } from "react-native";
 import {
   GestureDetector,
@@ -15,34 +14,42 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 
-import { IconButton } from "@/components/ui/icon-button";
-import { screenPadding, spacing } from "@/constants/theme";
+import type { Area } from "@/utils/lineage/tree-layout";
 import {
   clampViewport,
+  getAreaViewport,
   getFitViewport,
-  getInitialViewport,
   zoomViewport,
   type Size,
 } from "@/utils/lineage/viewport";
 
-const ZOOM_STEP = 1.5;
 /** A fling travels as far as its release velocity would carry it in this time. */
 const FLING_SECONDS = 0.12;
 const PRESS_SUPPRESSION_TIMING = { duration: 150, reduceMotion: ReduceMotion.Never };
 
+export type ZoomableCanvasHandle = {
+  /** Shows the whole content or, when it is already shown, returns to the initial area. */
+  toggleFit: () => void;
+};
+
 type ZoomableCanvasProps = {
+  ref: Ref<ZoomableCanvasHandle>;
   content: Size;
   frame: Size;
-  /** The height in the content that starts in the middle of the frame. */
-  focusY: number;
+  initialArea: Area;
   /** `isPanning` is true just after a drag, whose release must not count as a press. */
   children: (isPanning: () => boolean) => ReactNode;
 };
 
-/** Pans and pinches its children. The buttons do the same for anyone who cannot pinch. */
-export function ZoomableCanvas({ content, frame, focusY, children }: ZoomableCanvasProps) {
-  const { t } = useTranslation();
-  const viewport = useSharedValue(getInitialViewport(content, frame, focusY));
+export function ZoomableCanvas({
+  ref,
+  content,
+  frame,
+  initialArea,
+  children,
+}: ZoomableCanvasProps) {
+  const initialViewport = getAreaViewport(initialArea, content, frame);
+  const viewport = useSharedValue(initialViewport);
   const pressSuppression = useSharedValue(0);
 
   useEffect(() => {
@@ -82,51 +89,25 @@ export function ZoomableCanvas({ content, frame, focusY, children }: ZoomableCan
     return pressSuppression.get() > 0;
   }
 
-  function zoomAtCenter(factor: number) {
-    const center = { x: frame.width / 2, y: frame.height / 2 };
-    viewport.set(withTiming(zoomViewport(viewport.get(), factor, center, content, frame)));
-  }
+  useImperativeHandle(ref, () => ({
+    toggleFit() {
+      const fitViewport = getFitViewport(content, frame);
+      const isFitted = viewport.get().scale <= fitViewport.scale;
+      viewport.set(withTiming(isFitted ? initialViewport : fitViewport));
+    },
+  }));
 
   return (
-    <>
-      <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={StyleSheet.absoluteFill}>
-          <Animated.View style={[styles.content, transformStyle]}>
-            {children(isPanning)}
-          </Animated.View>
-        </View>
-      </GestureDetector>
-      <View style={styles.controls}>
-        <IconButton
-          variant="floating"
-          icon="add"
-          label={t("lineage.zoomIn")}
-          onPress={() => zoomAtCenter(ZOOM_STEP)}
-        />
-        <IconButton
-          variant="floating"
-          icon="minus"
-          label={t("lineage.zoomOut")}
-          onPress={() => zoomAtCenter(1 / ZOOM_STEP)}
-        />
-        <IconButton
-          variant="floating"
-          icon="expand"
-          label={t("lineage.fitToScreen")}
-          onPress={() => viewport.set(withTiming(getFitViewport(content, frame)))}
-        />
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} style={StyleSheet.absoluteFill}>
+        <Animated.View style={[styles.content, transformStyle]}>
+          {children(isPanning)}
+        </Animated.View>
       </View>
-    </>
+    </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
   content: { position: "absolute", left: 0, top: 0, transformOrigin: "top left" },
-  controls: {
-    position: "absolute",
-    right: screenPadding,
-    bottom: spacing.md,
-    flexDirection: "row",
-    gap: spacing.sm,
-  },
 });

@@ -9,7 +9,8 @@ import { Text } from "@/components/ui/text";
 import { radii, spacing } from "@/constants/theme";
 import { useFormatters } from "@/hooks/use-formatters";
 import { createStyles, useTheme } from "@/hooks/use-theme";
-import { joinDetails, PEDIGREE_SLOT_COUNT } from "@/utils/lineage/relatives";
+import { joinLabels } from "@/utils/join-labels";
+import { PEDIGREE_SLOT_COUNT } from "@/utils/lineage/relatives";
 
 /** The scale ends at the coefficient of full siblings, and each band has its share of it. */
 const SCALE_MAX_COEFFICIENT = 0.25;
@@ -93,7 +94,7 @@ export function CoefficientCard({ check }: { check: Check }) {
         </View>
       </View>
       <RatingScale coefficient={coefficient} rating={rating} />
-      <Text variant="caption">{joinDetails(notes, " ")}</Text>
+      <Text variant="caption">{joinLabels(notes, " ")}</Text>
       <FullDepthNotice {...check} />
     </Card>
   );

@@ -10,7 +10,8 @@ import { StatCard, StatCardRow } from "@/components/ui/stat-card";
 import { Text } from "@/components/ui/text";
 import { usePairingTextContext } from "@/hooks/pairing/use-pairing-text-context";
 import { useFormatters } from "@/hooks/use-formatters";
-import { getAncestorName, joinDetails } from "@/utils/lineage/relatives";
+import { joinLabels } from "@/utils/join-labels";
+import { getAncestorName } from "@/utils/lineage/relatives";
 import { describeOutcome, describeRelation } from "@/utils/pairing/pairing-text";
 
 type DetailsProps = { check: Schemas["PairingCheck"] };
@@ -32,7 +33,7 @@ export function SharedAncestors({ check: { sharedAncestors, male, female } }: De
             key={index}
             leading={<RelativePhoto relative={relative} />}
             title={isAnonymous ? t("pairing.privateAncestors") : getAncestorName(t, relative)}
-            subtitle={joinDetails([
+            subtitle={joinLabels([
               describeRelation(t, ancestor, names),
               relative.kind === "external" && t("lineage.linkStates.stated"),
               hasPendingLink && t("pairing.pendingLink"),

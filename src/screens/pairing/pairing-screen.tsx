@@ -16,6 +16,7 @@ import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { radii, screenPadding, spacing } from "@/constants/theme";
 import { useGecko } from "@/hooks/geckos/use-gecko";
 import { usePairingCheck } from "@/hooks/pairing/use-pairing-queries";
+import { useIsReadOnly } from "@/hooks/session/use-is-read-only";
 import { useUserSession } from "@/hooks/session/use-user-session";
 
 import { CoefficientCard } from "./coefficient-card";
@@ -33,10 +34,12 @@ function ResultSkeleton() {
   );
 }
 
-/** The next step after a check: look at either gecko, or ask the keeper of the other one. */
+/** The next step after a check: open either gecko, ask its keeper, or record a hatchling. */
 function PairLinks({ check: { male, female } }: { check: Schemas["PairingCheck"] }) {
   const { t } = useTranslation();
   const { userId } = useUserSession();
+  const isReadOnly = useIsReadOnly();
+  const hasOwnParent = male.owner.id === userId || female.owner.id === userId;
   return (
     <ListSection>
       {[male, female].flatMap(({ id, name, sex, owner }) => [
@@ -46,15 +49,22 @@ function PairLinks({ check: { male, female } }: { check: Schemas["PairingCheck"]
           title={t("pairing.openGecko", { name })}
           onPress={() => router.push(`/geckos/${id}`)}
         />,
-        owner.id !== userId && (
+        owner.id !== userId && !isReadOnly && (
           <ListRow
             key={`${id}-owner`}
             icon="message"
             title={t("pairing.messageOwner", { handle: owner.handle, name })}
-            onPress={() => router.push(`/chat/${owner.id}?subjectType=gecko&subjectId=${id}`)}
+            onPress={() => router.push(`/chat/${owner.id}?subjectType=pairing&subjectId=${id}`)}
           />
         ),
       ])}
+      {hasOwnParent && !isReadOnly && (
+        <ListRow
+          icon="add"
+          title={t("geckos.actions.addHatchling")}
+          onPress={() => router.push(`/gecko-editor?sireId=${male.id}&damId=${female.id}`)}
+        />
+      )}
     </ListSection>
   );
 }

@@ -15,7 +15,7 @@ import { usePairingTextContext } from "@/hooks/pairing/use-pairing-text-context"
 import { useUserSession } from "@/hooks/session/use-user-session";
 import { useFormatters } from "@/hooks/use-formatters";
 import { createStyles, useTheme } from "@/hooks/use-theme";
-import { joinDetails } from "@/utils/lineage/relatives";
+import { joinLabels } from "@/utils/join-labels";
 import { describeReason } from "@/utils/pairing/pairing-text";
 
 const RING_SIZE = 54;
@@ -76,7 +76,7 @@ export function SuggestionCard({ suggestion }: { suggestion: Schemas["PairingSug
   const origin =
     ownerId === userId
       ? t("pairing.matches.yours")
-      : joinDetails([`@${handle}`, describeLocation()]);
+      : joinLabels([`@${handle}`, describeLocation()]);
   const reasons = suggestion.reasons.map((reason) => describeReason(context, reason));
 
   return (
@@ -95,7 +95,7 @@ export function SuggestionCard({ suggestion }: { suggestion: Schemas["PairingSug
               <SexIcon sex={gecko.sex} />
             </View>
             <Text variant="caption" color="textSecondary">
-              {joinDetails([morph, origin], "\n")}
+              {joinLabels([morph, origin], "\n")}
             </Text>
           </View>
           <ScoreRing score={score} />

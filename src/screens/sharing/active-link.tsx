@@ -7,7 +7,7 @@ import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { useCopyText } from "@/hooks/use-copy-text";
 import { useIsOnline } from "@/hooks/use-is-online";
-import { usePlatformServices } from "@/platform/platform-context";
+import { useShareSheet } from "@/hooks/use-share-sheet";
 import type { OwnGecko } from "@/state/collection/own-gecko";
 
 import { DocumentCard } from "./document-card";
@@ -16,7 +16,7 @@ type ActiveLinkProps = { gecko: OwnGecko; url: string; isChanging: boolean; onTu
 
 export function ActiveLink({ gecko, url, isChanging, onTurnOff }: ActiveLinkProps) {
   const { t } = useTranslation(undefined, { keyPrefix: "sharing" });
-  const { sharing } = usePlatformServices();
+  const shareLink = useShareSheet();
   const copyText = useCopyText();
   const isOnline = useIsOnline();
 
@@ -30,7 +30,7 @@ export function ActiveLink({ gecko, url, isChanging, onTurnOff }: ActiveLinkProp
           <Button
             icon="share"
             label={t("link.share")}
-            onPress={() => sharing.shareLink({ url, title: gecko.name })}
+            onPress={() => shareLink({ url, title: gecko.name })}
           />
           <ButtonRow>
             <Button
@@ -48,7 +48,7 @@ export function ActiveLink({ gecko, url, isChanging, onTurnOff }: ActiveLinkProp
           </ButtonRow>
         </Card>
       </Section>
-      <Section title={t("documents.title")} footer={t("documents.hint")}>
+      <Section title={t("documents.title")}>
         <DocumentCard gecko={gecko} kind="certificate" />
         <DocumentCard gecko={gecko} kind="label" />
       </Section>

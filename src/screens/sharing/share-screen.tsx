@@ -2,12 +2,14 @@ import { Stack } from "expo-router/stack";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { CollectionFallback } from "@/components/geckos/collection-fallback";
+import { GeckoNotFound } from "@/components/geckos/gecko-not-found";
 import { GeckoRow } from "@/components/geckos/gecko-row";
+import { GeckoUnsent } from "@/components/geckos/gecko-unsent";
+import { PrivateAncestorsNotice } from "@/components/lineage/private-ancestors-notice";
 import { Card } from "@/components/ui/card";
-import { EmptyState } from "@/components/ui/empty-state";
-import { NotFoundState } from "@/components/ui/error-state";
 import { Notice } from "@/components/ui/notice";
-import { QueryFallback, QueryState } from "@/components/ui/query-state";
+import { QueryState } from "@/components/ui/query-state";
 import { ScrollScreen } from "@/components/ui/screen";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { radii, spacing } from "@/constants/theme";
@@ -35,13 +37,6 @@ function GeckoSharing({ gecko }: { gecko: OwnGecko }) {
   const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
   const { query, isChanging, changeError, turnOnLink, turnOffLink } = useShareLink(gecko);
-  const unsentState = gecko.syncStatus && (
-    <EmptyState
-      icon="clock"
-      title={t("sharing.unsentTitle")}
-      message={t("sharing.unsentMessage")}
-    />
-  );
 
   return (
     <>
@@ -52,7 +47,12 @@ function GeckoSharing({ gecko }: { gecko: OwnGecko }) {
       {!isOnline && query.data && (
         <Notice tone="warning" icon="offline" message={t("sharing.offline")} />
       )}
-      <QueryState query={query} skeleton={<ShareSkeleton />} notFound={unsentState}>
+      <PrivateAncestorsNotice geckoId={gecko.id} />
+      <QueryState
+        query={query}
+        skeleton={<ShareSkeleton />}
+        notFound={gecko.syncStatus ? <GeckoUnsent /> : <GeckoNotFound />}
+      >
         {({ url }) =>
           url ? (
             <ActiveLink gecko={gecko} url={url} isChanging={isChanging} onTurnOff={turnOffLink} />
@@ -67,26 +67,13 @@ function GeckoSharing({ gecko }: { gecko: OwnGecko }) {
 
 export function ShareScreen({ geckoId }: { geckoId: string }) {
   const { t } = useTranslation();
-  const { geckos, isPending, isPaused, error, retry } = useOwnGeckos();
-  const gecko = geckos.find(({ id }) => id === geckoId);
-
-  function renderContent() {
-    if (gecko) return <GeckoSharing gecko={gecko} />;
-    if (!isPending && !error) return <NotFoundState />;
-    return (
-      <QueryFallback
-        error={error}
-        isPaused={isPaused}
-        onRetry={retry}
-        skeleton={<ShareSkeleton />}
-      />
-    );
-  }
+  const collection = useOwnGeckos();
+  const gecko = collection.geckos.find(({ id }) => id === geckoId);
 
   return (
     <ScrollScreen>
       <Stack.Screen options={{ title: t("sharing.title") }} />
-      {renderContent()}
+      {gecko ? <GeckoSharing gecko={gecko} /> : <CollectionFallback collection={collection} />}
     </ScrollScreen>
   );
 }

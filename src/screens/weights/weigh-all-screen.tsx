@@ -1,20 +1,20 @@
 import { Stack } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { CollectionFallback } from "@/components/geckos/collection-fallback";
 import { GeckoRow } from "@/components/geckos/gecko-row";
 import { Button, ButtonRow } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Notice } from "@/components/ui/notice";
+import { ProgressBar } from "@/components/ui/progress-bar";
 import { ReadOnlyNotice } from "@/components/ui/read-only-notice";
 import { FormScreen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
-import { radii, spacing } from "@/constants/theme";
+import { spacing } from "@/constants/theme";
 import { useFilteredCollection } from "@/hooks/geckos/use-filtered-collection";
 import { useIsReadOnly } from "@/hooks/session/use-is-read-only";
 import { useFormatters } from "@/hooks/use-formatters";
-import { createStyles } from "@/hooks/use-theme";
 import { useWeighAll } from "@/hooks/weights/use-weigh-all";
 import type { OwnGecko } from "@/state/collection/own-gecko";
 import { isInKeepersCare, type CollectionFilter } from "@/utils/geckos/collection-filter";
@@ -24,14 +24,12 @@ import { WeighAllSummary } from "./weigh-all-summary";
 
 function Progress({ index, total }: { index: number; total: number }) {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const label = t("growth.weighAll.progress", { position: index + 1, total });
   return (
     <View style={styles.progress}>
-      <View style={styles.track}>
-        <View style={[styles.fill, { width: `${((index + 1) / total) * 100}%` }]} />
-      </View>
-      <Text variant="caption" color="textSecondary">
-        {t("growth.weighAll.progress", { position: index + 1, total })}
+      <ProgressBar fraction={(index + 1) / total} label={label} style={styles.progressBar} />
+      <Text aria-hidden variant="caption" color="textSecondary">
+        {label}
       </Text>
     </View>
   );
@@ -39,7 +37,6 @@ function Progress({ index, total }: { index: number; total: number }) {
 
 function WeighingSteps({ geckos }: { geckos: OwnGecko[] }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const isReadOnly = useIsReadOnly();
   const { formatGrams } = useFormatters();
   const steps = useWeighAll(geckos);
@@ -124,10 +121,9 @@ export function WeighAllScreen({ filter }: { filter: CollectionFilter }) {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   content: { gap: spacing.md },
   gecko: { paddingHorizontal: 0, paddingVertical: 0 },
   progress: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  track: { flex: 1, height: 6, borderRadius: radii.pill, backgroundColor: colors.border },
-  fill: { height: 6, borderRadius: radii.pill, backgroundColor: colors.accent },
-}));
+  progressBar: { flex: 1 },
+});

@@ -52,10 +52,18 @@ const sortKeyGetters: Record<CollectionSort, (gecko: ListedGecko) => string | nu
   weighDate: (gecko) => gecko.latestWeight?.date ?? "",
 };
 
+function compareKeys(first: string | number, second: string | number): number {
+  return Number(first > second) - Number(first < second);
+}
+
+/** The ID code breaks ties, such as the creation time that all geckos of one import share. */
 export function sortGeckos<Gecko extends ListedGecko>(geckos: Gecko[], sort: CollectionSort) {
   return geckos
     .map((gecko) => ({ gecko, key: sortKeyGetters[sort](gecko) }))
-    .sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key))
+    .sort(
+      (first, second) =>
+        compareKeys(first.key, second.key) || compareKeys(first.gecko.idCode, second.gecko.idCode),
+    )
     .map(({ gecko }) => gecko);
 }
 

@@ -27,7 +27,3 @@ export function describeLink(t: TFunction, link: Schemas["ParentLink"]): string 
     ? t("lineage.confirmedBy", { handle: link.confirmedByHandle })
     : t("lineage.confirmed");
 }
-
-export function joinDetails(details: (string | false | null | undefined)[], separator = " · ") {
-  return details.filter(Boolean).join(separator);
-}

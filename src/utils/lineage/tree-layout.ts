@@ -1,13 +1,25 @@
 export const TREE_NODE_WIDTH = 148;
 export const TREE_NODE_HEIGHT = 54;
+export const TREE_GENERATION_COUNT = 5;
+/** The generations of ancestors that fit a phone's screen at full size. */
+export const NEAR_GENERATION_COUNT = 2;
+
 const ROW_HEIGHT = TREE_NODE_HEIGHT + 10;
-const OVERLAPPING_COLUMN_STEP = 104;
-const LAST_COLUMN_STEP = TREE_NODE_WIDTH + 32;
-const EDGE_INSET = 44;
+const MIN_COLUMN_GAP = 40;
+/** A column moves away by this share of its edges' height, which keeps steep edges apart. */
+const COLUMN_GAP_RATIO = 0.25;
 const EDGE_RADIUS = 24;
 const EDGE_MARGIN = 2;
 
-export const TREE_GENERATION_COUNT = 5;
+/**
+ * By generation, from the parents. The first two overlap the previous column to fit a phone, and
+ * the third starts just off its screen. An edge leaves the child `edgeInset` from its left side.
+ */
+const FIXED_COLUMNS = [
+  { x: 104, edgeInset: 44 },
+  { x: 208, edgeInset: 44 },
+  { x: 380, edgeInset: 108 },
+];
 
 /** Slots use Ahnentafel numbers: 1 is the gecko, and the parents of n are 2n and 2n + 1. */
 export const getSlotGeneration = (slot: number) => Math.floor(Math.log2(slot));
@@ -15,65 +27,108 @@ export const getChildSlot = (slot: number) => Math.floor(slot / 2);
 export const getSlotRole = (slot: number): "sire" | "dam" => (slot % 2 === 0 ? "sire" : "dam");
 
 type Point = { x: number; y: number };
+export type Area = Point & { width: number; height: number };
 
-/** An SVG path and the frame that encloses it, both in the tree's coordinates. */
-export type Edge = Point & { width: number; height: number; path: string };
+/** An SVG path and the area that encloses it, both in the tree's coordinates. */
+export type Edge = Area & { path: string };
 
 /** `x` and `y` locate the top left corner; `edge` leads from the slot's child. */
 export type SlotPosition = Point & { slot: number; edge: Edge | null };
-export type TreeLayout = { positions: SlotPosition[]; width: number; height: number };
 
-type SlotRow = { slot: number; row: number };
-type Branch = { rows: SlotRow[]; rootRow: number; rowCount: number };
+export type TreeLayout = {
+  positions: SlotPosition[];
+  width: number;
+  height: number;
+  /** Encloses the gecko and its first `NEAR_GENERATION_COUNT` generations of ancestors. */
+  nearArea: Area;
+};
 
-/** Columns overlap to fit a phone, except the last one, whose rows are too dense for that. */
-function getColumnX(generation: number): number {
-  return generation === TREE_GENERATION_COUNT
-    ? (generation - 1) * OVERLAPPING_COLUMN_STEP + LAST_COLUMN_STEP
-    : generation * OVERLAPPING_COLUMN_STEP;
+/** The vertical distance from a child to each of its parents, by the parents' generation. */
+function listParentOffsets(treeDepth: number): number[] {
+  if (treeDepth === 1) return [ROW_HEIGHT];
+  if (treeDepth === 2) return [1.5 * ROW_HEIGHT, ROW_HEIGHT];
+  return [148, 74, 42, ROW_HEIGHT / 2, ROW_HEIGHT / 2];
 }
 
-function layOutBranch(slot: number, hasParentSlots: (slot: number) => boolean): Branch {
-  if (!hasParentSlots(slot)) return { rows: [{ slot, row: 0 }], rootRow: 0, rowCount: 1 };
-
-  const sire = layOutBranch(slot * 2, hasParentSlots);
-  const dam = layOutBranch(slot * 2 + 1, hasParentSlots);
-  // Where columns overlap, the child needs a free row between its parents.
-  const minParentDistance = getSlotGeneration(slot * 2) === TREE_GENERATION_COUNT ? 1 : 2;
-  const damOffset = Math.max(sire.rowCount, sire.rootRow + minParentDistance - dam.rootRow);
-  const rootRow = (sire.rootRow + damOffset + dam.rootRow) / 2;
-  const damRows = dam.rows.map((entry) => ({ ...entry, row: entry.row + damOffset }));
-  return {
-    rows: [{ slot, row: rootRow }, ...sire.rows, ...damRows],
-    rootRow,
-    rowCount: damOffset + dam.rowCount,
-  };
+function listBranchSlots(slot: number, hasParentSlots: (slot: number) => boolean): number[] {
+  const parentSlots = hasParentSlots(slot) ? [slot * 2, slot * 2 + 1] : [];
+  return [slot, ...parentSlots.flatMap((parent) => listBranchSlots(parent, hasParentSlots))];
 }
 
-function createEdgePath(start: Point, end: Point, isLastGeneration: boolean): string {
-  if (isLastGeneration) {
-    const middleX = (start.x + end.x) / 2;
-    return `M${start.x} ${start.y}C${middleX} ${start.y} ${middleX} ${end.y} ${end.x} ${end.y}`;
+/** Moves rows as little as possible until they are `ROW_HEIGHT` apart (pool adjacent violators). */
+function separateRows(preferredYs: number[]): number[] {
+  const groups: { y: number; count: number }[] = [];
+  for (const y of preferredYs) {
+    let group = { y, count: 1 };
+    let previous = groups.at(-1);
+    while (previous && previous.y + previous.count * ROW_HEIGHT > group.y) {
+      const count = previous.count + group.count;
+      const overlap = previous.y + previous.count * ROW_HEIGHT - group.y;
+      group = { y: previous.y - (overlap * group.count) / count, count };
+      groups.pop();
+      previous = groups.at(-1);
+    }
+    groups.push(group);
   }
+  return groups.flatMap(({ y, count }) =>
+    Array.from({ length: count }, (_, index) => y + index * ROW_HEIGHT),
+  );
+}
+
+/**
+ * Each generation is placed around the previous one, and fans out where it needs more room. The
+ * near generations therefore stay together however many ancestors are behind them.
+ */
+function calculatePoints(slots: number[]): Map<number, Point> {
+  const points = new Map([[1, { x: 0, y: 0 }]]);
+  const getChildY = (slot: number) => points.get(getChildSlot(slot))?.y ?? 0;
+  let x = 0;
+
+  listParentOffsets(Math.max(...slots.map(getSlotGeneration))).forEach((offset, index) => {
+    const column = slots.filter((slot) => getSlotGeneration(slot) === index + 1);
+    const ys = separateRows(
+      column.map((slot) => getChildY(slot) + (getSlotRole(slot) === "sire" ? -offset : offset)),
+    );
+    const rows = column.map((slot, rowIndex) => ({ slot, y: ys[rowIndex] ?? 0 }));
+    const edgeHeights = rows.map(({ slot, y }) => Math.abs(y - getChildY(slot)));
+    const gap = Math.max(MIN_COLUMN_GAP, ...edgeHeights.map((height) => height * COLUMN_GAP_RATIO));
+    x = FIXED_COLUMNS[index]?.x ?? x + TREE_NODE_WIDTH + gap;
+    for (const { slot, y } of rows) points.set(slot, { x, y });
+  });
+  return points;
+}
+
+function createElbowPath(start: Point, end: Point): string {
   const cornerY = end.y + Math.sign(start.y - end.y) * EDGE_RADIUS;
   const corner = `Q${start.x} ${end.y} ${start.x + EDGE_RADIUS} ${end.y}`;
   return `M${start.x} ${start.y}V${cornerY}${corner}H${end.x}`;
 }
 
-function createEdge(slot: number, row: number, childRow: number): Edge {
-  const generation = getSlotGeneration(slot);
-  const isLastGeneration = generation === TREE_GENERATION_COUNT;
-  const start = {
-    x: getColumnX(generation - 1) + (isLastGeneration ? TREE_NODE_WIDTH : EDGE_INSET),
-    y: childRow * ROW_HEIGHT + TREE_NODE_HEIGHT / 2,
-  };
-  const end = { x: getColumnX(generation), y: row * ROW_HEIGHT + TREE_NODE_HEIGHT / 2 };
+function createCurvePath(start: Point, end: Point): string {
+  const middleX = (start.x + end.x) / 2;
+  return `M${start.x} ${start.y}C${middleX} ${start.y} ${middleX} ${end.y} ${end.x} ${end.y}`;
+}
+
+function createEdge(slot: number, parent: Point, child: Point): Edge {
+  const edgeInset = FIXED_COLUMNS[getSlotGeneration(slot) - 1]?.edgeInset;
+  const start = { x: child.x + (edgeInset ?? TREE_NODE_WIDTH), y: child.y + TREE_NODE_HEIGHT / 2 };
+  const end = { x: parent.x, y: parent.y + TREE_NODE_HEIGHT / 2 };
   return {
     x: start.x - EDGE_MARGIN,
     y: Math.min(start.y, end.y) - EDGE_MARGIN,
     width: end.x - start.x + 2 * EDGE_MARGIN,
     height: Math.abs(end.y - start.y) + 2 * EDGE_MARGIN,
-    path: createEdgePath(start, end, isLastGeneration),
+    path: edgeInset === undefined ? createCurvePath(start, end) : createElbowPath(start, end),
+  };
+}
+
+function getEnclosingArea(nodes: Point[]): Area {
+  const y = Math.min(...nodes.map((node) => node.y));
+  return {
+    x: 0,
+    y,
+    width: Math.max(...nodes.map((node) => node.x)) + TREE_NODE_WIDTH,
+    height: Math.max(...nodes.map((node) => node.y)) + TREE_NODE_HEIGHT - y,
   };
 }
 
@@ -85,23 +140,24 @@ export function layOutTree(
   expandedSlots: ReadonlySet<number>,
   generationCount: number,
 ): TreeLayout {
-  const { rows, rowCount } = layOutBranch(
+  const slots = listBranchSlots(
     1,
     (slot) => expandedSlots.has(slot) && getSlotGeneration(slot) < generationCount,
   );
-  const rowsBySlot = new Map(rows.map(({ slot, row }) => [slot, row]));
-  const positions = rows.map(({ slot, row }) => {
-    const childRow = rowsBySlot.get(getChildSlot(slot));
-    return {
-      slot,
-      x: getColumnX(getSlotGeneration(slot)),
-      y: row * ROW_HEIGHT,
-      edge: childRow === undefined ? null : createEdge(slot, row, childRow),
-    };
-  });
-  return {
-    positions,
-    width: Math.max(...positions.map(({ x }) => x)) + TREE_NODE_WIDTH,
-    height: (rowCount - 1) * ROW_HEIGHT + TREE_NODE_HEIGHT,
+  const points = calculatePoints(slots);
+  const { y: top, width, height } = getEnclosingArea([...points.values()]);
+  const getPoint = (slot: number) => {
+    const { x = 0, y = 0 } = points.get(slot) ?? {};
+    return { x, y: y - top };
   };
+
+  const positions = slots.map((slot) => ({
+    slot,
+    ...getPoint(slot),
+    edge: slot === 1 ? null : createEdge(slot, getPoint(slot), getPoint(getChildSlot(slot))),
+  }));
+  const nearArea = getEnclosingArea(
+    positions.filter(({ slot }) => getSlotGeneration(slot) <= NEAR_GENERATION_COUNT),
+  );
+  return { positions, width, height, nearArea };
 }

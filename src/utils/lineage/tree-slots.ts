@@ -1,16 +1,22 @@
 import type { TFunction } from "i18next";
 
 import type { Schemas } from "@/api/types";
+import { joinLabels } from "@/utils/join-labels";
 
 import {
   describeLink,
   getAncestorName,
   isNamedRelative,
-  joinDetails,
   type NamedRelative,
   type ParentRole,
 } from "./relatives";
-import { getChildSlot, getSlotRole, layOutTree, type SlotPosition } from "./tree-layout";
+import {
+  getChildSlot,
+  getSlotRole,
+  layOutTree,
+  type SlotPosition,
+  type TreeLayout,
+} from "./tree-layout";
 
 export type TreeSlot = SlotPosition & {
   role: ParentRole;
@@ -22,7 +28,7 @@ export type TreeSlot = SlotPosition & {
   editableChild: NamedRelative | undefined;
 };
 
-export type Tree = { slots: TreeSlot[]; width: number; height: number };
+export type Tree = Omit<TreeLayout, "positions"> & { slots: TreeSlot[] };
 
 /** `editorId` is the signed-in user's id, or null when they may change nothing. */
 export function createTree(
@@ -41,9 +47,12 @@ export function createTree(
       nodesBySlot.has(slot * 2) ||
       nodesBySlot.has(slot * 2 + 1),
   );
-  const layout = layOutTree(new Set(expandedNodes.map(({ slot }) => slot)), generationCount);
+  const { positions, ...dimensions } = layOutTree(
+    new Set(expandedNodes.map(({ slot }) => slot)),
+    generationCount,
+  );
 
-  const slots = layout.positions.map((position) => {
+  const slots = positions.map((position) => {
     const child = nodesBySlot.get(getChildSlot(position.slot))?.relative;
     return {
       ...position,
@@ -53,7 +62,7 @@ export function createTree(
       editableChild: child && isEditable(child) ? child : undefined,
     };
   });
-  return { slots, width: layout.width, height: layout.height };
+  return { ...dimensions, slots };
 }
 
 export function getSlotTitle(t: TFunction, { node, role, editableChild }: TreeSlot): string {
@@ -71,5 +80,5 @@ export function listSlotDetails(t: TFunction, { node, role, child }: TreeSlot) {
 
 /** "Sire of Ember · Confirmed by @mossy · Appears 2×". */
 export function describeSlot(t: TFunction, slot: TreeSlot): string {
-  return joinDetails(listSlotDetails(t, slot));
+  return joinLabels(listSlotDetails(t, slot));
 }

@@ -1,3 +1,5 @@
+import type { Area } from "./tree-layout";
+
 export type Size = { width: number; height: number };
 
 /** Maps a content point p to the screen point p × scale + (x, y). */
@@ -5,8 +7,6 @@ export type Viewport = { x: number; y: number; scale: number };
 
 const MARGIN = 16;
 const MAX_SCALE = 2;
-/** Below this, the names are too small to read. */
-const MIN_INITIAL_SCALE = 0.8;
 
 export function getFitScale(content: Size, frame: Size): number {
   "worklet";
@@ -51,8 +51,10 @@ export function getFitViewport(content: Size, frame: Size): Viewport {
   return clampViewport({ x: 0, y: 0, scale: getFitScale(content, frame) }, content, frame);
 }
 
-/** The whole content when that is readable, otherwise its left edge around the height `focusY`. */
-export function getInitialViewport(content: Size, frame: Size, focusY: number): Viewport {
-  const scale = Math.max(MIN_INITIAL_SCALE, getFitScale(content, frame));
-  return clampViewport({ x: MARGIN, y: frame.height / 2 - focusY * scale, scale }, content, frame);
+/** Shows all of `area`, a part of the content, as large as the frame allows. */
+export function getAreaViewport(area: Area, content: Size, frame: Size): Viewport {
+  const scale = getFitScale(area, frame);
+  const x = MARGIN - area.x * scale;
+  const y = frame.height / 2 - (area.y + area.height / 2) * scale;
+  return clampViewport({ x, y, scale }, content, frame);
 }

@@ -3,7 +3,8 @@ import type { TFunction } from "i18next";
 import type { Schemas } from "@/api/types";
 import type { Formatters } from "@/utils/formatters";
 import type { TraitLabels } from "@/utils/geckos/trait-labels";
-import { isNamedRelative, joinDetails, PEDIGREE_SLOT_COUNT } from "@/utils/lineage/relatives";
+import { joinLabels } from "@/utils/join-labels";
+import { isNamedRelative, PEDIGREE_SLOT_COUNT } from "@/utils/lineage/relatives";
 
 export type PairingTextContext = {
   t: TFunction;
@@ -99,7 +100,7 @@ export function describeRelation(
   if (!isOneOfPair && getRelation(maleGeneration) === getRelation(femaleGeneration)) {
     return t("pairing.relationToBoth", { relation: getRelation(maleGeneration) });
   }
-  return joinDetails([
+  return joinLabels([
     describeSide(maleGeneration, names.male),
     describeSide(femaleGeneration, names.female),
   ]);

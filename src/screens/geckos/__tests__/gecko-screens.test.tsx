@@ -71,6 +71,16 @@ describe("gecko editor", () => {
     await waitFor(() => expect(bodies).toMatchObject([{ ...clutch, idCode: "MO-25-002" }]));
   });
 
+  it("starts a hatchling with the pair that it was opened for", async () => {
+    const { bodies } = await openScreen("/gecko-editor?sireId=sire-id&damId=dam-id");
+
+    await typeText("Name", "Pip");
+    await pressButton("Save");
+
+    expect(await screen.findByText("Pip added")).toBeVisible();
+    expect(bodies).toMatchObject([{ sireId: "sire-id", damId: "dam-id", hatchDate: null }]);
+  });
+
   it("shows the server's refusal on its field and keeps the text", async () => {
     await openScreen("/gecko-editor");
     const refusal = createProblemResponse(409, "id_code_taken", {

@@ -81,5 +81,5 @@ it("shows not found for a gecko that is not the keeper's", async () => {
 
   await renderWithProviders(<ShareScreen geckoId="another-keepers-gecko" />);
 
-  expect(await screen.findByText("Nothing here")).toBeOnTheScreen();
+  expect(await screen.findByText("This gecko isn’t here")).toBeOnTheScreen();
 });

@@ -87,6 +87,13 @@ describe("sortGeckos", () => {
     expect(idCodes).toEqual(["a-9", "A-10", "A-100"]);
   });
 
+  it("orders the geckos of one import by ID code", () => {
+    const createdAt = "2026-01-01T00:00:00.000Z";
+    const geckos = ["B-1", "A-1"].map((idCode) => createListedGecko({ idCode, createdAt }));
+
+    expect(sortGeckos(geckos, "newest").map(({ idCode }) => idCode)).toEqual(["A-1", "B-1"]);
+  });
+
   it("puts a gecko that was never weighed first in the weighing order", () => {
     const geckos = [
       createListedGecko({ name: "Weighed", latestWeight: { date: "2024-03-01" } }),

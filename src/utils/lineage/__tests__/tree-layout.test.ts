@@ -33,6 +33,18 @@ describe("layOutTree", () => {
     expect([sire.y, gecko.y, dam.y]).toEqual([0, 64, 128]);
   });
 
+  it("keeps the parents and grandparents of a full tree within a phone's screen", () => {
+    expect(layOutTree(FULL_TREE, 5).nearArea).toMatchObject({ width: 356, height: 498 });
+  });
+
+  it("keeps each sire above his mate in the generations that fan out", () => {
+    const ys = layOutTree(FULL_TREE, 5)
+      .positions.filter(({ slot }) => slot >= 32)
+      .map(({ y }) => y);
+
+    expect(ys).toEqual(Array.from({ length: 32 }, (_, index) => index * 64));
+  });
+
   it.each([
     ["full", FULL_TREE],
     ["sire-line", new Set([1, 2, 4, 8, 16])],

@@ -1,7 +1,7 @@
 import {
   clampViewport,
+  getAreaViewport,
   getFitViewport,
-  getInitialViewport,
   zoomViewport,
 } from "@/utils/lineage/viewport";
 
@@ -21,8 +21,16 @@ describe("the tree's viewport", () => {
     });
   });
 
-  it("starts large content at a readable scale, on the gecko", () => {
-    expect(getInitialViewport(LARGE, FRAME, 1000)).toEqual({ x: 16, y: -484, scale: 0.8 });
+  it("centres an area that fits at full size", () => {
+    const area = { x: 0, y: 750, width: 356, height: 500 };
+
+    expect(getAreaViewport(area, LARGE, FRAME)).toEqual({ x: 16, y: -684, scale: 1 });
+  });
+
+  it("shrinks an area that is wider than the frame", () => {
+    const area = { x: 0, y: 750, width: 460, height: 500 };
+
+    expect(getAreaViewport(area, LARGE, FRAME)).toEqual({ x: 16, y: -484, scale: 0.8 });
   });
 
   it("cannot be dragged away from the content", () => {
