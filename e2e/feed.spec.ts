@@ -1,7 +1,12 @@
 import type { Page } from "@playwright/test";
 
 import { createUser, PHOTO_PATHS, uploadPhoto } from "./support/api";
-import { createComment, createPost, pickGalleryPhotos } from "./support/posts";
+import {
+  createAuthorAndFollower,
+  createComment,
+  createPost,
+  pickGalleryPhotos,
+} from "./support/posts";
 import { expect, goOffline, goOnline, test } from "./support/test";
 
 function waitForStoredText(page: Page, text: string) {
@@ -9,12 +14,6 @@ function waitForStoredText(page: Page, text: string) {
     (text) => Object.values(localStorage).some((value) => value.includes(text)),
     text,
   );
-}
-
-async function createAuthorAndFollower() {
-  const [author, follower] = await Promise.all([createUser("author"), createUser("follower")]);
-  await follower.api.PUT("/users/{id}/follow", { params: { path: { id: author.id } } });
-  return { author, follower };
 }
 
 test("check 7: a post with two photos reaches a follower live, with its comment", async ({
@@ -149,4 +148,35 @@ test("dragging a photo changes its position", async ({ openApp }) => {
 
   await expect(getTile(2).locator("img")).toHaveAttribute("src", draggedSource ?? "");
   await expect(page.getByText("Move later")).toBeHidden();
+});
+
+test("a replaced avatar shows on the keeper's cached posts and comments", async ({ openApp }) => {
+  const author = await createUser();
+  const oldKey = await uploadPhoto(author);
+  await author.api.PATCH("/me", { body: { avatarKey: oldKey } });
+  await createComment(author, await createPost(author, "Fresh shed"), "All toes clear");
+  const page = await openApp(author);
+  const getAvatar = (text: string) =>
+    page.getByRole("article").filter({ hasText: text }).locator("img[src*='/media/']").first();
+  await page.getByRole("button", { name: "1 comment" }).click();
+  await expect(getAvatar("All toes clear")).toHaveAttribute("src", new RegExp(oldKey));
+  await page.getByRole("button", { name: "Back" }).click();
+
+  await page.getByRole("tab", { name: "Me", exact: true }).click();
+  await page.getByRole("button", { name: "Edit profile" }).click();
+  const profileResponse = page.waitForResponse(
+    (response) => response.request().method() === "PATCH",
+  );
+  await page.getByRole("button", { name: "Change photo" }).click();
+  const fileChooser = page.waitForEvent("filechooser");
+  await page.getByRole("button", { name: /^Choose/ }).click();
+  await (await fileChooser).setFiles(PHOTO_PATHS[1]);
+  await expect(page.locator("img[src^='blob:'], img[src^='data:image/jpeg']")).toBeVisible();
+  await page.getByRole("button", { name: "Save" }).click();
+  const newKey = new RegExp((await (await profileResponse).json()).avatar.key);
+
+  await page.getByRole("tab", { name: "Feed" }).click();
+  await expect(getAvatar("Fresh shed")).toHaveAttribute("src", newKey);
+  await page.getByRole("button", { name: "1 comment" }).click();
+  await expect(getAvatar("All toes clear")).toHaveAttribute("src", newKey);
 });

@@ -1,7 +1,20 @@
 import type { Page } from "@playwright/test";
 import { randomUUID } from "node:crypto";
 
-import { uploadPhoto, type TestUser } from "./api";
+import { createUser, PHOTO_PATHS, uploadPhoto, type TestUser } from "./api";
+
+export async function createAuthorAndFollower() {
+  const [author, follower] = await Promise.all([createUser("author"), createUser("follower")]);
+  await follower.api.PUT("/users/{id}/follow", { params: { path: { id: author.id } } });
+  return { author, follower };
+}
+
+export async function createStory(author: TestUser, photoCount = 1, text = ""): Promise<void> {
+  const photoKeys = await Promise.all(
+    PHOTO_PATHS.slice(0, photoCount).map((photoPath) => uploadPhoto(author, photoPath)),
+  );
+  await author.api.POST("/posts", { body: { id: randomUUID(), kind: "story", text, photoKeys } });
+}
 
 /** Returns the post's id. */
 export async function createPost(

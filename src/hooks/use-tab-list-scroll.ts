@@ -10,11 +10,14 @@ export function useTabListScroll<Item>() {
   const headerHeight = useHeaderHeight();
   // On iOS the list runs under the large-title header, so its top is a negative offset.
   const topInset = Platform.OS === "ios" ? headerHeight : 0;
-  useScrollToTop(listRef);
 
+  // Not animated: FlashList corrects the offset as it measures the rows that an animation passes,
+  // and that correction cancels the animation.
   function scrollToTop() {
     listRef.current?.scrollToOffset({ offset: -topInset, animated: false });
   }
+
+  useScrollToTop({ current: { scrollToTop } });
 
   return { listRef, topInset, scrollToTop };
 }

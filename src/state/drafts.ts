@@ -1,15 +1,15 @@
 import type { MMKV } from "react-native-mmkv";
 
-import { readJson, writeJson } from "./json-storage";
+import { readRecord, writeRecord } from "./versioned-storage";
 
 export const DRAFT_KEY_PREFIX = "draft.";
 
 export function loadDraft<TDraft>(storage: MMKV, draftKey: string): TDraft | undefined {
-  return readJson<TDraft>(storage, DRAFT_KEY_PREFIX + draftKey);
+  return readRecord<TDraft>(storage, DRAFT_KEY_PREFIX + draftKey);
 }
 
 export function saveDraft(storage: MMKV, draftKey: string, draft: unknown) {
-  writeJson(storage, DRAFT_KEY_PREFIX + draftKey, draft);
+  writeRecord(storage, DRAFT_KEY_PREFIX + draftKey, draft);
 }
 
 export function deleteDraft(storage: MMKV, draftKey: string) {

@@ -53,3 +53,17 @@ export function markFrameSeen(groups: StoryGroup[], frame: StoryFrame): StoryGro
     ),
   }));
 }
+
+/** Appends a story to its author's group, once. A new group goes first. */
+export function addStory(
+  groups: StoryGroup[],
+  author: StoryGroup["author"],
+  story: Story,
+): StoryGroup[] {
+  const authorGroup = groups.find((group) => group.author.id === author.id);
+  if (!authorGroup) return [{ author, stories: [story] }, ...groups];
+  if (authorGroup.stories.some(({ id }) => id === story.id)) return groups;
+  return groups.map((group) =>
+    group === authorGroup ? { ...group, stories: [...group.stories, story] } : group,
+  );
+}

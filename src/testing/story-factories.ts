@@ -6,10 +6,15 @@ import { createPhoto, createUserSummary } from "./factories";
 
 const HOUR_MS = 60 * 60 * 1000;
 
-export function createStoryGroup({ photoCount = 1, seenPhotoCount = 0, hoursLeft = 20 } = {}) {
+export function createStoryGroup({
+  photoCount = 1,
+  seenPhotoCount = 0,
+  hoursLeft = 20,
+  text = "",
+} = {}) {
   const story: Schemas["Story"] = {
     id: randomUUID(),
-    text: "",
+    text,
     photos: Array.from({ length: photoCount }, () => ({ ...createPhoto(), description: "" })),
     geckos: [],
     hidden: false,

@@ -1,9 +1,13 @@
+import { LinkifyIt } from "linkify-it";
 import { splitGraphemes } from "unicode-segmenter/grapheme";
 
 export type TextToken =
   | { type: "text"; text: string }
   | { type: "mention"; text: string; handle: string }
-  | { type: "hashtag"; text: string; tag: string };
+  | { type: "hashtag"; text: string; tag: string }
+  | { type: "url"; text: string; url: string };
+
+type EntityMatch = { index: number; token: TextToken };
 
 const MAX_HASHTAG_LENGTH = 100;
 
@@ -13,6 +17,8 @@ const ENTITY_PATTERN =
   /(?<![\w&/])(?:@(\w{3,20})(?!\w)|[#＃]((?:[\p{L}\p{M}\p{N}_]|\u200C|\u200D)+))/gu;
 const PARTIAL_ENTITY_PATTERN = /(?<![\w&/])(?:@\w{0,20}|[#＃][\p{L}\p{M}\p{N}_]*)$/u;
 
+const linkify = new LinkifyIt({ fuzzyLink: true, fuzzyEmail: false });
+
 export function normalizeHashtag(tag: string) {
   return tag.normalize("NFKC").toLowerCase();
 }
@@ -21,20 +27,39 @@ function isHashtag(tag: string) {
   return tag.length <= MAX_HASHTAG_LENGTH && /\p{L}/u.test(tag);
 }
 
+function findMentionsAndHashtags(text: string): EntityMatch[] {
+  return [...text.matchAll(ENTITY_PATTERN)].flatMap((match): EntityMatch[] => {
+    const [entityText, handle, tag = ""] = match;
+    const { index } = match;
+    if (handle) return [{ index, token: { type: "mention", text: entityText, handle } }];
+    if (!isHashtag(tag)) return [];
+    return [{ index, token: { type: "hashtag", text: entityText, tag: normalizeHashtag(tag) } }];
+  });
+}
+
+/** Web addresses only. One without a scheme opens over HTTPS. */
+function findUrls(text: string): EntityMatch[] {
+  return (linkify.match(text) ?? [])
+    .filter(({ schema }) => ["", "http:", "https:"].includes(schema))
+    .map(({ index, raw, schema }) => ({
+      index,
+      token: { type: "url", text: raw, url: schema ? raw : `https://${raw}` },
+    }));
+}
+
 /** Splits `text` into tokens whose `text` values concatenate to the input. */
 export function tokenizeText(text: string): TextToken[] {
+  const matches = [...findMentionsAndHashtags(text), ...findUrls(text)].sort(
+    (first, second) => first.index - second.index,
+  );
   const tokens: TextToken[] = [];
   let offset = 0;
-  for (const match of text.matchAll(ENTITY_PATTERN)) {
-    const [entityText, handle, tag = ""] = match;
-    if (!handle && !isHashtag(tag)) continue;
-    if (match.index > offset) tokens.push({ type: "text", text: text.slice(offset, match.index) });
-    tokens.push(
-      handle
-        ? { type: "mention", text: entityText, handle }
-        : { type: "hashtag", text: entityText, tag: normalizeHashtag(tag) },
-    );
-    offset = match.index + entityText.length;
+  for (const { index, token } of matches) {
+    // Of two overlapping entities, the earlier one counts.
+    if (index < offset) continue;
+    if (index > offset) tokens.push({ type: "text", text: text.slice(offset, index) });
+    tokens.push(token);
+    offset = index + token.text.length;
   }
   if (offset < text.length) tokens.push({ type: "text", text: text.slice(offset) });
   return tokens;

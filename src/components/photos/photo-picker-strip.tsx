@@ -28,6 +28,8 @@ const TILE_SIZES = { regular: { width: 150, height: 188 }, compact: { width: 104
 type PhotoPickerStripProps<Item> = {
   photos: readonly Item[];
   onChange: (photos: (Item | { local: LocalPhoto })[]) => void;
+  /** True while picked photos are being resized. */
+  onImportingChange?: (isImporting: boolean) => void;
   maxCount?: number;
   size?: keyof typeof TILE_SIZES;
   /** Marks the first photo as the cover. */
@@ -41,6 +43,7 @@ type PhotoPickerStripProps<Item> = {
 export function PhotoPickerStrip<Item extends PickerPhoto>({
   photos,
   onChange,
+  onImportingChange,
   maxCount = LIMITS.photoMaxCount,
   size = "regular",
   hasCover = false,
@@ -53,6 +56,7 @@ export function PhotoPickerStrip<Item extends PickerPhoto>({
   const picker = usePhotoPicker({
     maxCount: maxCount - photos.length,
     onPick: (pickedPhotos) => onChange([...photos, ...pickedPhotos.map((local) => ({ local }))]),
+    onImportingChange,
   });
   const drag = useSharedValue<TileDrag>(null);
   const { width, height } = TILE_SIZES[size];
@@ -149,7 +153,7 @@ export function PhotoPickerStrip<Item extends PickerPhoto>({
             icon={origin}
             label={t(`photoPicker.${origin}`)}
             isDisabled={!canAdd}
-            onPress={() => picker.pickPhotos(origin)}
+            onPress={() => void picker.pickPhotos(origin)}
           />
         ))}
         <Text variant="caption" color="textSecondary" align="right" style={styles.count}>

@@ -56,7 +56,15 @@ export const PostCard = memo(function PostCard({ post }: PostCardProps) {
       {hasCaption && (
         <View style={postCardStyles.caption}>
           <ModerationBadge state={post} />
-          {post.text !== "" && <RichText isFoldable text={post.text} mentions={post.mentions} />}
+          {post.text !== "" && (
+            <RichText
+              isFoldable
+              suppressHighlighting
+              text={post.text}
+              mentions={post.mentions}
+              onPress={() => router.push(`/posts/${post.id}`)}
+            />
+          )}
           <PostTags geckos={post.geckos} />
         </View>
       )}

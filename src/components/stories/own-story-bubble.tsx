@@ -6,6 +6,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { usePendingOperations } from "@/hooks/offline-queue/use-queue-items";
 import { useCurrentUser } from "@/hooks/session/use-current-user";
 import { useIsReadOnly } from "@/hooks/session/use-is-read-only";
+import { useIsOnline } from "@/hooks/use-is-online";
 import { createStyles } from "@/hooks/use-theme";
 import { isGroupSeen, type StoryGroup } from "@/state/story-groups";
 
@@ -22,6 +23,7 @@ export function OwnStoryBubble({ group }: { group: StoryGroup | undefined }) {
   const styles = useStyles();
   const user = useCurrentUser();
   const isReadOnly = useIsReadOnly();
+  const pendingStatus = t(useIsOnline() ? "stories.sending" : "stories.waiting");
   const unsentStories = usePendingOperations("createPost").filter(
     ({ operation }) => operation.payload.kind === "story",
   );
@@ -30,7 +32,7 @@ export function OwnStoryBubble({ group }: { group: StoryGroup | undefined }) {
     const caption = t("stories.yourStory");
     if (unsentStories.length > 0) {
       const hasFailed = unsentStories.some(({ status }) => status === "failed");
-      const status = hasFailed ? t("common.notSent") : t("stories.sending");
+      const status = hasFailed ? t("common.notSent") : pendingStatus;
       return {
         ring: hasFailed ? "failed" : "pending",
         caption: status,
@@ -38,12 +40,10 @@ export function OwnStoryBubble({ group }: { group: StoryGroup | undefined }) {
         onPress: () => router.push("/outbox"),
       } as const;
     }
-    if (!group)
-      return { ring: "none", caption, label: caption, onPress: openStoryComposer } as const;
+    if (!group) return { ring: "none", caption, onPress: openStoryComposer } as const;
     return {
       ring: isGroupSeen(group) ? "seen" : "unseen",
       caption,
-      label: caption,
       onPress: () => router.push(`/stories/${user.id}`),
     } as const;
   }

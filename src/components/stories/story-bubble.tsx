@@ -10,17 +10,18 @@ import { createStyles } from "@/hooks/use-theme";
 export const BUBBLE_SIZE = 66;
 const AVATAR_SIZE = 56;
 
-export type StoryRing = "none" | "unseen" | "seen" | "pending" | "failed";
+type StoryRing = "none" | "unseen" | "seen" | "pending" | "failed";
 
 type StoryBubbleProps = {
   user: ComponentProps<typeof Avatar>["user"];
   ring: StoryRing;
   caption: string;
-  label: string;
+  /** Defaults to `caption`. */
+  label?: string;
   onPress: () => void;
 };
 
-export function StoryBubble({ user, ring, caption, label, onPress }: StoryBubbleProps) {
+export function StoryBubble({ user, ring, caption, label = caption, onPress }: StoryBubbleProps) {
   const styles = useStyles();
   const captionColor = ring === "seen" ? "textSecondary" : "text";
 

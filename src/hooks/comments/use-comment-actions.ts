@@ -12,6 +12,7 @@ import {
   storeReplyPage,
   updateCachedComment,
 } from "@/state/posts/comment-cache";
+import { fetchNextReplies } from "@/state/posts/expanded-replies";
 import { refreshCachedPosts } from "@/state/posts/post-cache";
 import { showToast } from "@/state/toast";
 import { applyLike } from "@/utils/posts/like-state";
@@ -66,10 +67,7 @@ export function useLoadReplies() {
   const getErrorMessage = useErrorMessage();
 
   return useMutation({
-    mutationFn: ({ id, replies }: Schemas["CommentThread"]) => {
-      const params = { path: { id }, query: { cursor: replies.nextCursor ?? undefined } };
-      return unwrapResponse(api.GET("/comments/{id}/replies", { params }));
-    },
+    mutationFn: (thread: Schemas["CommentThread"]) => fetchNextReplies(api, thread),
     onSuccess: (page, thread) => storeReplyPage(queryClient, thread, page),
     onError: (error) => showToast(getErrorMessage(error), { tone: "error" }),
   });

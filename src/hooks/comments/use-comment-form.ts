@@ -14,7 +14,7 @@ import { updateCachedComment } from "@/state/posts/comment-cache";
 import { playHaptic } from "@/utils/haptics";
 
 type Comment = Schemas["Comment"];
-type CommentDraft = { text: string; replyTarget: ReplyTarget | null };
+export type CommentDraft = { text: string; replyTarget: ReplyTarget | null };
 type CommentEdit = { comment: Comment; text: string };
 
 const EMPTY_DRAFT: CommentDraft = { text: "", replyTarget: null };

@@ -25,6 +25,13 @@ export function useLiveComments(postId: string): void {
     };
   }, [postId, queryClient, socket]);
 
+  function reloadPost() {
+    void queryClient.invalidateQueries(
+      { queryKey: postKeys.detail(postId) },
+      { cancelRefetch: false },
+    );
+  }
+
   async function reloadComment(event: Schemas["CommentEvent"]) {
     if (event.postId !== postId) return;
     const id = event.commentId;
@@ -39,13 +46,6 @@ export function useLiveComments(postId: string): void {
           removeCachedComment(queryClient, { id, postId, parentId: null });
         else reloadPost();
       },
-    );
-  }
-
-  function reloadPost() {
-    void queryClient.invalidateQueries(
-      { queryKey: postKeys.detail(postId) },
-      { cancelRefetch: false },
     );
   }
 

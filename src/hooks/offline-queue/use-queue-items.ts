@@ -44,7 +44,11 @@ export function useRejectedOperation<Type extends OperationType>(
   draftId: string | undefined,
   ...types: Type[]
 ): OperationItem<Type> | undefined {
-  return useQueueItems(...types).find(({ id, status }) => id === draftId && status === "rejected");
+  return useStore(useOfflineQueue().store, ({ items }) =>
+    items
+      .filter((item) => hasOperationType(item, types))
+      .find(({ id, status }) => id === draftId && status === "rejected"),
+  );
 }
 
 /** Counts everything that has not reached the server, refused drafts included. */

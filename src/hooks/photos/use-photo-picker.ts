@@ -17,6 +17,8 @@ type PhotoPickerOptions = {
   /** How many more photos the caller can take. */
   maxCount?: number;
   onPick: (photos: LocalPhoto[]) => void;
+  /** True while picked photos are being resized. A form that is submitted then would lack them. */
+  onImportingChange?: (isImporting: boolean) => void;
 };
 
 function launchPicker(origin: PhotoOrigin, maxCount: number) {
@@ -33,7 +35,7 @@ function launchPicker(origin: PhotoOrigin, maxCount: number) {
  * Picks, resizes and stores photos. Render `PhotoPickerNotice` to show `problem`. Callers never
  * delete the files: those that no draft or queued operation mentions are removed automatically.
  */
-export function usePhotoPicker({ maxCount = 1, onPick }: PhotoPickerOptions) {
+export function usePhotoPicker({ maxCount = 1, onPick, onImportingChange }: PhotoPickerOptions) {
   const session = useUserSession();
   const { camera, photoFiles } = usePlatformServices();
   const [importingCount, setImportingCount] = useState(0);
@@ -58,8 +60,10 @@ export function usePhotoPicker({ maxCount = 1, onPick }: PhotoPickerOptions) {
     // Some Android pickers ignore selectionLimit.
     const assets = result.assets.slice(0, maxCount);
     setImportingCount(assets.length);
+    onImportingChange?.(true);
     const { photos, ...skippedCounts } = await importPhotos(assets, session, photoFiles);
     setImportingCount(0);
+    onImportingChange?.(false);
     if (photos.length < assets.length) setProblem({ type: "skipped", ...skippedCounts });
     if (photos.length > 0) onPickRef.current(photos);
   }

@@ -6,6 +6,7 @@ import { unwrapResponse, type ApiClient } from "@/api/client";
 import { postKeys } from "@/api/query-keys/posts";
 import { useUserSession } from "@/hooks/session/use-user-session";
 import { usePagedQuery } from "@/hooks/use-paged-query";
+import { reloadExpandedReplies } from "@/state/posts/expanded-replies";
 import { findCachedPost, storeListedPost, type PostDetailPage } from "@/state/posts/post-cache";
 
 /** How many opened posts stay readable offline. */
@@ -60,12 +61,13 @@ export function usePostDetail(postId: string, linkedCommentId?: string) {
 
   const query = usePagedQuery<PostDetailPage>({
     queryKey: postKeys.detail(postId),
-    fetchPage: ({ cursor, signal }) =>
-      cursor
-        ? unwrapResponse(
-            api.GET("/posts/{id}/comments", { params: { path, query: { cursor } }, signal }),
-          )
-        : fetchFirstPage(signal),
+    async fetchPage({ cursor, signal }) {
+      const params = { path, query: { cursor } };
+      const page = cursor
+        ? await unwrapResponse(api.GET("/posts/{id}/comments", { params, signal }))
+        : await fetchFirstPage(signal);
+      return reloadExpandedReplies({ api, queryClient }, postId, page, signal);
+    },
     staleTime: 0,
     refetchOnWindowFocus: false,
     meta: { persist: true },

@@ -2,29 +2,15 @@ import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
 import { unwrapResponse } from "@/api/client";
-import { storyKeys } from "@/api/query-keys/stories";
 import { useUserSession } from "@/hooks/session/use-user-session";
 import { useConfirm } from "@/hooks/use-confirm";
 import { useErrorMessage } from "@/hooks/use-error-message";
-import {
-  isFrameSeen,
-  markFrameSeen,
-  removeStories,
-  type StoryFrame,
-  type StoryGroup,
-} from "@/state/story-groups";
+import { updateCachedStories } from "@/state/posts/story-cache";
+import { isFrameSeen, markFrameSeen, removeStories, type StoryFrame } from "@/state/story-groups";
 import { showToast } from "@/state/toast";
 
-function useUpdateStoryGroups() {
-  const { queryClient } = useUserSession();
-  return (update: (groups: StoryGroup[]) => StoryGroup[]) => {
-    queryClient.setQueryData<StoryGroup[]>(storyKeys.all, (groups) => groups && update(groups));
-  };
-}
-
 export function useRecordFrameView(): (frame: StoryFrame) => void {
-  const { api } = useUserSession();
-  const updateStoryGroups = useUpdateStoryGroups();
+  const { api, queryClient } = useUserSession();
   const { mutate } = useMutation({
     // A view made offline is sent on reconnect. A lost one only shows the ring again.
     networkMode: "online",
@@ -39,26 +25,17 @@ export function useRecordFrameView(): (frame: StoryFrame) => void {
 
   return (frame) => {
     if (isFrameSeen(frame)) return;
-    updateStoryGroups((groups) => markFrameSeen(groups, frame));
+    updateCachedStories(queryClient, (groups) => markFrameSeen(groups, frame));
     mutate(frame);
   };
 }
 
-export function useDeleteStory(onDeleted: () => void): (storyId: string) => Promise<void> {
+/** The returned function resolves to true once the story is deleted, and never rejects. */
+export function useDeleteStory(): (storyId: string) => Promise<boolean> {
   const { t } = useTranslation();
-  const { api } = useUserSession();
+  const { api, queryClient } = useUserSession();
   const confirm = useConfirm();
   const getErrorMessage = useErrorMessage();
-  const updateStoryGroups = useUpdateStoryGroups();
-  const { mutate } = useMutation({
-    mutationFn: (id: string) =>
-      unwrapResponse(api.DELETE("/posts/{id}", { params: { path: { id } } })),
-    onSuccess(_result, id) {
-      updateStoryGroups((groups) => removeStories(groups, (story) => story.id === id));
-      onDeleted();
-    },
-    onError: (error) => showToast(getErrorMessage(error), { tone: "error" }),
-  });
 
   return async (storyId) => {
     const isConfirmed = await confirm({
@@ -67,6 +44,19 @@ export function useDeleteStory(onDeleted: () => void): (storyId: string) => Prom
       confirmLabel: t("common.delete"),
       isDestructive: true,
     });
-    if (isConfirmed) mutate(storyId);
+    if (!isConfirmed) return false;
+
+    return unwrapResponse(api.DELETE("/posts/{id}", { params: { path: { id: storyId } } })).then(
+      () => {
+        updateCachedStories(queryClient, (groups) =>
+          removeStories(groups, ({ id }) => id === storyId),
+        );
+        return true;
+      },
+      (error: unknown) => {
+        showToast(getErrorMessage(error), { tone: "error" });
+        return false;
+      },
+    );
   };
 }

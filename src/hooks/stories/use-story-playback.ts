@@ -11,7 +11,8 @@ export type StoryPlaybackOptions = {
   /** False for the pages beside the current one, which are mounted for the swipe. */
   isActive: boolean;
   onNextKeeper: () => void;
-  onPreviousKeeper: () => void;
+  /** Undefined for the first keeper. */
+  onPreviousKeeper: (() => void) | undefined;
 };
 
 function useIsInForeground(): boolean {
@@ -33,6 +34,7 @@ export function useStoryPlayback({
   const [isPaused, setIsPaused] = useState(false);
   const [isHeld, setIsHeld] = useState(false);
   const [isReplying, setIsReplying] = useState(false);
+  const [restartCount, setRestartCount] = useState(0);
 
   const frames = listFrames(group);
   // A story can be deleted or expire while it is on screen.
@@ -48,18 +50,23 @@ export function useStoryPlayback({
 
   function showFrame(index: number) {
     setIsPaused(false);
-    if (index < 0) onPreviousKeeper();
-    else if (index >= frames.length) onNextKeeper();
-    else setSelectedIndex(index);
+    if (index >= frames.length) onNextKeeper();
+    else if (index >= 0) setSelectedIndex(index);
+    else if (onPreviousKeeper) onPreviousKeeper();
+    else setRestartCount(restartCount + 1);
   }
 
   return {
     frame,
     frameKey,
+    /** Changes whenever the five seconds start again. */
+    timerKey: `${frameKey}/${isActive}/${restartCount}`,
     frameIndex,
     frameCount: frames.length,
     nextFrame: frames[frameIndex + 1],
     isPaused,
+    isHeld,
+    isReplying,
     isRunning: isShown && isScreenFocused && isInForeground && !isPaused && !isHeld && !isReplying,
     setIsPaused,
     setIsHeld,

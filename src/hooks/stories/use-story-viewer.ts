@@ -13,16 +13,20 @@ export function useStoryViewer(groups: StoryGroup[], initialAuthorId: string, on
   });
   const [pageIndex, setPageIndex] = useState(authorIds.indexOf(initialAuthorId));
 
+  // A page has no group once its stories are deleted or expired, or its keeper is blocked.
+  const pages = authorIds.map((authorId) => ({
+    authorId,
+    group: groups.find(({ author }) => author.id === authorId),
+  }));
+  const playableIndexes = pages.flatMap(({ group }, index) => (group ? index : []));
+  const nextIndex = playableIndexes.find((index) => index > pageIndex);
+  const previousIndex = playableIndexes.filter((index) => index < pageIndex).at(-1);
+
   return {
-    /** A page has no group once its stories are deleted or expired, or its keeper is blocked. */
-    pages: authorIds.map((authorId) => ({
-      authorId,
-      group: groups.find(({ author }) => author.id === authorId),
-    })),
+    pages,
     pageIndex,
     setPageIndex,
-    showNextKeeper: () =>
-      pageIndex + 1 < authorIds.length ? setPageIndex(pageIndex + 1) : onEnd(),
-    showPreviousKeeper: () => setPageIndex(Math.max(0, pageIndex - 1)),
+    showNextKeeper: nextIndex === undefined ? onEnd : () => setPageIndex(nextIndex),
+    showPreviousKeeper: previousIndex === undefined ? undefined : () => setPageIndex(previousIndex),
   };
 }

@@ -30,6 +30,7 @@ export default {
     commentCount_one: "{{count}} comment",
     commentCount_other: "{{count}} comments",
     share: "Share post",
+    linkFailed: "Couldn’t open that link.",
     copyLink: "Copy link",
     save: "Save post",
     unsave: "Remove from saved",

@@ -3,6 +3,7 @@ export default {
     yourStory: "Your story",
     add: "Add to your story",
     sending: "Sending…",
+    waiting: "Waiting…",
     unseenLabel: "Story by {{handle}}, new",
     seenLabel: "Story by {{handle}}, seen",
     openProfile: "Opens {{handle}}’s profile",

@@ -25,6 +25,7 @@ export default {
     showLikers: "좋아요를 누른 사육자를 보여 줘요",
     commentCount_other: "댓글 {{count}}개",
     share: "게시물 공유",
+    linkFailed: "링크를 열지 못했어요.",
     copyLink: "링크 복사",
     save: "게시물 저장",
     unsave: "저장 취소",

@@ -3,6 +3,7 @@ export default {
     yourStory: "내 스토리",
     add: "내 스토리에 추가",
     sending: "보내는 중…",
+    waiting: "대기 중…",
     unseenLabel: "{{handle}}님의 새 스토리",
     seenLabel: "{{handle}}님의 스토리, 확인함",
     openProfile: "{{handle}}님의 프로필 열기",

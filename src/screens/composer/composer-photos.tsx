@@ -18,9 +18,15 @@ type ComposerPhotosProps = {
   photos: PostContent["photos"];
   error: string | null;
   onChange: (photos: PostContent["photos"]) => void;
+  onImportingChange: (isImporting: boolean) => void;
 };
 
-export function ComposerPhotos({ photos, error, onChange }: ComposerPhotosProps) {
+export function ComposerPhotos({
+  photos,
+  error,
+  onChange,
+  onImportingChange,
+}: ComposerPhotosProps) {
   const { t } = useTranslation();
   const { photoFiles } = usePlatformServices();
   const [sheet, setSheet] = useState({ isOpen: false, index: 0 });
@@ -37,6 +43,7 @@ export function ComposerPhotos({ photos, error, onChange }: ComposerPhotosProps)
         photos={photos}
         error={error}
         onChange={onChange}
+        onImportingChange={onImportingChange}
         renderFooter={({ description }, index) => (
           <Pressable
             aria-label={t(`composer.description.${description ? "editLabel" : "addLabel"}`, {

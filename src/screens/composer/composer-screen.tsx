@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { Stack } from "expo-router/stack";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -42,6 +43,7 @@ export function ComposerScreen(params: ComposerParams) {
   const composer = useComposer(params);
   const { content, updateContent, photoProblem, rejectionReason } = composer;
   const leavePrompt = useLeavePrompt(composer.hasDraft);
+  const [isImporting, setIsImporting] = useState(false);
 
   function shareAndClose() {
     if (!composer.sharePost()) return;
@@ -83,6 +85,7 @@ export function ComposerScreen(params: ComposerParams) {
               photos={content.photos}
               error={photoProblem && t(`composer.${photoProblem}`)}
               onChange={(photos) => updateContent({ photos })}
+              onImportingChange={setIsImporting}
             />
           </>
         }
@@ -118,7 +121,7 @@ export function ComposerScreen(params: ComposerParams) {
           headerRight: () => (
             <HeaderAction
               label={t("common.share")}
-              isDisabled={isReadOnly}
+              isDisabled={isReadOnly || isImporting}
               onPress={shareAndClose}
             />
           ),

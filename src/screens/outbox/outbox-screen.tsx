@@ -1,4 +1,5 @@
 import { Stack } from "expo-router/stack";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -10,6 +11,7 @@ import { SectionTitle } from "@/components/ui/section";
 import { screenPadding, spacing } from "@/constants/theme";
 import { useOfflineQueue } from "@/hooks/offline-queue/use-offline-queue";
 import { useAllQueueItems } from "@/hooks/offline-queue/use-queue-items";
+import { hideToast } from "@/state/toast";
 
 import { OutboxRow } from "./outbox-row";
 
@@ -25,6 +27,12 @@ export function OutboxScreen() {
     const sectionItems = items.filter(({ status }) => status === section);
     return sectionItems.length > 0 ? [section, ...sectionItems] : [];
   });
+
+  // The toast of a refusal would cover the row that gives the same reason.
+  const rejectedCount = items.filter(({ status }) => status === "rejected").length;
+  useEffect(() => {
+    if (rejectedCount > 0) hideToast();
+  }, [rejectedCount]);
 
   return (
     <>

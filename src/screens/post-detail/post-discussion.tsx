@@ -50,7 +50,7 @@ export function PostDiscussion({
   const rows = buildCommentRows(query.items, unsentItems, linkedCommentId);
   // The first comment to arrive live on an empty post must not scroll the screen.
   const [opensAtFirstRow] = useState(opensAtComments && post.commentCount > 0);
-  const { listRef, onLoad, revealRow } = useRowReveal(
+  const { listRef, onLoad, revealRow, revealRowAboveKeyboard } = useRowReveal(
     rows,
     opensAtFirstRow ? rows[0]?.key : linkedCommentId,
   );
@@ -63,17 +63,19 @@ export function PostDiscussion({
 
   function startReply(comment: Comment) {
     inputRef.current?.startReply(comment);
-    inputRef.current?.focus();
+    focusInput();
+    revealRowAboveKeyboard(comment.id);
   }
 
   function startEdit(comment: Comment) {
     inputRef.current?.startEdit(comment);
-    inputRef.current?.focus();
+    focusInput();
+    revealRowAboveKeyboard(comment.id);
   }
 
   function restoreComment(item: UnsentItem) {
     inputRef.current?.restoreComment(item);
-    inputRef.current?.focus();
+    focusInput();
   }
 
   function renderRow({ item: row }: { item: CommentListRow<UnsentItem> }) {

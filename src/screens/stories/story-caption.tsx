@@ -1,14 +1,20 @@
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 
 import type { Schemas } from "@/api/types";
-import { GeckoTagChip } from "@/components/geckos/gecko-tag-chip";
+import { PostTags } from "@/components/posts/post-tags";
+import { RichText } from "@/components/posts/rich-text";
 import { ModerationBadge } from "@/components/safety/moderation-badge";
-import { Text } from "@/components/ui/text";
 import { screenPadding, spacing } from "@/constants/theme";
 import { countCharacters } from "@/utils/text";
 
 /** Longer captions are set in body text. */
 const HEADLINE_MAX_LENGTH = 90;
+/** The accent colour has too little contrast over a photo. */
+const LINK_PROPS = {
+  color: "onPhoto",
+  weight: undefined,
+  style: { textDecorationLine: "underline" },
+} as const;
 
 type StoryCaptionProps = { story: Schemas["Story"]; onScroll: () => void };
 
@@ -23,18 +29,10 @@ export function StoryCaption({ story, onScroll }: StoryCaptionProps) {
       contentContainerStyle={styles.content}
     >
       <ModerationBadge state={story} />
-      {story.text ? (
-        <Text variant={variant} color="onPhoto">
-          {story.text}
-        </Text>
-      ) : null}
-      {story.geckos.length > 0 && (
-        <View style={styles.tags}>
-          {story.geckos.map((gecko) => (
-            <GeckoTagChip key={gecko.id} gecko={gecko} />
-          ))}
-        </View>
+      {story.text !== "" && (
+        <RichText variant={variant} color="onPhoto" text={story.text} linkProps={LINK_PROPS} />
       )}
+      <PostTags geckos={story.geckos} />
     </ScrollView>
   );
 }
@@ -42,5 +40,4 @@ export function StoryCaption({ story, onScroll }: StoryCaptionProps) {
 const styles = StyleSheet.create({
   caption: { position: "absolute", left: 0, right: 0, bottom: 0, maxHeight: "40%" },
   content: { alignItems: "flex-start", gap: spacing.sm, padding: screenPadding },
-  tags: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
 });

@@ -19,6 +19,8 @@ import { useFormatters } from "@/hooks/use-formatters";
 type StoryHeaderProps = {
   author: Schemas["UserSummary"];
   story: Schemas["Story"];
+  /** The author has no other story, so deleting this one closes the viewer. */
+  isOnlyStory: boolean;
   isPaused: boolean;
   onPausedChange: (isPaused: boolean) => void;
   onClose: () => void;
@@ -27,6 +29,7 @@ type StoryHeaderProps = {
 export function StoryHeader({
   author,
   story,
+  isOnlyStory,
   isPaused,
   onPausedChange,
   onClose,
@@ -35,7 +38,7 @@ export function StoryHeader({
   const { formatRelativeTime } = useFormatters();
   const { userId } = useUserSession();
   const isReadOnly = useIsReadOnly();
-  const deleteStory = useDeleteStory(onClose);
+  const deleteStory = useDeleteStory();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const safetyItems = useSafetyActions({
     targetType: "post",
@@ -48,10 +51,16 @@ export function StoryHeader({
     icon: "delete",
     isDestructive: true,
     isDisabled: isReadOnly,
-    onPress: () => void deleteStory(story.id),
+    onPress: () => void deleteAndContinue(),
   };
 
-  // The story stays paused after the menu closes, because an item opens a dialog or another sheet.
+  async function deleteAndContinue() {
+    const isDeleted = await deleteStory(story.id);
+    if (isDeleted && isOnlyStory) onClose();
+    else onPausedChange(false);
+  }
+
+  // A selected item leaves the story paused, because it opens a dialog or another sheet.
   function openMenu() {
     onPausedChange(true);
     setIsMenuOpen(true);
@@ -61,7 +70,7 @@ export function StoryHeader({
     <View style={styles.row}>
       <Pressable
         accessibilityHint={t("stories.openProfile", { handle: author.handle })}
-        onPress={() => router.replace(`/keepers/${author.id}`)}
+        onPress={() => router.push(`/keepers/${author.id}`)}
         style={styles.author}
       >
         <Avatar user={author} size={32} />
@@ -90,6 +99,7 @@ export function StoryHeader({
       <ActionSheet
         isOpen={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}
+        onCancel={() => onPausedChange(false)}
         items={author.id === userId ? [deleteItem] : safetyItems}
       />
     </View>

@@ -1,6 +1,6 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { useTranslation } from "react-i18next";
-import { Pressable, StyleSheet, View } from "react-native";
+import { Keyboard, Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { PhotoScrim } from "@/components/ui/photo";
@@ -26,7 +26,7 @@ export function StoryPage({ onClose, ...options }: StoryPlaybackOptions & { onCl
   const { userId } = useUserSession();
   const playback = useStoryPlayback(options);
   const { frame, frameKey, nextFrame } = playback;
-  const { author } = options.group;
+  const { author, stories } = options.group;
   const isOwn = author.id === userId;
   if (!frame) return null;
 
@@ -36,6 +36,8 @@ export function StoryPage({ onClose, ...options }: StoryPlaybackOptions & { onCl
     onLongPress: () => playback.setIsHeld(true),
     onPressOut: () => playback.setIsHeld(false),
   } as const;
+  // A multiline input has no key that closes the keyboard, so a tap on the photo does.
+  const dismissKeyboard = playback.isReplying ? () => Keyboard.dismiss() : undefined;
 
   return (
     <InputBarScreen>
@@ -46,37 +48,40 @@ export function StoryPage({ onClose, ...options }: StoryPlaybackOptions & { onCl
           <Pressable
             {...holdProps}
             aria-label={t("ui.previousPhoto")}
-            onPress={playback.showPreviousFrame}
+            onPress={dismissKeyboard ?? playback.showPreviousFrame}
             style={styles.previousArea}
           />
           <Pressable
             {...holdProps}
             aria-label={t("ui.nextPhoto")}
-            onPress={playback.showNextFrame}
+            onPress={dismissKeyboard ?? playback.showNextFrame}
             style={styles.nextArea}
           />
         </View>
         {nextFrame && <PreloadedPhoto photo={nextFrame.photo} />}
         <StoryPhoto key={frameKey} photo={frame.photo} onLoad={playback.handlePhotoLoad} />
-        {frame.story.text ? <PhotoScrim /> : null}
-        <LinearGradient colors={[colors.photoOverlay, "transparent"]} style={styles.topScrim} />
-        <View style={styles.header}>
-          <StoryProgress
-            key={`${frameKey}/${options.isActive}`}
-            frameCount={playback.frameCount}
-            frameIndex={playback.frameIndex}
-            isRunning={playback.isRunning}
-            onFinish={playback.showNextFrame}
-          />
-          <StoryHeader
-            author={author}
-            story={frame.story}
-            isPaused={playback.isPaused}
-            onPausedChange={playback.setIsPaused}
-            onClose={onClose}
-          />
+        <View style={[styles.overlay, playback.isHeld && styles.hidden]}>
+          {frame.story.text ? <PhotoScrim /> : null}
+          <LinearGradient colors={[colors.photoOverlay, "transparent"]} style={styles.topScrim} />
+          <View style={styles.header}>
+            <StoryProgress
+              key={playback.timerKey}
+              frameCount={playback.frameCount}
+              frameIndex={playback.frameIndex}
+              isRunning={playback.isRunning}
+              onFinish={playback.showNextFrame}
+            />
+            <StoryHeader
+              author={author}
+              story={frame.story}
+              isOnlyStory={stories.length === 1}
+              isPaused={playback.isPaused}
+              onPausedChange={playback.setIsPaused}
+              onClose={onClose}
+            />
+          </View>
+          <StoryCaption story={frame.story} onScroll={() => playback.setIsPaused(true)} />
         </View>
-        <StoryCaption story={frame.story} onScroll={() => playback.setIsPaused(true)} />
       </View>
       {!isOwn && (
         <StoryReply author={author} frame={frame} onReplyingChange={playback.setIsReplying} />
@@ -90,6 +95,8 @@ const useStyles = createStyles(({ colors }) => ({
   tapAreas: { ...StyleSheet.absoluteFill, flexDirection: "row" },
   previousArea: { flex: 1 },
   nextArea: { flex: 2 },
+  overlay: { ...StyleSheet.absoluteFill, pointerEvents: "box-none" },
+  hidden: { opacity: 0 },
   topScrim: { ...StyleSheet.absoluteFill, bottom: "75%", pointerEvents: "none" },
   header: { position: "absolute", left: 0, right: 0, top: 10, gap: spacing.xs },
 }));

@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
@@ -6,20 +5,22 @@ import { LIMITS } from "@/api/limits";
 import type { Schemas } from "@/api/types";
 import { InputBar } from "@/components/ui/input-bar";
 import { useSendMessage } from "@/hooks/messages/use-send-message";
+import { useDraft } from "@/hooks/use-draft";
 import type { StoryFrame } from "@/state/story-groups";
 import { showToast } from "@/state/toast";
 
 type StoryReplyProps = {
   author: Schemas["UserSummary"];
   frame: StoryFrame;
-  /** True while the input has the focus or unsent text. */
+  /** True while the input has the focus. */
   onReplyingChange: (isReplying: boolean) => void;
 };
 
 export function StoryReply({ author, frame: { story, photo }, onReplyingChange }: StoryReplyProps) {
   const { t } = useTranslation();
   const sendMessage = useSendMessage();
-  const [text, setText] = useState("");
+  // The viewer moves on and closes by itself, so unsent text is kept as a draft.
+  const { draft: text, setDraft, clearDraft } = useDraft(`story-reply.${author.id}`, "");
 
   function sendReply() {
     sendMessage({
@@ -27,7 +28,7 @@ export function StoryReply({ author, frame: { story, photo }, onReplyingChange }
       text: text.trim(),
       subject: { type: "story", preview: { id: story.id, title: story.text, photo } },
     });
-    setText("");
+    clearDraft();
     Keyboard.dismiss();
     onReplyingChange(false);
     showToast(t("stories.replyQueued", { handle: author.handle }));
@@ -36,9 +37,9 @@ export function StoryReply({ author, frame: { story, photo }, onReplyingChange }
   return (
     <InputBar
       value={text}
-      onChangeText={setText}
+      onChangeText={(nextText) => (nextText ? setDraft(nextText) : clearDraft())}
       onFocus={() => onReplyingChange(true)}
-      onEndEditing={({ nativeEvent }) => onReplyingChange(nativeEvent.text !== "")}
+      onBlur={() => onReplyingChange(false)}
       placeholder={t("stories.replyTo", { handle: author.handle })}
       maxCharacters={LIMITS.messageTextMaxLength}
       onSend={sendReply}

@@ -1,6 +1,6 @@
-import { router } from "expo-router";
+import { router, useIsFocused } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import { StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 
 import { QueryFallback } from "@/components/ui/query-state";
 import { Skeleton } from "@/components/ui/skeleton";
@@ -26,8 +26,14 @@ function StoryPager({ groups, authorId }: { groups: StoryGroup[]; authorId: stri
   const { Pager } = usePlatformServices();
   const viewer = useStoryViewer(groups, authorId, closeViewer);
 
+  function handleSwipe(pageIndex: number) {
+    // The reply input of the previous page would keep the keyboard.
+    Keyboard.dismiss();
+    viewer.setPageIndex(pageIndex);
+  }
+
   return (
-    <Pager pageIndex={viewer.pageIndex} onPageChange={viewer.setPageIndex} style={styles.screen}>
+    <Pager pageIndex={viewer.pageIndex} onPageChange={handleSwipe} style={styles.screen}>
       {viewer.pages.map(({ authorId, group }, index) => (
         <View key={authorId} collapsable={false} style={styles.screen}>
           {!group && <StoryFallback onClose={closeViewer} />}
@@ -50,13 +56,19 @@ function StoryPager({ groups, authorId }: { groups: StoryGroup[]; authorId: stri
 export function StoryViewerScreen({ authorId }: { authorId: string }) {
   const theme: Theme = { ...useTheme(), colorScheme: "dark", colors: viewerColors };
   const query = useStoryGroups();
+  const isFocused = useIsFocused();
+  // A link can name a story that is newer than the cache.
+  const isAuthorLoading =
+    query.isFetching &&
+    !query.isFetchedAfterMount &&
+    !query.data?.some(({ author }) => author.id === authorId);
 
   return (
     <ThemeContext value={theme}>
-      <StatusBar style="light" />
+      {isFocused && <StatusBar style="light" />}
       <View style={styles.screen} onAccessibilityEscape={closeViewer}>
         <SwipeToClose onClose={closeViewer}>
-          {query.data ? (
+          {query.data && !isAuthorLoading ? (
             <StoryPager groups={query.data} authorId={authorId} />
           ) : (
             <StoryFallback onClose={closeViewer}>

@@ -5,6 +5,8 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-na
 import { scheduleOnRN } from "react-native-worklets";
 
 const CLOSE_DISTANCE = 120;
+/** In points per second. A flick closes the viewer before it covers CLOSE_DISTANCE. */
+const CLOSE_VELOCITY = 800;
 
 export function SwipeToClose({ onClose, children }: { onClose: () => void; children: ReactNode }) {
   const offsetY = useSharedValue(0);
@@ -13,8 +15,9 @@ export function SwipeToClose({ onClose, children }: { onClose: () => void; child
     // Horizontal swipes belong to the pager.
     failOffsetX: [-16, 16],
     onUpdate: ({ translationY }) => offsetY.set(Math.max(0, translationY)),
-    onDeactivate: ({ translationY }) => {
-      if (translationY > CLOSE_DISTANCE) scheduleOnRN(onClose);
+    onDeactivate: ({ translationY, velocityY, canceled }) => {
+      const shouldClose = translationY > CLOSE_DISTANCE || velocityY > CLOSE_VELOCITY;
+      if (shouldClose && !canceled) scheduleOnRN(onClose);
       else offsetY.set(withTiming(0));
     },
   });

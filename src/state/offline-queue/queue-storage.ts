@@ -1,6 +1,6 @@
 import type { MMKV } from "react-native-mmkv";
 
-import { readJson, writeJson } from "@/state/json-storage";
+import { readRecord, writeRecord } from "@/state/versioned-storage";
 
 import type { QueueItem } from "./queue-item";
 
@@ -11,12 +11,12 @@ export function loadQueueItems<TOperation>(storage: MMKV): QueueItem<TOperation>
   return storage
     .getAllKeys()
     .filter((key) => key.startsWith(QUEUE_KEY_PREFIX))
-    .flatMap((key) => readJson<QueueItem<TOperation>>(storage, key) ?? [])
+    .flatMap((key) => readRecord<QueueItem<TOperation>>(storage, key) ?? [])
     .sort((first, second) => first.sequenceNumber - second.sequenceNumber);
 }
 
 export function saveQueueItem(storage: MMKV, item: QueueItem<unknown>) {
-  writeJson(storage, QUEUE_KEY_PREFIX + item.id, item);
+  writeRecord(storage, QUEUE_KEY_PREFIX + item.id, item);
 }
 
 export function deleteQueueItem(storage: MMKV, itemId: string) {

@@ -56,19 +56,21 @@ export function storeNewComment(queryClient: QueryClient, comment: Comment) {
   }
 }
 
+export function appendReplyPage(thread: Thread, page: Page<Comment>): Thread {
+  const { replies, replyCount } = addReplies(thread, page.items);
+  return {
+    ...thread,
+    replyCount: page.nextCursor ? replyCount : replies.items.length,
+    replies: { items: replies.items, nextCursor: page.nextCursor },
+  };
+}
+
 export function storeReplyPage(
   queryClient: QueryClient,
   { id, postId }: Thread,
   page: Page<Comment>,
 ) {
-  updateThread(queryClient, { postId, threadId: id }, (thread) => {
-    const { replies, replyCount } = addReplies(thread, page.items);
-    return {
-      ...thread,
-      replyCount: page.nextCursor ? replyCount : replies.items.length,
-      replies: { items: replies.items, nextCursor: page.nextCursor },
-    };
-  });
+  updateThread(queryClient, { postId, threadId: id }, (thread) => appendReplyPage(thread, page));
 }
 
 export function updateCachedComment(

@@ -1,7 +1,7 @@
 import { completeEntity, findPartialEntity, foldText, tokenizeText } from "../rich-text";
 
 const getEntities = (text) =>
-  tokenizeText(text).flatMap((token) => token.handle ?? token.tag ?? []);
+  tokenizeText(text).flatMap((token) => token.handle ?? token.tag ?? token.url ?? []);
 
 describe("tokenizeText", () => {
   test.each([
@@ -9,7 +9,12 @@ describe("tokenizeText", () => {
     ["#크레스티드게코 #睫角守宫 #Häutung #गेको", ["크레스티드게코", "睫角守宫", "häutung", "गेको"]],
     ["今日の＃クレス", ["クレス"]],
     ["@mossy님 감사합니다", ["mossy"]],
-    ["mail tom@example.com or see example.com/#care", []],
+    ["mail tom@example.com or see example.com/#care", ["https://example.com/#care"]],
+    ["Guide (http://example.com/care?a=1).", ["http://example.com/care?a=1"]],
+    ["https://example.com/?q=#shed #toes", ["https://example.com/?q=#shed", "toes"]],
+    ["#shed.it went well", ["shed"]],
+    ["From 1.8 g to 44.5g, e.g. in photo.jpg", []],
+    ["javascript:alert(1) ftp://example.com crestkin://settings", []],
     ["Clutch #2 and @ab", []],
     ["@a_handle_of_21_letters", []],
   ])("finds the entities of %s", (text, expectedEntities) => {

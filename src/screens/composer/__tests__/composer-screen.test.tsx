@@ -126,6 +126,21 @@ describe("sharing", () => {
     expect(services.photoFiles.deleteFile).toHaveBeenCalledTimes(1);
   });
 
+  test("waits for photos that are still being resized", async () => {
+    const services = createFakeServices();
+    await openComposer({ services });
+    await pickPhotos([1]);
+    const savedFile = Promise.withResolvers();
+    services.photoFiles.saveFile.mockReturnValueOnce(savedFile.promise);
+
+    await pickPhotos([1]);
+    await waitFor(() => expect(screen.getByRole("button", { name: "Share" })).toBeDisabled());
+    savedFile.resolve("user/second.jpg");
+
+    await screen.findByText("2 of 10");
+    expect(screen.getByRole("button", { name: "Share" })).toBeEnabled();
+  });
+
   test("keeps an overlong caption and says why", async () => {
     const { getPathname } = await openComposer();
     await pickPhotos([1]);

@@ -172,3 +172,12 @@ test("sharing sends a link that opens the post", async () => {
     url: expect.stringMatching(`/open/posts/${post.id}$`),
   });
 });
+
+test("a tap on the caption opens the post", async () => {
+  const post = createPost();
+  const { getPathname } = await renderFeed([post]);
+
+  await fireEvent.press(screen.getByText(post.text));
+
+  expect(getPathname()).toBe(`/posts/${post.id}`);
+});

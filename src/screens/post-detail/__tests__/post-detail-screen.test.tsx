@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { openBrowserAsync } from "expo-web-browser";
 
 import { useRelativeTime } from "@/hooks/use-relative-time";
 import { createCurrentUser } from "@/testing/factories";
@@ -9,6 +10,10 @@ import { renderApp } from "@/testing/render-app";
 // Every row calls this hook once a render, with its record's creation time.
 jest.mock("@/hooks/use-relative-time", () => ({
   useRelativeTime: jest.fn(jest.requireActual("@/hooks/use-relative-time").useRelativeTime),
+}));
+jest.mock("expo-web-browser", () => ({
+  ...jest.requireActual("expo-web-browser"),
+  openBrowserAsync: jest.fn(async () => ({ type: "dismiss" })),
 }));
 
 const post = createPost();
@@ -155,6 +160,35 @@ describe("reading", () => {
 
     expect(await screen.findByText("Third")).toBeOnTheScreen();
     expect(screen.queryByText(/more repl/)).toBeNull();
+  });
+
+  test("expanded replies stay open after a reconnect, as the server now has them", async () => {
+    const thread = createComment({ replyCount: 2, replies: { items: [], nextCursor: "cursor" } });
+    const items = ["Kept", "Deleted"].map((text) => createComment({ parentId: thread.id, text }));
+    apiServer.use(
+      http.get("/comments/{id}/replies", ({ response }) =>
+        response(200).json({ items, nextCursor: null }),
+      ),
+    );
+    const { socket } = await openPost([thread]);
+    await pressButton("View 2 more replies");
+    await screen.findByText("Deleted");
+
+    await act(async () => socket.close());
+    items.pop();
+    await act(async () => socket.connect());
+
+    await waitFor(() => expect(screen.queryByText("Deleted")).toBeNull());
+    expect(screen.getByText("Kept")).toBeOnTheScreen();
+    expect(screen.queryByText(/more repl/)).toBeNull();
+  });
+
+  test("a web address in a comment opens in the browser", async () => {
+    await openPost([createComment({ text: "See example.com/shedding." })]);
+
+    await fireEvent.press(await screen.findByRole("link", { name: "example.com/shedding" }));
+
+    expect(openBrowserAsync).toHaveBeenCalledWith("https://example.com/shedding");
   });
 
   test("a linked comment shows although it is not on the first page", async () => {

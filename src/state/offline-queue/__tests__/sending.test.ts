@@ -123,7 +123,7 @@ test("writes only the new item when the queue is long", () => {
   queue.enqueue(createOperation("last"));
 
   expect(setSpy).toHaveBeenCalledTimes(1);
-  expect(JSON.parse(setSpy.mock.calls[0][1]).operation.name).toBe("last");
+  expect(JSON.parse(setSpy.mock.calls[0][1]).value.operation.name).toBe("last");
 });
 
 test("sends one record when Save is tapped twice", async () => {

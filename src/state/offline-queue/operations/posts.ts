@@ -2,6 +2,7 @@ import { unwrapResponse } from "@/api/client";
 import type { Schemas } from "@/api/types";
 import type { LocalPhoto } from "@/state/photos/local-photo";
 import { insertOwnPost } from "@/state/posts/post-cache";
+import { insertOwnStory } from "@/state/posts/story-cache";
 
 import type { OperationHandlers } from "../operation-handler";
 
@@ -31,7 +32,9 @@ export const postHandlers: OperationHandlers<PostPayloads> = {
         photoDescriptions: photos.map(({ description = "" }) => description),
       };
       const { isDeleted, ...post } = await unwrapResponse(api.POST("/posts", { body }));
-      if (post.kind === "post" && !isDeleted) insertOwnPost(queryClient, post);
+      if (isDeleted) return;
+      if (post.expiresAt) insertOwnStory(queryClient, post, post.expiresAt);
+      else insertOwnPost(queryClient, post);
     },
 
     summarize: ({ kind, text, photos }, { t, itemId }) => ({
