@@ -1,4 +1,4 @@
-import { useDeferredValue } from "react";
+import { useDeferredValue, useMemo } from "react";
 
 import {
   filterByStatus,
@@ -15,7 +15,11 @@ export function useFilteredCollection({ status, query, sort }: CollectionFilter)
   const { getTraitSearchText } = useCatalog();
   // Typing renders first; searching thousands of geckos follows.
   const deferredQuery = useDeferredValue(query);
-  const sortedGeckos = sortGeckos(collection.geckos, sort);
+  // React Compiler would memoize the sort together with the search, and repeat it on each keystroke.
+  const sortedGeckos = useMemo(
+    () => sortGeckos(collection.geckos, sort),
+    [collection.geckos, sort],
+  );
   const searchResults = searchGeckos(sortedGeckos, deferredQuery, getTraitSearchText);
   return { collection, searchResults, shownGeckos: filterByStatus(searchResults, status) };
 }
