@@ -3,6 +3,26 @@ const { version } = require("./package.json");
 const APPLICATION_ID = "app.crestkin";
 const BRAND_COLOR = "#2F6141";
 
+// Merged in from expo-notifications' ShortcutBadger dependency; the app sets no icon badge.
+const LAUNCHER_BADGE_PERMISSIONS = [
+  "android.permission.READ_APP_BADGE",
+  "com.anddoes.launcher.permission.UPDATE_COUNT",
+  "com.htc.launcher.permission.READ_SETTINGS",
+  "com.htc.launcher.permission.UPDATE_SHORTCUT",
+  "com.huawei.android.launcher.permission.CHANGE_BADGE",
+  "com.huawei.android.launcher.permission.READ_SETTINGS",
+  "com.huawei.android.launcher.permission.WRITE_SETTINGS",
+  "com.majeur.launcher.permission.UPDATE_BADGE",
+  "com.oppo.launcher.permission.READ_SETTINGS",
+  "com.oppo.launcher.permission.WRITE_SETTINGS",
+  "com.sec.android.provider.badge.permission.READ",
+  "com.sec.android.provider.badge.permission.WRITE",
+  "com.sonyericsson.home.permission.BROADCAST_BADGE",
+  "com.sonymobile.home.permission.PROVIDER_INSERT_BADGE",
+  "me.everything.badger.permission.BADGE_COUNT_READ",
+  "me.everything.badger.permission.BADGE_COUNT_WRITE",
+];
+
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
 
@@ -41,6 +61,7 @@ module.exports = {
       "android.permission.SYSTEM_ALERT_WINDOW",
       // Merged in from expo-notifications' Firebase dependency; the app has no remote push.
       "com.google.android.c2dm.permission.RECEIVE",
+      ...LAUNCHER_BADGE_PERMISSIONS,
     ],
     intentFilters: linkHost && [
       {

@@ -57,6 +57,8 @@ function createProject({ watchPlugins, passWithNoTests, ...preset }, testMatch) 
 module.exports = {
   // A test's first render loads its modules, which takes long on a cold transform cache.
   testTimeout: 300_000,
+  // Jest would leave one of a CI machine's two cores idle.
+  ...(process.env.CI && { maxWorkers: 2 }),
   projects: [
     createProject(iosPreset, ["**/__tests__/**/*.test.ts?(x)"]),
     createProject(androidPreset, ["**/__tests__/**/*.platforms.test.ts?(x)"]),

@@ -40,6 +40,8 @@ export const previewServices: PlatformServices = {
   clearCaches: async () => undefined,
   setColorScheme: () => undefined,
   subscribeToConnectivity,
+  // A browser does not reveal it.
+  isScreenReaderEnabled: async () => false,
   reportError: console.error,
   showConfirmation,
   navigation: previewNavigation,

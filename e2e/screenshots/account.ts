@@ -35,6 +35,12 @@ test("me and edit profile", async ({ openApp, capture }) => {
   await page.getByRole("textbox", { name: "Name" }).fill("Fernhouse Cresties");
   await capture(page, "edit-profile");
 
+  await page.getByRole("button", { name: "Country" }).click();
+  await expect(page.getByRole("radio", { name: "Afghanistan" })).toBeVisible();
+  await capture(page, "country-picker");
+  await page.getByRole("radio", { name: "Afghanistan" }).click();
+  await expect(page.getByRole("searchbox")).toBeHidden();
+
   await page.getByRole("button", { name: "Close" }).click();
   await expect(page.getByRole("alertdialog")).toBeVisible();
   await capture(page, "edit-profile-discard");
@@ -59,6 +65,16 @@ test("settings", async ({ openApp, capture }) => {
     await expect(page.getByRole("heading", { name: title })).toBeVisible();
     await capture(page, title.toLowerCase().replace(" ", "-"));
   }
+});
+
+test("licenses", async ({ openApp, capture }) => {
+  const page = await openApp(await signIn("fernhouse"), "/settings/licenses");
+  await expect(page.getByText("@babel/runtime")).toBeVisible();
+  await capture(page, "licenses");
+
+  await page.getByText("@babel/runtime").click();
+  await expect(page.getByText("Permission is hereby granted")).toBeVisible();
+  await capture(page, "license-text");
 });
 
 test("suspended", async ({ openApp, capture }) => {

@@ -35,6 +35,8 @@ export const textVariants = {
   headline: { fontWeight: "600", fontSize: 15, lineHeight: 20, maxFontScale: 2.5 },
   body: { fontWeight: "400", fontSize: 15, lineHeight: 21, maxFontScale: 3 },
   label: { fontWeight: "500", fontSize: 14, lineHeight: 18, maxFontScale: 2 },
+  // The native header keeps its height at every text size.
+  headerLabel: { fontWeight: "500", fontSize: 14, lineHeight: 18, maxFontScale: 1.3 },
   caption: { fontWeight: "400", fontSize: 13, lineHeight: 18, maxFontScale: 3 },
   footnote: { fontWeight: "400", fontSize: 12, lineHeight: 16, maxFontScale: 2 },
   overline: {

@@ -125,6 +125,7 @@ export type PlatformServices = {
   setColorScheme: (appearance: "system" | "light" | "dark") => void;
   /** Calls `listener` with the current state and on each change. Returns the unsubscribe function. */
   subscribeToConnectivity: (listener: (isConnected: boolean) => void) => () => void;
+  isScreenReaderEnabled: () => Promise<boolean>;
   reportError: (error: unknown) => void;
   /** Resolves to true when the user confirms. */
   showConfirmation: (confirmation: Confirmation) => Promise<boolean>;

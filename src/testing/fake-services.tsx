@@ -86,6 +86,7 @@ export function createFakeServices() {
     clearCaches: createAsyncMock(),
     setColorScheme: jest.fn(),
     subscribeToConnectivity: () => () => undefined,
+    isScreenReaderEnabled: jest.fn(async () => false),
     reportError: jest.fn(),
     showConfirmation: jest.fn(async () => true),
     navigation: { AppFrame: Fragment, TabNavigator, stackOptions: {}, sheetOptions: {} },

@@ -3,4 +3,5 @@ export const accountKeys = {
   handleAvailability: (handle: string) => ["handle-availability", handle] as const,
   locationPermission: ["permission", "location"] as const,
   notificationPermission: ["permission", "notifications"] as const,
+  screenReader: ["screen-reader"] as const,
 };

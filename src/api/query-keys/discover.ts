@@ -1,6 +1,7 @@
 import { postKeys } from "./posts";
 
 export const discoverKeys = {
+  all: ["discover"] as const,
   origin: ["discover", "origin"] as const,
   browse: (origin: string | undefined) => ["discover", "browse", origin] as const,
   geckos: (search: object) => ["discover", "geckos", search] as const,

@@ -30,6 +30,7 @@ export function Avatar({ user: { displayName, avatar }, size = 40, style }: Avat
       style={[styles.frame, circle, { backgroundColor: colors[background] }, style]}
     >
       <Text
+        testID="avatar-initials"
         variant="title"
         color={foreground}
         allowFontScaling={false}

@@ -2,6 +2,7 @@ import { Children, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { minTouchTarget, radii, spacing, type ColorName } from "@/constants/theme";
+import type { TextVariant } from "@/constants/typography";
 import { useTheme } from "@/hooks/use-theme";
 
 import { Icon, type IconName } from "./icon";
@@ -26,6 +27,7 @@ export type ButtonProps = Omit<PressableProps, "children" | "disabled"> & {
   variant?: keyof typeof variants;
   size?: keyof typeof heights;
   icon?: IconName;
+  labelVariant?: TextVariant;
   isDisabled?: boolean;
   /** Shows a spinner and ignores presses. */
   isLoading?: boolean;
@@ -36,6 +38,7 @@ export function Button({
   variant = "primary",
   size = "medium",
   icon,
+  labelVariant,
   isDisabled = false,
   isLoading = false,
   style,
@@ -66,7 +69,7 @@ export function Button({
         icon && <Icon name={icon} size={18} color={foreground} />
       )}
       <Text
-        variant={size === "small" ? "label" : "headline"}
+        variant={labelVariant ?? (size === "small" ? "label" : "headline")}
         weight="semibold"
         color={foreground}
         align="center"

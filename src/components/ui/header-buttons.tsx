@@ -1,19 +1,17 @@
 import type { ReactNode } from "react";
-import { Platform, View } from "react-native";
+import { View } from "react-native";
 
 import { radii, shadows } from "@/constants/theme";
 import { createStyles } from "@/hooks/use-theme";
+import { hasLiquidGlass } from "@/platform/system-appearance";
 
 import { Button, type ButtonProps } from "./button";
 import { IconButton, type IconButtonProps } from "./icon-button";
 
-// From iOS 26 the native header draws its own glass capsule around these views.
-const hasSystemCapsule = Platform.OS === "ios" && Number.parseInt(Platform.Version, 10) >= 26;
-
 /** The capsule around one or more `HeaderButton`s, for `headerLeft` and `headerRight`. */
 export function HeaderButtons({ children }: { children: ReactNode }) {
   const styles = useStyles();
-  return <View style={[styles.row, !hasSystemCapsule && styles.capsule]}>{children}</View>;
+  return <View style={[styles.row, !hasLiquidGlass && styles.capsule]}>{children}</View>;
 }
 
 type HeaderButtonProps = Pick<IconButtonProps, "icon" | "label" | "onPress" | "isDisabled"> & {
@@ -25,7 +23,7 @@ export function HeaderButton({ hasBadge = false, ...props }: HeaderButtonProps) 
   const styles = useStyles();
   return (
     <View>
-      <IconButton {...props} size={hasSystemCapsule ? 36 : undefined} iconSize={22} />
+      <IconButton {...props} size={hasLiquidGlass ? 36 : undefined} iconSize={22} />
       {hasBadge && <View style={styles.badge} />}
     </View>
   );
@@ -33,7 +31,14 @@ export function HeaderButton({ hasBadge = false, ...props }: HeaderButtonProps) 
 
 /** A form's primary action in the header, such as Save or Share. */
 export function HeaderAction(props: Omit<ButtonProps, "variant" | "size">) {
-  return <Button {...props} size="small" variant={hasSystemCapsule ? "plain" : "primary"} />;
+  return (
+    <Button
+      {...props}
+      size="small"
+      labelVariant="headerLabel"
+      variant={hasLiquidGlass ? "plain" : "primary"}
+    />
+  );
 }
 
 const useStyles = createStyles(({ colors }) => ({

@@ -27,9 +27,9 @@ export function IconButton({
   icon,
   label,
   variant = "plain",
-  color = iconColors[variant],
+  color,
   size = minTouchTarget,
-  iconSize = Math.max(16, size / 2),
+  iconSize,
   isDisabled = false,
   style,
   ...props
@@ -50,7 +50,11 @@ export function IconButton({
         style,
       ]}
     >
-      <Icon name={icon} size={iconSize} color={color} />
+      <Icon
+        name={icon}
+        size={iconSize ?? Math.max(16, size / 2)}
+        color={color ?? iconColors[variant]}
+      />
     </Pressable>
   );
 }

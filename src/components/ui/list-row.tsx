@@ -44,11 +44,12 @@ export function ListRow({
   isSelected,
   isDestructive = false,
   isDisabled = false,
-  hasChevron = isSelected === undefined && !isDestructive && !accessory,
+  hasChevron,
   style,
   ...props
 }: ListRowProps) {
   const styles = useStyles();
+  const isChevronShown = hasChevron ?? (isSelected === undefined && !isDestructive && !accessory);
   const valueText = value || placeholder;
 
   const content = (
@@ -81,7 +82,9 @@ export function ListRow({
       </View>
       {accessory}
       {isSelected && <Icon name="check" size={20} color="accent" />}
-      {hasChevron && props.onPress && <Icon name="chevronRight" size={18} color="textSecondary" />}
+      {isChevronShown && props.onPress && (
+        <Icon name="chevronRight" size={18} color="textSecondary" />
+      )}
     </>
   );
 

@@ -3,6 +3,8 @@ import { Modal, StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaInsetsContext, type EdgeInsets } from "react-native-safe-area-context";
 
+import { ModalToast } from "./toast-host";
+
 /** The window's safe area. A screen's own insets can include its tab bar, which a modal covers. */
 export const WindowInsetsContext = createContext<EdgeInsets>({
   top: 0,
@@ -34,7 +36,10 @@ export function OverlayModal({ isVisible = true, label, onClose, children }: Ove
     >
       {/* On Android a modal is a separate window, outside the app's gesture root. */}
       <GestureHandlerRootView style={styles.root} onAccessibilityEscape={onClose}>
-        <SafeAreaInsetsContext value={windowInsets}>{children}</SafeAreaInsetsContext>
+        <SafeAreaInsetsContext value={windowInsets}>
+          {children}
+          <ModalToast />
+        </SafeAreaInsetsContext>
       </GestureHandlerRootView>
     </Modal>
   );

@@ -64,7 +64,7 @@ export type PagedListProps<Item> = Omit<FlashListProps<Item>, "ListEmptyComponen
 export function PagedList<Item>({
   query,
   empty,
-  skeleton = <SkeletonRows />,
+  skeleton,
   endText,
   contentContainerStyle,
   ...props
@@ -80,7 +80,7 @@ export function PagedList<Item>({
         error={query.error}
         isPaused={query.isPaused}
         onRetry={query.retry}
-        skeleton={skeleton}
+        skeleton={skeleton ?? <SkeletonRows />}
       />
     ) : (
       empty

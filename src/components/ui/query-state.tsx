@@ -18,9 +18,9 @@ export function QueryFallback({
   isPaused,
   onRetry,
   skeleton,
-  notFound = <NotFoundState />,
+  notFound,
 }: QueryFallbackProps) {
-  if (isNotFoundError(error)) return notFound;
+  if (isNotFoundError(error)) return notFound ?? <NotFoundState />;
   if (isPaused) return <OfflineState />;
   if (error) return <ErrorState error={error} onRetry={onRetry} />;
   return skeleton;

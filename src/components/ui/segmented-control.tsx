@@ -56,7 +56,7 @@ export function SegmentedControl<Value>({
   );
 }
 
-const useStyles = createStyles(({ colors, fontScale }) => ({
+const useStyles = createStyles(({ colors, colorScheme, fontScale }) => ({
   track: {
     flexDirection: "row",
     flexWrap: "wrap",
@@ -74,5 +74,8 @@ const useStyles = createStyles(({ colors, fontScale }) => ({
     paddingVertical: spacing.xs,
     borderRadius: radii.card - 3,
   },
-  selectedSegment: { backgroundColor: colors.surface, boxShadow: shadows.control },
+  selectedSegment: {
+    backgroundColor: colorScheme === "dark" ? colors.border : colors.surface,
+    boxShadow: shadows.control,
+  },
 }));

@@ -1,5 +1,5 @@
 import type { ComponentProps, ComponentRef } from "react";
-import { TextInput as NativeTextInput, StyleSheet } from "react-native";
+import { TextInput as NativeTextInput, Platform, StyleSheet } from "react-native";
 
 import type { TextVariant } from "@/constants/typography";
 import { useTextStyle } from "@/hooks/use-text-style";
@@ -33,6 +33,9 @@ export function TextInput({ variant = "body", style, ...props }: TextInputProps)
       maxFontSizeMultiplier={maxFontSizeMultiplier}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.accent}
+      selectionHandleColor={colors.accent}
+      // iOS tints the caret with it; Android would paint it opaque behind the selected text.
+      selectionColor={Platform.OS === "ios" ? colors.accent : undefined}
       keyboardAppearance={colorScheme}
       textAlignVertical={props.multiline ? "top" : "center"}
       {...props}

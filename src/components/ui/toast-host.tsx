@@ -20,13 +20,6 @@ function ToastView({ toast }: { toast: Toast }) {
   const insets = useSafeAreaInsets();
   const { message, tone = "info", action } = toast;
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const isLong = toast.action !== undefined || toast.tone === "error";
-    const timeout = setTimeout(hideToast, isLong ? longDurationMs : shortDurationMs);
-    return () => clearTimeout(timeout);
-  }, [toast]);
-
   return (
     <View
       style={[
@@ -58,8 +51,23 @@ function ToastView({ toast }: { toast: Toast }) {
   );
 }
 
+/** An Android modal is a separate window above `ToastHost`, so it draws the toast again. */
+export function ModalToast() {
+  const toast = useToastStore((state) => state.toast);
+  return toast && Platform.OS === "android" ? <ToastView toast={toast} /> : null;
+}
+
 export function ToastHost() {
   const toast = useToastStore((state) => state.toast);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const isLong = toast.action !== undefined || toast.tone === "error";
+    const timeout = setTimeout(hideToast, isLong ? longDurationMs : shortDurationMs);
+    return () => clearTimeout(timeout);
+  }, [toast]);
+
   if (!toast) return null;
 
   // iOS presents modals in their own view controller, above the root view.

@@ -4,11 +4,11 @@ import { useForm, useFormState } from "react-hook-form";
 
 import { ApiError } from "@/api/api-error";
 import { unwrapResponse } from "@/api/client";
-import { accountKeys } from "@/api/query-keys/account";
 import { useOfflineQueue } from "@/hooks/offline-queue/use-offline-queue";
 import { useCurrentUser } from "@/hooks/session/use-current-user";
 import { useUserSession } from "@/hooks/session/use-user-session";
 import { useErrorMessage } from "@/hooks/use-error-message";
+import { storeOwnProfile } from "@/state/profile-cache";
 import { showToast } from "@/state/toast";
 import { playHaptic } from "@/utils/haptics";
 
@@ -60,9 +60,7 @@ export function useProfileForm() {
     onError: showError,
     onSuccess(user) {
       playHaptic("success");
-      queryClient.setQueryData(accountKeys.currentUser, user);
-      // The name, avatar and location are embedded in posts, profiles and nearby results.
-      void queryClient.invalidateQueries();
+      storeOwnProfile(queryClient, originalUser, user);
     },
   });
 

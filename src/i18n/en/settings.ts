@@ -46,8 +46,10 @@ export default {
     about: {
       title: "About",
       description: "A pedigree registry and community for crested gecko keepers.",
-      licences: "Open-source licences",
-      licencesHint: "Crestkin is built with these projects. Tap one to read its licence.",
+    },
+    licenses: {
+      title: "Open-source licences",
+      hint: "Crestkin is built with these projects. Tap one to read its licence.",
     },
     deleteAccount: {
       title: "Delete account",

@@ -43,8 +43,10 @@ export default {
     about: {
       title: "앱 정보",
       description: "크레스티드 게코 사육자를 위한 혈통 등록부이자 커뮤니티예요.",
-      licences: "오픈 소스 라이선스",
-      licencesHint: "Crestkin은 이 프로젝트들로 만들었어요. 누르면 라이선스를 볼 수 있어요.",
+    },
+    licenses: {
+      title: "오픈 소스 라이선스",
+      hint: "Crestkin은 이 프로젝트들로 만들었어요. 누르면 라이선스를 볼 수 있어요.",
     },
     deleteAccount: {
       title: "계정 삭제",

@@ -13,8 +13,13 @@ async function getPosition(): Promise<Location.LocationObject> {
 
 export const nativeLocation: LocationService = {
   getPermission: async () => toPermissionState(await Location.getForegroundPermissionsAsync()),
-  requestPermission: async () =>
-    toPermissionState(await Location.requestForegroundPermissionsAsync()),
+
+  // On Android a request always includes precise location, which this app never holds, so it would
+  // start the system's permission activity and move the app to the background on every call.
+  async requestPermission() {
+    if ((await Location.getForegroundPermissionsAsync()).granted) return "granted";
+    return toPermissionState(await Location.requestForegroundPermissionsAsync());
+  },
 
   // expo-location's position calls have no timeout, and reject when location services are off.
   getCoordinates: () =>

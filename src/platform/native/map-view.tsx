@@ -10,7 +10,10 @@ import type { MapMarker, MapService, MapViewProps } from "../map-view-types";
 
 // Both limits stop the camera at a view about three cells wide.
 const ZOOM_LIMIT = Platform.select({
-  ios: { cameraZoomRange: { minCenterCoordinateDistance: 100_000 } },
+  ios: {
+    // The native view reads an omitted maximum as 0 metres, which makes the range invalid.
+    cameraZoomRange: { minCenterCoordinateDistance: 100_000, maxCenterCoordinateDistance: 1e8 },
+  },
   default: { maxZoomLevel: 11 },
 });
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };

@@ -1,5 +1,5 @@
 import { Image } from "expo-image";
-import { Appearance, Linking } from "react-native";
+import { AccessibilityInfo, Appearance, Linking } from "react-native";
 
 import type { PlatformServices } from "../platform-services";
 import { nativeCamera } from "./camera";
@@ -36,6 +36,7 @@ export const nativeServices: PlatformServices = {
   setColorScheme: (appearance) =>
     Appearance.setColorScheme(appearance === "system" ? "auto" : appearance),
   subscribeToConnectivity,
+  isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
   reportError,
   showConfirmation,
   navigation: nativeNavigation,

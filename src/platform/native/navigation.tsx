@@ -1,10 +1,11 @@
 import { NativeTabs } from "expo-router/native-tabs";
 import { Fragment } from "react";
 import { Platform } from "react-native";
+import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { NavigationService, TabNavigatorProps } from "../view-types";
 
-function TabNavigator({ tabs, colors }: TabNavigatorProps) {
+function NativeTabNavigator({ tabs, colors }: TabNavigatorProps) {
   return (
     <NativeTabs
       backgroundColor={colors.surface}
@@ -30,9 +31,19 @@ function TabNavigator({ tabs, colors }: TabNavigatorProps) {
   );
 }
 
+/** Android lays a tab's content out above the tab bar, but still reports the window's insets. */
+function AndroidTabNavigator(props: TabNavigatorProps) {
+  const insets = useSafeAreaInsets();
+  return (
+    <SafeAreaInsetsContext value={{ ...insets, bottom: 0 }}>
+      <NativeTabNavigator {...props} />
+    </SafeAreaInsetsContext>
+  );
+}
+
 export const nativeNavigation: NavigationService = {
   AppFrame: Fragment,
-  TabNavigator,
+  TabNavigator: Platform.OS === "android" ? AndroidTabNavigator : NativeTabNavigator,
   stackOptions: { headerBackButtonDisplayMode: "minimal" },
   // An Android form sheet has no native header, which these screens need for Close and Save.
   sheetOptions:

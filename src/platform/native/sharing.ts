@@ -4,6 +4,9 @@ import { Platform, Share } from "react-native";
 
 import type { SharingService } from "../platform-services";
 
+// Characters that a file system refuses, or that java.net.URI refuses in a file's URI on Android.
+const UNSAFE_FILE_NAME_PATTERN = /[\\/:*?"<>|%#[\]{}^`]/g;
+
 const getOutgoingDirectory = () => new Directory(Paths.cache, "outgoing");
 
 export function deleteOutgoingFiles(): void {
@@ -19,7 +22,7 @@ export function createOutgoingFile(fileName: string): File {
   deleteOutgoingFiles();
   const directory = getOutgoingDirectory();
   directory.create();
-  return new File(directory, fileName.replace(/[\\/:*?"<>|%#]/g, "_"));
+  return new File(directory, fileName.replace(UNSAFE_FILE_NAME_PATTERN, "_"));
 }
 
 export const nativeSharing: SharingService = {

@@ -1,4 +1,3 @@
-import { Stack } from "expo-router/stack";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
@@ -92,7 +91,6 @@ export function DiscoverScreen() {
         onChange={discover.changeFilters}
         onClose={() => setOpenSheet(null)}
       />
-      <Stack.Screen options={{ headerShown: false }} />
     </View>
   );
 }

@@ -14,18 +14,13 @@ import {
   type ProfileFormValues,
 } from "@/hooks/profile/profile-form-values";
 import { useHandleAvailability } from "@/hooks/profile/use-handle-availability";
-import { countCharacters } from "@/utils/text";
+import { useLengthValidator } from "@/hooks/use-length-validator";
 
 type FieldProps = { control: Control<ProfileFormValues> };
 
-function useLengthRule(limit: number) {
-  const { t } = useTranslation();
-  return (text: string) => countCharacters(text.trim()) <= limit || t("ui.tooLong", { limit });
-}
-
 export function DisplayNameField({ control }: FieldProps) {
   const { t } = useTranslation();
-  const checkLength = useLengthRule(LIMITS.displayNameMaxLength);
+  const checkLength = useLengthValidator()(LIMITS.displayNameMaxLength);
   const checkPresence = (text: string) =>
     text.trim() !== "" || t("profileForm.displayNameRequired");
   const {
@@ -108,7 +103,7 @@ export function HandleField({ control }: FieldProps) {
 
 export function BioField({ control }: FieldProps) {
   const { t } = useTranslation();
-  const validate = useLengthRule(LIMITS.bioMaxLength);
+  const validate = useLengthValidator()(LIMITS.bioMaxLength);
   const {
     field: { ref, value, onChange },
     fieldState: { error },

@@ -1,15 +1,15 @@
 import Constants from "expo-constants";
+import { router } from "expo-router";
 import { Stack } from "expo-router/stack";
-import { openBrowserAsync } from "expo-web-browser";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { AppIcon } from "@/components/app-icon";
+import { LegalPageRow } from "@/components/legal-page-row";
 import { ListRow } from "@/components/ui/list-row";
 import { ScrollScreen } from "@/components/ui/screen";
 import { ListSection } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
-import { OPEN_SOURCE_PROJECTS } from "@/constants/open-source-projects";
 import { spacing } from "@/constants/theme";
 
 export function AboutScreen() {
@@ -30,16 +30,13 @@ export function AboutScreen() {
           {t("settings.version", { version: Constants.expoConfig?.version ?? "" })}
         </Text>
       </View>
-      <ListSection title={t("settings.about.licences")} footer={t("settings.about.licencesHint")}>
-        {OPEN_SOURCE_PROJECTS.map(({ name, licence, url }) => (
-          <ListRow
-            key={name}
-            role="link"
-            title={name}
-            placeholder={licence}
-            onPress={() => openBrowserAsync(url)}
-          />
-        ))}
+      <ListSection>
+        <LegalPageRow page="terms" />
+        <LegalPageRow page="privacy" />
+        <ListRow
+          title={t("settings.licenses.title")}
+          onPress={() => router.push("/settings/licenses")}
+        />
       </ListSection>
     </ScrollScreen>
   );

@@ -4,6 +4,7 @@ import { Platform } from "react-native";
 
 import { textVariants } from "@/constants/typography";
 import { useTheme } from "@/hooks/use-theme";
+import { hasLiquidGlass } from "@/platform/system-appearance";
 
 import { useStackOptions } from "./use-stack-options";
 
@@ -20,6 +21,8 @@ export function TabStack({ tab }: TabStackProps) {
       screenOptions={{
         ...stackOptions,
         title: t(`shell.tabs.${tab}`),
+        // Discover draws its own title, because its map fills the screen.
+        headerShown: tab !== "discover",
         headerLargeTitleEnabled: true,
         headerLargeTitleShadowVisible: false,
         headerLargeTitleStyle: {
@@ -27,6 +30,9 @@ export function TabStack({ tab }: TabStackProps) {
           fontSize: textVariants.largeTitle.fontSize,
           color: colors.text,
         },
+        // A large-title header is transparent by default, so rows would scroll through its title.
+        // With Liquid Glass the system blurs them, and a background would hide the large title.
+        headerStyle: hasLiquidGlass ? undefined : { backgroundColor: colors.background },
         // Android has no large title, so its regular title takes that role.
         ...(Platform.OS === "android" && {
           headerTitleAlign: "left",

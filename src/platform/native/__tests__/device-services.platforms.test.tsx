@@ -46,6 +46,13 @@ describe("location", () => {
     expect(await nativeLocation.getPermission()).toBe(expectedState);
   });
 
+  test("makes no request for a permission that is already granted", async () => {
+    Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+
+    expect(await nativeLocation.requestPermission()).toBe("granted");
+    expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+  });
+
   test("gives null when location services are off", async () => {
     Location.getCurrentPositionAsync.mockRejectedValue(new Error("Location services are disabled"));
 

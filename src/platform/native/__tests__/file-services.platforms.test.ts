@@ -81,6 +81,12 @@ describe("sharing", () => {
       mimeType: "text/csv",
     });
   });
+
+  test("a file name loses the characters that Android refuses in a URI", async () => {
+    await nativeSharing.shareFile({ fileName: "A[1]^{2}.csv", mimeType: "text/csv", content: "a" });
+
+    expect(shareAsync.mock.lastCall[0]).toMatch(/A_1___2_\.csv$/);
+  });
 });
 
 test("closing the print dialog is not an error", async () => {

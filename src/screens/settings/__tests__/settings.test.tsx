@@ -1,7 +1,9 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { HttpResponse } from "msw";
 
-import { createUserSummary } from "@/testing/factories";
+import { saveQueueItem } from "@/state/offline-queue/queue-storage";
+import { openUserStorage } from "@/state/session/user-session";
+import { createCurrentUser, createUserSummary } from "@/testing/factories";
 import { createFakeServices } from "@/testing/fake-services";
 import { apiServer, http } from "@/testing/mock-api";
 import { renderApp } from "@/testing/render-app";
@@ -144,6 +146,35 @@ test("sign-out revokes the token, closes the socket and opens Sign-in", async ()
   await waitFor(() => expect(onRevoke).toHaveBeenCalled());
   expect(app.getPathname()).toBe("/sign-in");
   expect(app.socket.connected).toBe(false);
+});
+
+test("sign-out warns about unsent items, and declining keeps the session", async () => {
+  const user = createCurrentUser();
+  const payload = { id: "message-1", recipient: peer, text: "Saturday works." };
+  saveQueueItem(openUserStorage(user.id), {
+    id: "item-1",
+    sequenceNumber: 1,
+    createdAt: "2026-01-01T00:00:00.000Z",
+    status: "failed",
+    operation: { type: "sendMessage", payload },
+  });
+  const { services } = await renderApp("/settings", { user });
+  services.showConfirmation.mockResolvedValueOnce(false);
+
+  await pressControl("button", "Sign out");
+
+  expect(services.showConfirmation.mock.lastCall[0].message).toBe(
+    "1 item hasn’t been sent yet and will be lost, along with your drafts.",
+  );
+  expect(await services.tokenStore.getToken()).not.toBeNull();
+});
+
+test("a licence opens with its full text", async () => {
+  await renderApp("/settings/licenses");
+
+  await pressControl("button", /@babel\/runtime/);
+
+  expect(await screen.findByText(/Sebastian McKenzie[^]*Permission is hereby/)).toBeOnTheScreen();
 });
 
 describe("Delete account", () => {

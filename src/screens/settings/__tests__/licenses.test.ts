@@ -1,0 +1,13 @@
+import licenses from "@/assets/licenses/licenses.json";
+
+import packageManifest from "../../../../package.json";
+
+test("the output of `npm run generate:licenses` lists every dependency of the app", () => {
+  const listedNames = licenses.projects.map(({ name }) => name);
+
+  const missingNames = Object.keys(packageManifest.dependencies).filter(
+    (name) => !listedNames.includes(name),
+  );
+
+  expect(missingNames).toEqual([]);
+});
