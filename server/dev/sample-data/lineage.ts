@@ -60,13 +60,10 @@ async function verifyPendingLinks(sample: SampleContext, age: Duration): Promise
 }
 
 async function seedPrivateAndRemovedAncestors(sample: SampleContext, getId: GetId): Promise<void> {
-  const { context, user, viewer } = sample.actAs("mossy", { days: 15 });
+  const { context, viewer } = sample.actAs("mossy", { days: 15 });
   const deleter = sample.actAs("isar_geckos", { days: 15 }).viewer;
-  await context.database.transaction(async (transaction) => {
-    await deleteGecko(context, transaction, deleter, getId("Ruby"));
-    const changes = { visibility: "private" } as const;
-    await updateGecko(context, transaction, user, getId("Willow"), changes, viewer.now);
-  });
+  await deleteGecko(context, deleter, getId("Ruby"));
+  await updateGecko(context, viewer, getId("Willow"), { visibility: "private" });
 }
 
 async function seedTransfers(sample: SampleContext, getId: GetId): Promise<void> {

@@ -6,6 +6,7 @@ import { SAFETY_EVENTS } from "../modules/safety/events.ts";
 import { MODERATION_EVENTS } from "../modules/moderation/events.ts";
 import { GECKO_EVENTS } from "../modules/geckos/events.ts";
 import { LINEAGE_EVENTS } from "../modules/lineage/events.ts";
+import { IMPORT_EVENTS } from "../modules/imports/events.ts";
 import { MESSAGE_EVENTS } from "../modules/messages/events.ts";
 
 /** The payload of each event that the server emits, by event name. */
@@ -18,6 +19,7 @@ export const serverEventsSchema = z
     ...MODERATION_EVENTS,
     ...GECKO_EVENTS,
     ...LINEAGE_EVENTS,
+    ...IMPORT_EVENTS,
     ...MESSAGE_EVENTS,
   })
   .meta({ id: "ServerEvents" });

@@ -24,6 +24,17 @@ test.each(["basalt", "B-1", "Big B (B-1)"])("%s finds a gecko saved earlier", as
   expect(Fig.sireId).toBe(Basalt.id);
 });
 
+test("one import sexes a saved gecko and makes it the sire of a new one", async () => {
+  const user = await server.createUser();
+  await importFile(user, [HEADER, "Onyx,1,,,"]);
+
+  await importFile(user, [HEADER, "Fig,2,,,Onyx", "Onyx,1,m,,"]);
+
+  const { Fig, Onyx } = await getGeckosByName(user);
+  expect(Onyx.sex).toBe("male");
+  expect(Fig.sireId).toBe(Onyx.id);
+});
+
 test("a later import shares the external ancestor of an earlier one", async () => {
   const user = await server.createUser();
   await importFile(user, [HEADER, "Fig,1,,,Atlas"]);

@@ -96,6 +96,29 @@ describe("ending a transfer without a move", () => {
 });
 
 describe("accepting a transfer", () => {
+  it("succeeds for two transfers in opposite directions at once", async () => {
+    const sale = await createTransfer(seller, gecko, buyer);
+    const trade = await createTransfer(buyer, await createMale(buyer), seller);
+
+    const responses = await Promise.all([
+      buyer.post(`/transfers/${sale.id}/accept`),
+      seller.post(`/transfers/${trade.id}/accept`),
+    ]);
+
+    expect(responses.map(({ status }) => status)).toEqual([200, 200]);
+  });
+
+  it("excludes a cancellation that is sent at the same time", async () => {
+    const { id } = await createTransfer(seller, gecko, buyer);
+
+    const responses = await Promise.all([
+      buyer.post(`/transfers/${id}/accept`),
+      seller.post(`/transfers/${id}/cancel`),
+    ]);
+
+    expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
+  });
+
   it("moves the gecko with its notes and weights, and makes it active", async () => {
     await seller.patch(`/geckos/${gecko.id}`, { status: "sold" });
     await createWeight(seller, gecko.id, { grams: 31.5 });

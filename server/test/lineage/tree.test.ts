@@ -96,6 +96,14 @@ describe("a private ancestor", () => {
     expect((await getNode(keeper, child.id, 4)).relative.name).toBe("Atlas");
   });
 
+  it("does not hide that the coefficient counts a pending link above it", async () => {
+    const grandsire = await createMale(await server.createUser());
+    const sire = await createMale(keeper, { sireId: grandsire.id, visibility: "private" });
+    const child = await createMale(keeper, { sireId: sire.id });
+
+    expect((await getLineage(stranger, child.id)).hasPendingLinks).toBe(true);
+  });
+
   it("has no id, name, code, date or photo in any response to another keeper", async () => {
     const photoKey = await keeper.uploadPhoto();
     const { sire, grandsire, male, female, child } = await createHalfSiblingMating(keeper, {

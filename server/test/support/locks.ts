@@ -26,3 +26,11 @@ export async function waitUntilBlockedOrSettled(server, pending, blockedCount = 
     { timeout: 15_000, interval: 5 },
   );
 }
+
+/** Runs `action` while another transaction holds the locks that `takeLocks` takes. */
+export function runWhileLocked(server, takeLocks, action) {
+  return server.database.transaction(async (transaction) => {
+    await takeLocks(transaction);
+    return action(transaction);
+  });
+}

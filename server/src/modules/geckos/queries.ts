@@ -6,8 +6,8 @@ import { isInCollection } from "../visibility/visibility.ts";
 import { createIdCodeAllocator, splitIdCode } from "./id-codes.ts";
 
 /**
- * Serializes the writes that assign ID codes for one owner. Lock order: the pedigree, then the
- * collection, then gecko rows.
+ * Serializes the writes to one owner's geckos, external ancestors and imports. Lock order: the
+ * collection, then the pedigree, then gecko rows.
  */
 export async function lockCollection(transaction: Transaction, ownerId: string): Promise<void> {
   const lockKey = `collection:${ownerId}`;

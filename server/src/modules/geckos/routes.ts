@@ -3,7 +3,6 @@ import { createPageSchema, timePageQuerySchema } from "../../http/pagination.ts"
 import { idParamsSchema, noContentSchema } from "../../http/schemas.ts";
 import {
   getGeckoDetail,
-  getSavedGecko,
   listOwnGeckos,
   listOwnGeckoVersions,
   listPublicGeckos,
@@ -17,7 +16,7 @@ import {
   idListQuerySchema,
   newGeckoSchema,
 } from "./schemas.ts";
-import { createGecko, deleteGecko, emitGeckoChanged, updateGecko } from "./service.ts";
+import { createGecko, deleteGecko, updateGecko } from "./service.ts";
 
 export function addGeckoRoutes(api: Api): void {
   addRoute(api, {
@@ -74,14 +73,7 @@ export function addGeckoRoutes(api: Api): void {
     request: { body: newGeckoSchema },
     response: geckoSchema,
     status: 201,
-    async handle({ context, user, viewer, body }) {
-      const gecko = await context.database.transaction(async (transaction) => {
-        await createGecko(context, transaction, user, body, viewer.now);
-        return getSavedGecko(context, transaction, viewer, body.id);
-      });
-      emitGeckoChanged(context, user.id, gecko.id);
-      return gecko;
-    },
+    handle: ({ context, user, viewer, body }) => createGecko(context, { user, viewer }, body),
   });
 
   addRoute(api, {
@@ -92,14 +84,7 @@ export function addGeckoRoutes(api: Api): void {
     access: "active",
     request: { params: idParamsSchema, body: geckoChangesSchema },
     response: geckoSchema,
-    async handle({ context, user, viewer, params, body }) {
-      const gecko = await context.database.transaction(async (transaction) => {
-        await updateGecko(context, transaction, user, params.id, body, viewer.now);
-        return getSavedGecko(context, transaction, viewer, params.id);
-      });
-      emitGeckoChanged(context, user.id, gecko.id);
-      return gecko;
-    },
+    handle: ({ context, viewer, params, body }) => updateGecko(context, viewer, params.id, body),
   });
 
   addRoute(api, {
@@ -110,11 +95,6 @@ export function addGeckoRoutes(api: Api): void {
     access: "active",
     request: { params: idParamsSchema },
     response: noContentSchema,
-    async handle({ context, user, viewer, params }) {
-      await context.database.transaction((transaction) =>
-        deleteGecko(context, transaction, viewer, params.id),
-      );
-      emitGeckoChanged(context, user.id, params.id);
-    },
+    handle: ({ context, viewer, params }) => deleteGecko(context, viewer, params.id),
   });
 }

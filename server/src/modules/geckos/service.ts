@@ -14,20 +14,31 @@ import { releaseMedia } from "../media/jobs.ts";
 import { assertOwnsMedia } from "../media/queries.ts";
 import { revokeShareLink } from "../sharing/revoke-share-link.ts";
 import { getListedGeoCell } from "../users/location.ts";
-import { createViewer, type Viewer } from "../visibility/viewer.ts";
+import type { Viewer } from "../visibility/viewer.ts";
 import { refreshLatestWeights } from "../weights/queries.ts";
 import { getFirstIdCode } from "./id-codes.ts";
 import { findFreeIdCode, findIdCodeHolderName, lockCollection, lockOwnGecko } from "./queries.ts";
+import { getSavedGecko } from "./records.ts";
 import { applyGeckoChanges, EMPTY_GECKO_FIELDS } from "./rules.ts";
-import type { GeckoChanges, NewGecko } from "./schemas.ts";
+import type { Gecko, GeckoChanges, NewGecko } from "./schemas.ts";
 
-export type GeckoOwner = Pick<
-  UserRow,
-  "id" | "handle" | "role" | "status" | "discoverable" | "geoCell"
->;
+/** The acting user, as the row and as a viewer. */
+type Caller = { user: UserRow; viewer: Viewer };
 
 export function emitGeckoChanged(context: Context, ownerId: string, geckoId: string): void {
   context.realtime.emit("gecko:changed", { geckoId }, { rooms: [getUserRoom(ownerId)] });
+}
+
+/** Runs `write` in a transaction, and then tells the owner's devices. */
+export async function runGeckoWrite<Result>(
+  context: Context,
+  viewer: Viewer,
+  geckoId: string,
+  write: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const result = await context.database.transaction(write);
+  emitGeckoChanged(context, viewer.viewerId, geckoId);
+  return result;
 }
 
 async function assertIdCodeIsFree(
@@ -42,12 +53,7 @@ async function assertIdCodeIsFree(
   });
 }
 
-async function assignIdCode(
-  transaction: Transaction,
-  owner: GeckoOwner,
-  input: NewGecko,
-  now: Date,
-) {
+async function assignIdCode(transaction: Transaction, owner: UserRow, input: NewGecko, now: Date) {
   const { id: geckoId, idCode, hatchDate } = input;
   if (idCode !== undefined && !input.isIdCodeGenerated) {
     await assertIdCodeIsFree(transaction, { ownerId: owner.id, idCode, geckoId });
@@ -58,17 +64,17 @@ async function assignIdCode(
 }
 
 /** A replay by the owner changes nothing, even after the gecko was deleted. */
-export async function createGecko(
+async function insertGecko(
   context: Context,
   transaction: Transaction,
-  owner: GeckoOwner,
+  { user: owner, viewer }: Caller,
   input: NewGecko,
-  now: Date,
 ): Promise<void> {
+  const { now } = viewer;
   const { sireId, damId } = input;
   const hasParent = Boolean(sireId ?? damId);
-  if (hasParent) await lockPedigree(transaction);
-  await lockCollection(transaction, owner.id);
+  if (hasParent) await lockPedigree(transaction, owner.id);
+  else await lockCollection(transaction, owner.id);
   const [existing] = await transaction.select().from(geckos).where(eq(geckos.id, input.id));
   if (existing?.ownerId === owner.id && !existing.isExternal) return;
   if (existing) throw createIdConflictError("Gecko", input.id);
@@ -89,67 +95,71 @@ export async function createGecko(
     .onConflictDoNothing({ target: geckos.id });
   if (rowCount === 0) throw createIdConflictError("Gecko", input.id);
   if (hasParent) {
-    const viewer = createViewer(owner, now);
     await setParents(context, transaction, viewer, [{ geckoId: input.id, sireId, damId }]);
   }
 }
 
-export async function updateGecko(
+export function createGecko(context: Context, caller: Caller, input: NewGecko): Promise<Gecko> {
+  return runGeckoWrite(context, caller.viewer, input.id, async (transaction) => {
+    await insertGecko(context, transaction, caller, input);
+    return getSavedGecko(context, transaction, caller.viewer, input.id);
+  });
+}
+
+export function updateGecko(
   context: Context,
-  transaction: Transaction,
-  owner: GeckoOwner,
+  viewer: Viewer,
   geckoId: string,
   changes: GeckoChanges,
-  now: Date,
-): Promise<void> {
-  const { sireId, damId, sex, hatchDate } = changes;
-  const canAffectLinks = [sireId, damId, sex, hatchDate].some((value) => value !== undefined);
-  if (canAffectLinks) await lockPedigree(transaction);
-  await lockCollection(transaction, owner.id);
-  const current = await lockOwnGecko(transaction, owner.id, geckoId);
-  const fields = applyGeckoChanges(current, changes, now);
-  if (fields.idCode !== current.idCode) {
-    await assertIdCodeIsFree(transaction, { ownerId: owner.id, idCode: fields.idCode, geckoId });
-  }
-  const addedKeys = fields.photoKeys.filter((key) => !current.photoKeys.includes(key));
-  const removedKeys = current.photoKeys.filter((key) => !fields.photoKeys.includes(key));
-  await assertOwnsMedia(transaction, owner.id, addedKeys, "photoKeys");
-  await transaction
-    .update(geckos)
-    .set({ ...fields, updatedAt: now })
-    .where(eq(geckos.id, geckoId));
-  if (canAffectLinks) {
-    const viewer = createViewer(owner, now);
-    await setParents(context, transaction, viewer, [{ geckoId, sireId, damId }]);
-    await assertEditKeepsLinksValid(context, transaction, viewer, [geckoId]);
-  }
-  await releaseMedia(transaction, removedKeys);
-  if (changes.visibility === "private") await revokeShareLink(transaction, geckoId);
+): Promise<Gecko> {
+  const { viewerId: ownerId, now } = viewer;
+  return runGeckoWrite(context, viewer, geckoId, async (transaction) => {
+    const { sireId, damId, sex, hatchDate } = changes;
+    const canAffectLinks = [sireId, damId, sex, hatchDate].some((value) => value !== undefined);
+    if (canAffectLinks) await lockPedigree(transaction, ownerId);
+    else await lockCollection(transaction, ownerId);
+    const current = await lockOwnGecko(transaction, ownerId, geckoId);
+    const fields = applyGeckoChanges(current, changes, now);
+    if (fields.idCode !== current.idCode) {
+      await assertIdCodeIsFree(transaction, { ownerId, idCode: fields.idCode, geckoId });
+    }
+    const addedKeys = fields.photoKeys.filter((key) => !current.photoKeys.includes(key));
+    const removedKeys = current.photoKeys.filter((key) => !fields.photoKeys.includes(key));
+    await assertOwnsMedia(transaction, ownerId, addedKeys, "photoKeys");
+    await transaction
+      .update(geckos)
+      .set({ ...fields, updatedAt: now })
+      .where(eq(geckos.id, geckoId));
+    if (canAffectLinks) {
+      await setParents(context, transaction, viewer, [{ geckoId, sireId, damId }]);
+      await assertEditKeepsLinksValid(context, transaction, viewer, [geckoId]);
+    }
+    await releaseMedia(transaction, removedKeys);
+    if (changes.visibility === "private") await revokeShareLink(transaction, geckoId);
+    return getSavedGecko(context, transaction, viewer, geckoId);
+  });
 }
 
 /**
  * Empties the row but keeps its sex and parents, as the "removed ancestor" of any descendants and
  * so that a replayed create cannot revive it. A repeated delete succeeds.
  */
-export async function deleteGecko(
-  context: Context,
-  transaction: Transaction,
-  viewer: Viewer,
-  geckoId: string,
-): Promise<void> {
+export function deleteGecko(context: Context, viewer: Viewer, geckoId: string): Promise<void> {
   const { viewerId: ownerId, now } = viewer;
-  await lockPedigree(transaction);
-  const [existing] = await transaction.select().from(geckos).where(eq(geckos.id, geckoId));
-  if (existing?.ownerId === ownerId && existing.deletedAt) return;
+  return runGeckoWrite(context, viewer, geckoId, async (transaction) => {
+    await lockPedigree(transaction, ownerId);
+    const [existing] = await transaction.select().from(geckos).where(eq(geckos.id, geckoId));
+    if (existing?.ownerId === ownerId && existing.deletedAt) return;
 
-  const { sex, visibility, photoKeys } = await lockOwnGecko(transaction, ownerId, geckoId);
-  await releaseGeckoLinks(context, transaction, viewer, geckoId);
-  await transaction
-    .update(geckos)
-    .set({ ...EMPTY_GECKO_FIELDS, sex, visibility, deletedAt: now, updatedAt: now })
-    .where(eq(geckos.id, geckoId));
-  await transaction.delete(weightEntries).where(eq(weightEntries.geckoId, geckoId));
-  await refreshLatestWeights(transaction, [geckoId]);
-  await releaseMedia(transaction, photoKeys);
-  await revokeShareLink(transaction, geckoId);
+    const { sex, visibility, photoKeys } = await lockOwnGecko(transaction, ownerId, geckoId);
+    await releaseGeckoLinks(context, transaction, viewer, geckoId);
+    await transaction
+      .update(geckos)
+      .set({ ...EMPTY_GECKO_FIELDS, sex, visibility, deletedAt: now, updatedAt: now })
+      .where(eq(geckos.id, geckoId));
+    await transaction.delete(weightEntries).where(eq(weightEntries.geckoId, geckoId));
+    await refreshLatestWeights(transaction, [geckoId]);
+    await releaseMedia(transaction, photoKeys);
+    await revokeShareLink(transaction, geckoId);
+  });
 }

@@ -5,12 +5,15 @@ export const MAX_IMPORT_COLUMN_COUNT = 200;
 /** The header is looked for in this many non-empty rows at the top of a sheet. */
 export const HEADER_SEARCH_ROW_COUNT = 30;
 
-export function assertRowCount(rowCount: number): void {
+export function createTooManyRowsError(): ApiError {
   const maxRowCount = LIMITS.importMaxRowCount;
-  if (rowCount <= maxRowCount) return;
-  throw new ApiError("import_too_many_rows", `File has over ${maxRowCount} rows`, {
+  return new ApiError("import_too_many_rows", `File has over ${maxRowCount} rows`, {
     values: { maxRowCount },
   });
+}
+
+export function assertRowCount(rowCount: number): void {
+  if (rowCount > LIMITS.importMaxRowCount) throw createTooManyRowsError();
 }
 
 export function assertColumnCount(columnCount: number): void {

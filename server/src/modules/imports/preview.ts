@@ -1,8 +1,8 @@
-import { PARENT_ID_FIELDS, PARENT_ROLES, type ParentRole } from "../lineage/pedigree.ts";
+import { PARENT_ID_FIELDS, type ParentRole } from "../lineage/pedigree.ts";
 import type { ImportField } from "./fields.ts";
 import { listEditedFields, type PlannedGecko } from "./planning/plan-geckos.ts";
 import { hasIdentifyingColumn, type ImportPlan } from "./planning/plan-import.ts";
-import { getSlotKey } from "./planning/plan-parents.ts";
+import { getSlotKey, listPlannedLinks } from "./planning/plan-parents.ts";
 import { toExcerpt, type ImportProblem } from "./problems.ts";
 import type { Table } from "./reading/read-table.ts";
 import type { ImportGecko, ImportPreview } from "./schemas.ts";
@@ -23,7 +23,7 @@ function toImportGecko(plan: ImportPlan, gecko: PlannedGecko): ImportGecko {
   const changedFields: ImportField[] = existing
     ? [
         ...listEditedFields(gecko),
-        ...PARENT_ROLES.filter((role) => plan.parents.links.has(getSlotKey(id, role))),
+        ...listPlannedLinks(plan.parents, [gecko]).map(({ role }) => role),
         ...(weight ? (["weight"] as const) : []),
       ]
     : [];

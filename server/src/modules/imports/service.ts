@@ -1,16 +1,18 @@
 import { eq } from "drizzle-orm";
+import pLimit from "p-limit";
 import type { Context } from "../../context.ts";
 import { runAfterCommit } from "../../db/after-commit.ts";
 import type { Transaction } from "../../db/database.ts";
 import { imports } from "../../db/schema/imports.ts";
 import type { UserRow } from "../../db/schema/users.ts";
 import { ApiError, createIdConflictError } from "../../http/api-error.ts";
+import { getUserRoom } from "../../realtime/rooms.ts";
 import { lockCollection } from "../geckos/queries.ts";
 import { emitGeckoChanged } from "../geckos/service.ts";
-import { lockPedigree } from "../lineage/pedigree-queries.ts";
+import { createViewer } from "../visibility/viewer.ts";
 import { planImport } from "./planning/plan-import.ts";
 import { toPreview } from "./preview.ts";
-import { readTable } from "./reading/read-table.ts";
+import { readTableInChildProcess } from "./reading/reader-pool.ts";
 import { savePlan } from "./save-plan.ts";
 import {
   importSummarySchema,
@@ -20,14 +22,23 @@ import {
   type ImportSummary,
 } from "./schemas.ts";
 
-export async function previewImport(
+/** Bounds the memory and the database connections that imports take from other requests. */
+const MAX_CONCURRENT_IMPORT_COUNT = 2;
+/** The part of an import's time that reading and planning take. */
+const PLANNING_FRACTION = 0.2;
+
+const runWhenSlotIsFree = pLimit(MAX_CONCURRENT_IMPORT_COUNT);
+
+export function previewImport(
   { database, clock }: Context,
   user: UserRow,
   file: Buffer,
   options: ImportOptions,
 ): Promise<ImportPreview> {
-  const table = await readTable(file, options);
-  return toPreview(await planImport(database, user, table, options, clock.now()));
+  return runWhenSlotIsFree(async () => {
+    const table = await readTableInChildProcess({ file, options });
+    return toPreview(await planImport(database, user, table, options, clock.now()));
+  });
 }
 
 async function findSavedSummary(transaction: Transaction, ownerId: string, id: string) {
@@ -45,17 +56,22 @@ function assertNoBlockers({ blockers }: ImportPreview, skipErrors = false): void
   );
 }
 
-/** Plans again under the locks, since the collection can change after the preview. */
-export async function createImport(
+/** Plans again under the collection lock, since the collection can change after the preview. */
+async function saveImport(
   context: Context,
   user: UserRow,
   file: Buffer,
   { id, skipErrors, ...options }: CreateImportQuery,
 ): Promise<ImportSummary> {
-  const table = await readTable(file, options);
+  const table = await readTableInChildProcess({ file, options });
   const now = context.clock.now();
+  function emitProgress(savedFraction: number) {
+    const fraction = PLANNING_FRACTION + (1 - PLANNING_FRACTION) * savedFraction;
+    const rooms = [getUserRoom(user.id)];
+    context.realtime.emit("import:progress", { importId: id, fraction }, { rooms });
+  }
+
   return context.database.transaction(async (transaction) => {
-    await lockPedigree(transaction);
     await lockCollection(transaction, user.id);
     const savedSummary = await findSavedSummary(transaction, user.id, id);
     if (savedSummary) return savedSummary;
@@ -63,7 +79,8 @@ export async function createImport(
     const plan = await planImport(transaction, user, table, options, now);
     const preview = toPreview(plan);
     assertNoBlockers(preview, skipErrors);
-    await savePlan(context, transaction, user, plan, now);
+    const viewer = createViewer(user, now);
+    await savePlan({ context, transaction, viewer, owner: user, plan }, emitProgress);
     await transaction
       .insert(imports)
       .values({ ...preview.summary, id, ownerId: user.id, createdAt: now });
@@ -73,4 +90,13 @@ export async function createImport(
     if (firstGecko) runAfterCommit(() => emitGeckoChanged(context, user.id, firstGecko.id));
     return preview.summary;
   });
+}
+
+export function createImport(
+  context: Context,
+  user: UserRow,
+  file: Buffer,
+  query: CreateImportQuery,
+): Promise<ImportSummary> {
+  return runWhenSlotIsFree(() => saveImport(context, user, file, query));
 }

@@ -1,7 +1,7 @@
 import { and, eq, isNull, sql } from "drizzle-orm";
 import { z } from "zod";
 import type { Context } from "../../context.ts";
-import { splitIntoBatches } from "../../db/batches.ts";
+import { insertRows } from "../../db/batches.ts";
 import { getFirstRow, type QueryExecutor, type Transaction } from "../../db/database.ts";
 import { geckos } from "../../db/schema/geckos.ts";
 import { createIdConflictError, createNotFoundError } from "../../http/api-error.ts";
@@ -63,7 +63,7 @@ async function findExternalAncestor(executor: QueryExecutor, viewer: Viewer, id:
 }
 
 /** Inserts rows without parents, and returns how many ids were new. */
-export async function insertExternalAncestors(
+export function insertExternalAncestors(
   transaction: Transaction,
   { viewerId, now }: Viewer,
   ancestors: Pick<ExternalAncestorInput, "id" | "name" | "sex" | "breederName">[],
@@ -80,12 +80,7 @@ export async function insertExternalAncestors(
     createdAt: now,
     updatedAt: now,
   }));
-  let insertedCount = 0;
-  for (const batch of splitIntoBatches(rows)) {
-    const result = await transaction.insert(geckos).values(batch).onConflictDoNothing();
-    insertedCount += result.rowCount ?? 0;
-  }
-  return insertedCount;
+  return insertRows(transaction, geckos, rows, sql`on conflict do nothing`);
 }
 
 export function createExternalAncestor(

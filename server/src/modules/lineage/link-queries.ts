@@ -1,9 +1,8 @@
 import { and, eq, getTableColumns, sql, type SQL } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
-import { splitIntoBatches } from "../../db/batches.ts";
 import type { QueryExecutor, Transaction } from "../../db/database.ts";
 import { geckos } from "../../db/schema/geckos.ts";
-import { parentLinks, type ParentLinkRow } from "../../db/schema/lineage.ts";
+import { parentLinks } from "../../db/schema/lineage.ts";
 import { equalsAny } from "../../db/sql.ts";
 import { isLinkActive } from "./pedigree-queries.ts";
 import type { ParentRole } from "./pedigree.ts";
@@ -37,10 +36,6 @@ export function listGeckoLinks(executor: QueryExecutor, geckoIds: readonly strin
   const touchesGecko = sql`(${equalsAny(parentLinks.childId, geckoIds)}
     or ${equalsAny(parentLinks.parentId, geckoIds)})`;
   return listLinks(executor, and(touchesGecko, isLinkActive));
-}
-
-export async function insertLinks(transaction: Transaction, rows: ParentLinkRow[]): Promise<void> {
-  for (const batch of splitIntoBatches(rows)) await transaction.insert(parentLinks).values(batch);
 }
 
 /** The only writer of the columns of `geckos` that are derived from `parent_links`. */

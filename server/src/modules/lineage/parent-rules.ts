@@ -1,7 +1,9 @@
 import {
   findGenerations,
+  getMember,
   PARENT_ID_FIELDS,
   PARENT_ROLES,
+  sortParentsFirst,
   type ParentIds,
   type ParentRole,
   type Pedigree,
@@ -43,6 +45,14 @@ export function findBrokenLinkRule(child: LinkEnd, parent: LinkEnd, role: Parent
   return null;
 }
 
+function applyChanges(pedigree: Pedigree<RuleSubject>, changes: ParentChange[]) {
+  const draft = new Map([...pedigree].map(([id, member]) => [id, { ...member }]));
+  for (const { geckoId, role, parentId } of changes) {
+    getMember(draft, geckoId)[PARENT_ID_FIELDS[role]] = parentId;
+  }
+  return draft;
+}
+
 /**
  * Applies `assignments` in order to a copy of `pedigree` and returns every refusal, checking the
  * cycle rule first. `pedigree` must hold each gecko, each new parent and all ancestors of those
@@ -53,8 +63,12 @@ export function findParentRefusals(
   assignments: readonly ParentAssignment[],
 ): ParentRefusal[] {
   const changes = listParentChanges(pedigree, assignments);
-  const draft = new Map([...pedigree].map(([id, member]) => [id, { ...member }]));
-  for (const { geckoId, role } of changes) getMember(draft, geckoId)[PARENT_ID_FIELDS[role]] = null;
+  const acyclicIds = new Set(sortParentsFirst(applyChanges(pedigree, changes)));
+  const draft = applyChanges(
+    pedigree,
+    changes.map((change) => ({ ...change, parentId: null })),
+  );
+
   const usedParentIds = new Set(
     [...draft.values()].flatMap(({ sireId, damId }) => [sireId, damId]),
   );
@@ -63,10 +77,10 @@ export function findParentRefusals(
   for (const { geckoId, role, parentId } of changes) {
     if (parentId === null) continue;
     const child = getMember(draft, geckoId);
-    // A gecko without offspring is nobody's ancestor, which spares most changes the walk.
+    // A walk for every link of a large batch would be quadratic, and almost none needs it.
+    const canCloseCycle = !acyclicIds.has(geckoId) && usedParentIds.has(geckoId);
     const isCycle =
-      parentId === geckoId ||
-      (usedParentIds.has(geckoId) && findGenerations(draft, [parentId]).has(geckoId));
+      parentId === geckoId || (canCloseCycle && findGenerations(draft, [parentId]).has(geckoId));
     const code = isCycle
       ? "parent_cycle"
       : findBrokenLinkRule(child, getMember(draft, parentId), role);
@@ -78,10 +92,4 @@ export function findParentRefusals(
     }
   }
   return refusals;
-}
-
-export function getMember<Member>(members: ReadonlyMap<string, Member>, id: string): Member {
-  const member = members.get(id);
-  if (!member) throw new Error(`id ${id} is not in the loaded pedigree`);
-  return member;
 }

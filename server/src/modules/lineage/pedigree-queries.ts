@@ -5,6 +5,7 @@ import { geckos, type GeckoRow } from "../../db/schema/geckos.ts";
 import { parentLinks } from "../../db/schema/lineage.ts";
 import { users } from "../../db/schema/users.ts";
 import { selectSubquery } from "../../db/sql.ts";
+import { lockCollection } from "../geckos/queries.ts";
 import { VIEWER_PLACEHOLDERS, type SqlViewer, type Viewer } from "../visibility/viewer.ts";
 import { canSeeUser } from "../visibility/visibility.ts";
 import type { ParentIds, Pedigree } from "./pedigree.ts";
@@ -23,9 +24,13 @@ export type DetailedMember = ParentIds & { relative: RelativeRow; links: ParentL
 /**
  * Serializes every write to links, ownership, sex and hatch dates until the transaction ends. Row
  * locks cannot stop a cycle whose last two links touch different rows. Take it before any write to
- * `geckos` in the transaction, or two writers can deadlock.
+ * a saved gecko in the transaction, or two writers can deadlock.
+ *
+ * The collection of `userId` is locked first, so that a write that waits for that user's import
+ * does not hold the lock that all users share.
  */
-export async function lockPedigree(transaction: Transaction): Promise<void> {
+export async function lockPedigree(transaction: Transaction, userId: string): Promise<void> {
+  await lockCollection(transaction, userId);
   await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended('pedigree', 0))`);
 }
 

@@ -5,7 +5,7 @@ import { getUserRoom } from "../../realtime/rooms.ts";
 import type { Viewer } from "../visibility/viewer.ts";
 import { lockPedigree } from "./pedigree-queries.ts";
 
-/** A transaction that holds the pedigree lock, and the user who acts in it. */
+/** A transaction that changes links or ownership, and the user who acts in it. */
 export interface PedigreeWrite {
   context: Context;
   transaction: Transaction;
@@ -17,7 +17,7 @@ export async function beginPedigreeWrite(
   transaction: Transaction,
   viewer: Viewer,
 ): Promise<PedigreeWrite> {
-  await lockPedigree(transaction);
+  await lockPedigree(transaction, viewer.viewerId);
   return { context, transaction, viewer };
 }
 

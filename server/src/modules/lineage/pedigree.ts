@@ -12,6 +12,12 @@ export type ParentIds = { sireId: string | null; damId: string | null };
 /** Parent ids by gecko id. A parent id that is not a key counts as an unknown parent. */
 export type Pedigree<Member extends ParentIds = ParentIds> = ReadonlyMap<string, Member>;
 
+export function getMember<Member>(members: ReadonlyMap<string, Member>, id: string): Member {
+  const member = members.get(id);
+  if (!member) throw new Error(`id ${id} is not in the loaded pedigree`);
+  return member;
+}
+
 export function getKnownParentIds(pedigree: Pedigree, child: ParentIds | undefined): string[] {
   return [child?.sireId, child?.damId].flatMap((id) => (id && pedigree.has(id) ? [id] : []));
 }
@@ -66,7 +72,10 @@ export function countKnownSlots(pedigree: Pedigree, pair: ParentIds): number {
   return knownSlotCount;
 }
 
-/** Kahn's algorithm: iterative, because a recorded line can be deeper than the call stack. */
+/**
+ * Kahn's algorithm: iterative, because a recorded line can be deeper than the call stack. The
+ * members of a cycle, and their ancestors, are missing from the result.
+ */
 export function sortParentsFirst(pedigree: Pedigree): string[] {
   const childCounts = new Map<string, number>();
   for (const member of pedigree.values()) {

@@ -47,11 +47,13 @@ type RequestedGeckoRow = Pick<GeckoRow, "name" | "sex" | "hatchDate"> & {
   coverPhoto: UploadedMedia | null;
 };
 
+/** A photo that moderation hid must not reach the recipient. */
 export function selectRequestedGecko(
-  gecko: Record<"name" | "sex" | "hatchDate" | "photoKeys", SQLWrapper> = geckos,
+  gecko: Record<"name" | "sex" | "hatchDate" | "photoKeys" | "hidden", SQLWrapper> = geckos,
 ): SQL<RequestedGeckoRow> {
+  const coverKey = sql`(case when not ${gecko.hidden} then ${gecko.photoKeys}[1] end)`;
   return sql`json_build_object('name', ${gecko.name}, 'sex', ${gecko.sex},
-    'hatchDate', ${gecko.hatchDate}, 'coverPhoto', ${selectPhoto(sql`${gecko.photoKeys}[1]`)})`;
+    'hatchDate', ${gecko.hatchDate}, 'coverPhoto', ${selectPhoto(coverKey)})`;
 }
 
 export function toRequestedGecko(context: Context, row: RequestedGeckoRow) {

@@ -1,17 +1,17 @@
 import { randomUUID } from "node:crypto";
 import { and, isNotNull } from "drizzle-orm";
 import type { Context } from "../../context.ts";
+import { insertRows } from "../../db/batches.ts";
 import type { Transaction } from "../../db/database.ts";
 import { geckos } from "../../db/schema/geckos.ts";
 import { parentLinks, type ParentLinkRow } from "../../db/schema/lineage.ts";
 import { equalsAny } from "../../db/sql.ts";
 import { ApiError, createNotFoundError } from "../../http/api-error.ts";
 import type { Viewer } from "../visibility/viewer.ts";
-import { insertLinks, listLinks } from "./link-queries.ts";
+import { listLinks } from "./link-queries.ts";
 import { deleteLinks, publishLinkChanges, recordLinkRequest } from "./link-writes.ts";
 import {
   findParentRefusals,
-  getMember,
   listParentChanges,
   PARENT_SEXES,
   type ParentAssignment,
@@ -20,10 +20,14 @@ import {
 } from "./parent-rules.ts";
 import { isLinkActive, loadPedigree, type PedigreeMember } from "./pedigree-queries.ts";
 import { beginPedigreeWrite, type PedigreeWrite } from "./pedigree-write.ts";
-import { PARENT_ID_FIELDS, type ParentRole, type Pedigree } from "./pedigree.ts";
+import { getMember, PARENT_ID_FIELDS, type ParentRole, type Pedigree } from "./pedigree.ts";
 import { selectVisibleRelativeId } from "./relatives.ts";
 
-type NewLink = { child: PedigreeMember; parent: PedigreeMember; role: ParentRole };
+type NewLink = {
+  child: Pick<PedigreeMember, "id" | "ownerId">;
+  parent: Pick<PedigreeMember, "id" | "ownerId" | "isExternal">;
+  role: ParentRole;
+};
 
 function createRefusalError(pedigree: Pedigree<PedigreeMember>, refusal: ParentRefusal): ApiError {
   const { code, role, geckoId, parentId } = refusal;
@@ -94,10 +98,12 @@ function toLinkRow({ viewerId, now }: Viewer, link: NewLink): ParentLinkRow {
   };
 }
 
-async function createLinks(write: PedigreeWrite, links: NewLink[]): Promise<void> {
+/** The caller has checked `links` with `findParentRefusals`, and their slots are empty. */
+export async function createLinks(write: PedigreeWrite, links: NewLink[]): Promise<void> {
   if (links.length === 0) return;
-  await insertLinks(
+  await insertRows(
     write.transaction,
+    parentLinks,
     links.map((link) => toLinkRow(write.viewer, link)),
   );
   for (const link of links) {
@@ -108,7 +114,7 @@ async function createLinks(write: PedigreeWrite, links: NewLink[]): Promise<void
 
 /**
  * Sets the parents of the viewer's geckos, whose rows must already hold their new sex and hatch
- * date. A gecko appears once in `assignments`. Throws the first refusal and then writes nothing.
+ * date. A slot appears once in `assignments`. Throws the first refusal and then writes nothing.
  */
 export async function setParents(
   context: Context,

@@ -4,6 +4,7 @@ import type { Viewer } from "../visibility/viewer.ts";
 import { assessInbreeding } from "./inbreeding.ts";
 import { loadDetailedGenerations, type DetailedMember } from "./pedigree-queries.ts";
 import { PARENT_ID_FIELDS, WINDOW_GENERATION_COUNT, type Pedigree } from "./pedigree.ts";
+import { hasPendingLink } from "./pending-links.ts";
 import { isNamedRelative, toRelative } from "./relatives.ts";
 import type { Lineage, LineageNode, ParentLink } from "./schemas.ts";
 
@@ -56,7 +57,7 @@ export async function getLineage(
   return {
     nodes,
     ...assessInbreeding(pedigree, root),
-    hasPendingLinks: nodes.some(({ link }) => link?.state === "pending"),
+    hasPendingLinks: hasPendingLink(pedigree),
     hasVerifiedBloodline: root.links.filter(({ state }) => state === "verified").length === 2,
   };
 }

@@ -2,7 +2,8 @@ import type { Context } from "../../context.ts";
 import type { GeckoSummaryRow } from "../geckos/summary.ts";
 import { assessInbreeding } from "../lineage/inbreeding.ts";
 import type { DetailedMember } from "../lineage/pedigree-queries.ts";
-import { getWindow, PARENT_ID_FIELDS, type Pedigree } from "../lineage/pedigree.ts";
+import { getWindow, type Pedigree } from "../lineage/pedigree.ts";
+import { hasPendingLink } from "../lineage/pending-links.ts";
 import { calculateGeneOdds, listRiskOutcomes } from "./gene-odds.ts";
 import { listMetCriteria, type GoalCriterion } from "./goals.ts";
 import { assessReadiness, getUtcDate, isUnready } from "./readiness.ts";
@@ -18,14 +19,6 @@ export interface PairInput {
   mate: GeckoSummaryRow;
   goalCriteria: GoalCriterion[];
   now: Date;
-}
-
-function hasPendingLink(window: Pedigree<DetailedMember>): boolean {
-  return [...window.values()].some((member) =>
-    member.links.some(
-      ({ role, state }) => state === "pending" && window.has(member[PARENT_ID_FIELDS[role]] ?? ""),
-    ),
-  );
 }
 
 /** Everything that the pairing check and a suggestion say about one pair. */

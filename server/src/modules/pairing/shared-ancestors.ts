@@ -1,8 +1,8 @@
 import type { Context } from "../../context.ts";
 import { calculateContributions } from "../lineage/kinship.ts";
-import { getMember } from "../lineage/parent-rules.ts";
 import type { DetailedMember } from "../lineage/pedigree-queries.ts";
-import { findGenerations, type Pedigree } from "../lineage/pedigree.ts";
+import { findGenerations, getMember, type Pedigree } from "../lineage/pedigree.ts";
+import { removePendingLinks } from "../lineage/pending-links.ts";
 import { toRelative } from "../lineage/relatives.ts";
 import type { SharedAncestor } from "./schemas.ts";
 
@@ -11,21 +11,6 @@ type Share = Pick<SharedAncestor, "contribution" | "hasPendingLink">;
 
 /** Rounding error in a contribution stays far below this. */
 const CONTRIBUTION_TOLERANCE = 1e-15;
-
-function removePendingLinks(window: Pedigree<DetailedMember>): Pedigree {
-  return new Map(
-    [...window].map(([id, { sireId, damId, links }]) => {
-      const pendingRoles = links.filter(({ state }) => state === "pending").map(({ role }) => role);
-      return [
-        id,
-        {
-          sireId: pendingRoles.includes("sire") ? null : sireId,
-          damId: pendingRoles.includes("dam") ? null : damId,
-        },
-      ];
-    }),
-  );
-}
 
 function mergeAnonymously(ancestors: Share[]): SharedAncestor {
   return {

@@ -6,7 +6,7 @@ import { parentLinks } from "../../db/schema/lineage.ts";
 import { media } from "../../db/schema/media.ts";
 import type { UserRow } from "../../db/schema/users.ts";
 import { equalsAny } from "../../db/sql.ts";
-import { findFreeIdCode, lockCollection, lockOwnGecko } from "../geckos/queries.ts";
+import { findFreeIdCode, lockOwnGecko } from "../geckos/queries.ts";
 import { buildGeckoSearchText } from "../geckos/rules.ts";
 import { emitGeckoChanged } from "../geckos/service.ts";
 import { listGeckoLinks, type Link } from "../lineage/link-queries.ts";
@@ -82,7 +82,7 @@ async function moveLinkRequests(write: PedigreeWrite, geckoId: string): Promise<
   await publishLinkChanges(write, links);
 }
 
-/** Weights and links refer to the gecko's row, so they follow it without a write. */
+/** Needs both users' collection locks. Weights and links refer to the gecko, so they follow it. */
 export async function moveGecko(
   write: PedigreeWrite,
   geckoId: string,
@@ -90,7 +90,6 @@ export async function moveGecko(
   recipient: UserRow,
 ): Promise<void> {
   const { context, transaction, viewer } = write;
-  await lockCollection(transaction, recipient.id);
   const gecko = await lockOwnGecko(transaction, senderId, geckoId);
   await removeLinkRequests(write, await listGeckoLinks(transaction, [geckoId]));
 

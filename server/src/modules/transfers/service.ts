@@ -1,11 +1,13 @@
-import { and, eq } from "drizzle-orm";
+import { and, eq, type SQL } from "drizzle-orm";
 import type { Context } from "../../context.ts";
+import type { Transaction } from "../../db/database.ts";
 import { transfers, type TransferRow } from "../../db/schema/lineage.ts";
 import { users, type UserRow } from "../../db/schema/users.ts";
 import { ApiError, createIdConflictError, createNotFoundError } from "../../http/api-error.ts";
 import { recordActivity } from "../activity/record-activity.ts";
-import { lockOwnGecko } from "../geckos/queries.ts";
+import { lockCollection, lockOwnGecko } from "../geckos/queries.ts";
 import {
+  beginPedigreeWrite,
   emitLineageChanged,
   runPedigreeWrite,
   type PedigreeWrite,
@@ -66,6 +68,14 @@ export function createTransfer(
   });
 }
 
+/** In id order, so that two transfers in opposite directions cannot deadlock. */
+async function lockBothCollections(transaction: Transaction, condition: SQL | undefined) {
+  const [transfer] = await transaction.select().from(transfers).where(condition);
+  for (const userId of [transfer?.senderId, transfer?.recipientId].sort()) {
+    if (userId) await lockCollection(transaction, userId);
+  }
+}
+
 /** The recipient accepts or declines, and the sender cancels. Repeating the same answer succeeds. */
 export function closeTransfer(
   context: Context,
@@ -74,11 +84,11 @@ export function closeTransfer(
   state: "accepted" | "declined" | "cancelled",
 ): Promise<Transfer> {
   const callerColumn = state === "cancelled" ? transfers.senderId : transfers.recipientId;
-  return runPedigreeWrite(context, viewer, async (write) => {
-    const [transfer] = await write.transaction
-      .select()
-      .from(transfers)
-      .where(and(eq(transfers.id, id), eq(callerColumn, user.id)));
+  const isOwnTransfer = and(eq(transfers.id, id), eq(callerColumn, user.id));
+  return context.database.transaction(async (transaction) => {
+    await lockBothCollections(transaction, isOwnTransfer);
+    const write = await beginPedigreeWrite(context, transaction, viewer);
+    const [transfer] = await transaction.select().from(transfers).where(isOwnTransfer);
     if (!transfer?.senderId) throw createNotFoundError("Transfer", id);
     if (transfer.state === state) return toTransfer(transfer);
     if (transfer.state !== "pending") {
@@ -92,7 +102,7 @@ export function closeTransfer(
     if (state !== "cancelled") {
       const kind = state === "accepted" ? "transferAccepted" : "transferDeclined";
       const activity = { kind, actorId: user.id, recipientId: senderId, geckoId } as const;
-      await recordActivity(context, write.transaction, activity);
+      await recordActivity(context, transaction, activity);
     }
     return toTransfer({ ...transfer, state });
   });

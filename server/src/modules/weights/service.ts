@@ -9,7 +9,7 @@ import {
 import { ApiError, createIdConflictError, createNotFoundError } from "../../http/api-error.ts";
 import { lockOwnGecko } from "../geckos/queries.ts";
 import { assertNotInFuture } from "../geckos/rules.ts";
-import { emitGeckoChanged } from "../geckos/service.ts";
+import { runGeckoWrite } from "../geckos/service.ts";
 import type { Viewer } from "../visibility/viewer.ts";
 import { deleteWeightEntryRow, refreshLatestWeights, toWeightEntry } from "./queries.ts";
 import { convertGramsToTenths, convertTenthsToGrams } from "./rules.ts";
@@ -18,20 +18,18 @@ import type { NewWeightEntry, WeightEntry, WeightEntryChanges } from "./schemas.
 type EntryKey = { geckoId: string; entryId: string };
 
 /** Runs `write` while the gecko's row is locked, which serializes all writes to its entries. */
-async function writeWeights<Result>(
+function writeWeights<Result>(
   context: Context,
   viewer: Viewer,
   geckoId: string,
   write: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  const result = await context.database.transaction(async (transaction) => {
+  return runGeckoWrite(context, viewer, geckoId, async (transaction) => {
     await lockOwnGecko(transaction, viewer.viewerId, geckoId);
-    const writeResult = await write(transaction);
+    const result = await write(transaction);
     await refreshLatestWeights(transaction, [geckoId]);
-    return writeResult;
+    return result;
   });
-  emitGeckoChanged(context, viewer.viewerId, geckoId);
-  return result;
 }
 
 async function findEntry(transaction: Transaction, { geckoId, entryId }: EntryKey) {

@@ -10,6 +10,7 @@ import { geckoChangesSchema } from "../../geckos/schemas.ts";
 import type { ReportProblem } from "../problems.ts";
 import { parseTraitList, selectMorph } from "../values/parse-traits.ts";
 import { toCodeKey } from "./lookup.ts";
+import { mapRows } from "./map-rows.ts";
 import type { MatchedRow } from "./match-rows.ts";
 import { readText, type ParsedRow } from "./parse-row.ts";
 
@@ -55,7 +56,7 @@ export function planGeckos(
   savedGeckos: GeckoRow[],
   { handle, visibility, now }: PlanSettings,
   report: ReportProblem,
-): PlannedGecko[] {
+): Promise<PlannedGecko[]> {
   const allocateIdCode = createIdCodeAllocator([
     ...savedGeckos.map(({ idCode }) => idCode),
     // A generated code must not turn a gecko into the parent that another row names.
@@ -70,7 +71,7 @@ export function planGeckos(
     return row.idCode ?? allocateIdCode(getFirstIdCode(handle, year));
   }
 
-  return matches.map((match) => {
+  return mapRows(matches, (match) => {
     const { row, existing } = match;
     const current = existing ?? EMPTY_GECKO_FIELDS;
     const idCode = getIdCode(match);

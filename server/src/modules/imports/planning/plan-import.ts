@@ -7,6 +7,7 @@ import { loadCollection } from "../queries.ts";
 import type { Table } from "../reading/read-table.ts";
 import type { DateQuestion, ImportOptions } from "../schemas.ts";
 import { decideDateOrders } from "./decide-date-orders.ts";
+import { mapRows } from "./map-rows.ts";
 import { matchRows } from "./match-rows.ts";
 import { parseRow } from "./parse-row.ts";
 import { planGeckos, type PlannedGecko } from "./plan-geckos.ts";
@@ -45,13 +46,16 @@ export async function planImport(
   const readableTable = hasIdentifyingColumn(table) ? table : { ...table, rows: [] };
   const { rows, refusedRows } = selectGeckoRows(readableTable, report);
   const { dateOrders, dateQuestions } = decideDateOrders(readableTable, options, latestDate);
-  const parsedRows = rows.flatMap((row) => parseRow(row, { dateOrders, latestDate, report }) ?? []);
+  const parseResults = await mapRows(rows, (row) =>
+    parseRow(row, { dateOrders, latestDate, report }),
+  );
+  const parsedRows = parseResults.filter((row) => row !== undefined);
 
   const weightDates = parsedRows.flatMap(({ weight }) => weight?.date ?? options.weightDate ?? []);
   const collection = await loadCollection(executor, createViewer(user, now), weightDates);
   const matches = matchRows(parsedRows, collection.geckos, report);
   const settings = { handle: user.handle, visibility: options.visibility, now };
-  const geckos = planGeckos(matches, collection.geckos, settings, report);
+  const geckos = await planGeckos(matches, collection.geckos, settings, report);
   revertContradictingEdits(geckos, collection.links, report);
 
   const plannedRowNumbers = new Set(geckos.map(({ row }) => row.label.rowNumber));

@@ -1,3 +1,4 @@
+import type { Link } from "../../lineage/link-queries.ts";
 import {
   findParentRefusals,
   type ParentAssignment,
@@ -20,7 +21,13 @@ const PROBLEM_CODES_BY_RULE = {
   parent_hatch_date: "parentHatchDate",
 } as const;
 
-type PlannedLink = { geckoId: string; role: ParentRole; parent: KnownParent; cell: Cell };
+type PlannedLink = {
+  slotKey: string;
+  geckoId: string;
+  role: ParentRole;
+  parent: KnownParent;
+  cell: Cell;
+};
 
 export interface ParentPlan {
   /** The links to add or replace, by `getSlotKey`. */
@@ -34,13 +41,21 @@ export function getSlotKey(geckoId: string, role: ParentRole): string {
   return `${geckoId} ${role}`;
 }
 
-/** One assignment for each gecko that gets a new parent. */
-export function toAssignments(links: Map<string, PlannedLink>): ParentAssignment[] {
-  const geckoIds = new Set([...links.values()].map(({ geckoId }) => geckoId));
-  return [...geckoIds].map((geckoId) => ({
+export function getVerifiedSlotKeys(links: Link[]): Set<string> {
+  const verifiedLinks = links.filter(({ state }) => state === "verified");
+  return new Set(verifiedLinks.map(({ childId, role }) => getSlotKey(childId, role)));
+}
+
+export function listPlannedLinks({ links }: ParentPlan, geckos: PlannedGecko[]): PlannedLink[] {
+  return geckos.flatMap(({ id }) =>
+    PARENT_ROLES.flatMap((role) => links.get(getSlotKey(id, role)) ?? []),
+  );
+}
+
+export function toAssignments(links: PlannedLink[]): ParentAssignment[] {
+  return links.map(({ geckoId, role, parent }) => ({
     geckoId,
-    sireId: links.get(getSlotKey(geckoId, "sire"))?.parent.id,
-    damId: links.get(getSlotKey(geckoId, "dam"))?.parent.id,
+    [PARENT_ID_FIELDS[role]]: parent.id,
   }));
 }
 
@@ -51,11 +66,7 @@ export function planParents(
   report: ReportProblem,
 ): ParentPlan {
   const resolver = createParentResolver(planned, collection, skippedRows, report);
-  const verifiedSlots = new Set(
-    collection.links
-      .filter(({ state }) => state === "verified")
-      .map(({ childId, role }) => getSlotKey(childId, role)),
-  );
+  const verifiedSlotKeys = getVerifiedSlotKeys(collection.links);
 
   const links = new Map<string, PlannedLink>();
   for (const gecko of planned) {
@@ -64,8 +75,8 @@ export function planParents(
       const parent = reference && resolver.resolveParent(gecko, role, reference);
       if (!parent || parent.id === gecko.existing?.[PARENT_ID_FIELDS[role]]) continue;
       const slotKey = getSlotKey(gecko.id, role);
-      if (verifiedSlots.has(slotKey)) report("verifiedLinkKept", reference.cell);
-      else links.set(slotKey, { geckoId: gecko.id, role, parent, cell: reference.cell });
+      if (verifiedSlotKeys.has(slotKey)) report("verifiedLinkKept", reference.cell);
+      else links.set(slotKey, { slotKey, geckoId: gecko.id, role, parent, cell: reference.cell });
     }
   }
 
@@ -99,7 +110,7 @@ function removeRefusedLinks(
   pedigree: Map<string, RuleSubject>,
   report: ReportProblem,
 ): void {
-  const refusals = findParentRefusals(pedigree, toAssignments(links));
+  const refusals = findParentRefusals(pedigree, toAssignments([...links.values()]));
   for (const { geckoId, role, code } of refusals) {
     const slotKey = getSlotKey(geckoId, role);
     const link = links.get(slotKey);

@@ -24,7 +24,7 @@ export interface Table {
   rows: SheetRow[];
 }
 
-type TableOptions = Pick<ImportOptions, "sheetIndex" | "hasHeader" | "columns">;
+export type TableOptions = Pick<ImportOptions, "sheetIndex" | "hasHeader" | "columns">;
 
 /** Finds the table in `file`, below any title rows, and maps its columns to fields. */
 export async function readTable(file: Buffer, options: TableOptions): Promise<Table> {

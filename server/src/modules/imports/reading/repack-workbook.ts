@@ -2,8 +2,8 @@ import { strToU8, Unzip, UnzipInflate, zipSync } from "fflate";
 
 import { ApiError } from "../../../http/api-error.ts";
 
-const MAX_INFLATED_BYTES = 32 * 1024 * 1024;
-const MAX_GRID_CELL_COUNT = 3_000_000;
+const MAX_INFLATED_BYTES = 16 * 1024 * 1024;
+const MAX_GRID_CELL_COUNT = 1_500_000;
 /** Deflate expands about 1,000-fold at most, which bounds the overshoot of one chunk to 4 MB. */
 const INPUT_CHUNK_BYTES = 4096;
 const XML_PART_NAME = /\.xml(\.rels)?$/;

@@ -17,6 +17,7 @@ const INVISIBLE_CHARACTERS = /(?![\n\t])[\p{Cc}\u200B\uFEFF]/gu;
 const NO_BREAK_SPACES = /[\u00A0\u202F]/g;
 
 export function cleanCell(text: string): string {
+  if (text === "") return text;
   return stripVTControlCharacters(text)
     .normalize("NFC")
     .replace(/\r\n?/g, "\n")
