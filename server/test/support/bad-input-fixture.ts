@@ -1,93 +1,94 @@
 import { randomUUID } from "node:crypto";
 import * as fc from "fast-check";
+import { createWeight } from "./geckos.ts";
+import { createExternalAncestor, createFemale, createMale, createTransfer } from "./lineage.ts";
+import { sendTestMessage } from "./messages.ts";
+import { createComment, createPost } from "./posts.ts";
+import { shareGecko } from "./sharing.ts";
 
 /** In every text that only its owner may read. */
-export const PRIVATE_TEXT = "zqprivate";
+const PRIVATE_TEXT = "zqprivate";
 
-async function createRecord(user, path, fields) {
-  const id = randomUUID();
-  const response = await user.post(path, { id, ...fields });
-  if (!response.ok) throw new Error(`POST ${path} answered ${response.status}: ${response.text}`);
-  return id;
-}
-
-async function createRecords(server, user, privateText) {
+async function createKeeperWithRecords(server, privateText) {
+  const user = await server.createUser({ geoCell: "1415:1798", country: "GB" });
+  const recipient = await server.createUser();
   const [photoKey, privatePhotoKey] = [await user.uploadPhoto(), await user.uploadPhoto()];
-  const sireId = await createRecord(user, "/geckos", {
+  const privateSire = await createMale(user, {
     name: privateText,
     idCode: privateText,
-    sex: "male",
     visibility: "private",
     photoKeys: [privatePhotoKey],
   });
-  const geckoId = await createRecord(user, "/geckos", {
-    name: "Ember",
-    sex: "female",
-    visibility: "public",
-    status: "forBreeding",
-    notes: privateText,
-    sireId,
-  });
-  const weight = { date: "2026-06-01", grams: 30, note: privateText };
-  const postId = await createRecord(user, "/posts", {
-    photoKeys: [photoKey],
-    geckoIds: [sireId, geckoId],
-  });
-  const recipient = await server.createUser();
+  const publicFields = { status: "forBreeding", notes: privateText, sireId: privateSire.id };
+  const female = await createFemale(user, publicFields);
+  const male = await createMale(user, publicFields);
+  const attachments = { photoKeys: [photoKey], geckoIds: [privateSire.id, female.id] };
+  const post = await createPost(user, { ...attachments, text: "#ember" });
   return {
+    user,
+    photoKey,
     privatePhotoKey,
-    ids: {
-      user: [user.id],
-      photo: [photoKey, privatePhotoKey],
-      gecko: [sireId, geckoId],
-      post: [postId],
-      comment: [await createRecord(user, `/posts/${postId}/comments`, { text: "Ember" })],
-      other: [
-        await createRecord(user, `/geckos/${geckoId}/weights`, weight),
-        await createRecord(user, "/messages", { recipientId: recipient.id, text: privateText }),
-        await createRecord(user, "/transfers", { geckoId: sireId, handle: recipient.handle }),
-      ],
-    },
+    privateSire,
+    female,
+    male,
+    post,
+    story: await createPost(user, { ...attachments, kind: "story" }),
+    comment: await createComment(user, post.id),
+    weight: await createWeight(user, female.id, { note: privateText }),
+    ancestor: await createExternalAncestor(user),
+    message: await sendTestMessage(user, recipient, { text: privateText }),
+    transfer: await createTransfer(user, privateSire, recipient),
+    shareUrl: await shareGecko(user, female.id),
+  };
+}
+
+function listIdsByKind(records) {
+  const { user, privateSire, female, male, post, story, comment } = records;
+  const { weight, ancestor, message, transfer } = records;
+  return {
+    user: [user.id],
+    photo: [records.photoKey, records.privatePhotoKey],
+    gecko: [privateSire.id, female.id, male.id, ancestor.id],
+    post: [post.id, story.id],
+    comment: [comment.id],
+    other: [weight.id, message.id, transfer.id],
   };
 }
 
 function getIdKind(fieldName) {
   if (/^(users|recipientId|authorId)$/.test(fieldName)) return "user";
   if (/key/i.test(fieldName)) return "photo";
-  if (/gecko|sire|dam|male/i.test(fieldName)) return "gecko";
-  if (/^(posts|postId|ids)$/.test(fieldName)) return "post";
+  if (/gecko|sire|dam|male|ancestors/i.test(fieldName)) return "gecko";
+  if (/^(posts|stories|postId|ids)$/.test(fieldName)) return "post";
   return /^(comments|parentId)$/.test(fieldName) ? "comment" : "other";
 }
 
-/** A caller and another keeper, each with one record of every kind. */
+/** The caller's records in `own` and another keeper's in `other`, one of every kind. */
 export async function createBadInputFixture(server) {
-  const [caller, owner] = [await server.createUser(), await server.createUser()];
-  const ownRecords = await createRecords(server, caller, "own");
-  const otherRecords = await createRecords(server, owner, PRIVATE_TEXT);
-  const everyId = [ownRecords, otherRecords].flatMap(({ ids }) => Object.values(ids).flat());
+  const own = await createKeeperWithRecords(server, "own");
+  const other = await createKeeperWithRecords(server, PRIVATE_TEXT);
+  await sendTestMessage(other.user, own.user);
+  const [ownIds, otherIds] = [listIdsByKind(own), listIdsByKind(other)];
+  const everyId = [ownIds, otherIds].flatMap((ids) => Object.values(ids).flat());
 
-  function createId(fieldName) {
+  function createIdArbitrary(fieldName) {
     const kind = getIdKind(fieldName);
     return fc.oneof(
-      {
-        arbitrary: fc.constantFrom(...ownRecords.ids[kind], ...otherRecords.ids[kind]),
-        weight: fieldName === "id" ? 1 : 6,
-      },
-      fc.constantFrom(...everyId),
-      { arbitrary: fc.uuid({ version: 4 }), weight: fieldName === "id" ? 6 : 1 },
+      { arbitrary: fc.constantFrom(...ownIds[kind], ...otherIds[kind]), weight: 3 },
+      fc.constantFrom(...everyId, randomUUID()),
     );
   }
 
   return {
-    caller,
+    own,
+    other,
+    moderator: await server.createUser({ role: "moderator" }),
     knownValues: {
-      createId,
-      handles: [caller.handle, owner.handle],
-      texts: ["Ember", "lilly-white", "zqpriv"],
+      createIdArbitrary,
+      handles: [own.user.handle, other.user.handle, "free_handle"],
+      texts: ["Ember", "lilly-white", "zqpriv", `@${other.user.handle} #ember`, "1415:1798"],
     },
     /** The private text, or a signed URL of the private photo. */
-    privateDataPattern: new RegExp(
-      `${PRIVATE_TEXT}|/media/${otherRecords.privatePhotoKey}/\\w+\\?`,
-    ),
+    privateDataPattern: new RegExp(`${PRIVATE_TEXT}|/media/${other.privatePhotoKey}/\\w+\\?`),
   };
 }

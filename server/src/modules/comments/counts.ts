@@ -3,10 +3,10 @@ import { alias } from "drizzle-orm/pg-core";
 import { comments } from "../../db/schema/comments.ts";
 import { selectSubquery } from "../../db/sql.ts";
 import type { SqlViewer } from "../visibility/viewer.ts";
-import { canSeeComment } from "../visibility/visibility.ts";
+import { canSeeComment, canSeeParentComment } from "../visibility/visibility.ts";
 
 const countedReplies = alias(comments, "counted_replies");
-const countedThreads = alias(comments, "counted_threads");
+const countedComments = alias(comments, "counted_comments");
 
 export function countReplies(viewer: SqlViewer, parentId: SQLWrapper): SQL<number> {
   return selectSubquery(sql`select count(*)::int from ${comments} ${countedReplies}
@@ -14,11 +14,9 @@ export function countReplies(viewer: SqlViewer, parentId: SQLWrapper): SQL<numbe
       and ${canSeeComment(viewer, countedReplies)}`);
 }
 
-/** Counts comments and replies. A reply is visible only while its top-level comment is. */
+/** Counts comments and replies. */
 export function countComments(viewer: SqlViewer, postId: SQLWrapper): SQL<number> {
-  return selectSubquery(sql`
-    select coalesce(sum(1 + ${countReplies(viewer, countedThreads.id)}), 0)::int
-    from ${comments} ${countedThreads}
-    where ${countedThreads.postId} = ${postId} and ${countedThreads.parentId} is null
-      and ${canSeeComment(viewer, countedThreads)}`);
+  return selectSubquery(sql`select count(*)::int from ${comments} ${countedComments}
+    where ${countedComments.postId} = ${postId} and ${canSeeComment(viewer, countedComments)}
+      and ${canSeeParentComment(viewer, countedComments)}`);
 }

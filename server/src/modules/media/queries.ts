@@ -40,9 +40,7 @@ export async function assertOwnsMedia(
   if (keys.length === 0) return;
   const ownedRows = (await lockMedia(transaction, keys)).filter((row) => row.ownerId === ownerId);
   const missingKey = keys.find((key) => !ownedRows.some((row) => row.key === key));
-  if (missingKey) throw createPhotoNotFoundError(field, missingKey);
-}
-
-export function createPhotoNotFoundError(field: string, key: string): ApiError {
-  return new ApiError("photo_not_found", `${field} ${key} is not the caller's upload`, { field });
+  if (!missingKey) return;
+  const detail = `${field} ${missingKey} is not the caller's upload`;
+  throw new ApiError("photo_not_found", detail, { field });
 }

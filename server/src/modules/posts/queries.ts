@@ -29,6 +29,9 @@ type TaggedGeckoRow = Omit<TaggedGecko, "coverPhoto"> & { coverPhoto: UploadedMe
 
 function selectTaggedGeckos(viewer: SqlViewer): SQL<TaggedGeckoRow[]> {
   const gecko = taggedGeckos;
+  // A subquery, not a join, for which the planner hashes every user.
+  const isVisible = sql`(select ${canSeeGecko(viewer, gecko, taggedGeckoOwners)}
+    from ${users} ${taggedGeckoOwners} where ${taggedGeckoOwners.id} = ${gecko.ownerId})`;
   return selectSubquery(sql`
     select coalesce(json_agg(json_build_object(
       'id', ${gecko.id}, 'name', ${gecko.name}, 'sex', ${gecko.sex}, 'morph', ${gecko.morph},
@@ -36,8 +39,7 @@ function selectTaggedGeckos(viewer: SqlViewer): SQL<TaggedGeckoRow[]> {
       'coverPhoto', ${selectPhoto(sql`${gecko.photoKeys}[1]`)}
     ) order by array_position(${posts.geckoIds}, ${gecko.id})), '[]')
     from ${geckos} ${gecko}
-    join ${users} ${taggedGeckoOwners} on ${taggedGeckoOwners.id} = ${gecko.ownerId}
-    where ${gecko.id} = any(${posts.geckoIds}) and ${canSeeGecko(viewer, gecko, taggedGeckoOwners)}`);
+    where ${gecko.id} = any(${posts.geckoIds}) and ${isVisible}`);
 }
 
 /** The select fields that `toPost` needs, from `posts` joined with its author in `users`. */
