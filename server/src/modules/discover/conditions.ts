@@ -77,17 +77,18 @@ export function matchesGeckoSearch(
 
 /** True for a keeper who keeps a gecko that meets `geckoCondition`, or who meets `alternative`. */
 function keepsGecko(geckoCondition: SQL, method: AccessMethod, alternative?: SQL): SQL | undefined {
-  const ownerIds = sql`select ${geckos.ownerId} from ${geckos}
-    where ${isPublicGecko()} and ${geckos.status} in ('active', 'forBreeding') and ${geckoCondition}`;
+  const selectOwnerIds = (condition: SQL) => sql`select ${geckos.ownerId} from ${geckos}
+    where ${isPublicGecko()} and ${geckos.status} in ('active', 'forBreeding') and ${condition}`;
   if (method === "scan") {
-    // A scalar subquery, not EXISTS: the planner may hash an EXISTS, reading every such gecko.
-    return or(
-      alternative,
-      sql`(${ownerIds} and ${geckos.ownerId} = ${users.id} limit 1) is not null`,
-    );
+    // IS TRUE keeps GIN indexes out of this lookup for one user. It is a scalar subquery because
+    // the planner may hash an EXISTS, reading every such gecko.
+    const isOwnGecko = sql`${geckos.ownerId} = ${users.id} and (${geckoCondition}) is true`;
+    return or(alternative, sql`(${selectOwnerIds(isOwnGecko)} limit 1) is not null`);
   }
-  if (!alternative) return sql`${users.id} in (${ownerIds})`;
-  return sql`${users.id} in (${ownerIds} union all select ${users.id} from ${users} where ${alternative})`;
+  const ownerIds = selectOwnerIds(geckoCondition);
+  // OFFSET 0 makes the subquery run once, instead of searching a GIN index for each user.
+  if (!alternative) return sql`${users.id} in (${ownerIds} offset 0)`;
+  return sql`${users.id} in (${ownerIds} union all select ${users.id} from ${users} where ${alternative} offset 0)`;
 }
 
 /** Terms that name traits match a keeper's name, or all together one gecko of that keeper. */

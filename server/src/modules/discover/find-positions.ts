@@ -14,10 +14,10 @@ import { canDiscoverUser } from "../visibility/visibility.ts";
 import type { AccessMethod } from "./conditions.ts";
 import { executePrepared } from "./execute-prepared.ts";
 import { matchesLocation, selectDistance } from "./location-conditions.ts";
-import type { SearchPosition, SortedSearch } from "./request-schemas.ts";
+import type { SearchFilters, SearchPosition, SortedSearch } from "./request-schemas.ts";
 import type { ResultCount } from "./response-schemas.ts";
 
-const NEWEST_WINDOW_SIZE = 3000;
+const NEWEST_WINDOW_SIZE = 8000;
 const NEAREST_WINDOW_SIZE = 600;
 const SMALL_LOCATION_USER_COUNT = 3000;
 const MAX_RESULT_COUNT = 1000;
@@ -87,13 +87,27 @@ function orderByNearest(
   };
 }
 
-/** OFFSET 0 keeps the subquery apart, which makes the join one index lookup per window row. */
+/** OFFSET 0 keeps the subquery apart, which makes the join one index lookup per outer row. */
 function selectJoinedRows(table: PgTable, userId: SQLWrapper): SQL {
   return sql`lateral (select * from ${table} where ${users.id} = ${userId} offset 0) ${table}`;
 }
 
-function getAllTables({ table, userId }: SearchSource): SQL {
-  return userId ? sql`${table} join ${users} on ${users.id} = ${userId}` : sql`${table}`;
+/** Text and traits are found through GIN indexes, each search of which is expensive. */
+function hasTextOrTraits({ query, morph, traits = [] }: SearchFilters): boolean {
+  return query !== "" || Boolean(morph) || traits.length > 0;
+}
+
+/** With text or traits the join order is fixed: the planner would search GIN once for each user. */
+function getAllTables(
+  { table, userId }: SearchSource,
+  search: SortedSearch,
+  method: AccessMethod,
+): SQL {
+  if (!userId) return sql`${table}`;
+  if (!hasTextOrTraits(search)) return sql`${table} join ${users} on ${users.id} = ${userId}`;
+  return method === "scan"
+    ? sql`${users}, ${selectJoinedRows(table, userId)}`
+    : sql`${table}, ${selectJoinedRows(users, userId)}`;
 }
 
 /** The viewer is always nearest to themselves, so that order leaves them and their geckos out. */
@@ -117,17 +131,14 @@ async function countRows(database: Database, fromClause: SQL, maxCount: number):
   return getFirstRow(rows).count;
 }
 
-/**
- * Text is tested row by row when the location holds few users. Given the text index, the planner
- * would search all of it again for each of them.
- */
-async function chooseAccessMethod(
+/** Text and traits are tested row by row when the location holds few users. */
+export async function chooseAccessMethod(
   database: Database,
   viewer: Viewer,
-  search: SortedSearch,
+  search: SearchFilters,
+  isInLocation = matchesLocation(search),
 ): Promise<AccessMethod> {
-  const isInLocation = matchesLocation(search);
-  if (search.query === "" || !isInLocation) return "index";
+  if (!isInLocation || !hasTextOrTraits(search)) return "index";
   const fromClause = sql`from ${users} where ${canDiscoverUser(viewer)} and ${isInLocation}`;
   const userCount = await countRows(database, fromClause, SMALL_LOCATION_USER_COUNT);
   return userCount < SMALL_LOCATION_USER_COUNT ? "scan" : "index";
@@ -160,7 +171,7 @@ export async function findPositions(
   const method = await chooseAccessMethod(database, viewer, page);
   const direction = isNearest ? sql`asc` : sql`desc`;
   const { rows } = await runQuery(sql`
-    with matches as materialized (${selectMatches(getAllTables(source), method)})
+    with matches as materialized (${selectMatches(getAllTables(source, page, method), method)})
     select * from matches order by "sortValue" ${direction}, id ${direction} limit ${page.limit}`);
   return rows;
 }
@@ -172,7 +183,7 @@ export async function countResults(
   search: SortedSearch,
 ): Promise<ResultCount> {
   const method = await chooseAccessMethod(database, viewer, search);
-  const fromClause = sql`from ${getAllTables(source)} where ${isResult(source, viewer, search, method)}`;
+  const fromClause = sql`from ${getAllTables(source, search, method)} where ${isResult(source, viewer, search, method)}`;
   const count = await countRows(database, fromClause, MAX_RESULT_COUNT + 1);
   return { count: Math.min(count, MAX_RESULT_COUNT), isCapped: count > MAX_RESULT_COUNT };
 }

@@ -5,6 +5,7 @@ import { CELLS_PER_DEGREE, COLUMN_COUNT } from "../geo/geo-cell.ts";
 import type { Viewer } from "../visibility/viewer.ts";
 import { toCellRange, type Bounds } from "./bounds.ts";
 import { matchesKeeperSearch } from "./conditions.ts";
+import { chooseAccessMethod } from "./find-positions.ts";
 import { isInBounds } from "./location-conditions.ts";
 import type { MapQuery } from "./request-schemas.ts";
 import type { KeeperMap } from "./response-schemas.ts";
@@ -31,6 +32,9 @@ export async function getKeeperMap(
   query: MapQuery,
 ): Promise<KeeperMap> {
   const gridSize = chooseGridSize(query);
+  // Whole areas, so that an area's count equals the length of its keeper list.
+  const isInViewport = isInBounds(query, gridSize);
+  const method = await chooseAccessMethod(context.database, viewer, query, isInViewport);
   const rows = await context.database
     .select({
       areaRow: sql<number>`${users.geoRow} / ${gridSize}`,
@@ -40,8 +44,7 @@ export async function getKeeperMap(
       keeperCount: count(),
     })
     .from(users)
-    // Whole areas, so that an area's count equals the length of its keeper list.
-    .where(and(isInBounds(query, gridSize), matchesKeeperSearch(viewer, query, "index")))
+    .where(and(isInViewport, matchesKeeperSearch(viewer, query, method)))
     .groupBy(sql`1, 2`);
 
   const areas = rows.map(({ areaRow, areaColumn, rowSum, columnSum, keeperCount }) => ({
