@@ -48,8 +48,11 @@ describe("text files", () => {
     expect(preview.geckos).toMatchObject([{ name: "Fig \uFFFD" }]);
   });
 
-  test("removes terminal colour codes", async () => {
-    const preview = await previewFile(await server.createUser(), ["Name", "\x1b[31mFig\x1b[0m"]);
+  test.each([
+    ["terminal colour codes", "\x1b[31mFig\x1b[0m"],
+    ["a stray NUL", "F\0ig"],
+  ])("removes %s", async (_description, name) => {
+    const preview = await previewFile(await server.createUser(), ["Name", name]);
 
     expect(preview.geckos).toMatchObject([{ name: "Fig" }]);
   });

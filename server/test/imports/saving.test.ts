@@ -193,6 +193,7 @@ describe("problems", () => {
     ["Traits", "Super Lilly White", "impossibleGenotype"],
     ["Morph", "x".repeat(61), "invalidTraits"],
     ["Notes", "x".repeat(2001), "tooLong"],
+    ["Notes", `a${" ".repeat(60_000)}b`, "tooLong"],
   ])("a bad %s cell is reported (%#)", async (header, text, code) => {
     const preview = await previewFile(await server.createUser(), [`Name,${header}`, `Fig,${text}`]);
 

@@ -13,6 +13,7 @@ import { findBestHeader } from "./find-header.ts";
 import { cleanCell, countFilledCells, type Sheet, type SheetRow } from "./sheet.ts";
 
 const DELIMITERS = [",", ";", "\t", "|"];
+const INTERLEAVED_NULS = /\0.\0/s;
 const SAMPLE_LENGTH = 16 * 1024;
 /** Rows of bare separators are skipped, but cost as much to parse as filled ones. */
 const MAX_BLANK_RECORD_COUNT = 25_000;
@@ -35,12 +36,12 @@ export function readDelimitedText(file: Buffer): Sheet {
 
 /**
  * The decoder reads UTF-8, and UTF-16 that has a byte-order mark. In its result, a legacy code page
- * shows as U+FFFD and any other UTF-16 or UTF-32 as U+0000. No file states its code page, so a guess
- * would garble names silently.
+ * shows as U+FFFD, and any other UTF-16 or UTF-32 as U+0000 between letters. No file states its
+ * code page, so a guess would garble names silently.
  */
 function assertReadableText(text: string, file: Buffer): void {
   const hasReplacedBytes = text.includes("\uFFFD") && !isUtf8(file);
-  if (!hasReplacedBytes && !text.includes("\0")) return;
+  if (!hasReplacedBytes && !INTERLEAVED_NULS.test(text)) return;
   throw new ApiError("import_not_utf8", "File is not UTF-8, UTF-16 with a BOM, or XLSX");
 }
 

@@ -13,17 +13,20 @@ export interface Sheet {
   rows: SheetRow[];
 }
 
+/** Above the limit of every field, so a cell that is cut here is still reported as an error. */
+const MAX_CELL_LENGTH = 50_000;
 const INVISIBLE_CHARACTERS = /(?![\n\t])[\p{Cc}\u200B\uFEFF]/gu;
 const NO_BREAK_SPACES = /[\u00A0\u202F]/g;
 
 export function cleanCell(text: string): string {
   if (text === "") return text;
-  return stripVTControlCharacters(text)
+  const cleanText = stripVTControlCharacters(text)
     .normalize("NFC")
     .replace(/\r\n?/g, "\n")
     .replace(INVISIBLE_CHARACTERS, "")
     .replace(NO_BREAK_SPACES, " ")
     .trim();
+  return cleanText.length > MAX_CELL_LENGTH ? `${cleanText.slice(0, MAX_CELL_LENGTH)}…` : cleanText;
 }
 
 export function countFilledCells(cells: string[]): number {
