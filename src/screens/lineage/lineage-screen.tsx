@@ -18,6 +18,7 @@ import { ListSection } from "@/components/ui/section";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { radii, screenPadding, spacing } from "@/constants/theme";
 import { useLineage } from "@/hooks/lineage/use-lineage-queries";
+import { useIsScreenReaderEnabled } from "@/hooks/use-is-screen-reader-enabled";
 import { useTheme } from "@/hooks/use-theme";
 import { getAncestorName } from "@/utils/lineage/relatives";
 import {
@@ -123,7 +124,8 @@ function Lineage({ lineage }: { lineage: Schemas["Lineage"] }) {
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
   const [isListChosen, setIsListChosen] = useState<boolean>();
-  const isList = isListChosen ?? isLargeText;
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
+  const isList = isListChosen ?? (isLargeText || isScreenReaderEnabled);
   const { tree, handleSlotPress, parentPicker } = useTree(lineage, TREE_GENERATION_COUNT);
   const [root] = lineage.nodes;
   const canvasRef = useRef<ZoomableCanvasHandle>(null);

@@ -34,6 +34,7 @@ export function AboutScreen() {
         <LegalPageRow page="terms" />
         <LegalPageRow page="privacy" />
         <ListRow
+          icon="info"
           title={t("settings.licenses.title")}
           onPress={() => router.push("/settings/licenses")}
         />
