@@ -101,7 +101,7 @@ test("import of a workbook, and by a suspended keeper", async ({ openApp, captur
   await capture(page, "sheet-menu");
 
   const suspendedPage = await openApp(await signIn("cheapcrests"), "/import");
-  await expect(suspendedPage.getByText("Your account is suspended")).toBeVisible();
+  await expect(suspendedPage.getByText("Your account is suspended").last()).toBeVisible();
   await capture(suspendedPage, "read-only");
 });
 

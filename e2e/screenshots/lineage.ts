@@ -27,11 +27,15 @@ test("tree", async ({ openApp, capture }) => {
   await expect(getButton(page, "Fit to screen")).toBeVisible();
   await capture(page, "tree");
 
-  await page.mouse.move(300, 400);
-  await page.mouse.down();
-  await page.mouse.move(100, 560, { steps: 8 });
-  await page.mouse.up();
-  await expect(page.getByRole("img", { name: /^Ember, / }).last()).not.toBeInViewport();
+  // The tree mounts again after the large-text variant, and ignores a drag that starts before then.
+  await expect(async () => {
+    await page.mouse.move(300, 400);
+    await page.mouse.down();
+    await page.mouse.move(20, 500, { steps: 8 });
+    await page.mouse.up();
+    const rootNode = page.getByRole("img", { name: /^Ember, / }).last();
+    await expect(rootNode).not.toBeInViewport({ timeout: 3000 });
+  }).toPass({ timeout: 30_000 });
   await capture(page, "tree-panned");
 
   await getButton(page, "Fit to screen").click();

@@ -10,13 +10,15 @@ import type { RejectionReason } from "@/state/offline-queue/queue-item";
 
 type FormHeaderProps = {
   isSubmitting: boolean;
+  isDisabled?: boolean;
   onSave: () => void;
   /** Why the server refused the draft that the form was opened with. */
   rejectionReason?: RejectionReason;
 };
 
 /** The header's Save button, and the notices above the fields of a gecko or weight form. */
-export function FormHeader({ isSubmitting, onSave, rejectionReason }: FormHeaderProps) {
+export function FormHeader(props: FormHeaderProps) {
+  const { isSubmitting, isDisabled = false, onSave, rejectionReason } = props;
   const { t } = useTranslation();
   const isReadOnly = useIsReadOnly();
   const getErrorMessage = useErrorMessage();
@@ -24,7 +26,7 @@ export function FormHeader({ isSubmitting, onSave, rejectionReason }: FormHeader
     <HeaderAction
       label={t("common.save")}
       isLoading={isSubmitting}
-      isDisabled={isReadOnly}
+      isDisabled={isDisabled || isReadOnly}
       onPress={onSave}
     />
   );

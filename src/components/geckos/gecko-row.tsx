@@ -38,7 +38,7 @@ export function GeckoRow({ gecko, subtitle, trailing, style, ...props }: GeckoRo
           <SexIcon sex={sex} />
         </View>
         {details ? (
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+          <Text variant="caption" color="textSecondary">
             {details}
           </Text>
         ) : null}

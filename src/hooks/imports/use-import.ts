@@ -7,6 +7,7 @@ import { geckoKeys } from "@/api/query-keys/geckos";
 import { importKeys } from "@/api/query-keys/imports";
 import type { Schemas } from "@/api/types";
 import { useUserSession } from "@/hooks/session/use-user-session";
+import { useSocketEvent } from "@/hooks/use-socket-event";
 import { playHaptic } from "@/utils/haptics";
 
 export type ImportController = ReturnType<typeof useImport>;
@@ -18,8 +19,14 @@ export function useImport(importId: string, bytes: Uint8Array<ArrayBuffer>) {
   // These two do not change the preview, so choosing them uploads nothing.
   const [isPublic, setIsPublic] = useState(false);
   const [acceptedPreview, setAcceptedPreview] = useState<Schemas["ImportPreview"]>();
+  const [savedFraction, setSavedFraction] = useState(0);
+
+  useSocketEvent("import:progress", (progress) => {
+    if (progress.importId === importId) setSavedFraction(progress.fraction);
+  });
 
   const saving = useMutation({
+    onMutate: () => setSavedFraction(0),
     mutationFn: (skipErrors: boolean) =>
       saveImport(api, bytes, {
         ...options,
@@ -53,6 +60,7 @@ export function useImport(importId: string, bytes: Uint8Array<ArrayBuffer>) {
   return {
     previewQuery,
     saving,
+    savedFraction,
     options,
     isPublic,
     skipsErrors,

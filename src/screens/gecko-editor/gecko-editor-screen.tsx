@@ -37,11 +37,13 @@ function GeckoEditor(options: GeckoFormOptions) {
   const { t } = useTranslation();
   const form = useGeckoForm(options);
   const createLengthValidator = useLengthValidator();
+  const [isImportingPhotos, setIsImportingPhotos] = useState(false);
 
   return (
     <FormScreen>
       <FormHeader
         isSubmitting={form.isSubmitting}
+        isDisabled={isImportingPhotos}
         onSave={form.save}
         rejectionReason={options.draft?.rejectionReason}
       />
@@ -53,6 +55,7 @@ function GeckoEditor(options: GeckoFormOptions) {
             hasCover
             size="compact"
             photos={field.value}
+            onImportingChange={setIsImportingPhotos}
             onChange={field.onChange}
             error={fieldState.error?.message}
           />

@@ -33,7 +33,11 @@ export function FileImport({ importId, fileName, bytes, onPickFile }: FileImport
   if (saving.isPending && preview) {
     const count = preview.summary.createdCount + preview.summary.updatedCount;
     return (
-      <ImportProgress title={t("imports.saving", { count })} message={t("imports.savingHint")} />
+      <ImportProgress
+        title={t("imports.saving", { count })}
+        message={t("imports.savingHint")}
+        fraction={controller.savedFraction}
+      />
     );
   }
   if (preview) {

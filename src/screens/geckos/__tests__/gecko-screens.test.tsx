@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { launchImageLibraryAsync } from "expo-image-picker";
 import { router } from "expo-router";
 
 import { createCurrentUser } from "@/testing/factories";
@@ -7,6 +8,8 @@ import { apiServer, createProblemResponse, http } from "@/testing/mock-api";
 import { renderApp } from "@/testing/render-app";
 import { setOnline } from "@/testing/test-session";
 import { getTodayDate } from "@/utils/calendar-date";
+
+jest.mock("expo-image-picker", () => ({ launchImageLibraryAsync: jest.fn() }));
 
 const pressButton = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
 const typeText = async (label, text) =>
@@ -49,6 +52,16 @@ describe("gecko editor", () => {
     expect(bodies).toMatchObject([
       { name: "Pip", sex: "unsexed", visibility: "private", isIdCodeGenerated: true },
     ]);
+  });
+
+  it("cannot be saved while a picked photo is still being read", async () => {
+    const { services } = await openScreen("/gecko-editor");
+    launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets: [{ uri: "file:///a" }] });
+    services.photoFiles.getByteCount.mockReturnValue(Promise.withResolvers().promise);
+
+    await pressButton("Gallery");
+
+    await waitFor(() => expect(screen.getByRole("button", { name: "Save" })).toBeDisabled());
   });
 
   it("sends only the changed fields of an edit", async () => {

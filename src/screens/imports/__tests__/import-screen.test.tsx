@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { HttpResponse } from "msw";
 
 import { ExportScreen } from "@/screens/imports/export-screen";
@@ -71,11 +71,11 @@ function serveImport(failureCount = 0) {
 }
 
 async function pickFile(byteCount = 20) {
-  const { services } = await renderWithProviders(<ImportScreen />);
+  const { services, socket } = await renderWithProviders(<ImportScreen />);
   const readBytes = jest.fn(async () => new TextEncoder().encode("Name,Gender\nFig,pair"));
   services.pickDocument.mockResolvedValue({ name: "geckos.csv", byteCount, readBytes });
   await fireEvent.press(screen.getByRole("button", { name: "Choose a file" }));
-  return { readBytes };
+  return { readBytes, socket };
 }
 
 async function pressImport() {
@@ -96,6 +96,27 @@ describe("import", () => {
 
     expect(await screen.findByText("1 gecko imported")).toBeOnTheScreen();
     expect(queries).toMatchObject([{ visibility: "private", skipErrors: "false" }]);
+  });
+
+  it("shows the progress that the server reports for this import", async () => {
+    servePreview();
+    const [request, completion] = [Promise.withResolvers(), Promise.withResolvers()];
+    apiServer.use(
+      http.post("/imports", async ({ query, response }) => {
+        request.resolve(query.get("id"));
+        return response(201).json(await completion.promise);
+      }),
+    );
+    const { socket } = await pickFile();
+    await pressImport();
+    const importId = await act(() => request.promise);
+
+    await act(() => socket.emitFromServer("import:progress", { importId, fraction: 0.4 }));
+    await act(() => socket.emitFromServer("import:progress", { importId: "other", fraction: 0.9 }));
+
+    expect(await screen.findByRole("progressbar")).toHaveAccessibilityValue({ now: 40 });
+    completion.resolve(summary);
+    await screen.findByText("1 gecko imported");
   });
 
   it("shows an error by row and column, and waits until the keeper skips it", async () => {
