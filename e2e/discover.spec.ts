@@ -48,11 +48,12 @@ test("check 12: without location the country filter works and the map says why",
   await expect(page.getByText("Location is off")).toBeVisible();
   await expect(getButton(page, /Turn on location|Open Settings/)).toBeVisible();
 
-  await page.getByRole("radio", { name: "Geckos" }).click();
-  await getButton(page, "Country").click();
+  await getButton(page, "Choose a country").click();
   await page.getByRole("searchbox", { name: "Search countries" }).fill("caledonia");
   await page.getByRole("radio", { name: "New Caledonia" }).click();
+  await expect(getButton(page, "1 keeper")).toBeInViewport();
 
+  await page.getByRole("radio", { name: "Geckos" }).click();
   await expect(page.getByText("1 gecko", { exact: true })).toBeVisible();
   await expect(getButton(page, /^Niaouli/)).toBeVisible();
   await expect(getButton(page, /^Quinoa/)).toBeHidden();
@@ -73,10 +74,15 @@ test("a typed request finds a breeding female nearby, and the map finds her keep
     },
   });
 
-  await page.getByRole("searchbox").fill("female LW for breeding within 500 km");
+  await page
+    .getByRole("searchbox")
+    .fill(
+      "find me a female Lilly White listed for breeding within 500 km, and show me who keeps her",
+    );
   await page.getByRole("searchbox").press("Enter");
   await expect(page.getByText("1 gecko", { exact: true })).toBeVisible();
   await expect(getButton(page, /^Hekla.*~50\skm/)).toBeVisible();
+  await expect(getButton(page, "Kept by Geysir Geckos")).toBeVisible();
 
   await page.getByRole("radio", { name: "Map" }).click();
   await getButton(page, "1 keeper").click();
@@ -109,13 +115,14 @@ test("the map pans across the antimeridian", async ({ openApp }) => {
   await expect(getButton(page, /^Niue/)).toBeVisible();
 });
 
-test("results keep their scroll position after a visit to one of them", async ({ openApp }) => {
+test("the query, filters and scroll position survive a visit to a result", async ({ openApp }) => {
   const breeder = await createKeeper("Yak Geckos", "MN", "1379:2869");
   for (let index = 1; index <= 24; index++) {
     await createLillyWhite(breeder, { name: `Gobi ${index}` });
   }
   const page = await openApp(await createUser(), "/discover");
-  await page.getByRole("searchbox").fill("gobi");
+  await page.getByRole("searchbox").fill("gobi in Mongolia");
+  await page.getByRole("searchbox").press("Enter");
   await expect(page.getByText("24 geckos")).toBeVisible();
   const lastCard = getButton(page, /^Gobi 1,/);
   await page.mouse.move(200, 600);
@@ -129,4 +136,5 @@ test("results keep their scroll position after a visit to one of them", async ({
 
   await expect(lastCard).toBeInViewport();
   await expect(page.getByRole("searchbox")).toHaveValue("gobi");
+  await expect(getButton(page, "Filters, 1 on")).toBeVisible();
 });

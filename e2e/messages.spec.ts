@@ -99,6 +99,18 @@ test("older history pages in without moving the visible messages", async ({ open
   await expect.poll(getOffset).toBe(expectedOffset);
 });
 
+test("the latest message stays visible when the keyboard takes its space", async ({ openApp }) => {
+  const [anna, ben] = await createUsers();
+  for (let number = 1; number <= 20; number++) await sendApiMessage(anna, ben, `Number ${number}`);
+  const page = await openApp(ben, `/chat/${anna.id}`);
+  await expect(page.getByText("Number 20")).toBeInViewport({ ratio: 1 });
+
+  await page.setViewportSize({ width: 393, height: 510 });
+
+  await expect(getMessageInput(page)).toBeInViewport();
+  await expect(page.getByText("Number 20")).toBeInViewport({ ratio: 1 });
+});
+
 test("check 8: a blocked keeper cannot send a message", async ({ openApp }) => {
   const [anna, ben] = await createUsers();
   await sendApiMessage(ben, anna, "Buy my geckos");

@@ -1,4 +1,5 @@
 import { createUser, type TestUser } from "./support/api";
+import { sendApiMessage } from "./support/messages";
 import { createPost } from "./support/posts";
 import { expect, test } from "./support/test";
 
@@ -48,4 +49,25 @@ test("a suspension reaches the author's open app and can be undone", async ({ op
   await moderatorPage.getByRole("button", { name: `Undo: Post by @${author.handle}` }).click();
 
   await expect(authorPage.getByText("Your account is no longer suspended.")).toBeVisible();
+});
+
+test("a message leaves the open chat when hidden and returns on undo", async ({ openApp }) => {
+  const [sender, recipient] = await Promise.all([createUser("sender"), createUser("recipient")]);
+  await sendApiMessage(sender, recipient, "Wire the deposit first");
+  const page = await openApp(recipient, `/chat/${sender.id}`);
+  const message = page.getByText("Wire the deposit first");
+  await message.click();
+  await page.getByRole("button", { name: "Report" }).click();
+  await page.getByRole("radio", { name: "Fraud" }).click();
+  await page.getByRole("button", { name: "Send" }).last().click();
+  await page.getByRole("button", { name: "Done" }).click();
+  const moderatorPage = await openApp(await createUser("moderator", "moderator"), "/moderation");
+
+  await moderatorPage.getByText(`Message from @${sender.handle}`).click();
+  await moderatorPage.getByRole("dialog").getByRole("button", { name: /^Hide/ }).click();
+  await moderatorPage.getByRole("button", { name: "Hide", exact: true }).click();
+  await expect(message).toBeHidden();
+
+  await moderatorPage.getByRole("button", { name: "Undo", exact: true }).click();
+  await expect(message).toBeVisible();
 });

@@ -62,6 +62,37 @@ test("the map", async ({ openApp, capture }) => {
   await capture(page, "map-cluster");
 });
 
+test("the map's notices", async ({ openApp, capture }) => {
+  const page = await openApp(await signIn("mossy"), "/discover");
+  await openSegment(page, "Map");
+  await page.getByRole("searchbox").fill("seoul");
+  await expect(page.getByRole("button", { name: "Show nearest" })).toBeVisible();
+  await capture(page, "map-empty");
+
+  await page.route("**/discover/map?*", (route) => route.fulfill({ status: 400 }));
+  await page.getByRole("searchbox").fill("tiger");
+  await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();
+  await capture(page, "map-error");
+
+  await goOffline(page);
+  await page.getByRole("searchbox").fill("flame");
+  await expect(page.getByText("Connect to see the keepers in this area.")).toBeVisible();
+  await capture(page, "map-offline");
+});
+
+test("the typed request without location", async ({ openApp, capture }) => {
+  const page = await openApp(await createUser(), "/discover");
+  await page.getByRole("searchbox").fill("female Lilly White for breeding within 500 km");
+  await expect(page.getByText("Location is off")).toBeVisible();
+  await expect(getGeckoCards(page).first()).toHaveAccessibleName(/Lilly.*Female/);
+  await capture(page, "geckos-location-off");
+
+  await page.getByRole("searchbox").fill("in Korea");
+  await openSegment(page, "Map");
+  await expect(page.getByRole("button", { name: /^\d+ keepers?$/ }).first()).toBeInViewport();
+  await capture(page, "map-country");
+});
+
 test("without location, loading, failing and offline", async ({ openApp, capture }) => {
   const page = await openApp(await createUser(), "/discover");
   await openSegment(page, "Map");

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { apiUrl } from "../support/addresses";
 import { createUser, signIn, uploadPhoto } from "../support/api";
+import { captureListStates } from "../support/list-states";
 import { attachChatPhoto, getMessageInput, sendChatMessage } from "../support/messages";
 import { expect, goOffline, test } from "../support/screenshot-test";
 
@@ -48,7 +49,7 @@ test("photos and offline", async ({ openApp, capture }) => {
   await expect(page.getByRole("button", { name: "Close" })).toBeHidden();
 
   await goOffline(page);
-  await sendChatMessage(page, "Saturday works.");
+  await sendChatMessage(page, "Saturday works: example.com/expo");
   await expect(page.getByText("Pending")).toBeVisible();
   await capture(page, "chat-offline");
 });
@@ -82,19 +83,14 @@ test("a first message", async ({ openApp, capture }) => {
 });
 
 test("loading, error and unavailable", async ({ openApp, capture }) => {
-  const { promise: isReleased, resolve: releaseRequests } = Promise.withResolvers<void>();
-  const page = await openApp(await createUser("new"), "/messages", {
-    prepare: (newPage) =>
-      newPage.route(`${apiUrl}/conversations*`, (route) => isReleased.then(() => route.abort())),
+  const user = await createUser("new");
+  await captureListStates({
+    urlPattern: `${apiUrl}/conversations*`,
+    openList: (prepare) => openApp(user, "/messages", { prepare }),
+    capture: (page, state) => capture(page, `list-${state}`),
   });
-  await expect(page.getByRole("progressbar")).toBeVisible();
-  await capture(page, "list-loading");
 
-  releaseRequests();
-  await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();
-  await capture(page, "list-error");
-
-  await page.goto(`/chat/${randomUUID()}`);
+  const page = await openApp(user, `/chat/${randomUUID()}`);
   await expect(page.getByText("Conversation unavailable")).toBeVisible();
   await capture(page, "chat-unavailable");
 });

@@ -1,4 +1,6 @@
+import { apiUrl } from "../support/addresses";
 import { signIn } from "../support/api";
+import { captureListStates } from "../support/list-states";
 import { expect, test } from "../support/screenshot-test";
 
 async function closeSheet(page) {
@@ -38,4 +40,13 @@ test("an empty queue", async ({ openApp, capture }) => {
   });
   await expect(page.getByText("No open reports")).toBeVisible();
   await capture(page, "queue-empty");
+});
+
+test("the queue loading, failing and offline", async ({ openApp, capture }) => {
+  const moderator = await signIn("mod_ines");
+  await captureListStates({
+    urlPattern: `${apiUrl}/moderation/queue*`,
+    openList: (prepare) => openApp(moderator, "/moderation", { prepare }),
+    capture: (page, state) => capture(page, `queue-${state}`),
+  });
 });

@@ -1,4 +1,6 @@
+import { apiUrl } from "../support/addresses";
 import { createUser, signIn } from "../support/api";
+import { captureListStates } from "../support/list-states";
 import { expect, goOffline, goOnline, test } from "../support/screenshot-test";
 
 test("report and block", async ({ openApp, capture }) => {
@@ -47,4 +49,13 @@ test("blocked keepers", async ({ openApp, capture }) => {
   }
   await expect(page.getByText("No blocked keepers")).toBeVisible();
   await capture(page, "blocked-empty");
+});
+
+test("the blocked list loading, failing and offline", async ({ openApp, capture }) => {
+  const user = await createUser();
+  await captureListStates({
+    urlPattern: `${apiUrl}/me/blocks*`,
+    openList: (prepare) => openApp(user, "/settings/blocked", { prepare }),
+    capture: (page, state) => capture(page, `blocked-${state}`),
+  });
 });

@@ -2,6 +2,8 @@ import type { TFunction } from "i18next";
 
 import type { Schemas } from "@/api/types";
 
+import { joinLabels } from "./join-labels";
+
 type ReportedTarget = Pick<Schemas["ModerationCase"], "targetType" | "evidence">;
 
 export function formatHandle(handle: string | null, t: TFunction): string {
@@ -20,12 +22,10 @@ export function formatCaseSummary(
   age: string,
   t: TFunction,
 ): string {
-  return [
+  return joinLabels([
     t("moderation.reportCount", { count: reportCount }),
     reportCount > 1 ? t("moderation.oldest", { age }) : age,
     earlierActionCount > 0 && t("moderation.earlierActionCount", { count: earlierActionCount }),
     authorStatus === "suspended" && t("moderation.authorSuspended"),
-  ]
-    .filter(Boolean)
-    .join(" · ");
+  ]);
 }

@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { Schemas } from "@/api/types";
@@ -12,23 +13,29 @@ export function useGeckoColumnCount(): number {
   return useTheme().isLargeText ? 1 : 2;
 }
 
-type GeckoGridCellProps = { gecko: Schemas["GeckoSummary"]; index: number; caption?: string };
+type GeckoGridCellProps = {
+  gecko: Schemas["GeckoSummary"];
+  index: number;
+  caption?: string;
+  /** Takes the place of the gap below the card. */
+  footer?: ReactNode;
+};
 
 /** Carries the screen's side padding itself, so that the list's header can reach the edges. */
-export function GeckoGridCell({ gecko, index, caption }: GeckoGridCellProps) {
+export function GeckoGridCell({ gecko, index, caption, footer }: GeckoGridCellProps) {
   const columnCount = useGeckoColumnCount();
   const column = index % columnCount;
   return (
-    <GeckoCard
-      gecko={gecko}
-      caption={caption}
-      aspectRatio={columnCount === 1 ? 1 : undefined}
+    <View
       style={{
         marginLeft: column === 0 ? screenPadding : GUTTER / 2,
         marginRight: column === columnCount - 1 ? screenPadding : GUTTER / 2,
-        marginBottom: GUTTER,
+        marginBottom: footer ? 0 : GUTTER,
       }}
-    />
+    >
+      <GeckoCard gecko={gecko} caption={caption} aspectRatio={columnCount === 1 ? 1 : undefined} />
+      {footer}
+    </View>
   );
 }
 

@@ -53,5 +53,5 @@ export function ProfileCounts({ profile, onShowGeckos }: ProfileCountsProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.lg },
-  count: { justifyContent: "center", minHeight: minTouchTarget },
+  count: { justifyContent: "center", minHeight: minTouchTarget, paddingVertical: spacing.xs },
 });

@@ -4,6 +4,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { Schemas } from "@/api/types";
+import { RichText } from "@/components/posts/rich-text";
+import { ModerationBadge } from "@/components/safety/moderation-badge";
 import { Avatar } from "@/components/ui/avatar";
 import { Button, ButtonRow } from "@/components/ui/button";
 import { PhotoViewer } from "@/components/ui/photo-viewer";
@@ -12,6 +14,7 @@ import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { radii, screenPadding, spacing } from "@/constants/theme";
 import { useShareProfile } from "@/hooks/keepers/use-share-profile";
+import { useCurrentUser } from "@/hooks/session/use-current-user";
 import { useIsReadOnly } from "@/hooks/session/use-is-read-only";
 import { useUserSession } from "@/hooks/session/use-user-session";
 import { useFormatters } from "@/hooks/use-formatters";
@@ -94,6 +97,7 @@ export function ProfileHeader({ profile, coverHeight, onShowGeckos }: ProfileHea
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatCountry } = useFormatters();
+  const currentUser = useCurrentUser();
 
   return (
     <View>
@@ -114,11 +118,10 @@ export function ProfileHeader({ profile, coverHeight, onShowGeckos }: ProfileHea
             profile.followsViewer && t("keepers.followsYou"),
           ])}
         </Text>
-        {profile.bio !== "" && (
-          <Text selectable style={styles.bio}>
-            {profile.bio}
-          </Text>
+        {profile.id === currentUser.id && (
+          <ModerationBadge state={currentUser} style={styles.badge} />
         )}
+        {profile.bio !== "" && <RichText text={profile.bio} style={styles.bio} />}
         <ProfileCounts profile={profile} onShowGeckos={onShowGeckos} />
         <ProfileActions profile={profile} />
       </View>
@@ -160,5 +163,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.background,
   },
+  badge: { alignSelf: "flex-start", marginTop: 6 },
   bio: { marginTop: 6 },
 }));

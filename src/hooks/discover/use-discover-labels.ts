@@ -46,6 +46,7 @@ export function useDiscoverLabels() {
       return formatCountry(country);
     }
     if (distanceKm === null) return null;
+    if (distanceKm === 0) return t("keepers.nearby");
     return t("keepers.distance", { distance: formatNumber(distanceKm) });
   }
 

@@ -1,7 +1,6 @@
 import { useNavigation } from "expo-router";
 import { useEffect, useEffectEvent, useState } from "react";
 
-import { LIMITS } from "@/api/limits";
 import { useDebouncedValue } from "@/hooks/use-debounced-value";
 import { extractQueryFilters } from "@/utils/discover/extract-query-filters";
 import {
@@ -12,16 +11,12 @@ import {
   type DiscoverSegment,
   type DiscoverSort,
 } from "@/utils/discover/filters";
-import { countCharacters } from "@/utils/text";
 
 import { useDiscoverLocation } from "./use-discover-location";
 import { useRecentSearches } from "./use-recent-searches";
+import { validateQuery } from "./validate-query";
 
 export type DiscoverState = ReturnType<typeof useDiscoverState>;
-
-function isSearchable(text: string): boolean {
-  return countCharacters(text) >= LIMITS.searchQueryMinLength;
-}
 
 /** In a post search, "female" is a word to find and not a filter. */
 function parseQuery(query: string, segment: DiscoverSegment) {
@@ -36,15 +31,19 @@ export function useDiscoverState() {
   const [query, setQuery] = useState("");
   const [chosenFilters, setChosenFilters] = useState<DiscoverFilters>({});
   const [chosenSort, setSort] = useState<DiscoverSort>("nearest");
+  const [submittedQuery, setSubmittedQuery] = useState("");
 
+  // Only typing is debounced: a cleared field or a removed chip applies at once.
   const debouncedQuery = useDebouncedValue(query);
-  const parsedQuery = parseQuery(query === "" ? "" : debouncedQuery, segment);
+  const isTyping = query !== "" && query !== submittedQuery;
+  const parsedQuery = parseQuery(isTyping ? debouncedQuery : query, segment);
+  const queryError = validateQuery(parsedQuery.text);
   const { origin } = location;
 
   function createSearch(searchFilters: DiscoverFilters): DiscoverSearch {
     return {
       ...getApplicableFilters(searchFilters, segment, origin !== undefined),
-      query: isSearchable(parsedQuery.text) ? parsedQuery.text : "",
+      query: queryError ? "" : parsedQuery.text,
       origin,
     };
   }
@@ -56,7 +55,8 @@ export function useDiscoverState() {
   const sort: DiscoverSort = origin && segment !== "map" ? chosenSort : "newest";
 
   function saveQuery() {
-    if (isSearchable(query.trim())) addRecentSearch(query.trim());
+    const text = query.trim();
+    if (text !== "" && !validateQuery(parseQuery(text, segment).text)) addRecentSearch(text);
   }
 
   // Opening a result shows that the search was worth keeping.
@@ -65,7 +65,9 @@ export function useDiscoverState() {
 
   /** Filters that were typed leave the field, or they would override `nextFilters`. */
   function changeFilters(nextFilters: DiscoverFilters) {
-    setQuery(parseQuery(query, segment).text);
+    const { text } = parseQuery(query, segment);
+    setQuery(text);
+    setSubmittedQuery(text);
     setChosenFilters(nextFilters);
   }
 
@@ -89,7 +91,7 @@ export function useDiscoverState() {
     location,
     recentSearches,
     isBrowsing: search.query === "" && activeFilters.length === 0,
-    isQueryTooShort: parsedQuery.text !== "" && search.query === "",
+    queryError,
     createSearch,
     setSegment,
     setQuery,

@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useWindowDimensions } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
@@ -7,6 +7,7 @@ import type { DiscoverSearch } from "@/utils/discover/filters";
 import {
   createClusters,
   getExpansionDelta,
+  mergeAreas,
   type AreaSelection,
   type MapCluster,
 } from "@/utils/discover/map-clusters";
@@ -24,6 +25,7 @@ import { useKeeperMap } from "./use-discover-results";
 
 const WORLD_REGION = createRegion({ latitude: 30, longitude: 10 }, 360);
 const CONTINENT_LONGITUDE_DELTA = 30;
+const MIN_COUNTRY_LONGITUDE_DELTA = 8;
 const NEARBY_LONGITUDE_DELTA = 3;
 const CAMERA_DURATION_MS = 400;
 
@@ -40,10 +42,15 @@ export function useMapClusters(search: DiscoverSearch) {
   );
   const [selection, setSelection] = useState<(AreaSelection & { searchKey: string }) | null>(null);
   const query = useKeeperMap(search, getRequestBounds(region));
-  const { areas = [], gridSize = 1 } = query.data ?? {};
+  // Offline, the markers of the previous search would pass for the answer.
+  const isUnavailableOffline = query.isPaused && (query.isPending || query.isPlaceholderData);
+  const { areas = [], gridSize = 1 } = isUnavailableOffline ? {} : (query.data ?? {});
   const isRegionEmpty =
     query.isSuccess && !query.isPlaceholderData && !areas.some((area) => isInRegion(area, region));
-  const worldQuery = useKeeperMap(search, WORLD_BOUNDS, { enabled: isRegionEmpty });
+  const worldQuery = useKeeperMap(search, WORLD_BOUNDS, {
+    enabled: isRegionEmpty || search.country !== undefined,
+  });
+  const worldMap = worldQuery.isPlaceholderData ? undefined : worldQuery.data;
   const searchKey = JSON.stringify(search);
 
   function moveCamera(center: Coordinates, longitudeDelta: number) {
@@ -58,14 +65,25 @@ export function useMapClusters(search: DiscoverSearch) {
   }
 
   function showNearestKeepers() {
-    const area = findNearest(worldQuery.data?.areas ?? [], region);
+    const area = findNearest(worldMap?.areas ?? [], region);
     if (area) moveCamera(area, CONTINENT_LONGITUDE_DELTA);
   }
+
+  const showAllKeepers = useEffectEvent(() => {
+    if (!worldMap?.areas.length) return;
+    const cluster = mergeAreas(worldMap.areas);
+    moveCamera(cluster, Math.max(getExpansionDelta(cluster, 1), MIN_COUNTRY_LONGITUDE_DELTA));
+  });
+  const loadedCountry = worldMap && search.country;
+  useEffect(() => {
+    if (loadedCountry) showAllKeepers();
+  }, [loadedCountry]);
 
   return {
     mapRef,
     isRegionEmpty,
-    isWorldEmpty: !worldQuery.isPlaceholderData && worldQuery.data?.areas.length === 0,
+    isWorldEmpty: worldMap?.areas.length === 0,
+    isUnavailableOffline,
     query,
     region,
     clusters: createClusters(areas, getZoomLevel(region, width), region.longitude),

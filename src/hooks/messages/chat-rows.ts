@@ -1,3 +1,4 @@
+import { differenceInHours } from "date-fns/differenceInHours";
 import { isSameDay } from "date-fns/isSameDay";
 
 import type { Schemas } from "@/api/types";
@@ -13,8 +14,8 @@ export type ChatRow = RowContent & {
   id: string;
   sentAt: string;
   isOwn: boolean;
-  /** Whether a day separator precedes the row. */
-  isFirstOfDay: boolean;
+  /** The row is the first of its day, or follows an hour or more without a message. */
+  hasSeparator: boolean;
   /** Set on the latest own message that the peer has read. */
   readAt?: string;
   /** Set on the latest own message, while it is unread. */
@@ -29,6 +30,12 @@ type ChatRowsInput = {
   unsentItems: UnsentItem[];
   readReceipt: Schemas["ReadReceipt"] | null;
 };
+
+/** An unsent message from a slow clock can have a `sentAt` before `previousSentAt`. */
+function needsSeparator(sentAt: string, previousSentAt: string): boolean {
+  if (sentAt <= previousSentAt) return false;
+  return !isSameDay(sentAt, previousSentAt) || differenceInHours(sentAt, previousSentAt) >= 1;
+}
 
 /** Rows from oldest to newest: stored messages in sequence order, then unsent ones as written. */
 export function buildChatRows({ userId, messages, unsentItems, readReceipt }: ChatRowsInput) {
@@ -57,9 +64,7 @@ export function buildChatRows({ userId, messages, unsentItems, readReceipt }: Ch
 
   return [...storedRows, ...unsentRows].map((row, index, rows): ChatRow => {
     const previousSentAt = rows[index - 1]?.sentAt;
-    const isFirstOfDay =
-      previousSentAt === undefined ||
-      (row.sentAt > previousSentAt && !isSameDay(row.sentAt, previousSentAt));
-    return { ...row, isFirstOfDay };
+    const hasSeparator = previousSentAt === undefined || needsSeparator(row.sentAt, previousSentAt);
+    return { ...row, hasSeparator };
   });
 }

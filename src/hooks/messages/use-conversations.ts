@@ -39,6 +39,8 @@ function usePrefetchedChats(conversations: Schemas["Conversation"][]) {
   useEffect(() => {
     for (const { peer, lastMessage } of conversations.slice(0, PREFETCHED_CHAT_COUNT)) {
       const options = createChatQueryOptions(api, peer.id);
+      // An open chat catches up by itself, and a prefetch would drop its older pages.
+      if (queryClient.getQueryCache().find({ queryKey: options.queryKey })?.isActive()) continue;
       const cachedPage = queryClient.getQueryData(options.queryKey)?.pages[0];
       if ((cachedPage?.lastSequenceNumber ?? 0) < lastMessage.sequenceNumber) {
         void queryClient.prefetchInfiniteQuery({ ...options, pages: 1, staleTime: 0 });

@@ -1,9 +1,13 @@
 export default {
   discover: {
     title: "Discover",
-    searchPlaceholder: "Morph, name, ID code or keeper",
+    searchPlaceholder: "Morph, name, ID or keeper",
     postSearchPlaceholder: "Words or a #hashtag",
-    queryTooShort: "Type at least two characters to search.",
+    queryErrors: {
+      tooShort: "Type at least two characters to search.",
+      tooLong: "Shorten your search to {{wordCount}} words and {{characterCount}} characters.",
+    },
+    keptBy: "Kept by {{name}}",
     segmentsLabel: "Search in",
     segments: { geckos: "Geckos", keepers: "Keepers", posts: "Posts", map: "Map" },
     counts: {
@@ -74,6 +78,7 @@ export default {
       offMessage:
         "Turn it on to find keepers near you, or filter by country. Crestkin only uses your area, within about 10 km.",
       turnOn: "Turn on location",
+      anyDistance: "Any distance",
       notNow: "Not now",
       chooseCountry: "Choose a country",
       unavailable: "Couldn’t find your location. Check that location services are on.",
@@ -85,7 +90,8 @@ export default {
       approximate: "Locations are approximate",
       empty: "No keepers in this area.",
       noMatch: "No keeper on the map matches this search.",
-      showNearest: "Show the nearest",
+      showNearest: "Show nearest",
+      offline: "Connect to see the keepers in this area.",
       loadError: "Couldn’t load the map’s keepers.",
       unavailable: "The map isn’t available on this device, so here are the keepers as a list.",
     },

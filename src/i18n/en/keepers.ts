@@ -10,6 +10,7 @@ export default {
     geckoCount_one: "{{count}} gecko",
     geckoCount_other: "{{count}} geckos",
     distance: "~{{distance}}\u00a0km",
+    nearby: "Nearby",
     suggestionsTitle: "Keepers to follow",
     profile: {
       editProfile: "Edit profile",

@@ -3,7 +3,11 @@ export default {
     title: "둘러보기",
     searchPlaceholder: "모프, 이름, 개체 번호, 사육자",
     postSearchPlaceholder: "단어 또는 #해시태그",
-    queryTooShort: "두 글자 이상 입력해 주세요.",
+    queryErrors: {
+      tooShort: "두 글자 이상 입력해 주세요.",
+      tooLong: "검색어를 {{wordCount}}단어, {{characterCount}}자 이내로 줄여 주세요.",
+    },
+    keptBy: "사육자 {{name}}",
     segmentsLabel: "검색 대상",
     segments: { geckos: "게코", keepers: "사육자", posts: "게시물", map: "지도" },
     counts: {
@@ -72,6 +76,7 @@ export default {
       offMessage:
         "위치를 켜서 주변 사육자를 찾거나 국가로 찾아보세요. Crestkin은 약 10km 단위의 지역만 사용해요.",
       turnOn: "위치 켜기",
+      anyDistance: "거리 상관없이",
       notNow: "나중에",
       chooseCountry: "국가 선택",
       unavailable: "위치를 찾지 못했어요. 위치 서비스가 켜져 있는지 확인해 주세요.",
@@ -82,7 +87,8 @@ export default {
       approximate: "대략적인 위치예요",
       empty: "이 지역에는 사육자가 없어요.",
       noMatch: "조건에 맞는 사육자가 지도에 없어요.",
-      showNearest: "가장 가까운 곳 보기",
+      showNearest: "가까운 곳 보기",
+      offline: "인터넷에 연결하면 이 지역의 사육자를 볼 수 있어요.",
       loadError: "지도의 사육자를 불러오지 못했어요.",
       unavailable: "이 기기에서는 지도를 쓸 수 없어 사육자를 목록으로 보여 드려요.",
     },

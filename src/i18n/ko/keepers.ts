@@ -9,6 +9,7 @@ export default {
     openProfile: "프로필을 엽니다",
     geckoCount_other: "게코 {{count}}마리",
     distance: "약 {{distance}}km",
+    nearby: "근처",
     suggestionsTitle: "팔로우할 만한 사육자",
     profile: {
       editProfile: "프로필 수정",

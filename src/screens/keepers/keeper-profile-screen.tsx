@@ -4,6 +4,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { isNotFoundError } from "@/api/api-error";
 import type { Schemas } from "@/api/types";
 import { KeeperProfile } from "@/components/keepers/keeper-profile";
 import { useSafetyActions } from "@/components/safety/use-safety-actions";
@@ -28,7 +29,7 @@ function ProfileMenu({ profile }: { profile: Schemas["Profile"] }) {
     onBlocked: () => (router.canGoBack() ? router.back() : router.replace("/")),
   });
 
-  return (
+  const renderButtons = () => (
     <HeaderButtons>
       <HeaderButton
         icon="share"
@@ -38,20 +39,27 @@ function ProfileMenu({ profile }: { profile: Schemas["Profile"] }) {
       {safetyActions.length > 0 && (
         <HeaderButton icon="more" label={t("common.more")} onPress={() => setIsMenuOpen(true)} />
       )}
+    </HeaderButtons>
+  );
+
+  return (
+    <>
+      <Stack.Screen options={{ headerRight: renderButtons }} />
       <ActionSheet
         title={`@${profile.handle}`}
         items={safetyActions}
         isOpen={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}
       />
-    </HeaderButtons>
+    </>
   );
 }
 
 export function KeeperProfileScreen({ reference }: { reference: string }) {
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
-  const { data: profile } = useProfile(reference);
+  const { data, error } = useProfile(reference);
+  const profile = isNotFoundError(error) ? undefined : data;
   const [isPastCover, setIsPastCover] = useState(false);
 
   return (
@@ -68,9 +76,13 @@ export function KeeperProfileScreen({ reference }: { reference: string }) {
           title: isPastCover ? profile?.displayName : "",
           headerTransparent: true,
           headerStyle: { backgroundColor: isPastCover ? colors.background : "transparent" },
-          headerRight: () => profile && <ProfileMenu profile={profile} />,
         }}
       />
+      {profile ? (
+        <ProfileMenu profile={profile} />
+      ) : (
+        <Stack.Screen options={{ headerRight: undefined }} />
+      )}
     </>
   );
 }

@@ -13,37 +13,45 @@ import { screenPadding, spacing } from "@/constants/theme";
 import type { ChatRow } from "@/hooks/messages/chat-rows";
 import type { Chat } from "@/hooks/messages/use-chat";
 import { useFormatters } from "@/hooks/use-formatters";
+import { joinLabels } from "@/utils/join-labels";
 
 import { MessageMenu } from "./message-menu";
 import { MessageRow, type MessageContent } from "./message-row";
 
+const MAX_END_DISTANCE_POINTS = 40;
 const scrollAnchoring = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
 
-type DaySeparatorItem = { id: string; day: string };
-type ListItem = ChatRow | DaySeparatorItem;
+type SeparatorItem = { id: string; separatorTime: string };
+type ListItem = ChatRow | SeparatorItem;
 
 /**
  * Separators are items of their own, and the oldest loaded message gets none while more history
  * exists. An older page then changes nothing at or below the item that anchors the scroll position.
  */
-function insertDaySeparators(rows: ChatRow[], hasOlderMessages: boolean): ListItem[] {
+function insertSeparators(rows: ChatRow[], hasOlderMessages: boolean): ListItem[] {
   return rows.flatMap((row, index) =>
-    row.isFirstOfDay && (index > 0 || !hasOlderMessages)
-      ? [{ id: `day-${row.id}`, day: row.sentAt }, row]
+    row.hasSeparator && (index > 0 || !hasOlderMessages)
+      ? [{ id: `separator-${row.id}`, separatorTime: row.sentAt }, row]
       : [row],
   );
 }
 
 function getItemType(item: ListItem) {
-  if ("day" in item) return "day";
+  if ("separatorTime" in item) return "separator";
   return (item.message ?? item.unsentItem.operation.payload).photo ? "photo" : "text";
 }
 
-function DaySeparator({ day }: { day: string }) {
-  const { formatDay } = useFormatters();
+function Separator({ time }: { time: string }) {
+  const { formatDay, formatTime } = useFormatters();
   return (
-    <Text role="heading" variant="caption" color="textSecondary" align="center" style={styles.day}>
-      {formatDay(day)}
+    <Text
+      role="heading"
+      variant="caption"
+      color="textSecondary"
+      align="center"
+      style={styles.separator}
+    >
+      {joinLabels([formatDay(time), formatTime(time)])}
     </Text>
   );
 }
@@ -56,6 +64,8 @@ type MessageListProps = Pick<Chat, "rows" | "query"> & {
 export function MessageList({ rows, query, peer, onBlocked }: MessageListProps) {
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<ListItem>>(null);
+  const isAtEndRef = useRef(true);
+  const scrollOffsetRef = useRef(0);
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
   const [menu, setMenu] = useState<{ content: MessageContent; isOpen: boolean } | null>(null);
   const [openPhoto, setOpenPhoto] = useState<PhotoSource | null>(null);
@@ -69,19 +79,29 @@ export function MessageList({ rows, query, peer, onBlocked }: MessageListProps) 
 
   const handleScroll: ScrollViewProps["onScroll"] = ({ nativeEvent }) => {
     const { contentSize, contentOffset, layoutMeasurement } = nativeEvent;
-    setIsFarFromEnd(contentSize.height - contentOffset.y > layoutMeasurement.height * 2);
+    const endDistance = contentSize.height - contentOffset.y - layoutMeasurement.height;
+    // `endDistance` also grows when the list shrinks, so only scrolling up leaves the end.
+    if (endDistance <= MAX_END_DISTANCE_POINTS) isAtEndRef.current = true;
+    else if (contentOffset.y < scrollOffsetRef.current) isAtEndRef.current = false;
+    scrollOffsetRef.current = contentOffset.y;
+    setIsFarFromEnd(endDistance > layoutMeasurement.height);
   };
 
+  // The keyboard shrinks the list by more than `autoscrollToBottomThreshold`.
+  function keepEndVisible() {
+    if (isAtEndRef.current) void listRef.current?.scrollToEnd({ animated: false });
+  }
+
   return (
-    <View style={styles.container}>
+    <View style={styles.container} onLayout={keepEndVisible}>
       <FlashList
         ref={listRef}
-        data={insertDaySeparators(rows, query.hasNextPage)}
+        data={insertSeparators(rows, query.hasNextPage)}
         keyExtractor={({ id }) => id}
         getItemType={getItemType}
         renderItem={({ item }) =>
-          "day" in item ? (
-            <DaySeparator day={item.day} />
+          "separatorTime" in item ? (
+            <Separator time={item.separatorTime} />
           ) : (
             <MessageRow
               {...item}
@@ -128,7 +148,7 @@ const styles = StyleSheet.create({
   container: { flex: 1 },
   // The height stays the same when the last page removes the spinner.
   header: { minHeight: 60 },
-  day: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
+  separator: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
   content: { paddingBottom: spacing.sm },
   scrollButton: { position: "absolute", right: screenPadding, bottom: spacing.md },
 });

@@ -6,6 +6,7 @@ import { useSafetyActions } from "@/components/safety/use-safety-actions";
 import { ActionSheet, type ActionSheetItem } from "@/components/ui/action-sheet";
 import { useCopyText } from "@/hooks/use-copy-text";
 import { useFormatters } from "@/hooks/use-formatters";
+import { joinLabels } from "@/utils/join-labels";
 
 import type { MessageContent } from "./message-row";
 
@@ -43,6 +44,10 @@ export function MessageMenu({ content, peer, onOpenPhoto, onBlocked, ...props }:
   if (!isOwn) items.push(...safetyItems);
 
   return (
-    <ActionSheet {...props} title={`${formatDay(sentAt)}, ${formatTime(sentAt)}`} items={items} />
+    <ActionSheet
+      {...props}
+      title={joinLabels([formatDay(sentAt), formatTime(sentAt)])}
+      items={items}
+    />
   );
 }

@@ -7,7 +7,6 @@ import { getDisplayAspectRatio, type PhotoSource } from "@/api/photo-source";
 import type { Schemas } from "@/api/types";
 import { Photo } from "@/components/ui/photo";
 import { Pressable } from "@/components/ui/pressable";
-import { Text } from "@/components/ui/text";
 import { radii, screenPadding, spacing } from "@/constants/theme";
 import type { ChatRow } from "@/hooks/messages/chat-rows";
 import { useFormatters } from "@/hooks/use-formatters";
@@ -15,6 +14,7 @@ import { createStyles } from "@/hooks/use-theme";
 import { usePlatformServices } from "@/platform/platform-context";
 import { playHaptic } from "@/utils/haptics";
 
+import { MessageBubble } from "./message-bubble";
 import { MessageStatus } from "./message-status";
 import { SubjectQuote } from "./subject-quote";
 
@@ -38,11 +38,11 @@ function SubjectLink({ subject }: { subject: Schemas["MessageSubject"] }) {
   const quote = <SubjectQuote subject={subject} />;
 
   return geckoId ? (
-    <Pressable style={styles.subject} onPress={() => router.push(`/geckos/${geckoId}`)}>
+    <Pressable style={styles.content} onPress={() => router.push(`/geckos/${geckoId}`)}>
       {quote}
     </Pressable>
   ) : (
-    <View accessible style={styles.subject}>
+    <View accessible style={styles.content}>
       {quote}
     </View>
   );
@@ -93,24 +93,22 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps) {
         </Pressable>
       )}
       {text !== "" && (
-        <Pressable
-          feedback="subtle"
-          aria-label={getSpokenLabel(text)}
-          accessibilityHint={t("messages.chat.messageOptions")}
-          hitSlop={3}
-          style={[styles.bubble, isOwn ? styles.ownBubble : styles.peerBubble]}
-          onPress={() => onOpenMenu(content)}
-          onLongPress={handleLongPress}
-        >
-          <Text color={isOwn ? "onAccent" : "text"}>{text}</Text>
-        </Pressable>
+        <View style={styles.content}>
+          <MessageBubble
+            text={text}
+            isOwn={isOwn}
+            spokenLabel={getSpokenLabel(text)}
+            onPress={() => onOpenMenu(content)}
+            onLongPress={handleLongPress}
+          />
+        </View>
       )}
       {isOwn && <MessageStatus row={props} />}
     </View>
   );
 });
 
-const useStyles = createStyles(({ colors, isLargeText }) => {
+const useStyles = createStyles(({ isLargeText }) => {
   const maxWidth = isLargeText ? "94%" : "78%";
   return {
     row: {
@@ -120,11 +118,8 @@ const useStyles = createStyles(({ colors, isLargeText }) => {
       paddingVertical: 3,
     },
     ownRow: { alignItems: "flex-end" },
-    subject: { maxWidth },
+    content: { maxWidth },
     photoButton: { width: 230, maxWidth },
     photo: { width: "100%", borderRadius: radii.card },
-    bubble: { maxWidth, paddingHorizontal: 14, paddingVertical: 9, borderRadius: radii.card },
-    ownBubble: { borderBottomRightRadius: 6, backgroundColor: colors.accent },
-    peerBubble: { borderBottomLeftRadius: 6, backgroundColor: colors.surfaceMuted },
   };
 });

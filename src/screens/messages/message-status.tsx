@@ -12,6 +12,7 @@ import { useUploadProgress } from "@/hooks/photos/use-photo-upload";
 import { useConfirm } from "@/hooks/use-confirm";
 import { useErrorMessage } from "@/hooks/use-error-message";
 import { useFormatters } from "@/hooks/use-formatters";
+import { joinLabels } from "@/utils/join-labels";
 
 type StatusLineProps = { icon: IconName; text: string; color?: ColorName; iconColor?: ColorName };
 
@@ -31,8 +32,8 @@ function PendingStatus({ item }: { item: UnsentItem }) {
   const { formatPercent } = useFormatters();
   const { photo } = item.operation.payload;
   const progress = useUploadProgress(photo ? [photo] : []);
-  const progressText = progress === undefined ? "" : ` · ${formatPercent(progress, 0)}`;
-  return <StatusLine icon="clock" text={`${t("common.pending")}${progressText}`} />;
+  const progressText = progress !== undefined && formatPercent(progress, 0);
+  return <StatusLine icon="clock" text={joinLabels([t("common.pending"), progressText])} />;
 }
 
 function NotSentStatus({ item }: { item: UnsentItem }) {
@@ -40,7 +41,7 @@ function NotSentStatus({ item }: { item: UnsentItem }) {
   const { retryItem, discardItem } = useOfflineQueue();
   const confirm = useConfirm();
   const getErrorMessage = useErrorMessage();
-  const reason = item.status === "rejected" ? ` · ${getErrorMessage(item.rejectionReason)}` : "";
+  const reason = item.status === "rejected" && getErrorMessage(item.rejectionReason);
 
   async function confirmDiscard() {
     const isConfirmed = await confirm({
@@ -54,7 +55,7 @@ function NotSentStatus({ item }: { item: UnsentItem }) {
 
   return (
     <>
-      <StatusLine icon="error" color="danger" text={`${t("common.notSent")}${reason}`} />
+      <StatusLine icon="error" color="danger" text={joinLabels([t("common.notSent"), reason])} />
       <View style={styles.actions}>
         <Button
           size="small"

@@ -6,6 +6,7 @@ import { ListSection, Section } from "@/components/ui/section";
 import { Skeleton } from "@/components/ui/skeleton";
 import { useModerationLog } from "@/hooks/moderation/use-moderation-lists";
 import { useFormatters } from "@/hooks/use-formatters";
+import { joinLabels } from "@/utils/join-labels";
 import { formatSubject } from "@/utils/moderation-labels";
 
 /** The latest page of decisions on one author. */
@@ -30,13 +31,11 @@ export function AuthorHistory({ authorId }: { authorId: string }) {
       {items.map((action) => (
         <ListRow
           key={action.id}
-          title={[
+          title={joinLabels([
             t(`moderation.outcomes.${action.type}`),
             action.reason && t(`safety.reasons.${action.reason}`),
             action.undoneAt && t("moderation.undone"),
-          ]
-            .filter(Boolean)
-            .join(" · ")}
+          ])}
           subtitle={formatSubject(action, action.authorHandle, t)}
           placeholder={formatRelativeTime(action.createdAt)}
         />

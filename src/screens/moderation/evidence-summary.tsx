@@ -7,6 +7,7 @@ import { Text } from "@/components/ui/text";
 import { radii, spacing } from "@/constants/theme";
 import { useCatalog } from "@/hooks/geckos/use-catalog";
 import { createStyles } from "@/hooks/use-theme";
+import { joinLabels } from "@/utils/join-labels";
 
 type Evidence = Schemas["ReportEvidence"];
 
@@ -18,9 +19,9 @@ export function EvidenceText({ evidence, numberOfLines }: EvidenceTextProps) {
   if (!evidence) return <Text color="textSecondary">{t("moderation.evidenceErased")}</Text>;
 
   const { title, traits = [], text } = evidence;
-  const parts = [title, ...traits.map(getTraitName), text && `“${text}”`].filter(Boolean);
-  if (parts.length === 0) return null;
-  return <Text numberOfLines={numberOfLines}>{parts.join(" · ")}</Text>;
+  const summary = joinLabels([title, ...traits.map(getTraitName), text && `“${text}”`]);
+  if (summary === "") return null;
+  return <Text numberOfLines={numberOfLines}>{summary}</Text>;
 }
 
 export function EvidenceSummary({

@@ -7,15 +7,18 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { PagedList } from "@/components/ui/paged-list";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { minTouchTarget, radii } from "@/constants/theme";
+import { useCreateDecision } from "@/hooks/moderation/use-moderation-actions";
 import { useModerationLog, useModerationQueue } from "@/hooks/moderation/use-moderation-lists";
 
 import { ActionCard } from "./action-card";
 import { cardStyles } from "./card-styles";
-import { CaseCard, type CaseSheet } from "./case-card";
+import { CaseCard } from "./case-card";
+import type { DecisionType } from "./decision-buttons";
 import { DecisionSheet } from "./decision-sheet";
 import { ReviewSheet } from "./review-sheet";
 
 type ModerationCase = Schemas["ModerationCase"];
+type CaseSheet = "review" | "hide" | "suspend";
 
 function CardSkeletons() {
   return (
@@ -35,6 +38,7 @@ function CardSkeletons() {
 export function OpenCaseList() {
   const { t } = useTranslation();
   const query = useModerationQueue();
+  const dismissal = useCreateDecision();
   // The selection outlives the open sheet, so that a note survives an accidental swipe down.
   const [selection, setSelection] = useState<{
     sheet: CaseSheet;
@@ -48,13 +52,26 @@ export function OpenCaseList() {
     setIsOpen(true);
   }
 
+  function startDecision(type: DecisionType, moderationCase: ModerationCase) {
+    const { targetType, targetId } = moderationCase;
+    if (type === "dismiss") dismissal.mutate({ type, targetType, targetId });
+    else openSheet(type, moderationCase);
+  }
+
   return (
     <>
       <PagedList
         query={query}
         data={query.items}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <CaseCard moderationCase={item} onOpenSheet={openSheet} />}
+        renderItem={({ item }) => (
+          <CaseCard
+            moderationCase={item}
+            isDismissing={dismissal.isPending && dismissal.variables.targetId === item.targetId}
+            onReview={(moderationCase) => openSheet("review", moderationCase)}
+            onDecide={startDecision}
+          />
+        )}
         skeleton={<CardSkeletons />}
         maintainVisibleContentPosition={{ disabled: true }}
         empty={
@@ -66,7 +83,11 @@ export function OpenCaseList() {
         }
       />
       {selection?.sheet === "review" && (
-        <ReviewSheet {...sheetProps} moderationCase={selection.moderationCase} />
+        <ReviewSheet
+          {...sheetProps}
+          moderationCase={selection.moderationCase}
+          onDecide={startDecision}
+        />
       )}
       {selection && selection.sheet !== "review" && (
         <DecisionSheet

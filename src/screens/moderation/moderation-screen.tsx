@@ -19,7 +19,7 @@ export function ModerationScreen() {
   return (
     <View style={styles.screen}>
       <Stack.Screen options={{ title: t("moderation.title") }} />
-      <OfflineBar />
+      <OfflineBar style={styles.offlineBar} />
       <SegmentedControl
         label={t("moderation.title")}
         options={[
@@ -37,5 +37,6 @@ export function ModerationScreen() {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  offlineBar: { marginBottom: spacing.sm },
   tabs: { marginHorizontal: screenPadding, marginTop: spacing.xs, marginBottom: spacing.md },
 });

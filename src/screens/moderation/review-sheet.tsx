@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -17,6 +17,7 @@ import { getTargetHref } from "@/utils/activity/activity-row-model";
 import { formatSubject } from "@/utils/moderation-labels";
 
 import { AuthorHistory } from "./author-history";
+import { DecisionButtons, type DecisionType } from "./decision-buttons";
 import { EvidenceText } from "./evidence-summary";
 
 type EvidenceSectionProps = { title: string; evidence: Schemas["ReportEvidence"] | null };
@@ -59,19 +60,36 @@ type ReviewSheetProps = {
   moderationCase: Schemas["ModerationCase"];
   isOpen: boolean;
   onClose: () => void;
+  onDecide: (type: DecisionType, moderationCase: Schemas["ModerationCase"]) => void;
 };
 
-export function ReviewSheet({ moderationCase, isOpen, onClose }: ReviewSheetProps) {
+export function ReviewSheet({ moderationCase, isOpen, onClose, onDecide }: ReviewSheetProps) {
   const { t } = useTranslation();
   const { author, evidence, laterEvidence, details } = moderationCase;
   const href = evidence?.isStory ? null : getTargetHref(moderationCase, evidence?.postId);
   const contextLines = evidence?.context ?? [];
+  const subject = formatSubject(moderationCase, author.handle, t);
+  const selectedTypeRef = useRef<DecisionType | null>(null);
+
+  function selectDecision(type: DecisionType) {
+    selectedTypeRef.current = type;
+    onClose();
+  }
+
+  // iOS cannot present the decision's sheet while this one is closing.
+  function startSelectedDecision() {
+    const type = selectedTypeRef.current;
+    selectedTypeRef.current = null;
+    if (type) onDecide(type, moderationCase);
+  }
 
   return (
     <BottomSheet
       isOpen={isOpen}
       onClose={onClose}
-      title={formatSubject(moderationCase, author.handle, t)}
+      onDismiss={startSelectedDecision}
+      title={subject}
+      footer={<DecisionButtons subject={subject} onSelect={selectDecision} />}
     >
       {contextLines.length > 0 && (
         <ListSection title={t("moderation.review.context")}>
@@ -102,7 +120,7 @@ export function ReviewSheet({ moderationCase, isOpen, onClose }: ReviewSheetProp
       <AuthorHistory authorId={author.id} />
       {href && (
         <Button
-          variant="secondary"
+          variant="plain"
           label={t("moderation.review.openTarget")}
           onPress={() => {
             onClose();

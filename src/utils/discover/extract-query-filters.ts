@@ -1,3 +1,4 @@
+import { extractCountry } from "./extract-country";
 import type { DiscoverFilters } from "./filters";
 
 const KILOMETERS_PER_MILE = 1.609;
@@ -18,15 +19,23 @@ const KEYWORD_FILTERS: [RegExp, DiscoverFilters][] = [
     createPhrasePattern("(?:listed |available )?for breeding|브리딩(?:용| ?가능)?"),
     { forBreeding: true },
   ],
+  [createPhrasePattern("verified(?: bloodline)?|혈통 ?인증"), { verified: true }],
   [createPhrasePattern("near me|nearby|내 ?주변|근처"), { distanceKm: NEAR_ME_DISTANCE_KM }],
 ];
-const DISTANCE_PATTERN = createPhrasePattern("(?:within )?(\\d+) ?(km|miles?|mi)(?: ?이내)?");
-const REQUEST_PREFIX_PATTERN = /^\s*(?:find|show) me(?: an?)?\s/i;
+const DISTANCE_PATTERN = createPhrasePattern(
+  "(?:within )?(\\d+) ?(km|miles?|mi)(?: of me| ?이내)?",
+);
+const REQUEST_PREFIX_PATTERN = /^\s*(?:find me|show me|looking for|who (?:keeps|has))(?: an?)?\s/i;
+const REQUEST_SUFFIX_PATTERN = /,?\sand (?:show|tell)\b.*$/i;
+// Every word of a query must match, and no gecko's record contains these.
+const STOP_WORD_PATTERN = /(?:^|\s)(?:and|with|crested|geckos?|cresties?)(?=[\s,]|$),?/gi;
 
 /** Splits "female lilly within 500 km" into the text "lilly" and two filters. */
 export function extractQueryFilters(query: string): { text: string; filters: DiscoverFilters } {
-  let text = query.replace(REQUEST_PREFIX_PATTERN, "");
-  let filters: DiscoverFilters = {};
+  const request = query.replace(REQUEST_PREFIX_PATTERN, "").replace(REQUEST_SUFFIX_PATTERN, "");
+  const { text: remainingText, country } = extractCountry(request);
+  let text = remainingText;
+  let filters: DiscoverFilters = country ? { country } : {};
 
   for (const [pattern, keywordFilters] of KEYWORD_FILTERS) {
     if (!pattern.test(text)) continue;
@@ -42,5 +51,9 @@ export function extractQueryFilters(query: string): { text: string; filters: Dis
     );
     text = text.replace(DISTANCE_PATTERN, "");
   }
-  return { text: text.trim(), filters };
+
+  const keywords = text.replace(STOP_WORD_PATTERN, "").trim();
+  // On their own, stop words can be a keeper's name.
+  const hasOnlyStopWords = keywords === "" && Object.keys(filters).length === 0;
+  return { text: hasOnlyStopWords ? text.trim() : keywords, filters };
 }

@@ -49,7 +49,7 @@ export function createClusters(
     .map(({ properties }) => mergeAreas(properties.areas));
 }
 
-function mergeAreas(areas: MapArea[]): MapCluster {
+export function mergeAreas(areas: MapArea[]): MapCluster {
   const keeperCount = areas.reduce((sum, area) => sum + area.keeperCount, 0);
   const calculateMean = (getValue: (area: MapArea) => number) =>
     areas.reduce((sum, area) => sum + getValue(area) * area.keeperCount, 0) / keeperCount;

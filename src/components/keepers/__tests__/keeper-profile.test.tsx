@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
+import { geckoKeys } from "@/api/query-keys/geckos";
 import { createProfile } from "@/testing/discover-factories";
 import { createCurrentUser } from "@/testing/factories";
 import { apiServer, createProblemResponse, http } from "@/testing/mock-api";
@@ -81,4 +82,36 @@ test("a suspended user cannot follow", async () => {
   await renderWithProviders(<KeeperProfile reference={profile.id} />, { user });
 
   expect(await findButton("Follow Fernhouse Geckos")).toBeDisabled();
+});
+
+test("the gecko count follows a sync of the collection", async () => {
+  const { session } = await renderWithProviders(<KeeperProfile reference={profile.id} />);
+  await findButton("0 geckos");
+  apiServer.use(
+    http.get("/users/{id}", ({ response }) => response(200).json({ ...profile, geckoCount: 1 })),
+  );
+
+  await act(() => session.queryClient.invalidateQueries({ queryKey: geckoKeys.all }));
+
+  expect(await findButton("1 gecko")).toBeOnTheScreen();
+});
+
+test("a reported user sees that their profile is under review", async () => {
+  const user = createCurrentUser({ id: profile.id, hidden: true, underReview: true });
+
+  await renderWithProviders(<KeeperProfile reference={profile.id} />, { user });
+
+  expect(await screen.findByText("Under review")).toBeOnTheScreen();
+});
+
+test("a keeper in the same cell is nearby, not 0 km away", async () => {
+  apiServer.use(
+    http.get("/discover/suggested-keepers", ({ response }) =>
+      response(200).json({ items: [{ ...profile, distanceKm: 0, topMorphs: [] }] }),
+    ),
+  );
+
+  await renderWithProviders(<SuggestedKeepers />);
+
+  expect(await screen.findByText(/· Nearby$/)).toBeOnTheScreen();
 });

@@ -1,14 +1,17 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { createDiscoveredGecko, createDiscoveredKeeper } from "@/testing/discover-factories";
 import { createFakeServices } from "@/testing/fake-services";
-import { apiServer, http } from "@/testing/mock-api";
+import { apiServer, createProblemResponse, http } from "@/testing/mock-api";
 import { renderApp } from "@/testing/render-app";
+import { setOnline } from "@/testing/test-session";
+
+const AMSTERDAM_AREA = { id: "1423:1848", latitude: 52.35, longitude: 4.85, keeperCount: 3 };
 
 const findButton = (name) => screen.findByRole("button", { name });
 const pressButton = async (name) => fireEvent.press(await findButton(name));
 const pressRadio = async (name) => fireEvent.press(await screen.findByRole("radio", { name }));
-const getSearchField = () => screen.getByLabelText("Morph, name, ID code or keeper");
+const getSearchField = () => screen.getByLabelText("Morph, name, ID or keeper");
 const readParameters = (request) => Object.fromEntries(new URL(request.url).searchParams);
 
 /** `findNames` gives the geckos for a request's parameters. Resolves to the requests' parameters. */
@@ -28,6 +31,12 @@ async function openDiscover(findNames, options = {}) {
   await renderApp("/discover", options);
   await screen.findByText("Browse by morph");
   return searches;
+}
+
+function serveMap(areas = []) {
+  apiServer.use(
+    http.get("/discover/map", ({ response }) => response(200).json({ gridSize: 1, areas })),
+  );
 }
 
 test("a slow earlier reply does not replace a later one", async () => {
@@ -54,12 +63,32 @@ test("one character asks for more and is not searched", async () => {
   expect(searches.map(({ query }) => query)).toEqual([""]);
 });
 
+test("a query with too many words states the limit and is not searched", async () => {
+  const searches = await openDiscover(() => []);
+
+  await fireEvent.changeText(getSearchField(), "red ".repeat(13));
+
+  await screen.findByText("Shorten your search to 12 words and 100 characters.");
+  expect(searches.map(({ query }) => query)).toEqual([""]);
+});
+
+test("a distance that was submitted without location can be removed", async () => {
+  await openDiscover(() => []);
+  await fireEvent.changeText(getSearchField(), "tiger within 500 km");
+  await fireEvent(getSearchField(), "submitEditing");
+
+  await pressButton("Any distance");
+
+  expect(screen.queryByText("Location is off")).toBeNull();
+});
+
 test("with no result, the offered removal also takes the typed filter out of the field", async () => {
   await openDiscover(({ sex }) => (sex ? [] : ["Mochi"]));
   await fireEvent.changeText(getSearchField(), "male mochi");
 
   await pressButton(/Remove “Male”.*1 gecko/);
 
+  expect(screen.queryByRole("button", { name: "Remove Male" })).toBeNull();
   await findButton(/^Mochi/);
   expect(getSearchField()).toHaveDisplayValue("mochi");
 });
@@ -108,15 +137,52 @@ test("turning location on sends the grid cell and no coordinates", async () => {
 test("a blocked permission leads to the system settings", async () => {
   const services = createFakeServices();
   services.location.getPermission.mockResolvedValue("blocked");
-  apiServer.use(
-    http.get("/discover/map", ({ response }) => response(200).json({ gridSize: 1, areas: [] })),
-  );
+  serveMap();
   await openDiscover(() => [], { services });
   await pressRadio("Map");
 
   await pressButton("Open Settings");
 
   expect(services.openSystemSettings).toHaveBeenCalledTimes(1);
+});
+
+test("a failed map request offers Retry", async () => {
+  apiServer.use(
+    http.get("/discover/map", ({ response }) =>
+      response.untyped(createProblemResponse(404, "not_found")),
+    ),
+  );
+  await openDiscover(() => []);
+  await pressRadio("Map");
+  await screen.findByText("Couldn’t load the map’s keepers.");
+  serveMap([AMSTERDAM_AREA]);
+
+  await pressButton("Retry");
+
+  expect(await findButton("3 keepers")).toBeOnTheScreen();
+});
+
+test("the map says when no keeper matches", async () => {
+  serveMap();
+  await openDiscover(() => []);
+  await pressRadio("Map");
+
+  await pressButton("Not now");
+
+  expect(await screen.findByText("No keeper on the map matches this search.")).toBeOnTheScreen();
+});
+
+test("offline, the map drops the markers of the previous search", async () => {
+  serveMap([AMSTERDAM_AREA]);
+  await openDiscover(() => []);
+  await pressRadio("Map");
+  await findButton("3 keepers");
+  await act(() => setOnline(false));
+
+  await fireEvent.changeText(getSearchField(), "tiger");
+
+  await screen.findByText("Connect to see the keepers in this area.");
+  expect(screen.queryByRole("button", { name: "3 keepers" })).toBeNull();
 });
 
 test("a device without a map lists the keepers", async () => {

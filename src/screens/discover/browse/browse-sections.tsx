@@ -19,7 +19,7 @@ export function BrowseSections({ discover }: { discover: DiscoverState }) {
   const { t } = useTranslation();
   const { formatCount, formatCountry } = useFormatters();
   const { getGeckoLocationLabel } = useDiscoverLabels();
-  const cardWidth = useTheme().isLargeText ? 250 : 164;
+  const cardWidth = useTheme().isLargeText ? 250 : 172;
   const { data, isLoading } = useBrowseSections(discover.location.origin);
   const { nearbyKeepers = [], breedingGeckos = [], countries = [], hashtags = [] } = data ?? {};
 

@@ -115,6 +115,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
     pointerEvents: "box-none",
   },
-  notice: { alignSelf: "stretch" },
+  notice: { alignSelf: "stretch", flexShrink: 1 },
   hidden: { display: "none" },
 });

@@ -11,6 +11,7 @@ import type { DiscoverState } from "@/hooks/discover/use-discover-state";
 
 import { BrowseSections } from "../browse/browse-sections";
 import { NoResults } from "./no-results";
+import { OwnerLink } from "./owner-link";
 import { ResultsList } from "./results-list";
 import { ResultsSummary } from "./results-summary";
 
@@ -24,7 +25,12 @@ export function GeckoResults({ discover, header }: { discover: DiscoverState; he
       results={results}
       numColumns={useGeckoColumnCount()}
       renderItem={({ item, index }) => (
-        <GeckoGridCell gecko={item} index={index} caption={getGeckoLocationLabel(item)} />
+        <GeckoGridCell
+          gecko={item}
+          index={index}
+          caption={getGeckoLocationLabel(item)}
+          footer={<OwnerLink owner={item.owner} />}
+        />
       )}
       ListHeaderComponent={
         <>

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ListRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/section";
@@ -35,6 +36,7 @@ export function NoResults({ discover, segment }: NoResultsProps) {
   const { t } = useTranslation();
   const { activeFilters, isBrowsing } = discover;
   const title = t(`discover.empty.${segment}.title`);
+  const startOver = { label: t("discover.empty.startOver"), onPress: discover.resetSearch };
 
   if (isBrowsing) {
     return <EmptyState icon="globe" title={title} message={t("discover.empty.nothingYet")} />;
@@ -50,7 +52,7 @@ export function NoResults({ discover, segment }: NoResultsProps) {
         title={title}
         message={t(`discover.empty.${segment}.hint`)}
         action={segment === "geckos" ? searchKeepers : undefined}
-        secondaryAction={{ label: t("discover.empty.startOver"), onPress: discover.resetSearch }}
+        secondaryAction={startOver}
       />
     );
   }
@@ -66,11 +68,13 @@ export function NoResults({ discover, segment }: NoResultsProps) {
           <FilterRemovalRow key={JSON.stringify(filter)} discover={discover} filter={filter} />
         ))}
       </ListSection>
+      <Button {...startOver} variant="plain" style={styles.startOver} />
     </EmptyState>
   );
 }
 
 const styles = StyleSheet.create({
   compact: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xl },
+  startOver: { marginTop: spacing.sm },
   removals: { alignSelf: "stretch", marginTop: spacing.md },
 });

@@ -16,7 +16,7 @@ export function PostResults({ discover, header }: { discover: DiscoverState; hea
     <ResultsList
       discover={discover}
       results={results}
-      renderItem={({ item }) => <PostCard key={item.id} post={item} />}
+      renderItem={({ item }) => <PostCard post={item} />}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       skeleton={<PostCardSkeleton />}
       empty={<NoResults discover={discover} segment="posts" />}

@@ -2,10 +2,13 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { LIMITS } from "@/api/limits";
+import { Button } from "@/components/ui/button";
 import { Chip, ChipScroller } from "@/components/ui/chip";
 import { Text } from "@/components/ui/text";
 import { screenPadding, spacing } from "@/constants/theme";
 import type { DiscoverState } from "@/hooks/discover/use-discover-state";
+import { MAX_QUERY_WORD_COUNT } from "@/hooks/discover/validate-query";
 
 import { BrowseSection } from "../browse/browse-section";
 import { LocationNotice } from "../location-notice";
@@ -15,19 +18,29 @@ type ResultsHeaderProps = { discover: DiscoverState; chips: ReactNode; notice: R
 /** The top of every list segment: the filters, what keeps a search from applying, and recents. */
 export function ResultsHeader({ discover, chips, notice }: ResultsHeaderProps) {
   const { t } = useTranslation();
-  const { filters, location, recentSearches } = discover;
+  const { filters, location, queryError, recentSearches } = discover;
 
   return (
     <View style={styles.header}>
       {chips}
       {notice ? <View style={styles.note}>{notice}</View> : null}
-      {discover.isQueryTooShort && (
+      {queryError && (
         <Text variant="caption" color="textSecondary" style={styles.note}>
-          {t("discover.queryTooShort")}
+          {t(`discover.queryErrors.${queryError}`, {
+            wordCount: MAX_QUERY_WORD_COUNT,
+            characterCount: LIMITS.searchQueryMaxLength,
+          })}
         </Text>
       )}
       {filters.distanceKm !== undefined && !location.origin && (
-        <LocationNotice location={location} style={styles.note} />
+        <LocationNotice location={location} style={styles.note}>
+          <Button
+            size="small"
+            variant="plain"
+            label={t("discover.location.anyDistance")}
+            onPress={() => discover.changeFilters({ ...filters, distanceKm: undefined })}
+          />
+        </LocationNotice>
       )}
       {discover.isBrowsing && recentSearches.length > 0 && (
         <BrowseSection

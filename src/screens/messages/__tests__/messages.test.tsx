@@ -150,6 +150,15 @@ describe("chat", () => {
     await waitFor(() => expect(setStringAsync).toHaveBeenCalledWith(greeting.text));
   });
 
+  it("opens the menu of a message that is only a link", async () => {
+    serveChat(() => createMessagePage([createMessage({ text: "https://example.com/deposit" })]));
+    await renderScreen(<ChatScreen peerId={peer.id} />);
+
+    await fireEvent(await screen.findByRole("link"), "longPress");
+
+    expect(screen.getByRole("button", { name: "Report" })).toBeOnTheScreen();
+  });
+
   it("gives a suspended user no input", async () => {
     await renderChat({ user: { ...user, status: "suspended" } });
 

@@ -32,13 +32,20 @@ test("gecko filters do not apply to posts", () => {
 
 test.each([
   [
-    "find me a female Lilly White listed for breeding within 500 km",
+    "find me a female Lilly White listed for breeding within 500 km, and show me who keeps her",
     "Lilly White",
     { sex: "female", forBreeding: true, distanceKm: 500 },
   ],
   ["1.0 harley near me", "harley", { sex: "male", distanceKm: 100 }],
   ["릴리 암컷 50km 이내", "릴리", { sex: "female", distanceKm: 50 }],
   ["tiger 100 miles", "tiger", { distanceKm: 161 }],
+  ["red crested geckos with portholes", "red portholes", {}],
+  ["verified tiger in the UK", "tiger", { verified: true, country: "GB" }],
+  ["from south korea, male flame", "flame", { country: "KR", sex: "male" }],
+  ["독일에 있는 릴리", "릴리", { country: "DE" }],
+  ["geckos near me", "", { distanceKm: 100 }],
+  ["geckos", "geckos", {}],
+  ["Georgia in shed", "Georgia in shed", {}],
   ["Tamale MK-1.0", "Tamale MK-1.0", {}],
 ])("the query %p becomes the text %p with filters", (query, text, filters) => {
   expect(extractQueryFilters(query)).toEqual({ text, filters });
