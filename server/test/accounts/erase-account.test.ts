@@ -3,8 +3,9 @@ import { describe, expect, it, vi } from "vitest";
 import { eraseAccountJob } from "../../src/modules/accounts/jobs.ts";
 import { eraseUser, listTablesContaining } from "../support/accounts.ts";
 import { createGecko, createWeight } from "../support/geckos.ts";
+import { lockTable, waitUntilBlockedOrSettled } from "../support/locks.ts";
 import { sendTestMessage } from "../support/messages.ts";
-import { createComment, createPost } from "../support/posts.ts";
+import { createComment, createPost, sendPost } from "../support/posts.ts";
 import { createDecision, postReport } from "../support/safety.ts";
 import { startTestServer } from "../support/test-server.ts";
 
@@ -114,6 +115,21 @@ describe("the erase job", () => {
     );
     expect(rows).toEqual([{ type: "hide", author_id: null }]);
     await moderator.get("/moderation/actions").expect(200);
+  });
+
+  it("erases a post that commits after the account's deletion", async () => {
+    const user = await server.createUser();
+    const photoKeys = [await user.uploadPhoto()];
+    const unlockTable = await lockTable(server, "posts");
+    const pendingPost = sendPost(user, { text: MARKER, photoKeys });
+    await waitUntilBlockedOrSettled(server, pendingPost);
+    await user.delete(`/me?handle=${user.handle}`).expect(204);
+    await unlockTable();
+    await pendingPost;
+
+    await server.runJobs();
+
+    expect(await listTablesContaining(server, user.id, MARKER)).toEqual([]);
   });
 
   it("resumes after a storage failure", async () => {

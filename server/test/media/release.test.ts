@@ -3,7 +3,7 @@ import { deleteUnusedMediaJob } from "../../src/modules/media/jobs.ts";
 import { postGecko } from "../support/geckos.ts";
 import { lockTable, waitUntilBlockedOrSettled } from "../support/locks.ts";
 import { createMessageInput, sendTestMessage } from "../support/messages.ts";
-import { createPost } from "../support/posts.ts";
+import { createPost, sendPost } from "../support/posts.ts";
 import { startTestServer } from "../support/test-server.ts";
 
 const server = await startTestServer();
@@ -28,6 +28,7 @@ async function sendDuringRelease(key, sendRequest) {
 describe("a photo whose files are being deleted", () => {
   it.each([
     ["an avatar", (user, key) => user.patch("/me", { avatarKey: key })],
+    ["a post", (user, key) => sendPost(user, { photoKeys: [key] })],
     ["a gecko", (user, key) => postGecko(user, { photoKeys: [key] })],
     [
       "a message",

@@ -1,15 +1,14 @@
-import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
 import { posts } from "../../src/db/schema/posts.ts";
 import { deleteOldStoriesJob } from "../../src/modules/stories/jobs.ts";
+import { createPost } from "../support/posts.ts";
 import { startTestServer } from "../support/test-server.ts";
 
 const server = await startTestServer();
 
 async function createStory(author, photoCount = 1) {
   const photoKeys = await Promise.all(Array.from({ length: photoCount }, author.uploadPhoto));
-  const response = await author.post("/posts", { id: randomUUID(), kind: "story", photoKeys });
-  return response.body;
+  return createPost(author, { kind: "story", photoKeys });
 }
 
 async function createFollowedAuthor(viewer, handle = "author") {
@@ -92,6 +91,18 @@ describe("GET /stories", () => {
     await author.put(`/users/${viewer.id}/block`).expect(204);
 
     expect(await listHandles(viewer)).toEqual([]);
+  });
+});
+
+describe("GET /posts/:id for a story", () => {
+  it("answers 404 after 25 hours, to its author too", async () => {
+    const author = await server.createUser();
+    const story = await createStory(author);
+    await author.get(`/posts/${story.id}`).expect(200);
+
+    server.clock.advance({ hours: 25 });
+
+    await author.get(`/posts/${story.id}`).expect(404);
   });
 });
 
