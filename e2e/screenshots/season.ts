@@ -103,11 +103,11 @@ test("a breeder's season, from an empty account to a sale", async ({ openApp, ca
   await test.step("share the pedigree", async () => {
     await pressButton(page, /^Pip, .*Verified bloodline$/);
     await pressMenuItem(page, "Share pedigree");
+    await pressButton(page, "Make public and share");
     await expect(page.getByText("1 ancestor is private")).toBeVisible();
     await capture(page, "private-ancestor");
     await pressButton(page, "Make the ancestor public");
     await pressButton(page, "Make public");
-    await pressButton(page, "Make public and share");
     await expect(page.getByText(/\/p\/[\w-]+$/)).toBeVisible();
     await page.goBack();
   });

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
@@ -56,8 +57,11 @@ export function PrivateAncestorsNotice({ geckoId }: { geckoId: string }) {
         size="small"
         variant="secondary"
         label={t("lineage.privateAncestors.action", values)}
+        style={styles.action}
         onPress={publishAncestors}
       />
     </Notice>
   );
 }
+
+const styles = StyleSheet.create({ action: { flexShrink: 1 } });

@@ -1,6 +1,7 @@
 import { openURL } from "expo-linking";
 import { useTranslation } from "react-i18next";
 
+import { PrivateAncestorsNotice } from "@/components/lineage/private-ancestors-notice";
 import { Button, ButtonRow } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Section } from "@/components/ui/section";
@@ -22,6 +23,7 @@ export function ActiveLink({ gecko, url, isChanging, onTurnOff }: ActiveLinkProp
 
   return (
     <>
+      <PrivateAncestorsNotice geckoId={gecko.id} />
       <Section title={t("link.title")} footer={t("link.hint")}>
         <Card>
           <Text selectable variant="caption" color="textSecondary" numberOfLines={1}>

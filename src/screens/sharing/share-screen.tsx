@@ -6,7 +6,6 @@ import { CollectionFallback } from "@/components/geckos/collection-fallback";
 import { GeckoNotFound } from "@/components/geckos/gecko-not-found";
 import { GeckoRow } from "@/components/geckos/gecko-row";
 import { GeckoUnsent } from "@/components/geckos/gecko-unsent";
-import { PrivateAncestorsNotice } from "@/components/lineage/private-ancestors-notice";
 import { Card } from "@/components/ui/card";
 import { Notice } from "@/components/ui/notice";
 import { QueryState } from "@/components/ui/query-state";
@@ -47,7 +46,6 @@ function GeckoSharing({ gecko }: { gecko: OwnGecko }) {
       {!isOnline && query.data && (
         <Notice tone="warning" icon="offline" message={t("sharing.offline")} />
       )}
-      <PrivateAncestorsNotice geckoId={gecko.id} />
       <QueryState
         query={query}
         skeleton={<ShareSkeleton />}
