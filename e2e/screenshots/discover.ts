@@ -85,6 +85,10 @@ test("the typed request without location", async ({ openApp, capture }) => {
   await page.getByRole("searchbox").fill("female Lilly White for breeding within 500 km");
   await expect(page.getByText("Location is off")).toBeVisible();
   await expect(getGeckoCards(page).first()).toHaveAccessibleName(/Lilly.*Female/);
+  // The scan compares a card's label with its visible text, so no card may end mid-caption.
+  await getGeckoCards(page)
+    .nth(2)
+    .evaluate((card) => card.scrollIntoView({ block: "nearest" }));
   await capture(page, "geckos-location-off");
 
   await page.getByRole("searchbox").fill("in Korea");
