@@ -2,6 +2,7 @@ import { focusManager } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent, useState, useSyncExternalStore } from "react";
 
+import { useIsScreenReaderEnabled } from "@/hooks/use-is-screen-reader-enabled";
 import { getStartFrameIndex, listFrames, type StoryGroup } from "@/state/story-groups";
 
 import { useRecordFrameView } from "./use-story-actions";
@@ -31,7 +32,10 @@ export function useStoryPlayback({
   const isInForeground = useIsInForeground();
   const [selectedIndex, setSelectedIndex] = useState(() => getStartFrameIndex(group));
   const [loadedFrameKey, setLoadedFrameKey] = useState<string | null>(null);
-  const [isPaused, setIsPaused] = useState(false);
+  const [isPausedByUser, setIsPaused] = useState<boolean>();
+  // A screen reader needs more than five seconds for a frame, so each one starts paused.
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
+  const isPaused = isPausedByUser ?? isScreenReaderEnabled;
   const [isHeld, setIsHeld] = useState(false);
   const [isReplying, setIsReplying] = useState(false);
   const [restartCount, setRestartCount] = useState(0);
@@ -49,7 +53,7 @@ export function useStoryPlayback({
   }, [isShown, frameKey]);
 
   function showFrame(index: number) {
-    setIsPaused(false);
+    setIsPaused(undefined);
     if (index >= frames.length) onNextKeeper();
     else if (index >= 0) setSelectedIndex(index);
     else if (onPreviousKeeper) onPreviousKeeper();

@@ -5,6 +5,7 @@ import { PostTags } from "@/components/posts/post-tags";
 import { RichText } from "@/components/posts/rich-text";
 import { ModerationBadge } from "@/components/safety/moderation-badge";
 import { screenPadding, spacing } from "@/constants/theme";
+import { useTheme } from "@/hooks/use-theme";
 import { countCharacters } from "@/utils/text";
 
 /** Longer captions are set in body text. */
@@ -19,13 +20,15 @@ const LINK_PROPS = {
 type StoryCaptionProps = { story: Schemas["Story"]; onScroll: () => void };
 
 export function StoryCaption({ story, onScroll }: StoryCaptionProps) {
+  const { colors } = useTheme();
   const variant = countCharacters(story.text) > HEADLINE_MAX_LENGTH ? "body" : "title";
 
   return (
     <ScrollView
       tabIndex={0}
       onScrollBeginDrag={() => onScroll()}
-      style={styles.caption}
+      // A long caption reaches above the dark part of the scrim.
+      style={[styles.caption, variant === "body" && { backgroundColor: colors.photoOverlay }]}
       contentContainerStyle={styles.content}
     >
       <ModerationBadge state={story} />
@@ -39,5 +42,5 @@ export function StoryCaption({ story, onScroll }: StoryCaptionProps) {
 
 const styles = StyleSheet.create({
   caption: { position: "absolute", left: 0, right: 0, bottom: 0, maxHeight: "40%" },
-  content: { alignItems: "flex-start", gap: spacing.sm, padding: screenPadding },
+  content: { gap: spacing.sm, padding: screenPadding },
 });

@@ -6,7 +6,7 @@ import type { Schemas } from "@/api/types";
 import { Button } from "@/components/ui/button";
 import { Photo } from "@/components/ui/photo";
 import { Text } from "@/components/ui/text";
-import { radii, spacing } from "@/constants/theme";
+import { spacing } from "@/constants/theme";
 import { createStyles } from "@/hooks/use-theme";
 
 type StoryPhotoProps = { photo: Schemas["PostPhoto"]; onLoad: () => void };
@@ -21,7 +21,7 @@ export function StoryPhoto({ photo, onLoad }: StoryPhotoProps) {
     return (
       <View style={styles.error}>
         <Text align="center">{t("stories.photoError")}</Text>
-        <Button variant="secondary" label={t("common.retry")} onPress={() => setHasFailed(false)} />
+        <Button label={t("common.retry")} onPress={() => setHasFailed(false)} />
       </View>
     );
   }
@@ -52,6 +52,7 @@ const useStyles = createStyles(({ colors }) => ({
     gap: spacing.md,
     marginVertical: "auto",
     padding: spacing.xl,
-    borderRadius: radii.card,
+    // Keeps Retry above a long caption.
+    paddingBottom: 96,
   },
 }));

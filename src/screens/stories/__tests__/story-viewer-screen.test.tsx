@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { createCurrentUser } from "@/testing/factories";
+import { createFakeServices } from "@/testing/fake-services";
 import { apiServer, createProblemResponse, http } from "@/testing/mock-api";
 import { renderApp } from "@/testing/render-app";
 import { createStoryGroup } from "@/testing/story-factories";
@@ -57,6 +58,17 @@ describe("playback", () => {
     await advanceTime(5000);
 
     expect(getFrameName()).toBe("Photo 2 of 2");
+  });
+
+  test("does not advance by itself with a screen reader", async () => {
+    const services = { ...createFakeServices(), isScreenReaderEnabled: async () => true };
+    await openViewer([createStoryGroup({ photoCount: 2 })], { services });
+    await screen.findByRole("button", { name: "Play" });
+
+    await emitPhotoEvent("load");
+    await advanceTime(20_000);
+
+    expect(getFrameName()).toBe("Photo 1 of 2");
   });
 
   test("waits at a failed photo until Retry has loaded it", async () => {
