@@ -19,6 +19,10 @@ const pool = new Tinypool({
   maxMemoryLimitBeforeRecycle: MAX_RETAINED_HEAP_BYTES,
 });
 
+// The pool emits "error" when an idle child is killed, and without a listener that ends the server.
+// No work is lost: a busy child's exit rejects its request instead, and the next one starts a child.
+pool.on("error", () => undefined);
+
 /**
  * Runs `readTable` in a child process. The parsers are synchronous and allocate many times the
  * file's size, which must neither stall the server's event loop nor stay in its heap.
