@@ -86,8 +86,6 @@ export default {
       goalPickerTitle: "Goal traits",
       goalLimit: "Choose up to {{limit}} goals.",
       yours: "Yours",
-      distance: "~{{distance}} km",
-      nearby: "Nearby",
       score: "Score {{score}} of 100",
       emptyTitle: "No matches yet",
       emptyMessage:

@@ -79,8 +79,6 @@ export default {
       goalPickerTitle: "목표 형질",
       goalLimit: "목표는 {{limit}}개까지 고를 수 있어요.",
       yours: "내 게코",
-      distance: "약 {{distance}} km",
-      nearby: "근처",
       score: "100점 중 {{score}}점",
       emptyTitle: "아직 추천할 짝이 없어요",
       emptyMessage: "내 게코와 다른 사육자가 브리딩 가능으로 올린 게코 중에서 추천해요.",

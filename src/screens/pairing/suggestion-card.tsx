@@ -11,9 +11,9 @@ import { Photo } from "@/components/ui/photo";
 import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
 import { radii, spacing } from "@/constants/theme";
+import { useDiscoverLabels } from "@/hooks/discover/use-discover-labels";
 import { usePairingTextContext } from "@/hooks/pairing/use-pairing-text-context";
 import { useUserSession } from "@/hooks/session/use-user-session";
-import { useFormatters } from "@/hooks/use-formatters";
 import { createStyles, useTheme } from "@/hooks/use-theme";
 import { joinLabels } from "@/utils/join-labels";
 import { describeReason } from "@/utils/pairing/pairing-text";
@@ -24,8 +24,6 @@ const RING_RADIUS = (RING_SIZE - RING_WIDTH) / 2;
 const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
 /** The score of a coefficient at the start of Caution. */
 const MAX_LOW_SCORE = 75;
-/** Beyond this, the country says more than the distance. */
-const MAX_SHOWN_DISTANCE_KM = 500;
 
 function ScoreRing({ score }: { score: number }) {
   const { t } = useTranslation();
@@ -57,26 +55,17 @@ export function SuggestionCard({ suggestion }: { suggestion: Schemas["PairingSug
   const styles = useStyles();
   const context = usePairingTextContext();
   const { t, labels } = context;
-  const { formatCountry, formatNumber } = useFormatters();
+  const { getLocationLabel } = useDiscoverLabels();
   const { userId } = useUserSession();
   const { gecko, maleId, femaleId, distanceKm } = suggestion;
   const { id: ownerId, handle, country } = gecko.owner;
-
-  function describeLocation() {
-    if (distanceKm === null || distanceKm > MAX_SHOWN_DISTANCE_KM) {
-      return country && formatCountry(country);
-    }
-    return distanceKm === 0
-      ? t("pairing.matches.nearby")
-      : t("pairing.matches.distance", { distance: formatNumber(distanceKm) });
-  }
 
   const score = Math.round(suggestion.score);
   const morph = labels.getMorphLabel(gecko);
   const origin =
     ownerId === userId
       ? t("pairing.matches.yours")
-      : joinLabels([`@${handle}`, describeLocation()]);
+      : joinLabels([`@${handle}`, getLocationLabel(distanceKm, country)]);
   const reasons = suggestion.reasons.map((reason) => describeReason(context, reason));
 
   return (
