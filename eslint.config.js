@@ -78,6 +78,8 @@ module.exports = defineConfig([
     ignores: ["**/__tests__/**"],
     rules: {
       "no-console": "error",
+      // Reports a component that React Compiler would skip, and so leave unmemoized.
+      "react-hooks/todo": "error",
       "no-restricted-properties": [
         "error",
         { property: "toSorted", message: HERMES_MESSAGE },
