@@ -99,8 +99,9 @@ function createCommunityExamples(server, { own, other, moderator }) {
 
 function createRecordExamples(server, { own, other }) {
   const { user } = own;
+  // New counterparts, because a changed moderation request can hide or suspend the other keeper.
   async function requestLink() {
-    await createGecko(other.user, { sireId: own.male.id });
+    await createGecko(await server.createUser(), { sireId: own.male.id });
     return withId((await getRequests(user)).parentLinks[0]);
   }
   const startTransfer = async (sender, recipient) =>
@@ -133,9 +134,9 @@ function createRecordExamples(server, { own, other }) {
     createTransfer: async () => ({
       body: withNewId({ geckoId: (await createGecko(user)).id, handle: other.user.handle }),
     }),
-    acceptTransfer: () => startTransfer(other.user, user),
-    declineTransfer: () => startTransfer(other.user, user),
-    cancelTransfer: () => startTransfer(user, other.user),
+    acceptTransfer: async () => startTransfer(await server.createUser(), user),
+    declineTransfer: async () => startTransfer(await server.createUser(), user),
+    cancelTransfer: async () => startTransfer(user, await server.createUser()),
     checkPairing: () => ({ query: { maleId: other.male.id, femaleId: own.female.id } }),
     countSearchResults: () => ({ query: { segment: "geckos" } }),
     previewImport: () => ({ body: IMPORT_FILE }),
