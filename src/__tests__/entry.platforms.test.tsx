@@ -24,13 +24,13 @@ const App = registerSpy.mock.calls.find(([name]) => name === "main")[1]();
 
 beforeEach(() => jest.useFakeTimers());
 
-test("the production entry starts on Sign-in", async () => {
+it("the production entry starts on Sign-in", async () => {
   await render(<App />);
 
   expect(await screen.findByRole("button", { name: "Continue with Google" })).toBeVisible();
 });
 
-test("the production entry opens the native tabs for a stored token", async () => {
+it("the production entry opens the native tabs for a stored token", async () => {
   apiServer.use(http.get("/me", ({ response }) => response(200).json(createCurrentUser())));
   await nativeTokenStore.setToken("token");
   SecureStore.getItemAsync.mockResolvedValue("token");

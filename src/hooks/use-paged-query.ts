@@ -39,7 +39,7 @@ export type PagedQuery<Item> = {
   isRefreshing: boolean;
   loadMore: () => void;
   /** Reloads from the first page. */
-  refresh: () => Promise<void>;
+  refreshList: () => Promise<void>;
   /** Repeats the request that failed. */
   retry: () => void;
 };
@@ -68,7 +68,7 @@ export function usePagedQuery<Result extends Page<unknown>>(
     }
   }
 
-  async function refresh() {
+  async function refreshList() {
     if (!onlineManager.isOnline()) return;
     setIsRefreshing(true);
     queryClient.setQueryData<InfiniteData<Result>>(options.queryKey, (data) => limitPages(data, 1));
@@ -87,7 +87,7 @@ export function usePagedQuery<Result extends Page<unknown>>(
     isFetchNextPageError: query.isFetchNextPageError,
     isRefreshing,
     loadMore,
-    refresh,
+    refreshList,
     retry: () => void (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch()),
   };
 }

@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, test } from "vitest";
+import { beforeEach, describe, expect, it } from "vitest";
 import {
   AMSTERDAM,
   BERLIN,
@@ -24,14 +24,14 @@ describe("posts", () => {
     return (await listAllResults(viewer, "posts", query)).map((post) => post.text);
   }
 
-  test("come from the whole world, newest first", async () => {
+  it("come from the whole world, newest first", async () => {
     await createPost(await server.createUser({ geoCell: SEOUL }), { text: "First" });
     await createPost(await server.createUser(), { text: "Second" });
 
     expect(await findTexts({ limit: 1 })).toEqual(["Second", "First"]);
   });
 
-  test("need every word of the query", async () => {
+  it("need every word of the query", async () => {
     const author = await server.createUser();
     await createPost(author, { text: "오늘 첫 탈피 #Hatchling" });
     await createPost(author, { text: "New #hatchling" });
@@ -39,7 +39,7 @@ describe("posts", () => {
     expect(await findTexts({ query: "#hatchling 탈피" })).toEqual(["오늘 첫 탈피 #Hatchling"]);
   });
 
-  test.each([{ country: "NL" }, { distanceKm: 100 }])("are filtered by %j", async (filters) => {
+  it.each([{ country: "NL" }, { distanceKm: 100 }])("are filtered by %j", async (filters) => {
     await createPost(await server.createUser({ geoCell: UTRECHT, country: "NL" }), {
       text: "Near",
     });
@@ -50,7 +50,7 @@ describe("posts", () => {
 });
 
 describe("browse sections", () => {
-  test("an older gecko that was just listed leads the breeding section", async () => {
+  it("an older gecko that was just listed leads the breeding section", async () => {
     const owner = await server.createUser();
     const olderGecko = await createPublicGecko(owner, { name: "Older" });
     await createPublicGecko(owner, { name: "Newer", status: "forBreeding" });
@@ -61,7 +61,7 @@ describe("browse sections", () => {
     expect(breedingGeckos.map((gecko) => gecko.name)).toEqual(["Older", "Newer"]);
   });
 
-  test("countries are ranked by their keepers", async () => {
+  it("countries are ranked by their keepers", async () => {
     for (const country of ["KR", "KR", null]) await server.createUser({ country });
 
     expect((await getDiscover(viewer, "browse")).countries).toEqual([
@@ -70,7 +70,7 @@ describe("browse sections", () => {
     ]);
   });
 
-  test("hashtags are ranked by their authors, not their posts", async () => {
+  it("hashtags are ranked by their authors, not their posts", async () => {
     const promoter = await server.createUser();
     for (const text of ["#sale", "#sale", "#sale #shed"]) await createPost(promoter, { text });
     await createPost(viewer, { text: "#shed" });
@@ -80,7 +80,7 @@ describe("browse sections", () => {
 });
 
 describe("suggested keepers", () => {
-  test("are nearby, then in the same country, then active worldwide", async () => {
+  it("are nearby, then in the same country, then active worldwide", async () => {
     await createPost(await server.createUser({ handle: "worldwide", geoCell: SEOUL }));
     await server.createUser({ handle: "nearby", geoCell: UTRECHT, country: "NL" });
     await server.createUser({ handle: "compatriot", country: "NL" });
@@ -91,7 +91,7 @@ describe("suggested keepers", () => {
     expect(handles).toEqual(["nearby", "compatriot", "worldwide"]);
   });
 
-  test("omit keepers who are already followed", async () => {
+  it("omit keepers who are already followed", async () => {
     const followed = await server.createUser({ geoCell: UTRECHT });
     await viewer.put(`/users/${followed.id}/follow`).expect(204);
 

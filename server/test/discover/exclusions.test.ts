@@ -1,5 +1,5 @@
 import { eq } from "drizzle-orm";
-import { beforeEach, expect, test } from "vitest";
+import { beforeEach, expect, it } from "vitest";
 import { geckos } from "../../src/db/schema/geckos.ts";
 import { posts } from "../../src/db/schema/posts.ts";
 import { users } from "../../src/db/schema/users.ts";
@@ -59,11 +59,11 @@ function updateOwner(fields) {
   return server.database.update(users).set(fields).where(eq(users.id, owner.id));
 }
 
-test("a discoverable keeper is in every view", async () => {
+it("a discoverable keeper is in every view", async () => {
   expect(await listNonEmptyViews()).toEqual([...GECKO_VIEWS, ...POST_VIEWS, ...KEEPER_VIEWS]);
 });
 
-test.each([
+it.each([
   ["is not discoverable", () => owner.patch("/me", { discoverable: false }).expect(200)],
   ["is suspended", () => updateOwner({ status: "suspended" })],
   ["is hidden", () => updateOwner({ hidden: true })],
@@ -76,7 +76,7 @@ test.each([
   expect(await listNonEmptyViews()).toEqual([]);
 });
 
-test.each([
+it.each([
   ["private", () => owner.patch(`/geckos/${gecko.id}`, { visibility: "private" }).expect(200)],
   ["hidden", () => server.database.update(geckos).set({ hidden: true })],
   ["deleted", () => owner.delete(`/geckos/${gecko.id}`).expect(204)],
@@ -86,7 +86,7 @@ test.each([
   expect(await listNonEmptyViews()).toEqual([...POST_VIEWS, ...KEEPER_VIEWS]);
 });
 
-test.each([
+it.each([
   ["hidden post", () => server.database.update(posts).set({ hidden: true })],
   ["deleted post", () => owner.delete(`/posts/${post.id}`).expect(204)],
   ["story", () => server.database.update(posts).set({ kind: "story" })],
@@ -96,7 +96,7 @@ test.each([
   expect(await listNonEmptyViews()).toEqual([...GECKO_VIEWS, ...KEEPER_VIEWS]);
 });
 
-test.each([
+it.each([
   ["suspended", () => updateOwner({ status: "suspended" })],
   ["blocked", () => viewer.put(`/users/${owner.id}/block`).expect(204)],
 ])("a %s keeper is not found by exact @handle", async (_, excludeOwner) => {
@@ -105,7 +105,7 @@ test.each([
   expect((await getDiscover(viewer, "keepers", { query: "@fernhouse" })).items).toEqual([]);
 });
 
-test("a search result does not reveal a private sire", async () => {
+it("a search result does not reveal a private sire", async () => {
   const sire = await createPublicGecko(owner, {
     name: "Secret",
     sex: "male",

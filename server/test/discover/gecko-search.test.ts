@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, test } from "vitest";
+import { beforeEach, describe, expect, it } from "vitest";
 import {
   AMSTERDAM,
   BERLIN,
@@ -24,7 +24,7 @@ async function createGeckoAt(name, geoCell, country = null) {
 }
 
 describe("text", () => {
-  test.each([
+  it.each([
     ["我的睫角守宫", "守宫"],
     ["크레스티드", "크레"],
     ["Éclair", "eclair"],
@@ -37,14 +37,14 @@ describe("text", () => {
     expect(await findGeckoNames(viewer, { query })).toEqual([name]);
   });
 
-  test("an ID code matches as a whole, ignoring case", async () => {
+  it("an ID code matches as a whole, ignoring case", async () => {
     await createPublicGecko(owner, { name: "Mochi", idCode: "MK-25-004" });
     await createPublicGecko(owner, { name: "Onyx", idCode: "MK-004-25" });
 
     expect(await findGeckoNames(viewer, { query: "mk-25-004" })).toEqual(["Mochi"]);
   });
 
-  test.each(["LW", "릴리", "lilly w", "Lilly-Weiß", "lill"])(
+  it.each(["LW", "릴리", "lilly w", "Lilly-Weiß", "lill"])(
     "%s finds a Lilly White",
     async (query) => {
       await createPublicGecko(owner, { name: "Mochi", morph: "lilly-white" });
@@ -54,7 +54,7 @@ describe("text", () => {
     },
   );
 
-  test.each(["red lilly", "레드릴리"])("%s needs both traits", async (query) => {
+  it.each(["red lilly", "레드릴리"])("%s needs both traits", async (query) => {
     await createPublicGecko(owner, { name: "Mochi", morph: "lilly-white", traits: ["red"] });
     await createPublicGecko(owner, { name: "Onyx", morph: "lilly-white" });
     await createPublicGecko(owner, { name: "Chili", traits: ["red"] });
@@ -62,40 +62,40 @@ describe("text", () => {
     expect(await findGeckoNames(viewer, { query })).toEqual(["Mochi"]);
   });
 
-  test("a combination needs each of its genes", async () => {
+  it("a combination needs each of its genes", async () => {
     await createPublicGecko(owner, { name: "Latte", morph: "cappuccino", traits: ["lilly-white"] });
     await createPublicGecko(owner, { name: "Bean", morph: "cappuccino" });
 
     expect(await findGeckoNames(viewer, { query: "frapp" })).toEqual(["Latte"]);
   });
 
-  test("a morph includes its stronger forms", async () => {
+  it("a morph includes its stronger forms", async () => {
     await createPublicGecko(owner, { name: "Basalt", morph: "extreme-harlequin" });
 
     expect(await findGeckoNames(viewer, { query: "harley" })).toEqual(["Basalt"]);
   });
 
-  test("a recessive morph leaves out its carriers", async () => {
+  it("a recessive morph leaves out its carriers", async () => {
     await createPublicGecko(owner, { name: "Frost", morph: "axanthic" });
     await createPublicGecko(owner, { name: "Olive", traits: ["het-axanthic"] });
 
     expect(await findGeckoNames(viewer, { query: "axanthic" })).toEqual(["Frost"]);
   });
 
-  test("a custom trait is searchable", async () => {
+  it("a custom trait is searchable", async () => {
     await createPublicGecko(owner, { name: "Mochi", traits: ["Moonstone line"] });
 
     expect(await findGeckoNames(viewer, { query: "moonstone" })).toEqual(["Mochi"]);
   });
 
-  test("a handle narrows a search to that keeper's geckos", async () => {
+  it("a handle narrows a search to that keeper's geckos", async () => {
     await createPublicGecko(owner, { name: "Mochi", morph: "tiger" });
     await createPublicGecko(await server.createUser(), { name: "Onyx", morph: "tiger" });
 
     expect(await findGeckoNames(viewer, { query: "@Fernhouse tiger" })).toEqual(["Mochi"]);
   });
 
-  test("private notes are not searched", async () => {
+  it("private notes are not searched", async () => {
     await createPublicGecko(owner, { notes: "bought cheaply" });
 
     expect(await findGeckoNames(viewer, { query: "cheaply" })).toEqual([]);
@@ -103,7 +103,7 @@ describe("text", () => {
 });
 
 describe("filters", () => {
-  test("a female Lilly White for breeding within 500 km is found with her keeper", async () => {
+  it("a female Lilly White for breeding within 500 km is found with her keeper", async () => {
     const expectedFields = { sex: "female", morph: "lilly-white", status: "forBreeding" };
     await createPublicGecko(owner, { ...expectedFields, name: "Mochi" });
     await createPublicGecko(owner, { ...expectedFields, sex: "male" });
@@ -119,14 +119,14 @@ describe("filters", () => {
     ]);
   });
 
-  test("every given trait is required", async () => {
+  it("every given trait is required", async () => {
     await createPublicGecko(owner, { name: "Mochi", traits: ["red", "portholes"] });
     await createPublicGecko(owner, { name: "Chili", traits: ["red"] });
 
     expect(await findGeckoNames(viewer, { traits: ["red", "portholes"] })).toEqual(["Mochi"]);
   });
 
-  test("verified keeps geckos with both parent links verified", async () => {
+  it("verified keeps geckos with both parent links verified", async () => {
     const sire = await createPublicGecko(owner, { sex: "male" });
     const dam = await createPublicGecko(owner, { sex: "female" });
     await createPublicGecko(owner, { name: "Mochi", sireId: sire.id, damId: dam.id });
@@ -134,27 +134,27 @@ describe("filters", () => {
     expect(await findGeckoNames(viewer, { verified: true })).toEqual(["Mochi"]);
   });
 
-  test("country works for a caller without a location", async () => {
+  it("country works for a caller without a location", async () => {
     await createGeckoAt("Yuzu", SEOUL, "KR");
     await createPublicGecko(owner);
 
     expect(await findGeckoNames(await server.createUser(), { country: "KR" })).toEqual(["Yuzu"]);
   });
 
-  test("origin replaces the caller's own cell", async () => {
+  it("origin replaces the caller's own cell", async () => {
     await createGeckoAt("Yuzu", SEOUL);
     await createPublicGecko(owner);
 
     expect(await findGeckoNames(viewer, { origin: SEOUL, distanceKm: 25 })).toEqual(["Yuzu"]);
   });
 
-  test.each([{ distanceKm: 100 }, { sort: "nearest" }])("%j needs a location", async (query) => {
+  it.each([{ distanceKm: 100 }, { sort: "nearest" }])("%j needs a location", async (query) => {
     const response = await (await server.createUser()).get("/discover/geckos", query).expect(422);
 
     expect(response.body.code).toBe("location_required");
   });
 
-  test.each([
+  it.each([
     { query: "a" },
     { query: "a b c d e f g h i j k l m" },
     { origin: "52.37,4.89" },
@@ -168,7 +168,7 @@ describe("filters", () => {
 });
 
 describe("order and paging", () => {
-  test("nearest ends with keepers without a location and omits the caller's geckos", async () => {
+  it("nearest ends with keepers without a location and omits the caller's geckos", async () => {
     await createGeckoAt("Nowhere", null);
     await createGeckoAt("Seoul", SEOUL);
     await createGeckoAt("Utrecht", UTRECHT);
@@ -180,7 +180,7 @@ describe("order and paging", () => {
     expect(geckos.map(({ name }) => name)).toEqual(["Utrecht", "Berlin", "Seoul", "Nowhere"]);
   });
 
-  test.each(["nearest", "newest"])("%s lists each of five tied geckos once", async (sort) => {
+  it.each(["nearest", "newest"])("%s lists each of five tied geckos once", async (sort) => {
     server.clock.freeze();
     for (const name of ["A", "B", "C", "D", "E"]) await createPublicGecko(owner, { name });
 
@@ -189,14 +189,14 @@ describe("order and paging", () => {
     expect(geckos.map(({ name }) => name).sort()).toEqual(["A", "B", "C", "D", "E"]);
   });
 
-  test("the default order is newest first", async () => {
+  it("the default order is newest first", async () => {
     await createPublicGecko(owner, { name: "Older" });
     await createPublicGecko(owner, { name: "Newer" });
 
     expect(await findGeckoNames(viewer)).toEqual(["Newer", "Older"]);
   });
 
-  test("the statement count does not grow with the page", async () => {
+  it("the statement count does not grow with the page", async () => {
     for (let index = 0; index < 6; index++) await createPublicGecko(owner);
     const countStatements = (limit) =>
       server.countStatements(() => getDiscover(viewer, "geckos", { limit }));

@@ -1,5 +1,5 @@
 import { sql } from "drizzle-orm";
-import { beforeEach, describe, expect, test } from "vitest";
+import { beforeEach, describe, expect, it } from "vitest";
 import {
   AMSTERDAM,
   createPublicGecko,
@@ -20,13 +20,13 @@ beforeEach(async () => {
 });
 
 describe("search", () => {
-  test("a display name is found without its accents", async () => {
+  it("a display name is found without its accents", async () => {
     await server.createUser({ handle: "em_1", displayName: "Élodie Marchand" });
 
     expect(await findHandles(viewer, { query: "march elodie" })).toEqual(["em_1"]);
   });
 
-  test("the exact handle comes first and appears once across pages", async () => {
+  it("the exact handle comes first and appears once across pages", async () => {
     for (const handle of ["fern", "fernhouse", "ferndale"]) await server.createUser({ handle });
 
     const keepers = await listAllResults(viewer, "keepers", { query: "Fern", limit: 1 });
@@ -34,7 +34,7 @@ describe("search", () => {
     expect(keepers.map(({ handle }) => handle)).toEqual(["fern", "ferndale", "fernhouse"]);
   });
 
-  test("a keeper who is not discoverable is found by exact @handle, without a distance", async () => {
+  it("a keeper who is not discoverable is found by exact @handle, without a distance", async () => {
     await server.createUser({ handle: "quiet", geoCell: UTRECHT, discoverable: false });
 
     const { items } = await getDiscover(viewer, "keepers", { query: "@quiet" });
@@ -42,13 +42,13 @@ describe("search", () => {
     expect(items).toMatchObject([{ handle: "quiet", distanceKm: null }]);
   });
 
-  test("a filter cannot probe the location of a keeper who is not discoverable", async () => {
+  it("a filter cannot probe the location of a keeper who is not discoverable", async () => {
     await server.createUser({ handle: "quiet", geoCell: UTRECHT, discoverable: false });
 
     expect(await findHandles(viewer, { query: "@quiet", distanceKm: 100 })).toEqual([]);
   });
 
-  test("a morph finds keepers by their geckos and by their names", async () => {
+  it("a morph finds keepers by their geckos and by their names", async () => {
     await server.createUser({ handle: "lilly_lane" });
     await createPublicGecko(await server.createUser({ handle: "breeder" }), { morph: "LW" });
     await server.createUser({ handle: "other" });
@@ -56,7 +56,7 @@ describe("search", () => {
     expect(await findHandles(viewer, { query: "lilly" })).toEqual(["breeder", "lilly_lane"]);
   });
 
-  test("gecko filters must hold for one gecko that the keeper still has", async () => {
+  it("gecko filters must hold for one gecko that the keeper still has", async () => {
     const tigress = { morph: "tiger", sex: "female" };
     const splitOwner = await server.createUser();
     await createPublicGecko(splitOwner, { morph: "tiger", sex: "male" });
@@ -67,7 +67,7 @@ describe("search", () => {
     expect(await findHandles(viewer, tigress)).toEqual(["expected"]);
   });
 
-  test("a row summarizes only public geckos", async () => {
+  it("a row summarizes only public geckos", async () => {
     const owner = await server.createUser();
     for (const morph of ["tiger", "flame", "tiger", "sable", ""]) {
       await createPublicGecko(owner, { morph });
@@ -89,11 +89,11 @@ describe("among thousands of keepers", () => {
       from generate_series(1, 3100) n`);
   });
 
-  test.each(["newest", "nearest"])("a rare match is found in the order %s", async (sort) => {
+  it.each(["newest", "nearest"])("a rare match is found in the order %s", async (sort) => {
     expect(await findHandles(viewer, { query: "farthest", sort })).toEqual(["oldest_farthest"]);
   });
 
-  test("the count stops at 1,000", async () => {
+  it("the count stops at 1,000", async () => {
     const result = await getDiscover(viewer, "count", { segment: "keepers" });
 
     expect(result).toEqual({ count: 1000, isCapped: true });
@@ -103,7 +103,7 @@ describe("among thousands of keepers", () => {
 describe("lookup", () => {
   const lookUpHandles = (query) => findHandles(viewer, { query }, "keeper-lookup");
 
-  test("ranks the exact handle, then followed keepers, then the others", async () => {
+  it("ranks the exact handle, then followed keepers, then the others", async () => {
     await server.createUser({ handle: "mossbank" });
     const followed = await server.createUser({ handle: "sea_moss", discoverable: false });
     await server.createUser({ handle: "moss", discoverable: false });
@@ -113,7 +113,7 @@ describe("lookup", () => {
     expect(await lookUpHandles("@Moss")).toEqual(["moss", "sea_moss", "mossbank"]);
   });
 
-  test("lists followed keepers for an empty query", async () => {
+  it("lists followed keepers for an empty query", async () => {
     const followed = await server.createUser({ handle: "followed" });
     await server.createUser();
     await viewer.put(`/users/${followed.id}/follow`).expect(204);
@@ -121,7 +121,7 @@ describe("lookup", () => {
     expect(await lookUpHandles("")).toEqual(["followed"]);
   });
 
-  test("omits the caller", async () => {
+  it("omits the caller", async () => {
     expect(await lookUpHandles("viewer")).toEqual([]);
   });
 });

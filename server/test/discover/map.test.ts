@@ -1,4 +1,4 @@
-import { beforeEach, expect, test } from "vitest";
+import { beforeEach, expect, it } from "vitest";
 import { toGeoCell } from "../../src/modules/geo/geo-cell.ts";
 import {
   AMSTERDAM,
@@ -23,7 +23,7 @@ async function listKeeperCounts(query) {
   return areas.map((area) => area.keeperCount).sort();
 }
 
-test("a close viewport returns the centre of each cell in it", async () => {
+it("a close viewport returns the centre of each cell in it", async () => {
   for (const geoCell of [AMSTERDAM, AMSTERDAM, SEOUL, null]) await server.createUser({ geoCell });
 
   expect(await getDiscover(viewer, "map", NETHERLANDS)).toEqual({
@@ -32,13 +32,13 @@ test("a close viewport returns the centre of each cell in it", async () => {
   });
 });
 
-test("the world merges neighbouring cells", async () => {
+it("the world merges neighbouring cells", async () => {
   for (const geoCell of [AMSTERDAM, UTRECHT, SEOUL]) await server.createUser({ geoCell });
 
   expect(await listKeeperCounts({})).toEqual([1, 2]);
 });
 
-test("an area's keeper list has as many rows as its count", async () => {
+it("an area's keeper list has as many rows as its count", async () => {
   await server.createUser({ handle: "amsterdam", geoCell: AMSTERDAM });
   await server.createUser({ handle: "utrecht", geoCell: UTRECHT });
   await server.createUser({ geoCell: SEOUL });
@@ -48,14 +48,14 @@ test("an area's keeper list has as many rows as its count", async () => {
   expect(await findHandles(viewer, { gridSize, areas: area.id })).toEqual(["utrecht", "amsterdam"]);
 });
 
-test("gecko filters keep the keepers who have such a gecko", async () => {
+it("gecko filters keep the keepers who have such a gecko", async () => {
   await createPublicGecko(await server.createUser({ geoCell: AMSTERDAM }), { morph: "tiger" });
   await createPublicGecko(await server.createUser({ geoCell: AMSTERDAM }), { morph: "flame" });
 
   expect(await listKeeperCounts({ morph: "tiger" })).toEqual([1]);
 });
 
-test("a viewport across the antimeridian has the keepers of both sides and no others", async () => {
+it("a viewport across the antimeridian has the keepers of both sides and no others", async () => {
   for (const longitude of [179.91, -179.91, 0]) {
     await server.createUser({ geoCell: toGeoCell(-17, longitude) });
   }
@@ -66,7 +66,7 @@ test("a viewport across the antimeridian has the keepers of both sides and no ot
   expect(areas.map((area) => area.longitude).sort()).toEqual([-179.95, 179.95]);
 });
 
-test("keepers at longitudes 179.9 and -179.9 are about 20 km apart", async () => {
+it("keepers at longitudes 179.9 and -179.9 are about 20 km apart", async () => {
   await server.createUser({ geoCell: toGeoCell(-17, -179.9) });
 
   const search = { origin: toGeoCell(-17, 179.9), distanceKm: 25 };
@@ -76,7 +76,7 @@ test("keepers at longitudes 179.9 and -179.9 are about 20 km apart", async () =>
   expect(items[0].distanceKm).toBeLessThanOrEqual(20);
 });
 
-test("a distance reaches across the pole", async () => {
+it("a distance reaches across the pole", async () => {
   await server.createUser({ handle: "opposite", geoCell: toGeoCell(89.7, -170) });
 
   const search = { origin: toGeoCell(89.7, 10), distanceKm: 100 };
@@ -84,7 +84,7 @@ test("a distance reaches across the pole", async () => {
   expect(await findHandles(viewer, search)).toEqual(["opposite"]);
 });
 
-test("a viewport whose south is above its north is refused", async () => {
+it("a viewport whose south is above its north is refused", async () => {
   const response = await viewer.get("/discover/map", { south: 10, north: 0 });
 
   expect(response.body.code).toBe("validation_failed");

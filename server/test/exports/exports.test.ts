@@ -1,6 +1,6 @@
 import { parse } from "csv-parse/sync";
 import { unzipSync } from "fflate";
-import { expect, test } from "vitest";
+import { expect, it } from "vitest";
 import { createGecko } from "../support/geckos.ts";
 import {
   getGeckosByName,
@@ -45,7 +45,7 @@ async function listPortableRecords(user) {
   );
 }
 
-test("the CSV has each gecko's and its parents' ids and ID codes", async () => {
+it("the CSV has each gecko's and its parents' ids and ID codes", async () => {
   const user = await server.createUser();
   await importFile(user, readFixture("clean.csv"));
   const { Pumpkin, Basalt, Éclair } = await getGeckosByName(user);
@@ -65,14 +65,14 @@ test("the CSV has each gecko's and its parents' ids and ID codes", async () => {
   });
 });
 
-test.each(["=1+1", "+1", "-1", "@SUM(A1)"])("a gecko named %s stays text", async (name) => {
+it.each(["=1+1", "+1", "-1", "@SUM(A1)"])("a gecko named %s stays text", async (name) => {
   const user = await server.createUser();
   await createGecko(user, { name });
 
   expect(parseRecords(await exportCsv(user))[0].Name).toBe(`'${name}`);
 });
 
-test("importing the export changes nothing", async () => {
+it("importing the export changes nothing", async () => {
   const user = await createAwkwardCollection();
 
   const preview = await previewFile(user, await exportCsv(user));
@@ -84,7 +84,7 @@ test("importing the export changes nothing", async () => {
   });
 });
 
-test("the export gives a new account the same geckos and parents", async () => {
+it("the export gives a new account the same geckos and parents", async () => {
   const user = await createAwkwardCollection();
   const newUser = await server.createUser();
 
@@ -93,7 +93,7 @@ test("the export gives a new account the same geckos and parents", async () => {
   expect(await listPortableRecords(newUser)).toEqual(await listPortableRecords(user));
 });
 
-test("an edited parent that disagrees with its exported id is an error", async () => {
+it("an edited parent that disagrees with its exported id is an error", async () => {
   const user = await server.createUser();
   await importFile(user, ["Name,ID,Sire", "Fig,1,Atlas"]);
   const editedCsv = (await exportCsv(user)).toString().replace("Atlas", "Onyx");
@@ -101,7 +101,7 @@ test("an edited parent that disagrees with its exported id is an error", async (
   expect(listProblems(await previewFile(user, [editedCsv]))).toEqual([[2, 7, "conflictingParent"]]);
 });
 
-test("another keeper's parent survives a round trip although an own gecko has its ID code", async () => {
+it("another keeper's parent survives a round trip although an own gecko has its ID code", async () => {
   const [user, otherUser] = [await server.createUser(), await server.createUser()];
   const sire = await createGecko(otherUser, {
     name: "Onyx",
@@ -117,7 +117,7 @@ test("another keeper's parent survives a round trip although an own gecko has it
   expect(preview).toMatchObject({ problems: [], summary: { unchangedCount: 2 } });
 });
 
-test("a parent that went private is absent from the export", async () => {
+it("a parent that went private is absent from the export", async () => {
   const [user, otherUser] = [await server.createUser(), await server.createUser()];
   const sire = await createGecko(otherUser, {
     name: "Onyx",
@@ -131,7 +131,7 @@ test("a parent that went private is absent from the export", async () => {
   expect((await exportCsv(user)).toString()).not.toMatch(new RegExp(`Onyx|SECRET|${sire.id}`));
 });
 
-test("the ZIP holds the CSV, every weight and the photos under safe names", async () => {
+it("the ZIP holds the CSV, every weight and the photos under safe names", async () => {
   const user = await server.createUser();
   const photoKeys = [await user.uploadPhoto(), await user.uploadPhoto()];
   const gecko = await createGecko(user, { name: "../모찌", idCode: "K/1", photoKeys });
@@ -155,7 +155,7 @@ test("the ZIP holds the CSV, every weight and the photos under safe names", asyn
   ]);
 });
 
-test("a suspended keeper can export", async () => {
+it("a suspended keeper can export", async () => {
   const user = await server.createUser({ status: "suspended" });
 
   await user.get("/exports/collection.zip").expect(200);

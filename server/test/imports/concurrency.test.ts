@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { expect, test } from "vitest";
+import { expect, it } from "vitest";
 import { parentLinks } from "../../src/db/schema/lineage.ts";
 import { lockCollection } from "../../src/modules/geckos/queries.ts";
 import { lockPedigree } from "../../src/modules/lineage/pedigree-queries.ts";
@@ -13,7 +13,7 @@ const server = await startTestServer();
 
 const lockPedigreeAsStranger = (transaction) => lockPedigree(transaction, randomUUID());
 
-test("importing new geckos and their parents does not take the lock that all keepers share", async () => {
+it("importing new geckos and their parents does not take the lock that all keepers share", async () => {
   const user = await server.createUser();
 
   const summary = await runWhileLocked(server, lockPedigreeAsStranger, () =>
@@ -23,7 +23,7 @@ test("importing new geckos and their parents does not take the lock that all kee
   expect(summary.createdCount).toBe(4);
 });
 
-test.each([
+it.each([
   ["an edit", ({ owner, gecko }) => owner.patch(`/geckos/${gecko.id}`, { sex: "male" })],
   ["a transfer", ({ buyer, transfer }) => buyer.post(`/transfers/${transfer.id}/accept`)],
 ])("%s that waits for its owner's import holds up no other keeper", async (_name, sendRequest) => {
@@ -46,7 +46,7 @@ test.each([
   expect((await blockedResponse).status).toBe(200);
 });
 
-test("a link that is verified while an import runs is not replaced", async () => {
+it("a link that is verified while an import runs is not replaced", async () => {
   const [user, breeder] = [await server.createUser(), await server.createUser()];
   const sire = await createMale(breeder);
   await createGecko(user, { name: "Fig", sireId: sire.id });
@@ -62,7 +62,7 @@ test("a link that is verified while an import runs is not replaced", async () =>
   expect((await getGeckosByName(user)).Fig.sireId).toBe(sire.id);
 });
 
-test("the keeper's sockets get rising progress that ends at 1", async () => {
+it("the keeper's sockets get rising progress that ends at 1", async () => {
   const user = await server.createUser();
   const socket = await user.connectSocket();
   const id = randomUUID();

@@ -1,5 +1,5 @@
 import { strToU8, unzipSync, zipSync } from "fflate";
-import { describe, expect, test } from "vitest";
+import { describe, expect, it } from "vitest";
 import writeExcelFile from "write-excel-file/node";
 import { listProblems, previewFile, requestPreview } from "../support/imports.ts";
 import { startTestServer } from "../support/test-server.ts";
@@ -15,7 +15,7 @@ async function replaceSheetXml(transformXml) {
 }
 
 describe("text files", () => {
-  test.each([
+  it.each([
     ["tabs and an empty first cell", "ID\tName\tWeight\tNotes\n\tFig\t12,4\tShy, small"],
     ["a sep= line", "sep=;\r\nName;Weight;Notes\r\nFig;12,4;Shy, small\r\n;;\r\n"],
     ["old Mac line ends", 'Name,Weight,Notes\rFig,12.4,"Shy, small"'],
@@ -31,7 +31,7 @@ describe("text files", () => {
     expect(preview.blockers).toEqual(["weightDate"]);
   });
 
-  test.each([
+  it.each([
     ["UTF-16LE", (file) => file],
     ["UTF-16BE", (file) => file.swap16()],
   ])("reads %s with a BOM, which Excel saves as Unicode Text", async (_encoding, orderBytes) => {
@@ -42,13 +42,13 @@ describe("text files", () => {
     expect(preview.geckos).toMatchObject([{ name: "Éclair 모찌", sex: "female" }]);
   });
 
-  test("keeps a U+FFFD that a valid UTF-8 file holds", async () => {
+  it("keeps a U+FFFD that a valid UTF-8 file holds", async () => {
     const preview = await previewFile(await server.createUser(), ["Name", "Fig \uFFFD"]);
 
     expect(preview.geckos).toMatchObject([{ name: "Fig \uFFFD" }]);
   });
 
-  test.each([
+  it.each([
     ["terminal colour codes", "\x1b[31mFig\x1b[0m"],
     ["a stray NUL", "F\0ig"],
   ])("removes %s", async (_description, name) => {
@@ -57,7 +57,7 @@ describe("text files", () => {
     expect(preview.geckos).toMatchObject([{ name: "Fig" }]);
   });
 
-  test("numbers rows as a spreadsheet does", async () => {
+  it("numbers rows as a spreadsheet does", async () => {
     const lines = ["My geckos", "", "Name,Sex,Notes", 'Fig,m,"two\nlines"', ",,", "Ivy,x,"];
 
     const preview = await previewFile(await server.createUser(), lines);
@@ -65,7 +65,7 @@ describe("text files", () => {
     expect(listProblems(preview)).toEqual([[6, 1, "invalidSex"]]);
   });
 
-  test("a row shifted by an unquoted comma is an error, not a misread", async () => {
+  it("a row shifted by an unquoted comma is an error, not a misread", async () => {
     const preview = await previewFile(await server.createUser(), [
       "Name,Weight,Notes",
       "Fig,12,4,Shy",
@@ -77,7 +77,7 @@ describe("text files", () => {
 });
 
 describe("columns", () => {
-  test("unknown headers wait for the keeper's mapping", async () => {
+  it("unknown headers wait for the keeper's mapping", async () => {
     const user = await server.createUser();
     const lines = ["Djur,Kön", "Fig,M"];
 
@@ -88,7 +88,7 @@ describe("columns", () => {
     expect(mapped.geckos).toMatchObject([{ name: "Fig", sex: "male" }]);
   });
 
-  test("a table without a header keeps its first row", async () => {
+  it("a table without a header keeps its first row", async () => {
     const options = { hasHeader: "false", columns: "name,sex" };
 
     const preview = await previewFile(await server.createUser(), ["Fig,M", "Ivy,F"], options);
@@ -96,13 +96,13 @@ describe("columns", () => {
     expect(preview.geckos.map(({ name }) => name)).toEqual(["Fig", "Ivy"]);
   });
 
-  test("a keeper's own Category column is not the species", async () => {
+  it("a keeper's own Category column is not the species", async () => {
     const preview = await previewFile(await server.createUser(), ["Name,Category", "Fig,Holdback"]);
 
     expect(preview.geckos).toHaveLength(1);
   });
 
-  test("a second notes column is read only when the keeper maps it", async () => {
+  it("a second notes column is read only when the keeper maps it", async () => {
     const user = await server.createUser();
     const lines = ["Name,Notes,Notes", "Fig,Shy,Bites"];
 
@@ -113,7 +113,7 @@ describe("columns", () => {
     expect(mapped.geckos).toMatchObject([{ notes: "Shy\nBites" }]);
   });
 
-  test("two columns cannot be the name", async () => {
+  it("two columns cannot be the name", async () => {
     await requestPreview(await server.createUser(), ["A,B", "1,2"], {
       columns: "name,name",
     }).expect(422);
@@ -121,7 +121,7 @@ describe("columns", () => {
 });
 
 describe("workbooks", () => {
-  test("reads date and number cells from the sheet that has the geckos", async () => {
+  it("reads date and number cells from the sheet that has the geckos", async () => {
     const hatchDate = { value: new Date("2024-03-04"), type: Date, format: "mm/dd/yyyy" };
     const file = await writeExcelFile([
       {
@@ -148,7 +148,7 @@ describe("workbooks", () => {
     ]);
   });
 
-  test("reports a cell that holds a formula error", async () => {
+  it("reports a cell that holds a formula error", async () => {
     const errorRow = '<row r="3"><c r="A3" t="e"><v>#REF!</v></c></row>';
     const file = await replaceSheetXml((xml) => xml.replace("</sheetData>", `${errorRow}$&`));
 
@@ -157,7 +157,7 @@ describe("workbooks", () => {
     expect(listProblems(preview)).toContainEqual([3, 0, "spreadsheetError"]);
   });
 
-  test("reads the sheet that the keeper chooses", async () => {
+  it("reads the sheet that the keeper chooses", async () => {
     const file = await writeExcelFile([
       { sheet: "Males", data: [["Name"], ["Basalt"]] },
       { sheet: "Females", data: [["Name"], ["Ember"]] },
@@ -170,7 +170,7 @@ describe("workbooks", () => {
 });
 
 describe("refusals", () => {
-  test.each([
+  it.each([
     ["an empty file", "import_empty", () => Buffer.alloc(0)],
     ["a header alone", "import_empty", () => ["Name,Sex"]],
     ["Windows-1252 text", "import_not_utf8", () => Buffer.from("Name\nÉclair", "latin1")],
@@ -222,7 +222,7 @@ describe("refusals", () => {
     expect(response.body.code).toBe(expectedCode);
   });
 
-  test("an unclosed quote names its row", async () => {
+  it("an unclosed quote names its row", async () => {
     const response = await requestPreview(await server.createUser(), [
       "Name,Notes",
       "",

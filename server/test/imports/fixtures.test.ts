@@ -1,4 +1,4 @@
-import { expect, test } from "vitest";
+import { expect, it } from "vitest";
 import {
   getGeckosByName,
   importFile,
@@ -10,7 +10,7 @@ import { startTestServer } from "../support/test-server.ts";
 
 const server = await startTestServer();
 
-test.each(["clean.csv", "european-spreadsheet.csv"])(
+it.each(["clean.csv", "european-spreadsheet.csv"])(
   "%s gives the family of four",
   async (fileName) => {
     const user = await server.createUser();
@@ -58,7 +58,7 @@ test.each(["clean.csv", "european-spreadsheet.csv"])(
   },
 );
 
-test("a MorphMarket export gives its crested geckos and a notice for another species", async () => {
+it("a MorphMarket export gives its crested geckos and a notice for another species", async () => {
   const user = await server.createUser({ handle: "mossy_keeper" });
 
   const preview = await previewFile(user, readFixture("marketplace-export.csv"));
@@ -85,7 +85,7 @@ test("a MorphMarket export gives its crested geckos and a notice for another spe
   expect(preview.dateQuestions).toEqual([]);
 });
 
-test("ambiguous dates are asked about and not guessed", async () => {
+it("ambiguous dates are asked about and not guessed", async () => {
   const user = await server.createUser();
 
   const preview = await previewFile(user, readFixture("ambiguous-dates.csv"));
@@ -105,7 +105,7 @@ test("ambiguous dates are asked about and not guessed", async () => {
   ]);
 });
 
-test("the answer decides every ambiguous date of the column", async () => {
+it("the answer decides every ambiguous date of the column", async () => {
   const user = await server.createUser();
 
   await importFile(user, readFixture("ambiguous-dates.csv"), { hatchDateOrder: "dayFirst" });

@@ -1,4 +1,4 @@
-import { expect, test } from "vitest";
+import { expect, it } from "vitest";
 import { getGeckosByName, importFile, listProblems, previewFile } from "../support/imports.ts";
 import { startTestServer } from "../support/test-server.ts";
 
@@ -6,7 +6,7 @@ const server = await startTestServer();
 
 const HEADER = "Name,ID,Sex,Hatched,Sire";
 
-test("an ID code outranks a name", async () => {
+it("an ID code outranks a name", async () => {
   const lines = [HEADER, "Fig,3,,,Onyx", "Onyx,1,m,,", "Basalt,onyx,m,,"];
 
   const preview = await previewFile(await server.createUser(), lines);
@@ -14,7 +14,7 @@ test("an ID code outranks a name", async () => {
   expect(preview.geckos[0].sire).toEqual({ name: "Basalt", idCode: "onyx", isExternal: false });
 });
 
-test.each(["basalt", "B-1", "Big B (B-1)"])("%s finds a gecko saved earlier", async (reference) => {
+it.each(["basalt", "B-1", "Big B (B-1)"])("%s finds a gecko saved earlier", async (reference) => {
   const user = await server.createUser();
   await importFile(user, [HEADER, "Basalt,B-1,m,,"]);
 
@@ -24,7 +24,7 @@ test.each(["basalt", "B-1", "Big B (B-1)"])("%s finds a gecko saved earlier", as
   expect(Fig.sireId).toBe(Basalt.id);
 });
 
-test("one import sexes a saved gecko and makes it the sire of a new one", async () => {
+it("one import sexes a saved gecko and makes it the sire of a new one", async () => {
   const user = await server.createUser();
   await importFile(user, [HEADER, "Onyx,1,,,"]);
 
@@ -35,7 +35,7 @@ test("one import sexes a saved gecko and makes it the sire of a new one", async 
   expect(Fig.sireId).toBe(Onyx.id);
 });
 
-test("a later import shares the external ancestor of an earlier one", async () => {
+it("a later import shares the external ancestor of an earlier one", async () => {
   const user = await server.createUser();
   await importFile(user, [HEADER, "Fig,1,,,Atlas"]);
 
@@ -46,7 +46,7 @@ test("a later import shares the external ancestor of an earlier one", async () =
   expect(Ivy.sireId).toBe(Fig.sireId);
 });
 
-test.each([
+it.each([
   ["parentSex", ["Ember,1,f,,", "Fig,2,,,Ember"]],
   ["parentHatchDate", ["Onyx,1,m,2024-06-01,", "Fig,2,,2024-05-01,Onyx"]],
   ["parentCycle", ["Onyx,1,m,,Fig", "Fig,2,m,,Onyx"]],
@@ -60,7 +60,7 @@ test.each([
   expect(preview.summary.externalAncestorCount).toBe(0);
 });
 
-test("a parent whose row is left out does not become an external ancestor", async () => {
+it("a parent whose row is left out does not become an external ancestor", async () => {
   const lines = [HEADER, "Onyx,1,m,,,shifted", "Fig,2,,,Onyx"];
 
   const preview = await previewFile(await server.createUser(), lines);
@@ -69,7 +69,7 @@ test("a parent whose row is left out does not become an external ancestor", asyn
   expect(preview.summary.externalAncestorCount).toBe(0);
 });
 
-test("one outside animal cannot be both a sire and a dam", async () => {
+it("one outside animal cannot be both a sire and a dam", async () => {
   const preview = await previewFile(await server.createUser(), [
     "Name,Sire,Dam",
     "Fig,Atlas,",
@@ -79,7 +79,7 @@ test("one outside animal cannot be both a sire and a dam", async () => {
   expect(listProblems(preview)).toEqual([[3, 2, "parentSex"]]);
 });
 
-test("a verified link is never replaced", async () => {
+it("a verified link is never replaced", async () => {
   const user = await server.createUser();
   await importFile(user, [HEADER, "Onyx,1,m,,", "Basalt,2,m,,", "Fig,3,,,Onyx"]);
   const lines = [HEADER, "Fig,3,,,Basalt"];
@@ -92,7 +92,7 @@ test("a verified link is never replaced", async () => {
   expect(Fig.sireId).toBe(Onyx.id);
 });
 
-test("a stated parent gives way to the keeper's own gecko of that name", async () => {
+it("a stated parent gives way to the keeper's own gecko of that name", async () => {
   const user = await server.createUser();
   await importFile(user, [HEADER, "Fig,1,,,Atlas"]);
 
@@ -102,7 +102,7 @@ test("a stated parent gives way to the keeper's own gecko of that name", async (
   expect(Fig.sireId).toBe(Atlas.id);
 });
 
-test.each([
+it.each([
   ["sex", "Onyx,1,f,,", 2],
   ["hatch date", "Onyx,1,,2025-01-01,", 3],
 ])("a %s that contradicts a saved link is an error", async (_field, row, columnIndex) => {
@@ -117,7 +117,7 @@ test.each([
   ]);
 });
 
-test("another keeper's ID code resolves to nothing of theirs", async () => {
+it("another keeper's ID code resolves to nothing of theirs", async () => {
   const [user, otherUser] = [await server.createUser(), await server.createUser()];
   await importFile(otherUser, [HEADER, "Onyx,X-1,m,,"], { visibility: "public" });
 

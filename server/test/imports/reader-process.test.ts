@@ -1,5 +1,5 @@
 import { spawnSync } from "node:child_process";
-import { expect, test, vi } from "vitest";
+import { expect, it, vi } from "vitest";
 import { previewFile } from "../support/imports.ts";
 import { startTestServer } from "../support/test-server.ts";
 
@@ -14,7 +14,7 @@ function isRunning(processId) {
   return spawnSync("ps", ["-p", String(processId)]).status === 0;
 }
 
-test("the server survives the death of its idle reader, and starts another", async () => {
+it("the server survives the death of its idle reader, and starts another", async () => {
   const user = await server.createUser();
   await previewFile(user, ["Name", "Fig"]);
   const readerId = findReaderId();

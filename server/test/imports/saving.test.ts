@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { sql } from "drizzle-orm";
-import { describe, expect, onTestFinished, test, vi } from "vitest";
+import { describe, expect, onTestFinished, it, vi } from "vitest";
 import {
   getGeckosByName,
   importFile,
@@ -22,7 +22,7 @@ function createFamilyLines(rowCount) {
 }
 
 describe("confirming", () => {
-  test("a preview saves nothing", async () => {
+  it("a preview saves nothing", async () => {
     const user = await server.createUser();
 
     await previewFile(user, readFixture("clean.csv"));
@@ -30,7 +30,7 @@ describe("confirming", () => {
     expect(await getGeckosByName(user)).toEqual({});
   });
 
-  test.each([
+  it.each([
     ["an error", ["Name,Sex", "Fig,m", "Ivy,pair"], {}],
     ["undated weights", ["Name,Weight", "Fig,12"], { skipErrors: "true" }],
     ["ambiguous dates", ["Name,DOB", "Fig,1/2/2024"], { skipErrors: "true" }],
@@ -43,7 +43,7 @@ describe("confirming", () => {
     expect(await getGeckosByName(user)).toEqual({});
   });
 
-  test("skipErrors saves the preview without the cells that have errors", async () => {
+  it("skipErrors saves the preview without the cells that have errors", async () => {
     const user = await server.createUser();
 
     await importFile(user, ["Name,Sex,Weight", "Ivy,pair,12"], { skipErrors: "true" });
@@ -53,7 +53,7 @@ describe("confirming", () => {
     });
   });
 
-  test("a failure at the last write leaves nothing", async () => {
+  it("a failure at the last write leaves nothing", async () => {
     const user = await server.createUser();
     await server.database.execute(sql`alter table imports add constraint fails check (false)`);
     onTestFinished(() => server.database.execute(sql`alter table imports drop constraint fails`));
@@ -64,7 +64,7 @@ describe("confirming", () => {
     expect((await server.database.execute(sql`select id from geckos`)).rows).toEqual([]);
   });
 
-  test("concurrent replays of one id save once and give the same summary", async () => {
+  it("concurrent replays of one id save once and give the same summary", async () => {
     const user = await server.createUser();
     const id = randomUUID();
 
@@ -76,20 +76,20 @@ describe("confirming", () => {
     expect((await user.get("/geckos")).body.items).toHaveLength(1);
   });
 
-  test("another keeper cannot replay an import's id", async () => {
+  it("another keeper cannot replay an import's id", async () => {
     const id = randomUUID();
     await importFile(await server.createUser(), ["Name", "Fig"], { id });
 
     await requestImport(await server.createUser(), ["Name", "Fig"], { id }).expect(409);
   });
 
-  test("a suspended keeper cannot import", async () => {
+  it("a suspended keeper cannot import", async () => {
     await requestImport(await server.createUser({ status: "suspended" }), ["Name", "Fig"]).expect(
       403,
     );
   });
 
-  test("the chosen visibility applies to new geckos only", async () => {
+  it("the chosen visibility applies to new geckos only", async () => {
     const user = await server.createUser();
     await importFile(user, ["Name", "Fig"]);
 
@@ -101,7 +101,7 @@ describe("confirming", () => {
     });
   });
 
-  test("the number of statements does not grow with the rows of a batch", async () => {
+  it("the number of statements does not grow with the rows of a batch", async () => {
     const [firstUser, secondUser] = [await server.createUser(), await server.createUser()];
 
     const smallCount = await server.countStatements(() =>
@@ -116,7 +116,7 @@ describe("confirming", () => {
 });
 
 describe("importing again", () => {
-  test.each(["clean.csv", "marketplace-export.csv"])("%s doubles nothing", async (fileName) => {
+  it.each(["clean.csv", "marketplace-export.csv"])("%s doubles nothing", async (fileName) => {
     const user = await server.createUser();
     const first = await importFile(user, readFixture(fileName));
 
@@ -131,7 +131,7 @@ describe("importing again", () => {
     });
   });
 
-  test("updates by ID code, and a blank cell changes nothing", async () => {
+  it("updates by ID code, and a blank cell changes nothing", async () => {
     const user = await server.createUser();
     await importFile(user, ["Name,ID,Sex,Morph,Notes,Sire", "Fig,K-1,m,Flame,Shy,Atlas"]);
     const { Fig } = await getGeckosByName(user);
@@ -150,7 +150,7 @@ describe("importing again", () => {
     });
   });
 
-  test("updates by unique name where a row has no ID code", async () => {
+  it("updates by unique name where a row has no ID code", async () => {
     const user = await server.createUser();
     await importFile(user, ["Name,ID", "Fig,K-1"]);
 
@@ -161,7 +161,7 @@ describe("importing again", () => {
     ]);
   });
 
-  test("a name that two saved geckos share is an error", async () => {
+  it("a name that two saved geckos share is an error", async () => {
     const user = await server.createUser();
     await importFile(user, ["Name,ID", "Fig,1", "Fig,2"]);
 
@@ -170,7 +170,7 @@ describe("importing again", () => {
     ]);
   });
 
-  test("a dated weight corrects the entry of its date", async () => {
+  it("a dated weight corrects the entry of its date", async () => {
     const user = await server.createUser();
     await importFile(user, ["Name,Weight,Weighed", "Fig,12,2026-12-01"]);
 
@@ -182,7 +182,7 @@ describe("importing again", () => {
 });
 
 describe("problems", () => {
-  test.each([
+  it.each([
     ["Hatched", "2027-02-01", "futureDate"],
     ["Hatched", "spring", "invalidDate"],
     ["Weight", "150.1", "invalidWeight"],
@@ -200,7 +200,7 @@ describe("problems", () => {
     expect(listProblems(preview)).toEqual([[2, 1, code]]);
   });
 
-  test.each([
+  it.each([
     ["duplicateGecko", "Ivy,k-1,f"],
     ["missingName", ",,f"],
   ])("%s leaves its row out", async (code, row) => {
@@ -210,7 +210,7 @@ describe("problems", () => {
     expect(preview.geckos).toHaveLength(1);
   });
 
-  test("an unnamed hatchling takes its ID code as its name", async () => {
+  it("an unnamed hatchling takes its ID code as its name", async () => {
     const preview = await previewFile(await server.createUser(), ["Name,ID", ",H-26-04"]);
 
     expect(preview.geckos).toMatchObject([{ name: "H-26-04" }]);

@@ -1,4 +1,4 @@
-import { describe, expect, test } from "vitest";
+import { describe, expect, it } from "vitest";
 import { findHeaderField } from "../../src/modules/imports/reading/header-aliases.ts";
 import { detectDateOrder } from "../../src/modules/imports/values/detect-date-order.ts";
 import { isPlaceholder } from "../../src/modules/imports/values/keywords.ts";
@@ -8,7 +8,7 @@ import { parseTraitList } from "../../src/modules/imports/values/parse-traits.ts
 import { parseWeight } from "../../src/modules/imports/values/parse-weight.ts";
 
 describe("dates", () => {
-  test.each([
+  it.each([
     "2024-05-23",
     "2024/5/23",
     "2024. 5. 23.",
@@ -28,7 +28,7 @@ describe("dates", () => {
     expect(parseDate(text, "dayFirst")).toEqual({ date: "2024-05-23", isApproximate: false });
   });
 
-  test.each([
+  it.each([
     ["6/2023", "2023-06-01"],
     ["June 2023", "2023-06-01"],
     ["Jun-23", "2023-06-01"],
@@ -40,7 +40,7 @@ describe("dates", () => {
     expect(parseDate(text, "dayFirst")).toEqual({ date, isApproximate: true });
   });
 
-  test.each([
+  it.each([
     "31/02/2024",
     "Jun 23",
     "5/23",
@@ -53,7 +53,7 @@ describe("dates", () => {
     expect(parseDate(text, "dayFirst")).toBeUndefined();
   });
 
-  test.each([
+  it.each([
     [["3/4/2024", "25/4/2024"], "dayFirst"],
     [["3/4/2024", "4/25/2024", "nonsense"], "monthFirst"],
     [["5/23/24", "2024-01-01"], "monthFirst"],
@@ -61,7 +61,7 @@ describe("dates", () => {
     expect(detectDateOrder(texts, "2027-01-10")).toEqual({ isAmbiguous: false, order });
   });
 
-  test.each([
+  it.each([
     [
       ["25/4/2024", "4/25/2024"],
       ["dayFirst", "monthFirst"],
@@ -74,7 +74,7 @@ describe("dates", () => {
 });
 
 describe("sexes", () => {
-  test.each([
+  it.each([
     ["male", ["M", "male.", "♂", "♂️", "1.0", "1,0", "ＭＡＬＥ", "수컷"]],
     ["female", ["f", "Female", "♀", "0.1", "암"]],
     ["unsexed", ["U", "0.0.1", "미구분"]],
@@ -82,24 +82,24 @@ describe("sexes", () => {
     expect(texts.map(parseSex)).toEqual(texts.map(() => ({ sex, isGuess: false })));
   });
 
-  test.each(["M?", "probable female"])("%s is a guess", (text) => {
+  it.each(["M?", "probable female"])("%s is a guess", (text) => {
     expect(parseSex(text)?.isGuess).toBe(true);
   });
 
-  test.each(["1.1", "2", "pair"])("%s is refused", (text) => {
+  it.each(["1.1", "2", "pair"])("%s is refused", (text) => {
     expect(parseSex(text)).toBeUndefined();
   });
 });
 
 describe("weights", () => {
-  test.each(["31.5", "31,5", "31,5 g", "31.5g", "31.5 grams", "３１．５", "3.15E+01"])(
+  it.each(["31.5", "31,5", "31,5 g", "31.5g", "31.5 grams", "３１．５", "3.15E+01"])(
     "%s is 31.5 g",
     (text) => {
       expect(parseWeight(text)).toEqual({ grams: 31.5, isRounded: false });
     },
   );
 
-  test.each(["1.2 oz", "0.04 kg", "about 30", "30-35", "1e2", "-4", "NaN"])(
+  it.each(["1.2 oz", "0.04 kg", "about 30", "30-35", "1e2", "-4", "NaN"])(
     "%s is refused",
     (text) => {
       expect(parseWeight(text)).toBeUndefined();
@@ -108,7 +108,7 @@ describe("weights", () => {
 });
 
 describe("traits", () => {
-  test.each([
+  it.each([
     ["extreme harlequin het axanthic", ["extreme-harlequin", "het-axanthic"]],
     ["Red / LW; dal", ["red", "lilly-white", "dalmatian"]],
     ["harley with portholes", ["harlequin", "portholes"]],
@@ -118,7 +118,7 @@ describe("traits", () => {
     expect(parseTraitList(text)).toEqual(expectedValues);
   });
 
-  test.each([
+  it.each([
     ["harlequin poss het axanthic", ["harlequin", "poss het axanthic"]],
     ["66% het axanthic red", ["66% het axanthic", "red"]],
     ["non lilly", ["non lilly"]],
@@ -128,14 +128,14 @@ describe("traits", () => {
   });
 });
 
-test.each(["Unknown", "unknown sire", "?", "??", "n/a", "N.A.", "-", "none"])(
+it.each(["Unknown", "unknown sire", "?", "??", "n/a", "N.A.", "-", "none"])(
   "%s stands for a blank",
   (text) => {
     expect(isPlaceholder(text)).toBe(true);
   },
 );
 
-test.each([
+it.each([
   ["DOB", "hatchDate"],
   ["hatch_date", "hatchDate"],
   ["Father", "sire"],

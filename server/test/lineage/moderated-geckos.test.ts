@@ -1,5 +1,5 @@
 import { eq } from "drizzle-orm";
-import { expect, test } from "vitest";
+import { expect, it } from "vitest";
 import { geckos } from "../../src/db/schema/geckos.ts";
 import { createGecko } from "../support/geckos.ts";
 import { createMale, createTransfer, getRequests } from "../support/lineage.ts";
@@ -13,7 +13,7 @@ async function createHiddenGecko(user, fields = {}) {
   return gecko;
 }
 
-test("a transfer does not show the photo of a hidden gecko", async () => {
+it("a transfer does not show the photo of a hidden gecko", async () => {
   const [sender, recipient] = [await server.createUser(), await server.createUser()];
   await createTransfer(sender, await createHiddenGecko(sender), recipient);
 
@@ -22,7 +22,7 @@ test("a transfer does not show the photo of a hidden gecko", async () => {
   expect(transfers).toMatchObject([{ gecko: { name: "Ember", coverPhoto: null } }]);
 });
 
-test("a link request does not show the photo of a hidden gecko", async () => {
+it("a link request does not show the photo of a hidden gecko", async () => {
   const [requester, breeder] = [await server.createUser(), await server.createUser()];
   await createHiddenGecko(requester, { sireId: (await createMale(breeder)).id });
 

@@ -19,8 +19,9 @@ async function createReportedPost(reportCount = 1) {
   const post = await createPost(author);
   const reporters = await reportAsNewUsers(server, reportCount, "post", post.id);
   const moderator = await server.createUser({ handle: "mod_ines", role: "moderator" });
-  const decide = (type, fields = {}) => createDecision(moderator, type, "post", post.id, fields);
-  return { author, post, reporters, reader: reporters[0], moderator, decide };
+  const decideOnPost = (type, fields = {}) =>
+    createDecision(moderator, type, "post", post.id, fields);
+  return { author, post, reporters, reader: reporters[0], moderator, decideOnPost };
 }
 
 const postUndo = (moderator, action) => moderator.post(`/moderation/actions/${action.id}/undo`);
@@ -28,18 +29,18 @@ const getStatus = async (user) => (await user.get("/me").expect(200)).body.statu
 
 describe("hide", () => {
   it("hides the target and takes it off the queue", async () => {
-    const { post, reader, moderator, decide } = await createReportedPost();
+    const { post, reader, moderator, decideOnPost } = await createReportedPost();
 
-    await decide("hide");
+    await decideOnPost("hide");
 
     await reader.get(`/posts/${post.id}`).expect(404);
     expect((await getQueue(moderator)).items).toEqual([]);
   });
 
   it("gives the author the reason and the note, but not the moderator", async () => {
-    const { author, decide } = await createReportedPost();
+    const { author, decideOnPost } = await createReportedPost();
 
-    await decide("hide", { reason: "fraud", note: "Not your photo" });
+    await decideOnPost("hide", { reason: "fraud", note: "Not your photo" });
 
     expect(await listActivity(author)).toMatchObject([
       { kind: "contentHidden", actor: null, decision: { reason: "fraud", note: "Not your photo" } },
@@ -55,25 +56,25 @@ describe("hide", () => {
 
 describe("dismiss", () => {
   it("restores a hidden target and tells its author", async () => {
-    const { author, post, reader, decide } = await createReportedPost(3);
+    const { author, post, reader, decideOnPost } = await createReportedPost(3);
 
-    await decide("dismiss");
+    await decideOnPost("dismiss");
 
     await reader.get(`/posts/${post.id}`).expect(200);
     expect(await listActivityKinds(author)).toEqual(["contentRestored"]);
   });
 
   it("stays silent when the target was never hidden", async () => {
-    const { author, decide } = await createReportedPost();
+    const { author, decideOnPost } = await createReportedPost();
 
-    await decide("dismiss");
+    await decideOnPost("dismiss");
 
     expect(await listActivity(author)).toEqual([]);
   });
 
   it("stops the same reporters from hiding the target again", async () => {
-    const { post, reporters, reader, decide } = await createReportedPost(3);
-    await decide("dismiss");
+    const { post, reporters, reader, decideOnPost } = await createReportedPost(3);
+    await decideOnPost("dismiss");
 
     for (const reporter of reporters) await postReport(reporter, "post", post.id).expect(201);
 
@@ -81,8 +82,8 @@ describe("dismiss", () => {
   });
 
   it("lets three other reporters hide it again", async () => {
-    const { post, reader, decide } = await createReportedPost(3);
-    await decide("dismiss");
+    const { post, reader, decideOnPost } = await createReportedPost(3);
+    await decideOnPost("dismiss");
 
     await reportAsNewUsers(server, 3, "post", post.id);
 
@@ -92,10 +93,10 @@ describe("dismiss", () => {
 
 describe("suspend", () => {
   it("hides the target and makes the author read-only at once", async () => {
-    const { author, post, reader, decide } = await createReportedPost();
+    const { author, post, reader, decideOnPost } = await createReportedPost();
     const socket = await author.connectSocket();
 
-    await decide("suspend");
+    await decideOnPost("suspend");
 
     await socket.waitForEvents("account:changed");
     await reader.get(`/posts/${post.id}`).expect(404);
@@ -106,10 +107,10 @@ describe("suspend", () => {
 
 describe("a decision", () => {
   it("is logged once when it is replayed", async () => {
-    const { moderator, decide } = await createReportedPost();
-    const action = await decide("hide");
+    const { moderator, decideOnPost } = await createReportedPost();
+    const action = await decideOnPost("hide");
 
-    await decide("hide", { id: action.id });
+    await decideOnPost("hide", { id: action.id });
 
     expect((await moderator.get("/moderation/actions")).body.items).toMatchObject([
       { id: action.id, type: "hide", moderatorHandle: "mod_ines", undoneAt: null },
@@ -138,8 +139,8 @@ describe("a decision", () => {
   });
 
   it("loses its evidence, and a deleted post's files, after 90 days", async () => {
-    const { author, post, moderator, decide } = await createReportedPost();
-    await decide("hide");
+    const { author, post, moderator, decideOnPost } = await createReportedPost();
+    await decideOnPost("hide");
     await author.delete(`/posts/${post.id}`).expect(204);
     await server.runJobs();
     server.clock.advance({ days: 45 });
@@ -156,8 +157,8 @@ describe("a decision", () => {
 
 describe("undo", () => {
   it("restores a hidden target, reopens its reports and is logged", async () => {
-    const { post, reader, moderator, decide } = await createReportedPost();
-    const action = await decide("hide");
+    const { post, reader, moderator, decideOnPost } = await createReportedPost();
+    const action = await decideOnPost("hide");
 
     const { body } = await postUndo(moderator, action).expect(200);
 
@@ -167,8 +168,8 @@ describe("undo", () => {
   });
 
   it("puts a dismissed target with three reports back under review", async () => {
-    const { post, reader, moderator, decide } = await createReportedPost(3);
-    const action = await decide("dismiss");
+    const { post, reader, moderator, decideOnPost } = await createReportedPost(3);
+    const action = await decideOnPost("dismiss");
 
     await postUndo(moderator, action).expect(200);
 
@@ -176,9 +177,9 @@ describe("undo", () => {
   });
 
   it("lifts a suspension only when every other is undone", async () => {
-    const { author, moderator, decide } = await createReportedPost();
+    const { author, moderator, decideOnPost } = await createReportedPost();
     await reportAsNewUsers(server, 1, "user", author.id);
-    const postAction = await decide("suspend");
+    const postAction = await decideOnPost("suspend");
     const profileAction = await createDecision(moderator, "suspend", "user", author.id);
 
     await postUndo(moderator, postAction).expect(200);
@@ -188,10 +189,10 @@ describe("undo", () => {
   });
 
   it("is refused while a newer action on the target is not undone", async () => {
-    const { post, moderator, decide } = await createReportedPost();
-    const dismissal = await decide("dismiss");
+    const { post, moderator, decideOnPost } = await createReportedPost();
+    const dismissal = await decideOnPost("dismiss");
     await reportAsNewUsers(server, 1, "post", post.id);
-    await decide("hide");
+    await decideOnPost("hide");
 
     const { body } = await postUndo(moderator, dismissal).expect(409);
 
@@ -199,10 +200,10 @@ describe("undo", () => {
   });
 
   it("changes nothing when it is repeated after a new decision", async () => {
-    const { post, reader, moderator, decide } = await createReportedPost();
-    const firstAction = await decide("hide");
+    const { post, reader, moderator, decideOnPost } = await createReportedPost();
+    const firstAction = await decideOnPost("hide");
     await postUndo(moderator, firstAction).expect(200);
-    await decide("hide");
+    await decideOnPost("hide");
 
     await postUndo(moderator, firstAction).expect(200);
 

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { eq } from "drizzle-orm";
-import { expect, test } from "vitest";
+import { expect, it } from "vitest";
 import { geckos } from "../../src/db/schema/geckos.ts";
 import { users } from "../../src/db/schema/users.ts";
 import { createGecko } from "../support/geckos.ts";
@@ -9,14 +9,14 @@ import { startTestServer } from "../support/test-server.ts";
 
 const server = await startTestServer();
 
-test("a public gecko has no link until its owner turns one on", async () => {
+it("a public gecko has no link until its owner turns one on", async () => {
   const user = await server.createUser();
   const gecko = await createGecko(user, { visibility: "public" });
 
   await user.get(`/geckos/${gecko.id}/share-link`).expect(200, { url: null });
 });
 
-test("a link carries 128 random bits and stays the same while it is on", async () => {
+it("a link carries 128 random bits and stays the same while it is on", async () => {
   const user = await server.createUser();
   const gecko = await createSharedGecko(user);
 
@@ -24,7 +24,7 @@ test("a link carries 128 random bits and stays the same while it is on", async (
   expect(await shareGecko(user, gecko.id)).toBe(gecko.url);
 });
 
-test("a private gecko cannot be shared", async () => {
+it("a private gecko cannot be shared", async () => {
   const user = await server.createUser();
   const gecko = await createGecko(user);
 
@@ -33,7 +33,7 @@ test("a private gecko cannot be shared", async () => {
   expect(response.body.code).toBe("share_link_needs_public_gecko");
 });
 
-test.each([
+it.each([
   ["get", "share-link"],
   ["put", "share-link"],
   ["delete", "share-link"],
@@ -45,7 +45,7 @@ test.each([
   await stranger[method](`/geckos/${gecko.id}/${path}`).expect(404);
 });
 
-test("a revoked link stays dead when sharing is turned on again", async () => {
+it("a revoked link stays dead when sharing is turned on again", async () => {
   const user = await server.createUser();
   const gecko = await createSharedGecko(user);
 
@@ -56,7 +56,7 @@ test("a revoked link stays dead when sharing is turned on again", async () => {
   await server.getPublicUrl(newUrl).expect(200);
 });
 
-test("going private revokes the link for good", async () => {
+it("going private revokes the link for good", async () => {
   const user = await server.createUser();
   const gecko = await createSharedGecko(user);
 
@@ -66,7 +66,7 @@ test("going private revokes the link for good", async () => {
   await server.getPublicUrl(gecko.url).expect(404);
 });
 
-test("a transfer revokes the link", async () => {
+it("a transfer revokes the link", async () => {
   const [user, buyer] = [await server.createUser(), await server.createUser()];
   const gecko = await createSharedGecko(user);
   const id = randomUUID();
@@ -78,7 +78,7 @@ test("a transfer revokes the link", async () => {
   await server.getPublicUrl(gecko.url).expect(404);
 });
 
-test("a hidden gecko's page is off", async () => {
+it("a hidden gecko's page is off", async () => {
   const gecko = await createSharedGecko(await server.createUser());
 
   await server.database.update(geckos).set({ hidden: true }).where(eq(geckos.id, gecko.id));
@@ -86,7 +86,7 @@ test("a hidden gecko's page is off", async () => {
   await server.getPublicUrl(gecko.url).expect(404);
 });
 
-test("a deleted account's page is off at once", async () => {
+it("a deleted account's page is off at once", async () => {
   const user = await server.createUser();
   const gecko = await createSharedGecko(user);
 
@@ -95,13 +95,13 @@ test("a deleted account's page is off at once", async () => {
   await server.getPublicUrl(gecko.url).expect(404);
 });
 
-test("a malformed token gets the same page as a revoked one", async () => {
+it("a malformed token gets the same page as a revoked one", async () => {
   const response = await server.anonymous.get("/p/%00").expect(404);
 
   expect(response.text).toContain("This pedigree isn’t shared");
 });
 
-test("the token stays out of the log", async () => {
+it("the token stays out of the log", async () => {
   const gecko = await createSharedGecko(await server.createUser());
 
   await server.getPublicUrl(gecko.url).expect(200);

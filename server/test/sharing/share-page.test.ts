@@ -1,4 +1,4 @@
-import { describe, expect, test } from "vitest";
+import { describe, expect, it } from "vitest";
 import { createGecko, createWeight } from "../support/geckos.ts";
 import { getGeckosByName, importFile, readFixture } from "../support/imports.ts";
 import { createSharedGecko, shareGecko } from "../support/sharing.ts";
@@ -23,7 +23,7 @@ async function getViews(user, gecko) {
 }
 
 describe("the page", () => {
-  test("shows the traits, growth, pedigree and coefficient", async () => {
+  it("shows the traits, growth, pedigree and coefficient", async () => {
     const user = await server.createUser();
     await importFile(user, readFixture("clean.csv"), { visibility: "public" });
     const { Pumpkin } = await getGeckosByName(user);
@@ -48,7 +48,7 @@ describe("the page", () => {
     }
   });
 
-  test("has link-preview tags, and is closed to search engines and caches", async () => {
+  it("has link-preview tags, and is closed to search engines and caches", async () => {
     const user = await server.createUser();
     const gecko = await createSharedGecko(user, { photoKeys: [await user.uploadPhoto()] });
 
@@ -61,7 +61,7 @@ describe("the page", () => {
     await server.getPublicUrl(imageUrl).expect(200);
   });
 
-  test("follows the browser's language", async () => {
+  it("follows the browser's language", async () => {
     const gecko = await createSharedGecko(await server.createUser(), { morph: "lilly-white" });
 
     const response = await server.getPublicUrl(gecko.url).set("Accept-Language", "ko-KR,en;q=0.5");
@@ -71,7 +71,7 @@ describe("the page", () => {
 });
 
 describe("every view", () => {
-  test("keeps users' text as text", async () => {
+  it("keeps users' text as text", async () => {
     const text = '"><script>x</script>';
     const user = await server.createUser({ displayName: text });
     const sire = await createGecko(user, { name: text, sex: "male", visibility: "public" });
@@ -88,7 +88,7 @@ describe("every view", () => {
     }
   });
 
-  test("leaves out notes, location and private ancestors", async () => {
+  it("leaves out notes, location and private ancestors", async () => {
     const user = await server.createUser({ country: "KR" });
     const sire = await createGecko(user, { name: "SECRET sire", idCode: "SECRET-1", sex: "male" });
     const gecko = await createSharedGecko(user, { notes: "SECRET note", sireId: sire.id });
@@ -118,7 +118,7 @@ describe("another keeper's gecko", () => {
     await breeder.post(`/parent-links/${nodes[1].link.id}/verify`);
   }
 
-  test("shows only its link state", async () => {
+  it("shows only its link state", async () => {
     const { gecko } = await createLinkedGeckos();
 
     const page = await getPage(gecko.url);
@@ -127,7 +127,7 @@ describe("another keeper's gecko", () => {
     expect(page).toContain("Awaiting confirmation");
   });
 
-  test("names neither itself, its stated ancestors nor its keeper", async () => {
+  it("names neither itself, its stated ancestors nor its keeper", async () => {
     const { user, breeder, gecko } = await createLinkedGeckos();
     await verifySireLink(breeder, gecko);
 
@@ -137,7 +137,7 @@ describe("another keeper's gecko", () => {
     expect(views[0]).toContain("Confirmed by its owner");
   });
 
-  test("is named once it has a share link, which itself stays secret", async () => {
+  it("is named once it has a share link, which itself stays secret", async () => {
     const { breeder, sire, gecko } = await createLinkedGeckos();
     await verifySireLink(breeder, gecko);
     const sireUrl = await shareGecko(breeder, sire.id);
@@ -150,7 +150,7 @@ describe("another keeper's gecko", () => {
   });
 });
 
-test("a certificate needs a share link", async () => {
+it("a certificate needs a share link", async () => {
   const user = await server.createUser();
   const gecko = await createGecko(user, { visibility: "public" });
 

@@ -11,7 +11,7 @@ function requestUser(resolver, options = {}) {
 }
 
 describe("unwrapResponse", () => {
-  test("sends the bearer token and resolves to the body", async () => {
+  it("sends the bearer token and resolves to the body", async () => {
     const echoHeader = ({ request }) => HttpResponse.json(request.headers.get("Authorization"));
 
     const body = await requestUser(echoHeader, { credentials: { token: "secret" } });
@@ -19,7 +19,7 @@ describe("unwrapResponse", () => {
     expect(body).toBe("Bearer secret");
   });
 
-  test("rejects with the problem's code and field errors", async () => {
+  it("rejects with the problem's code and field errors", async () => {
     const errors = [{ field: "handle", code: "handle_taken", detail: "" }];
 
     const request = requestUser(() => createProblemResponse(409, "handle_taken", { errors }));
@@ -31,13 +31,13 @@ describe("unwrapResponse", () => {
     });
   });
 
-  test("treats a proxy's error page as a transient error", async () => {
+  it("treats a proxy's error page as a transient error", async () => {
     const request = requestUser(() => HttpResponse.html("Bad gateway", { status: 502 }));
 
     await expect(request).rejects.toMatchObject({ code: "unknown", isTransient: true });
   });
 
-  test("reads Retry-After", async () => {
+  it("reads Retry-After", async () => {
     const headers = { "Retry-After": "7" };
 
     const request = requestUser(() => new HttpResponse(null, { status: 429, headers }));
@@ -45,7 +45,7 @@ describe("unwrapResponse", () => {
     await expect(request).rejects.toMatchObject({ retryAfterMs: 7000 });
   });
 
-  test("rejects with status 0 when the server never answers", async () => {
+  it("rejects with status 0 when the server never answers", async () => {
     const request = requestUser(() => delay("infinite"), { timeoutMs: 1 });
 
     await expect(request).rejects.toMatchObject({ status: 0, code: "network" });
@@ -53,7 +53,7 @@ describe("unwrapResponse", () => {
 });
 
 describe("uploadMedia", () => {
-  test("rejects on a non-2xx status and reports a 401", async () => {
+  it("rejects on a non-2xx status and reports a 401", async () => {
     const { photoFiles } = createFakeServices();
     const credentials = { token: "secret", onUnauthorized: jest.fn() };
     photoFiles.uploadFile.mockResolvedValue({

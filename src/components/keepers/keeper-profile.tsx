@@ -112,7 +112,7 @@ export function KeeperProfile({ reference, header, coverHeight, onScroll }: Keep
       maintainVisibleContentPosition={{ disabled: true }}
       onRefresh={() => {
         void profileQuery.refetch();
-        if (profile) void query.refresh();
+        if (profile) void query.refreshList();
       }}
       onScroll={onScroll}
       {...(coverHeight !== undefined && {

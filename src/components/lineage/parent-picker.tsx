@@ -44,7 +44,7 @@ function NewExternalAncestor({ role, name, onSelect, onBack }: NewAncestorProps)
         <Button
           label={t(`lineage.addParent.${role}`)}
           isLoading={isSubmitting}
-          onPress={() => form.save((ancestor) => onSelect(toExternalOption(ancestor)))}
+          onPress={() => form.saveAncestor((ancestor) => onSelect(toExternalOption(ancestor)))}
         />
       </ButtonRow>
     </ScrollView>

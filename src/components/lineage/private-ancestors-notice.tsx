@@ -25,7 +25,7 @@ function useOwnPrivateAncestors(geckoId: string) {
 /** Names the keeper's own ancestors of a gecko that a buyer would not see, and publishes them. */
 export function PrivateAncestorsNotice({ geckoId }: { geckoId: string }) {
   const { t } = useTranslation();
-  const { enqueue } = useOfflineQueue();
+  const { enqueueOperation } = useOfflineQueue();
   const confirm = useConfirm();
   const isReadOnly = useIsReadOnly();
   const ancestors = useOwnPrivateAncestors(geckoId);
@@ -42,7 +42,7 @@ export function PrivateAncestorsNotice({ geckoId }: { geckoId: string }) {
     if (!isConfirmed) return;
     for (const { id, name } of ancestors) {
       const changes = { visibility: "public" } as const;
-      enqueue({ type: "updateGecko", payload: { geckoId: id, name, changes } });
+      enqueueOperation({ type: "updateGecko", payload: { geckoId: id, name, changes } });
     }
   }
 

@@ -23,7 +23,7 @@ export function OfflineQueueProvider({ children }: { children: ReactNode }) {
       action: { label: t("queue.viewOutbox"), onPress: () => router.navigate("/outbox") },
     }),
   );
-  useEffect(() => queue.start((reason) => showRejection(reason)), [queue]);
+  useEffect(() => queue.startSending((reason) => showRejection(reason)), [queue]);
 
   return <SessionQueueContext value={queue}>{children}</SessionQueueContext>;
 }

@@ -93,7 +93,7 @@ export function PagedList<Item>({
       keyboardDismissMode="on-drag"
       onEndReached={query.loadMore}
       onEndReachedThreshold={1.5}
-      onRefresh={query.refresh}
+      onRefresh={query.refreshList}
       refreshing={query.isRefreshing ?? false}
       ListEmptyComponent={placeholder}
       ListFooterComponent={

@@ -15,7 +15,7 @@ async function renderPagedQuery() {
   return { result, fetchPage };
 }
 
-test("a failed page keeps the earlier items, and retry loads it", async () => {
+it("a failed page keeps the earlier items, and retry loads it", async () => {
   const { result, fetchPage } = await renderPagedQuery();
   fetchPage.mockRejectedValueOnce(new ApiError(429, { code: "rate_limited" }));
 
@@ -27,13 +27,13 @@ test("a failed page keeps the earlier items, and retry loads it", async () => {
   await waitFor(() => expect(result.current.items).toEqual(["a", "b"]));
 });
 
-test("refresh requests only the first page", async () => {
+it("refresh requests only the first page", async () => {
   const { result, fetchPage } = await renderPagedQuery();
   await act(async () => result.current.loadMore());
   await waitFor(() => expect(result.current.items).toEqual(["a", "b"]));
   fetchPage.mockClear();
 
-  await act(() => result.current.refresh());
+  await act(() => result.current.refreshList());
 
   expect(fetchPage).toHaveBeenCalledTimes(1);
   expect(result.current.items).toEqual(["a"]);

@@ -46,7 +46,7 @@ function useCommentEdit() {
 /** The input under a post: a new comment, a reply or an edit. An edit leaves the draft alone. */
 export function useCommentForm(postId: string) {
   const { userId } = useUserSession();
-  const { enqueue, discardItem } = useOfflineQueue();
+  const { enqueueOperation, discardItem } = useOfflineQueue();
   const { draft, setDraft, clearDraft } = useDraft(`comment.${postId}`, EMPTY_DRAFT);
   const { edit, changeEdit, saveEdit, isSaving, editError } = useCommentEdit();
   // Two taps on Send within one render share this id, and so make one comment.
@@ -99,7 +99,7 @@ export function useCommentForm(postId: string) {
       if (!isSaving) saveEdit(edit);
       return edit.comment.id;
     }
-    enqueue({
+    enqueueOperation({
       type: "createComment",
       payload: { ...draft, id: commentId, postId, text: draft.text.trim() },
     });

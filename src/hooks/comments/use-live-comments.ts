@@ -14,11 +14,11 @@ export function useLiveComments(postId: string): void {
   const { api, socket, queryClient } = useUserSession();
 
   useEffect(() => {
-    const subscribe = () => void socket.emit("post:subscribe", { postId });
-    if (socket.connected) subscribe();
-    socket.on("connect", subscribe);
+    const subscribeToPost = () => void socket.emit("post:subscribe", { postId });
+    if (socket.connected) subscribeToPost();
+    socket.on("connect", subscribeToPost);
     return () => {
-      socket.off("connect", subscribe);
+      socket.off("connect", subscribeToPost);
       // The same post can be open twice in the stack, and the two share one room.
       const query = queryClient.getQueryCache().find({ queryKey: postKeys.detail(postId) });
       if (socket.connected && !query?.isActive()) socket.emit("post:unsubscribe", { postId });

@@ -46,7 +46,7 @@ function findPhotoProblem({ photos }: PostContent): "photoRequired" | "descripti
 }
 
 export function useComposer(params: ComposerParams) {
-  const { enqueue, discardItem, photoUploader } = useOfflineQueue();
+  const { enqueueOperation, discardItem, photoUploader } = useOfflineQueue();
   const collection = useOwnGeckos();
   const rejectedItem = useRejectedOperation(params.draftId, "createPost");
   const { draft, setDraft, clearDraft } = useDraft<PostContent | null>(
@@ -90,7 +90,7 @@ export function useComposer(params: ComposerParams) {
     const geckoIds = content.geckoIds.filter(
       (geckoId) => !isCollectionKnown || collection.geckos.some(({ id }) => id === geckoId),
     );
-    enqueue({
+    enqueueOperation({
       type: "createPost",
       payload: { ...content, id: postId, text: content.text.trim(), geckoIds },
     });

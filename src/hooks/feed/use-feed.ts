@@ -45,16 +45,16 @@ export function useFeed() {
   const pendingPostIds = pendingItems.map(({ operation }) => operation.payload.id);
   const { clearNewPosts, ...newPosts } = useNewPosts([...pendingPostIds, ...loadedPostIds]);
 
-  async function refresh() {
+  async function refreshList() {
     if (!onlineManager.isOnline()) return;
     void queryClient.invalidateQueries({ queryKey: storyKeys.all });
-    await query.refresh();
+    await query.refreshList();
     if (queryClient.getQueryState(postKeys.feed)?.status === "success") clearNewPosts();
     else showToast(t("feed.refreshFailed"), { tone: "error" });
   }
 
   return {
-    query: { ...query, refresh },
+    query: { ...query, refreshList },
     rows: [...pendingItems, ...query.items],
     pendingPostCount: pendingItems.length,
     ...newPosts,

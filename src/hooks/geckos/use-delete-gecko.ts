@@ -9,7 +9,7 @@ import { showToast } from "@/state/toast";
 export function useDeleteGecko({ id: geckoId, name }: { id: string; name: string }) {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const { enqueue } = useOfflineQueue();
+  const { enqueueOperation } = useOfflineQueue();
 
   return async function deleteGecko() {
     const isConfirmed = await confirm({
@@ -21,7 +21,7 @@ export function useDeleteGecko({ id: geckoId, name }: { id: string; name: string
     if (!isConfirmed) return;
     if (router.canGoBack()) router.back();
     else router.replace("/geckos");
-    enqueue({ type: "deleteGecko", payload: { geckoId, name } });
+    enqueueOperation({ type: "deleteGecko", payload: { geckoId, name } });
     showToast(t("geckos.detail.deleted", { name }));
   };
 }

@@ -39,7 +39,7 @@ export function useOwnGeckos() {
     getWeights: (geckoId) => loadWeights(session.storage, geckoId),
   });
 
-  async function refresh() {
+  async function refreshList() {
     if (!onlineManager.isOnline()) return;
     setIsRefreshing(true);
     await refetch();
@@ -55,7 +55,7 @@ export function useOwnGeckos() {
     /** True when the stored collection is shown although the last sync failed. */
     hasSyncFailed: data !== undefined && error !== null,
     isRefreshing,
-    refresh,
+    refreshList,
     retry: () => void refetch(),
   };
 }

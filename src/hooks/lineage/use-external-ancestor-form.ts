@@ -54,7 +54,7 @@ export function useExternalAncestorForm(ancestorId: string | null, initialValues
     form.setError(fieldName ?? "root", { message: getErrorMessage(error) });
   }
 
-  function save(onSaved: (ancestor: Schemas["ExternalAncestor"]) => void) {
+  function saveAncestor(onSaved: (ancestor: Schemas["ExternalAncestor"]) => void) {
     void form.handleSubmit((values) => mutateAsync(values).then(onSaved, showError))();
   }
 
@@ -67,7 +67,7 @@ export function useExternalAncestorForm(ancestorId: string | null, initialValues
     },
     breederName: { validate: createLengthValidator(LIMITS.displayNameMaxLength) },
   };
-  return { control: form.control, rules, save };
+  return { control: form.control, rules, saveAncestor };
 }
 
 export type ExternalAncestorForm = ReturnType<typeof useExternalAncestorForm>;

@@ -5,8 +5,11 @@ import type { OutgoingMessage } from "@/state/offline-queue/operations/messages"
 
 /** Queues a message and returns at once, online or not. */
 export function useSendMessage() {
-  const { enqueue } = useOfflineQueue();
+  const { enqueueOperation } = useOfflineQueue();
   return ({ text, ...message }: Omit<OutgoingMessage, "id">) => {
-    enqueue({ type: "sendMessage", payload: { ...message, id: randomUUID(), text: text.trim() } });
+    enqueueOperation({
+      type: "sendMessage",
+      payload: { ...message, id: randomUUID(), text: text.trim() },
+    });
   };
 }

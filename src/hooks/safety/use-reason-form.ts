@@ -30,13 +30,13 @@ export function useReasonForm(defaultReason: ReportReason | null = null) {
     },
   });
 
-  function submit(onValid: (result: ReasonFormResult) => void) {
+  function submitReason(onValid: (result: ReasonFormResult) => void) {
     return handleSubmit((values) => {
       if (values.reason) onValid({ reason: values.reason, text: values.text.trim() });
     })();
   }
 
-  return { reason, text, submit };
+  return { reason, text, submitReason };
 }
 
 export type ReasonForm = ReturnType<typeof useReasonForm>;

@@ -14,7 +14,7 @@ import { useOwnWeights } from "./use-own-weights";
 export type WeighingResult = { gecko: OwnGecko; grams: number; dropPercent: number | null };
 
 export function useWeighAll(initialGeckos: OwnGecko[]) {
-  const { enqueue } = useOfflineQueue();
+  const { enqueueOperation } = useOfflineQueue();
   const readGrams = useGramsParser();
   // The order is fixed at the start: a new weight would otherwise reorder a list sorted by weight.
   const [geckos] = useState(initialGeckos);
@@ -47,7 +47,10 @@ export function useWeighAll(initialGeckos: OwnGecko[]) {
     const note = todayEntry?.note ?? null;
     const entry = { id: randomUUID(), geckoId: gecko.id, date, grams, note };
     const replaceExisting = todayEntry !== undefined;
-    enqueue({ type: "createWeight", payload: { geckoName: gecko.name, entry, replaceExisting } });
+    enqueueOperation({
+      type: "createWeight",
+      payload: { geckoName: gecko.name, entry, replaceExisting },
+    });
 
     const change = previousEntry && getWeightChange(previousEntry.grams, grams);
     const otherResults = results.filter((result) => result.gecko.id !== gecko.id);

@@ -37,7 +37,7 @@ export function useWeightForm({ gecko, entries, savedEntry, draft }: WeightFormO
   const { t } = useTranslation();
   const { queryClient } = useUserSession();
   const { formatGrams, formatDate, formatNumber } = useFormatters();
-  const { enqueue, enqueueAndWait, discardItem } = useOfflineQueue();
+  const { enqueueOperation, enqueueAndWait, discardItem } = useOfflineQueue();
   const confirm = useConfirm();
   const getErrorMessage = useErrorMessage();
   const readGrams = useGramsParser();
@@ -104,7 +104,7 @@ export function useWeightForm({ gecko, entries, savedEntry, draft }: WeightFormO
     });
     if (!isConfirmed) return;
     closeScreen();
-    enqueue({ type: "deleteWeight", payload: { geckoName, entry } });
+    enqueueOperation({ type: "deleteWeight", payload: { geckoName, entry } });
   }
 
   const save = useSingleFlight(handleSubmit(submitValues));

@@ -36,13 +36,13 @@ export function FeedScreen() {
 
   async function showNewPosts() {
     scrollToTop();
-    await query.refresh();
+    await query.refreshList();
   }
 
   // An empty feed has no reading position to protect when the user comes back to it.
   const isFocused = useIsFocused();
   const fillEmptyFeed = useEffectEvent(() => {
-    if (rows.length === 0 && newPostCount > 0) void query.refresh();
+    if (rows.length === 0 && newPostCount > 0) void query.refreshList();
   });
   useEffect(() => {
     if (isFocused) fillEmptyFeed();

@@ -89,7 +89,7 @@ function ExternalAncestorEditor({ ancestor }: { ancestor: Ancestor }) {
               label={t("common.save")}
               isLoading={isSubmitting}
               isDisabled={isReadOnly}
-              onPress={() => form.save(closeScreen)}
+              onPress={() => form.saveAncestor(closeScreen)}
             />
           ),
         }}

@@ -39,7 +39,7 @@ export function DecisionSheet({ type, moderationCase, isOpen, onClose }: Decisio
           variant={type === "suspend" ? "danger" : "primary"}
           label={t(`moderation.actions.${type}`)}
           isLoading={decision.isPending}
-          onPress={() => form.submit(sendDecision)}
+          onPress={() => form.submitReason(sendDecision)}
         />
       }
     >

@@ -49,7 +49,7 @@ export function ReportScreen({ target, owner }: ReportScreenProps) {
     <HeaderAction
       label={t("common.send")}
       isLoading={report.isPending}
-      onPress={() => form.submit(report.mutate)}
+      onPress={() => form.submitReason(report.mutate)}
     />
   );
 

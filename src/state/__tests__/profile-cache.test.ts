@@ -22,7 +22,7 @@ function createCache() {
   return { queryClient, getPosts, isInvalidated };
 }
 
-test("a new name reaches the user's cached posts and leaves other posts identical", () => {
+it("a new name reaches the user's cached posts and leaves other posts identical", () => {
   const { queryClient, getPosts } = createCache();
   const otherPost = getPosts()[1];
 
@@ -32,7 +32,7 @@ test("a new name reaches the user's cached posts and leaves other posts identica
   expect(getPosts()[1]).toBe(otherPost);
 });
 
-test("a new name reloads neither the feed nor Discover", () => {
+it("a new name reloads neither the feed nor Discover", () => {
   const { queryClient, isInvalidated } = createCache();
 
   storeOwnProfile(queryClient, user, { ...user, displayName: "Moss" });
@@ -40,7 +40,7 @@ test("a new name reloads neither the feed nor Discover", () => {
   expect([postKeys.feed, browseKey].map(isInvalidated)).toEqual([false, false]);
 });
 
-test("a new location reloads Discover but not the feed", () => {
+it("a new location reloads Discover but not the feed", () => {
   const { queryClient, isInvalidated } = createCache();
 
   storeOwnProfile(queryClient, user, { ...user, geoCell: "1423:1848" });

@@ -24,7 +24,7 @@ function fetchData(queryClient, name, data, meta = { persist: true }) {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => focusManager.setFocused(undefined));
 
-test("a persisted query is restored synchronously, marked for a refetch", async () => {
+it("a persisted query is restored synchronously, marked for a refetch", async () => {
   await fetchData(startClient(), "geckos", ["Ember"]);
 
   const state = restartClient().getQueryState(["geckos"]);
@@ -32,13 +32,13 @@ test("a persisted query is restored synchronously, marked for a refetch", async 
   expect(state).toMatchObject({ data: ["Ember"], isInvalidated: true });
 });
 
-test("a query without meta.persist is not stored", async () => {
+it("a query without meta.persist is not stored", async () => {
   await fetchData(startClient(), "search", ["Ember"], {});
 
   expect(restartClient().getQueryData(["search"])).toBeUndefined();
 });
 
-test("a burst of changes to one query writes only that query, once", async () => {
+it("a burst of changes to one query writes only that query, once", async () => {
   const firstClient = startClient();
   await fetchData(firstClient, "geckos", ["Ember"]);
   await fetchData(firstClient, "feed", ["Post"]);
@@ -53,7 +53,7 @@ test("a burst of changes to one query writes only that query, once", async () =>
   expect(changedKeys).toEqual(['query:["feed"]']);
 });
 
-test("pending changes are written as the app leaves the foreground", async () => {
+it("pending changes are written as the app leaves the foreground", async () => {
   await fetchData(startClient(), "geckos", ["Ember"]);
 
   focusManager.setFocused(false);
@@ -61,7 +61,7 @@ test("pending changes are written as the app leaves the foreground", async () =>
   expect(startClient().getQueryData(["geckos"])).toEqual(["Ember"]);
 });
 
-test("a failed refetch keeps the stored data", async () => {
+it("a failed refetch keeps the stored data", async () => {
   const queryClient = startClient();
   await fetchData(queryClient, "geckos", ["Ember"]);
 
@@ -73,7 +73,7 @@ test("a failed refetch keeps the stored data", async () => {
   });
 });
 
-test("an unobserved persisted query is not garbage-collected", async () => {
+it("an unobserved persisted query is not garbage-collected", async () => {
   const queryClient = startClient();
   await fetchData(queryClient, "geckos", ["Ember"]);
 
@@ -82,7 +82,7 @@ test("an unobserved persisted query is not garbage-collected", async () => {
   expect(queryClient.getQueryData(["geckos"])).toEqual(["Ember"]);
 });
 
-test.each(["removeQueries", "resetQueries"])(
+it.each(["removeQueries", "resetQueries"])(
   "%s deletes a restored query from storage",
   async (method) => {
     await fetchData(startClient(), "chat", ["Hello"]);
@@ -93,14 +93,14 @@ test.each(["removeQueries", "resetQueries"])(
   },
 );
 
-test("persistedPageCount limits the stored pages", async () => {
+it("persistedPageCount limits the stored pages", async () => {
   const data = { pages: ["first", "second"], pageParams: [null, "cursor"] };
   await fetchData(startClient(), "feed", data, { persist: true, persistedPageCount: 1 });
 
   expect(restartClient().getQueryData(["feed"])).toEqual({ pages: ["first"], pageParams: [null] });
 });
 
-test("a corrupt entry is dropped", () => {
+it("a corrupt entry is dropped", () => {
   storage.set("query:broken", "{");
 
   startClient();

@@ -30,10 +30,10 @@ async function restoreQueue(recordsByKey = {}) {
 }
 
 describe("writing", () => {
-  test("a queue item names its format version and operation type", async () => {
+  it("a queue item names its format version and operation type", async () => {
     const { queue, readStored } = await restoreQueue();
 
-    const id = queue.enqueue({ type: "createPost", payload: V1_PAYLOADS.createPost });
+    const id = queue.enqueueOperation({ type: "createPost", payload: V1_PAYLOADS.createPost });
 
     expect(readStored(`offline-queue.${id}`)).toEqual({
       formatVersion: 1,
@@ -41,7 +41,7 @@ describe("writing", () => {
     });
   });
 
-  test("a draft names its format version", async () => {
+  it("a draft names its format version", async () => {
     const { storage, readStored } = await restoreQueue();
 
     saveDraft(storage, "post", V1_POST_DRAFT);
@@ -51,7 +51,7 @@ describe("writing", () => {
 });
 
 describe("reading version 1", () => {
-  test("every operation type loads in order, with its photo files", async () => {
+  it("every operation type loads in order, with its photo files", async () => {
     const types = Object.keys(V1_PAYLOADS);
     const records = types.map((type, sequenceNumber) => [
       `offline-queue.${type}`,
@@ -69,7 +69,7 @@ describe("reading version 1", () => {
     ]);
   });
 
-  test("a stored post is sent with its photo", async () => {
+  it("a stored post is sent with its photo", async () => {
     const requestBodies = [];
     apiServer.use(
       http.post("/posts", async ({ request, response }) => {
@@ -96,7 +96,7 @@ describe("reading version 1", () => {
     ]);
   });
 
-  test.each([
+  it.each([
     ["post", V1_POST_DRAFT],
     ["comment.post", V1_COMMENT_DRAFT],
   ])("the draft %s loads", async (draftKey, value) => {
@@ -106,7 +106,7 @@ describe("reading version 1", () => {
   });
 });
 
-test("records of another version are not used, and keep their keys and photo files", async () => {
+it("records of another version are not used, and keep their keys and photo files", async () => {
   const recordsByKey = {
     "offline-queue.createPost": createItemRecord("createPost", { formatVersion: 2 }),
     "draft.post": { formatVersion: 2, value: V1_POST_DRAFT },

@@ -25,7 +25,7 @@ export type OfflineQueueOptions<TOperation> = {
   reportError: (error: unknown) => void;
 };
 
-/** Sends operations one at a time, in order, between `start` and the function that it returns. */
+/** Sends operations one at a time, in order, from `startSending` until its result is called. */
 export function createOfflineQueue<TOperation>(options: OfflineQueueOptions<TOperation>) {
   type Item = QueueItem<TOperation>;
   const { getDependencies } = options;
@@ -137,7 +137,7 @@ export function createOfflineQueue<TOperation>(options: OfflineQueueOptions<TOpe
   }
 
   /** A second operation that creates the same record, as from a double tap, joins the first. */
-  function enqueue(operation: TOperation) {
+  function enqueueOperation(operation: TOperation) {
     const { createdId } = getDependencies(operation);
     const duplicate = getItems().find(
       (item) =>
@@ -152,7 +152,7 @@ export function createOfflineQueue<TOperation>(options: OfflineQueueOptions<TOpe
 
   /** Resolves to "pending" when offline, behind other items, or after OUTCOME_TIMEOUT_MS. */
   async function enqueueAndWait(operation: TOperation): Promise<OperationOutcome> {
-    const itemId = enqueue(operation);
+    const itemId = enqueueOperation(operation);
     if (activeAttempt?.itemId !== itemId) return { status: "pending" };
 
     const outcome = new Promise<OperationOutcome>((resolve) => {
@@ -170,7 +170,7 @@ export function createOfflineQueue<TOperation>(options: OfflineQueueOptions<TOpe
     const item = findItem(itemId);
     if (item?.status === "failed") replaceItem({ ...item, status: "pending" });
     if (item?.status === "rejected") {
-      enqueue(item.operation);
+      enqueueOperation(item.operation);
       discardItem(item.id);
     }
     resumeSending();
@@ -188,13 +188,13 @@ export function createOfflineQueue<TOperation>(options: OfflineQueueOptions<TOpe
   }
 
   /** `rejectionListener` receives each refusal that no `enqueueAndWait` caller receives. */
-  function start(rejectionListener: (reason: RejectionReason) => void) {
+  function startSending(rejectionListener: (reason: RejectionReason) => void) {
     onReject = rejectionListener;
     isRunning = true;
     const unsubscribe = onlineManager.subscribe(resumeSending);
     resumeSending();
 
-    return function stop() {
+    return function stopSending() {
       isRunning = false;
       unsubscribe();
       clearTimeout(delayTimer);
@@ -203,5 +203,13 @@ export function createOfflineQueue<TOperation>(options: OfflineQueueOptions<TOpe
     };
   }
 
-  return { store, enqueue, enqueueAndWait, retryItem, discardItem, resumeSending, start };
+  return {
+    store,
+    enqueueOperation,
+    enqueueAndWait,
+    retryItem,
+    discardItem,
+    resumeSending,
+    startSending,
+  };
 }

@@ -55,22 +55,22 @@ export function createSessionQueue(
     reportError,
   });
 
-  function start(onReject: (reason: RejectionReason) => void) {
+  function startSending(onReject: (reason: RejectionReason) => void) {
     // No form is open yet, so a file outside the drafts and the queue has been abandoned.
     deleteUnusedPhotoFiles(storage, photoFiles, getRegisteredFileNames(storage));
-    const stopQueue = queue.start(onReject);
+    const stopQueue = queue.startSending(onReject);
     session.socket.on("connect", queue.resumeSending);
-    session.signal.addEventListener("abort", stop);
+    session.signal.addEventListener("abort", stopSending);
 
-    function stop() {
+    function stopSending() {
       session.socket.off("connect", queue.resumeSending);
-      session.signal.removeEventListener("abort", stop);
+      session.signal.removeEventListener("abort", stopSending);
       stopQueue();
     }
-    return stop;
+    return stopSending;
   }
 
-  return { ...queue, photoUploader, start };
+  return { ...queue, photoUploader, startSending };
 }
 
 export type SessionQueue = ReturnType<typeof createSessionQueue>;

@@ -1,7 +1,7 @@
 import { redirectSystemPath } from "@/app/+native-intent";
 import { getLinkedRoute } from "@/utils/app-links";
 
-test.each([
+it.each([
   ["crestkin://geckos/1", "/geckos/1"],
   ["crestkin:///posts/1?commentId=2", "/posts/1?commentId=2"],
   ["https://crestkin.example/open/keepers/@mossy", "/keepers/@mossy"],
@@ -13,19 +13,19 @@ test.each([
   expect(getLinkedRoute(url)).toBe(expectedRoute);
 });
 
-test("a share link opens the app's route", () => {
+it("a share link opens the app's route", () => {
   const path = "https://crestkin.example/open/geckos/1";
 
   expect(redirectSystemPath({ path, initial: true })).toBe("/geckos/1");
 });
 
-test("the sign-in callback causes no navigation", () => {
+it("the sign-in callback causes no navigation", () => {
   const path = "crestkin://auth/callback?code=1&state=2";
 
   expect(redirectSystemPath({ path, initial: false })).toBeNull();
 });
 
-test("a sign-in callback that launches the app opens the first screen", () => {
+it("a sign-in callback that launches the app opens the first screen", () => {
   const path = "crestkin://auth/callback?code=1&state=2";
 
   expect(redirectSystemPath({ path, initial: true })).toBe("/");

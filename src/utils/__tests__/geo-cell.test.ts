@@ -1,7 +1,7 @@
 import { getCellCenter, toGeoCell } from "../geo-cell";
 
 describe("toGeoCell", () => {
-  test.each([
+  it.each([
     [52.37, 4.89, "1423:1848"],
     [-90, -180, "0:0"],
     [90, 180, "1799:0"],
@@ -12,11 +12,11 @@ describe("toGeoCell", () => {
 });
 
 describe("getCellCenter", () => {
-  test("returns the middle of the cell", () => {
+  it("returns the middle of the cell", () => {
     expect(getCellCenter("1423:1848")).toEqual({ latitude: 52.35, longitude: 4.85 });
   });
 
-  test("throws for a malformed cell", () => {
+  it("throws for a malformed cell", () => {
     expect(() => getCellCenter("52.3,4.8")).toThrow('geoCell "52.3,4.8" is malformed');
   });
 });

@@ -2,30 +2,30 @@ import { createRegion, getRequestBounds, normalizeRegion } from "../map-region";
 
 const region = { latitude: 52, longitude: 5, latitudeDelta: 8, longitudeDelta: 8 };
 
-test("a negative longitudeDelta from the antimeridian becomes the real width", () => {
+it("a negative longitudeDelta from the antimeridian becomes the real width", () => {
   expect(normalizeRegion({ ...region, longitudeDelta: -350 }).longitudeDelta).toBe(10);
 });
 
-test("a region is never narrower than three cells", () => {
+it("a region is never narrower than three cells", () => {
   expect(createRegion(region, 0.01).longitudeDelta).toBe(0.3);
 });
 
 describe("getRequestBounds", () => {
-  test("returns the same bounds after a small pan", () => {
+  it("returns the same bounds after a small pan", () => {
     const expectedBounds = { south: 44, west: 0, north: 60, east: 12 };
 
     expect(getRequestBounds(region)).toEqual(expectedBounds);
     expect(getRequestBounds({ ...region, longitude: 5.7 })).toEqual(expectedBounds);
   });
 
-  test("returns west greater than east across the antimeridian", () => {
+  it("returns west greater than east across the antimeridian", () => {
     expect(getRequestBounds({ ...region, longitude: 179 })).toMatchObject({
       west: 172,
       east: -176,
     });
   });
 
-  test("covers the world for the widest view", () => {
+  it("covers the world for the widest view", () => {
     const bounds = getRequestBounds({ ...region, latitudeDelta: 170, longitudeDelta: 360 });
 
     expect(bounds).toEqual({ south: -90, west: -180, north: 90, east: 180 });

@@ -4,7 +4,7 @@ const getEntities = (text) =>
   tokenizeText(text).flatMap((token) => token.handle ?? token.tag ?? token.url ?? []);
 
 describe("tokenizeText", () => {
-  test.each([
+  it.each([
     ["Thanks @tom_k! #LillyWhite", ["tom_k", "lillywhite"]],
     ["#크레스티드게코 #睫角守宫 #Häutung #गेको", ["크레스티드게코", "睫角守宫", "häutung", "गेको"]],
     ["今日の＃クレス", ["クレス"]],
@@ -21,7 +21,7 @@ describe("tokenizeText", () => {
     expect(getEntities(text)).toEqual(expectedEntities);
   });
 
-  test("keeps every character", () => {
+  it("keeps every character", () => {
     const text = "#1 <b>@tom_k</b> 👨‍👩‍👧‍👦 #shed.\n";
 
     expect(
@@ -33,11 +33,11 @@ describe("tokenizeText", () => {
 });
 
 describe("autocomplete", () => {
-  test("finds nothing once the word has ended", () => {
+  it("finds nothing once the word has ended", () => {
     expect(findPartialEntity("Hi @tom ", 8)).toBeUndefined();
   });
 
-  test("replaces the whole word around the caret", () => {
+  it("replaces the whole word around the caret", () => {
     const entity = findPartialEntity("Ask @fen about it", 7);
 
     expect(completeEntity("Ask @fen about it", entity, "fernhouse")).toBe(
@@ -52,23 +52,23 @@ describe("foldText", () => {
       ?.map((token) => token.text)
       .join("");
 
-  test("leaves a text that is barely over the limit whole", () => {
+  it("leaves a text that is barely over the limit whole", () => {
     expect(foldText("a".repeat(175))).toBeNull();
   });
 
-  test("keeps three lines", () => {
+  it("keeps three lines", () => {
     expect(getFoldedText("1\n2\n3\n4")).toBe("1\n2\n3");
   });
 
-  test("ends at a word boundary", () => {
+  it("ends at a word boundary", () => {
     expect(getFoldedText(`${"a".repeat(145)} hatchling ${"b".repeat(50)}`)).toBe("a".repeat(145));
   });
 
-  test("does not split an emoji", () => {
+  it("does not split an emoji", () => {
     expect(getFoldedText("👨‍👩‍👧‍👦".repeat(200))).toBe("👨‍👩‍👧‍👦".repeat(150));
   });
 
-  test("does not split a hashtag", () => {
+  it("does not split a hashtag", () => {
     expect(foldText(`${"宫".repeat(148)}#睫角守宫 ${"宫".repeat(50)}`).at(-1).text).toBe(
       "#睫角守宫",
     );

@@ -21,18 +21,18 @@ export function createTraitLabels(catalog: Catalog | undefined, language: string
     ]),
   );
 
-  function localize<Text>(entry: Text & { korean: Text }): Text {
+  function localizeEntry<Text>(entry: Text & { korean: Text }): Text {
     return language === "ko" ? entry.korean : entry;
   }
 
   function getTraitName(value: string): string {
     const trait = traitsById.get(value);
-    return trait ? localize(trait).name : value;
+    return trait ? localizeEntry(trait).name : value;
   }
 
   function getTraitDescription(value: string): string | undefined {
     const trait = traitsById.get(value);
-    return trait && localize(trait).description;
+    return trait && localizeEntry(trait).description;
   }
 
   /** The normalized names and aliases of a catalog id, or the normalized custom text. */
@@ -48,9 +48,9 @@ export function createTraitLabels(catalog: Catalog | undefined, language: string
     );
     const baseColor = values.find((value) => traitsById.get(value)?.category === "baseColor");
     const morph = values.find((value) => value !== baseColor);
-    const morphName = combination ? localize(combination).name : getTraitName(morph ?? "");
+    const morphName = combination ? localizeEntry(combination).name : getTraitName(morph ?? "");
     return `${getTraitName(baseColor ?? "")} ${morphName}`.trim();
   }
 
-  return { localize, getTraitName, getTraitDescription, getTraitSearchText, getMorphLabel };
+  return { localizeEntry, getTraitName, getTraitDescription, getTraitSearchText, getMorphLabel };
 }

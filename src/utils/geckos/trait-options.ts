@@ -33,7 +33,7 @@ export function listTraitOptions(
   }));
   const combinationOptions = catalog.combinations.map((combination): TraitOption => ({
     group: "combination",
-    name: labels.localize(combination).name,
+    name: labels.localizeEntry(combination).name,
     description: combination.traitIds.map(labels.getTraitName).join(" + "),
     values: combination.traitIds,
     searchTerms: getSearchTerms(combination),

@@ -38,7 +38,7 @@ beforeEach(() => {
   );
 });
 
-test("a follow changes the count and every other button for that keeper", async () => {
+it("a follow changes the count and every other button for that keeper", async () => {
   serveFollows();
   await renderWithProviders(<KeeperProfile reference={profile.id} header={<SuggestedKeepers />} />);
   const getButtons = (name) => screen.getAllByRole("button", { name });
@@ -50,7 +50,7 @@ test("a follow changes the count and every other button for that keeper", async 
   expect(getButtons("Following Fernhouse Geckos")).toHaveLength(2);
 });
 
-test("two fast taps are sent in order and end unfollowed", async () => {
+it("two fast taps are sent in order and end unfollowed", async () => {
   const methods = serveFollows();
   await renderWithProviders(<KeeperProfile reference={profile.id} />);
 
@@ -61,7 +61,7 @@ test("two fast taps are sent in order and end unfollowed", async () => {
   await findButton("4 followers");
 });
 
-test("a refused follow is undone", async () => {
+it("a refused follow is undone", async () => {
   let refuseFollow;
   const refusal = new Promise((resolve) => (refuseFollow = resolve));
   apiServer.use(
@@ -76,7 +76,7 @@ test("a refused follow is undone", async () => {
   expect(await findButton("4 followers")).toBeOnTheScreen();
 });
 
-test("a suspended user cannot follow", async () => {
+it("a suspended user cannot follow", async () => {
   const user = createCurrentUser({ status: "suspended" });
 
   await renderWithProviders(<KeeperProfile reference={profile.id} />, { user });
@@ -84,7 +84,7 @@ test("a suspended user cannot follow", async () => {
   expect(await findButton("Follow Fernhouse Geckos")).toBeDisabled();
 });
 
-test("the gecko count follows a sync of the collection", async () => {
+it("the gecko count follows a sync of the collection", async () => {
   const { session } = await renderWithProviders(<KeeperProfile reference={profile.id} />);
   await findButton("0 geckos");
   apiServer.use(
@@ -96,7 +96,7 @@ test("the gecko count follows a sync of the collection", async () => {
   expect(await findButton("1 gecko")).toBeOnTheScreen();
 });
 
-test("a reported user sees that their profile is under review", async () => {
+it("a reported user sees that their profile is under review", async () => {
   const user = createCurrentUser({ id: profile.id, hidden: true, underReview: true });
 
   await renderWithProviders(<KeeperProfile reference={profile.id} />, { user });
@@ -104,7 +104,7 @@ test("a reported user sees that their profile is under review", async () => {
   expect(await screen.findByText("Under review")).toBeOnTheScreen();
 });
 
-test("a keeper in the same cell is nearby, not 0 km away", async () => {
+it("a keeper in the same cell is nearby, not 0 km away", async () => {
   apiServer.use(
     http.get("/discover/suggested-keepers", ({ response }) =>
       response(200).json({ items: [{ ...profile, distanceKm: 0, topMorphs: [] }] }),

@@ -23,14 +23,14 @@ const local = { id: "photo", fileName: "user/photo.jpg", width: 1536, height: 20
 const payload = { id: "story", kind: "story", text: "", photos: [{ local }], geckoIds: [] };
 
 function StripWithQueuedStory() {
-  const { enqueue } = useOfflineQueue();
-  useEffect(() => void enqueue({ type: "createPost", payload }), [enqueue]);
+  const { enqueueOperation } = useOfflineQueue();
+  useEffect(() => void enqueueOperation({ type: "createPost", payload }), [enqueueOperation]);
   return <StoriesStrip />;
 }
 
 const findOwnBubble = (name) => screen.findByRole("button", { name });
 
-test("the ring of a story shared offline says that it waits", async () => {
+it("the ring of a story shared offline says that it waits", async () => {
   await setOnline(false);
 
   await renderWithProviders(<StripWithQueuedStory />);
@@ -38,7 +38,7 @@ test("the ring of a story shared offline says that it waits", async () => {
   expect(await findOwnBubble("Your story, Waiting…")).toBeOnTheScreen();
 });
 
-test("the ring says Not sent after three retries", async () => {
+it("the ring says Not sent after three retries", async () => {
   const services = createFakeServices();
   services.photoFiles.uploadFile.mockResolvedValue({ status: 503, body: "", headers: {} });
   await renderWithProviders(<StripWithQueuedStory />, { services });
@@ -49,7 +49,7 @@ test("the ring says Not sent after three retries", async () => {
   expect(await findOwnBubble("Your story, Not sent")).toBeOnTheScreen();
 });
 
-test("the pending ring becomes the story's ring without waiting for the story list", async () => {
+it("the pending ring becomes the story's ring without waiting for the story list", async () => {
   const user = createCurrentUser();
   const expiresAt = new Date(Date.now() + 60_000).toISOString();
   const story = createPost({ id: "story", kind: "story", author: user, expiresAt });

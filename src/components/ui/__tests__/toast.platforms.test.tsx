@@ -8,7 +8,7 @@ import { OverlayModal } from "../overlay-modal";
 
 afterEach(() => act(async () => hideToast()));
 
-test("a modal draws the toast itself on Android, where it covers the app's window", async () => {
+it("a modal draws the toast itself on Android, where it covers the app's window", async () => {
   await renderWithProviders(
     <View testID="modal-host">
       <OverlayModal onClose={jest.fn()}>

@@ -19,8 +19,9 @@ async function renderSyncedCollection(geckos, entries = []) {
   return {
     ...view,
     findGecko: (id) => view.result.current.geckos.find((gecko) => gecko.id === id),
-    refresh: () => act(() => view.result.current.refresh()),
-    enqueue: (operation) => act(() => view.result.current.queue.enqueue(operation)),
+    refreshList: () => act(() => view.result.current.refreshList()),
+    enqueueOperation: (operation) =>
+      act(() => view.result.current.queue.enqueueOperation(operation)),
   };
 }
 
@@ -35,10 +36,10 @@ describe("synchronizing", () => {
 
   it("fetches only the gecko whose version changed", async () => {
     const [changed, unchanged] = [createGecko(), createGecko()];
-    const { refresh, findGecko } = await renderSyncedCollection([changed, unchanged]);
+    const { refreshList, findGecko } = await renderSyncedCollection([changed, unchanged]);
     const requestedIds = serveCollection([{ ...changed, name: "Fig", version: "2" }, unchanged]);
 
-    await refresh();
+    await refreshList();
 
     expect(findGecko(changed.id).name).toBe("Fig");
     expect(requestedIds).toEqual({ geckos: [changed.id], weights: [changed.id] });
@@ -47,10 +48,10 @@ describe("synchronizing", () => {
   it("renews expired photo URLs without fetching the weights again", async () => {
     const coverPhoto = createPhoto({ urls: { small: "http://api.test/photo?expires=1" } });
     const gecko = createGecko({ coverPhoto });
-    const { refresh } = await renderSyncedCollection([gecko]);
+    const { refreshList } = await renderSyncedCollection([gecko]);
     const requestedIds = serveCollection([gecko]);
 
-    await refresh();
+    await refreshList();
 
     expect(requestedIds).toEqual({ geckos: [gecko.id], weights: [] });
   });
@@ -58,31 +59,31 @@ describe("synchronizing", () => {
   it("erases a gecko that left the collection, with its weights", async () => {
     const gecko = createGecko();
     const entries = [createWeightEntry({ geckoId: gecko.id })];
-    const { refresh, result, session } = await renderSyncedCollection([gecko], entries);
+    const { refreshList, result, session } = await renderSyncedCollection([gecko], entries);
     serveCollection([]);
 
-    await refresh();
+    await refreshList();
 
     expect(result.current.geckos).toEqual([]);
     expect(loadWeights(session.storage, gecko.id)).toEqual([]);
   });
 
   it("keeps the stored collection when a sync fails", async () => {
-    const { refresh, result } = await renderSyncedCollection([createGecko()]);
+    const { refreshList, result } = await renderSyncedCollection([createGecko()]);
     apiServer.use(
       http.get("/gecko-versions", ({ response }) =>
         response.untyped(createProblemResponse(429, "rate_limited")),
       ),
     );
 
-    await refresh();
+    await refreshList();
 
     expect(result.current).toMatchObject({ geckos: [{}], error: null, hasSyncFailed: true });
   });
 
   it("keeps a save that finished while an older response was on its way", async () => {
     const gecko = createGecko();
-    const { result, enqueue, findGecko } = await renderSyncedCollection([gecko]);
+    const { result, enqueueOperation, findGecko } = await renderSyncedCollection([gecko]);
     const staleResponse = Promise.withResolvers();
     serveCollection([{ ...gecko, version: "2" }]);
     apiServer.use(
@@ -92,9 +93,9 @@ describe("synchronizing", () => {
       }),
       http.patch("/geckos/{id}", ({ response }) => response(200).json({ ...gecko, name: "Fig" })),
     );
-    await act(async () => void result.current.refresh());
+    await act(async () => void result.current.refreshList());
     const payload = { geckoId: gecko.id, name: "Fig", changes: { name: "Fig" } };
-    await enqueue({ type: "updateGecko", payload });
+    await enqueueOperation({ type: "updateGecko", payload });
     await waitFor(() => expect(findGecko(gecko.id).syncStatus).toBeUndefined());
 
     staleResponse.resolve();
@@ -118,11 +119,11 @@ describe("offline", () => {
   it("flags a queued weight that drops from a stored one", async () => {
     const gecko = createGecko();
     const stored = createWeightEntry({ geckoId: gecko.id, date: "2024-03-01", grams: 30 });
-    const { enqueue, findGecko } = await renderSyncedCollection([gecko], [stored]);
+    const { enqueueOperation, findGecko } = await renderSyncedCollection([gecko], [stored]);
     await setOnline(false);
 
     const entry = createWeightEntry({ geckoId: gecko.id, date: "2024-03-08", grams: 24 });
-    await enqueue({ type: "createWeight", payload: { geckoName: gecko.name, entry } });
+    await enqueueOperation({ type: "createWeight", payload: { geckoName: gecko.name, entry } });
 
     expect(findGecko(gecko.id)).toMatchObject({
       syncStatus: "pending",
@@ -132,11 +133,14 @@ describe("offline", () => {
 
   it("keeps the identity of the geckos that a queued change does not touch", async () => {
     const [deleted, other] = [createGecko(), createGecko()];
-    const { enqueue, findGecko, result } = await renderSyncedCollection([deleted, other]);
+    const { enqueueOperation, findGecko, result } = await renderSyncedCollection([deleted, other]);
     const otherBefore = findGecko(other.id);
     await setOnline(false);
 
-    await enqueue({ type: "deleteGecko", payload: { geckoId: deleted.id, name: deleted.name } });
+    await enqueueOperation({
+      type: "deleteGecko",
+      payload: { geckoId: deleted.id, name: deleted.name },
+    });
 
     expect(result.current.geckos).toHaveLength(1);
     expect(result.current.geckos[0]).toBe(otherBefore);

@@ -19,14 +19,14 @@ jest.mock("expo-location");
 jest.mock("expo-secure-store");
 
 describe("the token store", () => {
-  test("discards a token that the keychain kept across a reinstall", async () => {
+  it("discards a token that the keychain kept across a reinstall", async () => {
     SecureStore.getItemAsync.mockResolvedValue("old-token");
 
     expect(await nativeTokenStore.getToken()).toBeNull();
     expect(SecureStore.deleteItemAsync).toHaveBeenCalled();
   });
 
-  test("returns a token that this installation stored", async () => {
+  it("returns a token that this installation stored", async () => {
     await nativeTokenStore.setToken("token");
     SecureStore.getItemAsync.mockResolvedValue("token");
 
@@ -35,7 +35,7 @@ describe("the token store", () => {
 });
 
 describe("location", () => {
-  test.each([
+  it.each([
     [{ status: "granted", granted: true, canAskAgain: true }, "granted"],
     [{ status: "undetermined", granted: false, canAskAgain: true }, "undetermined"],
     [{ status: "denied", granted: false, canAskAgain: true }, "denied"],
@@ -46,20 +46,20 @@ describe("location", () => {
     expect(await nativeLocation.getPermission()).toBe(expectedState);
   });
 
-  test("makes no request for a permission that is already granted", async () => {
+  it("makes no request for a permission that is already granted", async () => {
     Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: true });
 
     expect(await nativeLocation.requestPermission()).toBe("granted");
     expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
   });
 
-  test("gives null when location services are off", async () => {
+  it("gives null when location services are off", async () => {
     Location.getCurrentPositionAsync.mockRejectedValue(new Error("Location services are disabled"));
 
     expect(await nativeLocation.getCoordinates()).toBeNull();
   });
 
-  test("gives null after 10 seconds without a position", async () => {
+  it("gives null after 10 seconds without a position", async () => {
     jest.useFakeTimers();
     Location.getCurrentPositionAsync.mockReturnValue(new Promise(() => undefined));
 
@@ -72,7 +72,7 @@ describe("location", () => {
 });
 
 describe("notifications", () => {
-  test("a reminder gets a weekly trigger, and a channel on Android", async () => {
+  it("a reminder gets a weekly trigger, and a channel on Android", async () => {
     const reminder = { id: "reminder", title: "Title", body: "Body", path: "/weigh-all" };
 
     await nativeNotifications.scheduleWeekly(reminder, { weekday: 1, hour: 19 });
@@ -87,7 +87,7 @@ describe("notifications", () => {
     );
   });
 
-  test("the tap that launched the app is reported and then cleared", () => {
+  it("the tap that launched the app is reported and then cleared", () => {
     const content = { data: { path: "/weigh-all" } };
     Notifications.getLastNotificationResponse.mockReturnValue({
       notification: { request: { content } },
@@ -101,7 +101,7 @@ describe("notifications", () => {
   });
 });
 
-test.each([
+it.each([
   ["the confirm button", ([, , buttons]) => buttons[1].onPress(), true],
   ["the cancel button", ([, , buttons]) => buttons[0].onPress(), false],
   ["Android Back", ([, , , options]) => options.onDismiss(), false],
@@ -118,7 +118,7 @@ test.each([
   expect(await result).toBe(expectedResult);
 });
 
-test("the date picker keeps the calendar date west of UTC", async () => {
+it("the date picker keeps the calendar date west of UTC", async () => {
   const onChange = jest.fn();
   await render(<DatePicker value="2024-03-01" onChange={onChange} onClose={jest.fn()} />);
   const [{ value, onValueChange }] = DateTimePicker.mock.lastCall;
@@ -130,13 +130,13 @@ test("the date picker keeps the calendar date west of UTC", async () => {
 });
 
 describe("crash reporting", () => {
-  test("stays off without a DSN", () => {
+  it("stays off without a DSN", () => {
     startCrashReporting(undefined);
 
     expect(Sentry.init).not.toHaveBeenCalled();
   });
 
-  test("strips query strings from breadcrumbs", () => {
+  it("strips query strings from breadcrumbs", () => {
     startCrashReporting("https://key@sentry.test/1");
     const [{ beforeBreadcrumb }] = Sentry.init.mock.lastCall;
 

@@ -20,7 +20,7 @@ async function createCachedFile(name) {
 }
 
 describe("photo files", () => {
-  test("a saved photo leaves the cache and has a relative name", async () => {
+  it("a saved photo leaves the cache and has a relative name", async () => {
     const { uri } = await createCachedFile("picked.jpg");
 
     const fileName = await nativePhotoFiles.saveFile("user-1", uri);
@@ -30,7 +30,7 @@ describe("photo files", () => {
     expect(new File(uri).exists).toBe(false);
   });
 
-  test("deleting one user's files keeps another's", async () => {
+  it("deleting one user's files keeps another's", async () => {
     const fileNames = [];
     for (const userId of ["user-1", "user-2"]) {
       fileNames.push(
@@ -44,11 +44,11 @@ describe("photo files", () => {
     expect(uris.map((uri) => new File(uri).exists)).toEqual([false, true]);
   });
 
-  test("deleting a missing file does nothing", () => {
+  it("deleting a missing file does nothing", () => {
     expect(() => nativePhotoFiles.deleteFile("user-1/missing.jpg")).not.toThrow();
   });
 
-  test("an upload uses a foreground session and reports a fraction", async () => {
+  it("an upload uses a foreground session and reports a fraction", async () => {
     const uploadSpy = jest.spyOn(File.prototype, "upload").mockResolvedValue({ status: 201 });
     const onProgress = jest.fn();
 
@@ -62,7 +62,7 @@ describe("photo files", () => {
 });
 
 describe("sharing", () => {
-  test("a link goes in the field that the platform reads", async () => {
+  it("a link goes in the field that the platform reads", async () => {
     const url = "https://crestkin.test/open/posts/1";
 
     jest.spyOn(Share, "share").mockResolvedValue({});
@@ -74,7 +74,7 @@ describe("sharing", () => {
     );
   });
 
-  test("a file name from a user's text stays inside the outgoing directory", async () => {
+  it("a file name from a user's text stays inside the outgoing directory", async () => {
     await nativeSharing.shareFile({ fileName: "../Ember.csv", mimeType: "text/csv", content: "a" });
 
     expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/outgoing\/\.\._Ember\.csv$/), {
@@ -82,20 +82,20 @@ describe("sharing", () => {
     });
   });
 
-  test("a file name loses the characters that Android refuses in a URI", async () => {
+  it("a file name loses the characters that Android refuses in a URI", async () => {
     await nativeSharing.shareFile({ fileName: "A[1]^{2}.csv", mimeType: "text/csv", content: "a" });
 
     expect(shareAsync.mock.lastCall[0]).toMatch(/A_1___2_\.csv$/);
   });
 });
 
-test("closing the print dialog is not an error", async () => {
+it("closing the print dialog is not an error", async () => {
   printAsync.mockRejectedValue(Object.assign(new Error(), { code: "ERR_PRINT_INCOMPLETE" }));
 
   await expect(nativePrinting.printHtml({ html: "" })).resolves.toBeUndefined();
 });
 
-test("cancelling the document picker gives null", async () => {
+it("cancelling the document picker gives null", async () => {
   getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
 
   expect(await pickDocument(["text/csv"])).toBeNull();

@@ -27,7 +27,7 @@ describe("the pager", () => {
   const selectPage = (position) =>
     fireEvent(screen.getByTestId("first"), "pageSelected", { nativeEvent: { position } });
 
-  test("does not report the selection event for its initial page", async () => {
+  it("does not report the selection event for its initial page", async () => {
     const onPageChange = jest.fn();
     await render(createPager(1, onPageChange));
 
@@ -36,7 +36,7 @@ describe("the pager", () => {
     expect(onPageChange).not.toHaveBeenCalled();
   });
 
-  test("reports a swipe, and does not scroll again when `pageIndex` follows it", async () => {
+  it("reports a swipe, and does not scroll again when `pageIndex` follows it", async () => {
     const onPageChange = jest.fn();
     await render(createPager(0, onPageChange));
 
@@ -47,7 +47,7 @@ describe("the pager", () => {
     expect(mockSetPage).not.toHaveBeenCalled();
   });
 
-  test("scrolls to a new `pageIndex`", async () => {
+  it("scrolls to a new `pageIndex`", async () => {
     await render(createPager(0, jest.fn()));
 
     await screen.rerender(createPager(2, jest.fn()));
@@ -70,11 +70,11 @@ describe("the map", () => {
     return MapView.mock.lastCall[0];
   }
 
-  test("is unavailable on Android without a Google Maps key", () => {
+  it("is unavailable on Android without a Google Maps key", () => {
     expect(nativeMap.isAvailable).toBe(Platform.OS === "ios");
   });
 
-  test("limits the zoom with a complete range on iOS, and a level on Android", async () => {
+  it("limits the zoom with a complete range on iOS, and a level on Android", async () => {
     const range = { minCenterCoordinateDistance: 100_000, maxCenterCoordinateDistance: 1e8 };
 
     expect(await renderMap()).toMatchObject(
@@ -82,7 +82,7 @@ describe("the map", () => {
     );
   });
 
-  test("reports a positive `longitudeDelta` across the antimeridian", async () => {
+  it("reports a positive `longitudeDelta` across the antimeridian", async () => {
     const onRegionChange = jest.fn();
     const { onRegionChangeComplete } = await renderMap(onRegionChange);
 

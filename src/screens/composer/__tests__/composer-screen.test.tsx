@@ -57,7 +57,7 @@ async function pickPhotos(fileSizes) {
 }
 
 describe("photos", () => {
-  test("over 15 MB are reported, and the others are kept at 2048 px", async () => {
+  it("over 15 MB are reported, and the others are kept at 2048 px", async () => {
     await openComposer();
 
     await pickPhotos([15 * 1024 * 1024, 15 * 1024 * 1024 + 1, undefined]);
@@ -70,7 +70,7 @@ describe("photos", () => {
     });
   });
 
-  test("are posted in the chosen order, whichever upload finishes first", async () => {
+  it("are posted in the chosen order, whichever upload finishes first", async () => {
     const services = createFakeServices();
     const uploads = [];
     services.photoFiles.uploadFile.mockImplementation(({ url }) => {
@@ -95,7 +95,7 @@ describe("photos", () => {
     expect(uploads).toHaveLength(3);
   });
 
-  test("offer the gallery and Settings when the camera is denied", async () => {
+  it("offer the gallery and Settings when the camera is denied", async () => {
     const services = createFakeServices();
     services.camera.requestPermission.mockResolvedValue("blocked");
     await openComposer({ services });
@@ -109,7 +109,7 @@ describe("photos", () => {
 });
 
 describe("sharing", () => {
-  test("offline puts one pending post on the feed, which is sent on reconnect", async () => {
+  it("offline puts one pending post on the feed, which is sent on reconnect", async () => {
     const { requestBodies, getPathname, services } = await openComposer();
     await setOnline(false);
     await pickPhotos([1]);
@@ -126,7 +126,7 @@ describe("sharing", () => {
     expect(services.photoFiles.deleteFile).toHaveBeenCalledTimes(1);
   });
 
-  test("waits for photos that are still being resized", async () => {
+  it("waits for photos that are still being resized", async () => {
     const services = createFakeServices();
     await openComposer({ services });
     await pickPhotos([1]);
@@ -141,7 +141,7 @@ describe("sharing", () => {
     expect(screen.getByRole("button", { name: "Share" })).toBeEnabled();
   });
 
-  test("keeps an overlong caption and says why", async () => {
+  it("keeps an overlong caption and says why", async () => {
     const { getPathname } = await openComposer();
     await pickPhotos([1]);
     await typeCaption("a".repeat(2001));
@@ -152,7 +152,7 @@ describe("sharing", () => {
     expect(screen.getByText(/characters or fewer/)).toBeOnTheScreen();
   });
 
-  test("a refused post returns from the outbox with its text and photos", async () => {
+  it("a refused post returns from the outbox with its text and photos", async () => {
     await openComposer();
     apiServer.use(
       http.post("/posts", ({ response }) =>
@@ -172,7 +172,7 @@ describe("sharing", () => {
 });
 
 describe("the draft", () => {
-  test("returns after a restart, with its tag", async () => {
+  it("returns after a restart, with its tag", async () => {
     const user = createCurrentUser();
     const { unmount } = await renderApp("/compose?geckoId=ember", { user });
     await pickPhotos([1, 1]);
@@ -188,7 +188,7 @@ describe("the draft", () => {
     expect(requestBodies[0].geckoIds).toEqual(["ember"]);
   });
 
-  test.each([
+  it.each([
     ["Keep draft", "Half written"],
     ["Discard draft", ""],
   ])("is asked about on Back; after %s the caption is %j", async (answer, expectedCaption) => {

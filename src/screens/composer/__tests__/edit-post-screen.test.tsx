@@ -37,7 +37,7 @@ async function openEditor() {
   return { ...app, requestBodies };
 }
 
-test("a new caption shows in the feed, marked as edited", async () => {
+it("a new caption shows in the feed, marked as edited", async () => {
   const { getPathname, requestBodies } = await openEditor();
 
   await typeInto("Caption", "Clean shed");
@@ -49,7 +49,7 @@ test("a new caption shows in the feed, marked as edited", async () => {
   expect(screen.getByText(/edited/)).toBeOnTheScreen();
 });
 
-test("a new description is sent without the caption", async () => {
+it("a new description is sent without the caption", async () => {
   const { requestBodies } = await openEditor();
 
   await typeInto("Description of photo 1", "On cork");
@@ -58,7 +58,7 @@ test("a new description is sent without the caption", async () => {
   await waitFor(() => expect(requestBodies).toEqual([{ photoDescriptions: ["On cork"] }]));
 });
 
-test("a failed save says why and keeps the text", async () => {
+it("a failed save says why and keeps the text", async () => {
   await openEditor();
   apiServer.use(
     http.patch("/posts/{id}", ({ response }) =>
@@ -73,7 +73,7 @@ test("a failed save says why and keeps the text", async () => {
   expect(screen.getByLabelText("Caption")).toHaveDisplayValue("Clean shed");
 });
 
-test("an overlong caption cannot be saved", async () => {
+it("an overlong caption cannot be saved", async () => {
   await openEditor();
 
   await typeInto("Caption", "a".repeat(2001));
@@ -81,7 +81,7 @@ test("an overlong caption cannot be saved", async () => {
   expect(screen.getByRole("button", { name: "Save" })).toBeDisabled();
 });
 
-test("Back asks before it drops a change", async () => {
+it("Back asks before it drops a change", async () => {
   const { getPathname, services } = await openEditor();
   services.showConfirmation.mockResolvedValue(false);
   await typeInto("Caption", "Clean shed");
@@ -92,7 +92,7 @@ test("Back asks before it drops a change", async () => {
   expect(getPathname()).toMatch(/edit$/);
 });
 
-test("hashtags, mentions and web addresses are highlighted while typing", async () => {
+it("hashtags, mentions and web addresses are highlighted while typing", async () => {
   await openEditor();
 
   await typeInto("Caption", "A #shed for @tom_k at example.com");

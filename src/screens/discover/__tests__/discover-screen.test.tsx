@@ -39,7 +39,7 @@ function serveMap(areas = []) {
   );
 }
 
-test("a slow earlier reply does not replace a later one", async () => {
+it("a slow earlier reply does not replace a later one", async () => {
   let resolveSlowReply;
   const slowReply = new Promise((resolve) => (resolveSlowReply = resolve));
   const searches = await openDiscover(({ query }) => (query === "mo" ? slowReply : [query]));
@@ -54,7 +54,7 @@ test("a slow earlier reply does not replace a later one", async () => {
   expect(await findButton(/^mochi/)).toBeOnTheScreen();
 });
 
-test("one character asks for more and is not searched", async () => {
+it("one character asks for more and is not searched", async () => {
   const searches = await openDiscover(() => []);
 
   await fireEvent.changeText(getSearchField(), "m");
@@ -63,7 +63,7 @@ test("one character asks for more and is not searched", async () => {
   expect(searches.map(({ query }) => query)).toEqual([""]);
 });
 
-test("a query with too many words states the limit and is not searched", async () => {
+it("a query with too many words states the limit and is not searched", async () => {
   const searches = await openDiscover(() => []);
 
   await fireEvent.changeText(getSearchField(), "red ".repeat(13));
@@ -72,7 +72,7 @@ test("a query with too many words states the limit and is not searched", async (
   expect(searches.map(({ query }) => query)).toEqual([""]);
 });
 
-test("a distance that was submitted without location can be removed", async () => {
+it("a distance that was submitted without location can be removed", async () => {
   await openDiscover(() => []);
   await fireEvent.changeText(getSearchField(), "tiger within 500 km");
   await fireEvent(getSearchField(), "submitEditing");
@@ -82,7 +82,7 @@ test("a distance that was submitted without location can be removed", async () =
   expect(screen.queryByText("Location is off")).toBeNull();
 });
 
-test("with no result, the offered removal also takes the typed filter out of the field", async () => {
+it("with no result, the offered removal also takes the typed filter out of the field", async () => {
   await openDiscover(({ sex }) => (sex ? [] : ["Mochi"]));
   await fireEvent.changeText(getSearchField(), "male mochi");
 
@@ -93,7 +93,7 @@ test("with no result, the offered removal also takes the typed filter out of the
   expect(getSearchField()).toHaveDisplayValue("mochi");
 });
 
-test("the filter sheet counts its draft and applies it only with its button", async () => {
+it("the filter sheet counts its draft and applies it only with its button", async () => {
   const searches = await openDiscover(({ sex }) => (sex ? ["Mochi"] : ["Mochi", "Onyx"]));
   await pressButton("Filters");
 
@@ -106,7 +106,7 @@ test("the filter sheet counts its draft and applies it only with its button", as
   await waitFor(() => expect(searches.at(-1).sex).toBe("female"));
 });
 
-test("a submitted search returns as a recent search", async () => {
+it("a submitted search returns as a recent search", async () => {
   await openDiscover(() => []);
   await fireEvent.changeText(getSearchField(), "red lilly");
   await fireEvent(getSearchField(), "submitEditing");
@@ -117,7 +117,7 @@ test("a submitted search returns as a recent search", async () => {
   expect(getSearchField()).toHaveDisplayValue("red lilly");
 });
 
-test("turning location on sends the grid cell and no coordinates", async () => {
+it("turning location on sends the grid cell and no coordinates", async () => {
   const mapRequests = [];
   apiServer.use(
     http.get("/discover/map", ({ request, response }) => {
@@ -134,7 +134,7 @@ test("turning location on sends the grid cell and no coordinates", async () => {
   expect(JSON.stringify(mapRequests)).not.toMatch(/52\.37|4\.89/);
 });
 
-test("a blocked permission leads to the system settings", async () => {
+it("a blocked permission leads to the system settings", async () => {
   const services = createFakeServices();
   services.location.getPermission.mockResolvedValue("blocked");
   serveMap();
@@ -146,7 +146,7 @@ test("a blocked permission leads to the system settings", async () => {
   expect(services.openSystemSettings).toHaveBeenCalledTimes(1);
 });
 
-test("a failed map request offers Retry", async () => {
+it("a failed map request offers Retry", async () => {
   apiServer.use(
     http.get("/discover/map", ({ response }) =>
       response.untyped(createProblemResponse(404, "not_found")),
@@ -162,7 +162,7 @@ test("a failed map request offers Retry", async () => {
   expect(await findButton("3 keepers")).toBeOnTheScreen();
 });
 
-test("the map says when no keeper matches", async () => {
+it("the map says when no keeper matches", async () => {
   serveMap();
   await openDiscover(() => []);
   await pressRadio("Map");
@@ -172,7 +172,7 @@ test("the map says when no keeper matches", async () => {
   expect(await screen.findByText("No keeper on the map matches this search.")).toBeOnTheScreen();
 });
 
-test("offline, the map drops the markers of the previous search", async () => {
+it("offline, the map drops the markers of the previous search", async () => {
   serveMap([AMSTERDAM_AREA]);
   await openDiscover(() => []);
   await pressRadio("Map");
@@ -185,7 +185,7 @@ test("offline, the map drops the markers of the previous search", async () => {
   expect(screen.queryByRole("button", { name: "3 keepers" })).toBeNull();
 });
 
-test("a device without a map lists the keepers", async () => {
+it("a device without a map lists the keepers", async () => {
   const services = createFakeServices();
   services.map = { ...services.map, isAvailable: false };
   apiServer.use(

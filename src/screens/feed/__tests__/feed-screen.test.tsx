@@ -40,7 +40,7 @@ function recordLikeRequests() {
 const pressButton = (name) => fireEvent.press(screen.getAllByRole("button", { name })[0]);
 
 describe("new posts", () => {
-  test("wait behind the pill until it is tapped", async () => {
+  it("wait behind the pill until it is tapped", async () => {
     const posts = [createPost({ text: "Old" })];
     const { emitPostEvent } = await renderFeed(posts);
 
@@ -53,7 +53,7 @@ describe("new posts", () => {
     expect(screen.queryByRole("button", { name: /new post$/ })).toBeNull();
   });
 
-  test("are counted once, and not when already shown or deleted", async () => {
+  it("are counted once, and not when already shown or deleted", async () => {
     const [shownPost, newPost, deletedPost] = [createPost(), createPost(), createPost()];
     const { emitPostEvent } = await renderFeed([shownPost]);
 
@@ -64,7 +64,7 @@ describe("new posts", () => {
     expect(screen.getByRole("button", { name: "1 new post" })).toBeOnTheScreen();
   });
 
-  test("that arrived during a disconnect are counted on reconnect", async () => {
+  it("that arrived during a disconnect are counted on reconnect", async () => {
     const posts = [createPost({ text: "Old" })];
     const { socket } = await renderFeed(posts);
     await act(async () => socket.close());
@@ -78,7 +78,7 @@ describe("new posts", () => {
 });
 
 describe("a like", () => {
-  test("renders only its own row", async () => {
+  it("renders only its own row", async () => {
     const posts = [createPost({ text: "A" }), createPost({ text: "B" }), createPost({ text: "C" })];
     const methods = recordLikeRequests();
     await renderFeed(posts);
@@ -92,7 +92,7 @@ describe("a like", () => {
     expect(new Set(useRelativeTime.mock.calls.flat())).toEqual(new Set([posts[0].createdAt]));
   });
 
-  test("ends in the last intent after fast taps", async () => {
+  it("ends in the last intent after fast taps", async () => {
     const methods = recordLikeRequests();
     await renderFeed([createPost()]);
 
@@ -103,7 +103,7 @@ describe("a like", () => {
     expect(screen.getByRole("button", { name: "1 like" })).toBeOnTheScreen();
   });
 
-  test("is taken back when the server refuses it", async () => {
+  it("is taken back when the server refuses it", async () => {
     const refusal = Promise.withResolvers();
     apiServer.use(http.put("/posts/{id}/like", () => refusal.promise));
     await renderFeed([createPost({ likeCount: 4 })]);
@@ -115,7 +115,7 @@ describe("a like", () => {
     expect(await screen.findByRole("button", { name: "4 likes" })).toBeOnTheScreen();
   });
 
-  test("follows a double tap on the photo", async () => {
+  it("follows a double tap on the photo", async () => {
     const methods = recordLikeRequests();
     await renderFeed([createPost()]);
 
@@ -126,7 +126,7 @@ describe("a like", () => {
   });
 });
 
-test("a comment elsewhere updates the count in place", async () => {
+it("a comment elsewhere updates the count in place", async () => {
   const post = createPost({
     isNearby: true,
     author: { ...createPost().author, isFollowing: false },
@@ -147,7 +147,7 @@ test("a comment elsewhere updates the count in place", async () => {
   expect(screen.getByText(/Nearby/)).toBeOnTheScreen();
 });
 
-test("the author can delete a post after confirming", async () => {
+it("the author can delete a post after confirming", async () => {
   const user = createCurrentUser();
   const post = createPost({ author: { ...user, isFollowing: false, followsViewer: false } });
   apiServer.use(http.delete("/posts/{id}", ({ response }) => response(204).empty()));
@@ -162,7 +162,7 @@ test("the author can delete a post after confirming", async () => {
   );
 });
 
-test("sharing sends a link that opens the post", async () => {
+it("sharing sends a link that opens the post", async () => {
   const post = createPost();
   const { services } = await renderFeed([post]);
 
@@ -173,7 +173,7 @@ test("sharing sends a link that opens the post", async () => {
   });
 });
 
-test("a tap on the caption opens the post", async () => {
+it("a tap on the caption opens the post", async () => {
   const post = createPost();
   const { getPathname } = await renderFeed([post]);
 

@@ -43,7 +43,7 @@ function serveThread(thread) {
 }
 
 describe("writing", () => {
-  test("a reply mentions the commenter and joins the thread", async () => {
+  it("a reply mentions the commenter and joins the thread", async () => {
     const thread = createComment();
     const { requestBodies } = await openPost([thread]);
 
@@ -59,7 +59,7 @@ describe("writing", () => {
     expect(getInput()).toHaveDisplayValue("");
   });
 
-  test("a mention completes from the people in the discussion", async () => {
+  it("a mention completes from the people in the discussion", async () => {
     await openPost([createComment()]);
 
     await fireEvent.changeText(getInput(), "Ask @nor");
@@ -68,7 +68,7 @@ describe("writing", () => {
     expect(getInput()).toHaveDisplayValue("Ask @nordgeck ");
   });
 
-  test("a refused reply shows the reason and returns to the input", async () => {
+  it("a refused reply shows the reason and returns to the input", async () => {
     await openPost([createComment()]);
     apiServer.use(
       http.post("/posts/{id}/comments", ({ response }) =>
@@ -85,7 +85,7 @@ describe("writing", () => {
     expect(screen.getByPlaceholderText("Add a comment…")).toHaveDisplayValue("A long answer");
   });
 
-  test("an edit marks the comment and brings the draft back", async () => {
+  it("an edit marks the comment and brings the draft back", async () => {
     const user = createCurrentUser();
     const thread = createComment({ author: user, text: "Lovley" });
     apiServer.use(
@@ -106,7 +106,7 @@ describe("writing", () => {
     expect(getInput()).toHaveDisplayValue("Unfinished");
   });
 
-  test("is replaced by a notice for a suspended user", async () => {
+  it("is replaced by a notice for a suspended user", async () => {
     await openPost([createComment()], { user: createCurrentUser({ status: "suspended" }) });
 
     expect(screen.queryByPlaceholderText("Add a comment…")).toBeNull();
@@ -115,7 +115,7 @@ describe("writing", () => {
 });
 
 describe("reading", () => {
-  test("a comment arrives live, with the Author badge", async () => {
+  it("a comment arrives live, with the Author badge", async () => {
     const thread = createComment({ author: post.author, text: "Thanks all" });
     serveThread(thread);
     const { socket } = await openPost([]);
@@ -129,7 +129,7 @@ describe("reading", () => {
     expect(socket.emit).toHaveBeenCalledWith("post:subscribe", { postId: post.id });
   });
 
-  test("a deleted reply disappears live", async () => {
+  it("a deleted reply disappears live", async () => {
     const thread = createComment();
     const reply = createComment({ parentId: thread.id, text: "Oops" });
     serveThread(thread);
@@ -146,7 +146,7 @@ describe("reading", () => {
     expect(screen.queryByText(/more repl/)).toBeNull();
   });
 
-  test("more replies load on request", async () => {
+  it("more replies load on request", async () => {
     const thread = createComment({ replyCount: 1 });
     const items = [createComment({ parentId: thread.id, text: "Third" })];
     apiServer.use(
@@ -162,7 +162,7 @@ describe("reading", () => {
     expect(screen.queryByText(/more repl/)).toBeNull();
   });
 
-  test("expanded replies stay open after a reconnect, as the server now has them", async () => {
+  it("expanded replies stay open after a reconnect, as the server now has them", async () => {
     const thread = createComment({ replyCount: 2, replies: { items: [], nextCursor: "cursor" } });
     const items = ["Kept", "Deleted"].map((text) => createComment({ parentId: thread.id, text }));
     apiServer.use(
@@ -183,7 +183,7 @@ describe("reading", () => {
     expect(screen.queryByText(/more repl/)).toBeNull();
   });
 
-  test("a web address in a comment opens in the browser", async () => {
+  it("a web address in a comment opens in the browser", async () => {
     await openPost([createComment({ text: "See example.com/shedding." })]);
 
     await fireEvent.press(await screen.findByRole("link", { name: "example.com/shedding" }));
@@ -191,7 +191,7 @@ describe("reading", () => {
     expect(openBrowserAsync).toHaveBeenCalledWith("https://example.com/shedding");
   });
 
-  test("a linked comment shows although it is not on the first page", async () => {
+  it("a linked comment shows although it is not on the first page", async () => {
     const thread = createComment({ text: "Linked" });
     serveThread(thread);
 
@@ -200,13 +200,13 @@ describe("reading", () => {
     expect(await screen.findByText("Linked")).toBeOnTheScreen();
   });
 
-  test("a link to a removed comment says so", async () => {
+  it("a link to a removed comment says so", async () => {
     await openPost([], { search: "?commentId=removed" });
 
     expect(await screen.findByText("That comment is no longer available.")).toBeOnTheScreen();
   });
 
-  test("liking a comment renders no other row", async () => {
+  it("liking a comment renders no other row", async () => {
     const threads = [createComment({ author: post.author }), createComment()];
     apiServer.use(http.put("/comments/{id}/like", ({ response }) => response(204).empty()));
     await openPost(threads);

@@ -3,7 +3,7 @@ import { DeviceEventEmitter } from "react-native";
 
 import { useRowReveal } from "../use-row-reveal";
 
-test("the answered comment is scrolled into view once the keyboard has opened", async () => {
+it("the answered comment is scrolled into view once the keyboard has opened", async () => {
   const rows = [{ key: "first" }, { key: "answered" }];
   const { result } = await renderHook(() => useRowReveal(rows));
   const scrollToIndex = jest.fn();

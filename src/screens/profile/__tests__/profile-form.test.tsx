@@ -33,7 +33,7 @@ const openSetup = (services) =>
 const openEditor = (fields) => openForm("/edit-profile", createCurrentUser(fields));
 
 describe("Profile setup", () => {
-  test("sends the grid cell, never the coordinates, and opens the feed", async () => {
+  it("sends the grid cell, never the coordinates, and opens the feed", async () => {
     const app = await openSetup();
     await pressSwitch("Approximate location");
     await waitFor(() =>
@@ -49,7 +49,7 @@ describe("Profile setup", () => {
     ]);
   });
 
-  test("shows each problem beside its field and sends nothing", async () => {
+  it("shows each problem beside its field and sends nothing", async () => {
     const app = await openSetup();
     await typeText("Name", " ");
     await typeText("Handle", "a-b");
@@ -60,7 +60,7 @@ describe("Profile setup", () => {
     expect(app.bodies).toEqual([]);
   });
 
-  test("offers a free handle when the typed one is taken", async () => {
+  it("offers a free handle when the typed one is taken", async () => {
     await openSetup();
     apiServer.use(
       http.get("/handles/{handle}", ({ response }) =>
@@ -74,7 +74,7 @@ describe("Profile setup", () => {
     expect(screen.getByLabelText("Handle")).toHaveDisplayValue("ember2");
   });
 
-  test("a denied location permission leaves the switch off and offers Settings", async () => {
+  it("a denied location permission leaves the switch off and offers Settings", async () => {
     const services = createFakeServices();
     services.location.requestPermission.mockResolvedValue("blocked");
     await openSetup(services);
@@ -88,7 +88,7 @@ describe("Profile setup", () => {
 });
 
 describe("Edit profile", () => {
-  test("removing the location sends only that change, and closes without a question", async () => {
+  it("removing the location sends only that change, and closes without a question", async () => {
     const app = await openEditor({ geoCell: "1423:1848" });
     await pressSwitch("Approximate location");
 
@@ -99,7 +99,7 @@ describe("Edit profile", () => {
     expect(app.services.showConfirmation).not.toHaveBeenCalled();
   });
 
-  test("the bio limit counts an emoji sequence as one character", async () => {
+  it("the bio limit counts an emoji sequence as one character", async () => {
     await openEditor();
 
     await typeText("Bio", `${"a".repeat(300)}👨‍👩‍👧‍👦`);
@@ -109,7 +109,7 @@ describe("Edit profile", () => {
     await waitFor(() => expect(screen.queryByRole("alert")).toBeNull());
   });
 
-  test("a refusal appears on its field and keeps the text", async () => {
+  it("a refusal appears on its field and keeps the text", async () => {
     await openEditor();
     const errors = [{ field: "handle", code: "handle_taken", detail: "" }];
     apiServer.use(
@@ -123,7 +123,7 @@ describe("Edit profile", () => {
     expect(screen.getByLabelText("Handle")).toHaveDisplayValue("ember");
   });
 
-  test("Close asks before it discards changes", async () => {
+  it("Close asks before it discards changes", async () => {
     const app = await openEditor();
     app.services.showConfirmation.mockResolvedValueOnce(false);
     await typeText("Name", "Moss");

@@ -2,7 +2,7 @@ import licenses from "@/assets/licenses/licenses.json";
 
 import packageManifest from "../../../../package.json";
 
-test("the output of `npm run generate:licenses` lists every dependency of the app", () => {
+it("the output of `npm run generate:licenses` lists every dependency of the app", () => {
   const listedNames = licenses.projects.map(({ name }) => name);
 
   const missingNames = Object.keys(packageManifest.dependencies).filter(

@@ -47,7 +47,7 @@ function tapNotification({ services }, path) {
 }
 
 describe("notifications", () => {
-  test("only the kinds that are turned on raise one", async () => {
+  it("only the kinds that are turned on raise one", async () => {
     const app = await enableNotification("Comments and mentions");
 
     await emitMessage(app);
@@ -65,7 +65,7 @@ describe("notifications", () => {
     ]);
   });
 
-  test("the user's own message raises none", async () => {
+  it("the user's own message raises none", async () => {
     const app = await enableNotification("Messages");
 
     await emitMessage(app, app.user.id);
@@ -73,7 +73,7 @@ describe("notifications", () => {
     expect(app.services.notifications.showNotification).not.toHaveBeenCalled();
   });
 
-  test("a tap opens the chat, which then raises no more", async () => {
+  it("a tap opens the chat, which then raises no more", async () => {
     const app = await enableNotification("Messages");
     const { showNotification } = app.services.notifications;
     await emitMessage(app);
@@ -85,7 +85,7 @@ describe("notifications", () => {
     expect(showNotification).toHaveBeenCalledTimes(1);
   });
 
-  test("a denied permission leaves the switch off and explains why", async () => {
+  it("a denied permission leaves the switch off and explains why", async () => {
     const services = createFakeServices();
     services.notifications.requestPermission.mockResolvedValue("blocked");
     await renderApp("/settings/notifications", { services });
@@ -96,7 +96,7 @@ describe("notifications", () => {
     expect(screen.getByRole("switch", { name: "Messages" })).not.toBeChecked();
   });
 
-  test("the weigh-in reminder is scheduled for the chosen day", async () => {
+  it("the weigh-in reminder is scheduled for the chosen day", async () => {
     const { services } = await enableNotification("Weekly weigh-in reminder");
 
     await pressControl("button", /Sunday/);
@@ -110,7 +110,7 @@ describe("notifications", () => {
     );
   });
 
-  test("turning the reminder off cancels it", async () => {
+  it("turning the reminder off cancels it", async () => {
     const { services } = await enableNotification("Weekly weigh-in reminder");
     services.notifications.cancelScheduled.mockClear();
 
@@ -120,7 +120,7 @@ describe("notifications", () => {
   });
 });
 
-test("choosing Korean changes the text at once", async () => {
+it("choosing Korean changes the text at once", async () => {
   await renderApp("/settings/language");
 
   await pressControl("radio", "한국어");
@@ -128,7 +128,7 @@ test("choosing Korean changes the text at once", async () => {
   expect(await screen.findByText("휴대폰 설정 따르기")).toBeVisible();
 });
 
-test("the appearance reaches the native chrome", async () => {
+it("the appearance reaches the native chrome", async () => {
   const { services } = await renderApp("/settings/appearance");
 
   await pressControl("radio", "Dark");
@@ -136,7 +136,7 @@ test("the appearance reaches the native chrome", async () => {
   expect(services.setColorScheme).toHaveBeenLastCalledWith("dark");
 });
 
-test("sign-out revokes the token, closes the socket and opens Sign-in", async () => {
+it("sign-out revokes the token, closes the socket and opens Sign-in", async () => {
   const onRevoke = jest.fn(() => new HttpResponse(null, { status: 204 }));
   apiServer.use(http.untyped.delete("*/auth/session", onRevoke));
   const app = await renderApp("/settings");
@@ -148,7 +148,7 @@ test("sign-out revokes the token, closes the socket and opens Sign-in", async ()
   expect(app.socket.connected).toBe(false);
 });
 
-test("sign-out warns about unsent items, and declining keeps the session", async () => {
+it("sign-out warns about unsent items, and declining keeps the session", async () => {
   const user = createCurrentUser();
   const payload = { id: "message-1", recipient: peer, text: "Saturday works." };
   saveQueueItem(openUserStorage(user.id), {
@@ -169,7 +169,7 @@ test("sign-out warns about unsent items, and declining keeps the session", async
   expect(await services.tokenStore.getToken()).not.toBeNull();
 });
 
-test("a licence opens with its full text", async () => {
+it("a licence opens with its full text", async () => {
   await renderApp("/settings/licenses");
 
   await pressControl("button", /@babel\/runtime/);
@@ -184,13 +184,13 @@ describe("Delete account", () => {
     return app;
   }
 
-  test("stays disabled until the handle matches", async () => {
+  it("stays disabled until the handle matches", async () => {
     await typeHandle("moss");
 
     expect(screen.getByRole("button", { name: "Delete my account" })).toBeDisabled();
   });
 
-  test("a failure keeps the user signed in and says so", async () => {
+  it("a failure keeps the user signed in and says so", async () => {
     apiServer.use(http.untyped.delete("*/me", () => HttpResponse.error()));
     const app = await typeHandle("@Mossy");
 

@@ -13,7 +13,7 @@ async function tapNotification(app, path) {
 }
 
 describe("a notification's target", () => {
-  test("has a Close button above a modal, which keeps its typed text", async () => {
+  it("has a Close button above a modal, which keeps its typed text", async () => {
     const app = await renderApp("/edit-profile");
     await fireEvent.changeText(await screen.findByLabelText("Name"), "Moss");
 
@@ -24,7 +24,7 @@ describe("a notification's target", () => {
     expect(screen.getByLabelText("Name")).toHaveDisplayValue("Moss");
   });
 
-  test("is an ordinary card above a card", async () => {
+  it("is an ordinary card above a card", async () => {
     const app = await renderApp("/settings");
 
     await tapNotification(app, "/activity");
@@ -51,13 +51,13 @@ describe("a render error", () => {
   beforeEach(() => jest.spyOn(console, "error").mockImplementation(() => undefined));
   afterEach(() => console.error.mockRestore());
 
-  test("is reported", async () => {
+  it("is reported", async () => {
     const { services } = await renderCrashedApp();
 
     expect(services.reportError).toHaveBeenCalledWith(error);
   });
 
-  test("can be retried, with the user still signed in", async () => {
+  it("can be retried, with the user still signed in", async () => {
     const { TabNavigator } = await renderCrashedApp();
     TabNavigator.mockImplementation(createFakeServices().navigation.TabNavigator);
 

@@ -31,7 +31,7 @@ async function pressSignIn(initialUrl = "/") {
 
 const waitForPath = (app, pathname) => waitFor(() => expect(app.getPathname()).toBe(pathname));
 
-test("a first sign-in stores the token and opens Profile setup", async () => {
+it("a first sign-in stores the token and opens Profile setup", async () => {
   mockProvider(undefined, createCurrentUser({ hasCompletedSetup: false }));
 
   const app = await pressSignIn();
@@ -40,7 +40,7 @@ test("a first sign-in stores the token and opens Profile setup", async () => {
   expect(await app.services.tokenStore.getToken()).toBe("new-token");
 });
 
-test("a link that opened the signed-out app opens after sign-in", async () => {
+it("a link that opened the signed-out app opens after sign-in", async () => {
   mockProvider();
   const urlSpy = jest
     .spyOn(jest.requireMock("expo-linking"), "useLinkingURL")
@@ -52,7 +52,7 @@ test("a link that opened the signed-out app opens after sign-in", async () => {
   urlSpy.mockRestore();
 });
 
-test("cancelling shows no error", async () => {
+it("cancelling shows no error", async () => {
   mockProvider({ type: "cancel" });
 
   await pressSignIn();
@@ -63,7 +63,7 @@ test("cancelling shows no error", async () => {
   expect(screen.queryByText(/try again/i)).toBeNull();
 });
 
-test("a callback with another state is refused", async () => {
+it("a callback with another state is refused", async () => {
   mockProvider({ type: "error", params: { code: "code", state: "other" } });
 
   const app = await pressSignIn();
@@ -72,7 +72,7 @@ test("a callback with another state is refused", async () => {
   expect(app.getPathname()).toBe("/sign-in");
 });
 
-test("the spinner gives way to an inline error after 15 seconds", async () => {
+it("the spinner gives way to an inline error after 15 seconds", async () => {
   mockProvider();
   const onRequest = jest.fn(() => delay("infinite"));
   apiServer.use(http.untyped.post("*/auth/session", onRequest));
@@ -86,7 +86,7 @@ test("the spinner gives way to an inline error after 15 seconds", async () => {
   expect(await screen.findByText(/Can’t reach Crestkin/)).toBeVisible();
 });
 
-test("a revoked session returns to Sign-in with an explanation", async () => {
+it("a revoked session returns to Sign-in with an explanation", async () => {
   const app = await renderApp("/settings");
   await screen.findByText("Sign out");
   apiServer.use(http.untyped.get("*/me", () => createProblemResponse(401, "unauthenticated")));

@@ -39,7 +39,7 @@ async function playStory() {
 const getFrameName = () => screen.getByRole("progressbar", { name: /^Photo/ }).props["aria-label"];
 
 describe("playback", () => {
-  test("advances five seconds after the photo has loaded, and records the view", async () => {
+  it("advances five seconds after the photo has loaded, and records the view", async () => {
     const { seenPhotoCounts } = await playStory();
 
     await advanceTime(5000);
@@ -48,7 +48,7 @@ describe("playback", () => {
     await waitFor(() => expect(seenPhotoCounts).toEqual([1]));
   });
 
-  test("stops while the photo is held and resumes on release", async () => {
+  it("stops while the photo is held and resumes on release", async () => {
     await playStory();
 
     await fireEvent(getNextArea(), "longPress");
@@ -60,7 +60,7 @@ describe("playback", () => {
     expect(getFrameName()).toBe("Photo 2 of 2");
   });
 
-  test("does not advance by itself with a screen reader", async () => {
+  it("does not advance by itself with a screen reader", async () => {
     const services = { ...createFakeServices(), isScreenReaderEnabled: async () => true };
     await openViewer([createStoryGroup({ photoCount: 2 })], { services });
     await screen.findByRole("button", { name: "Play" });
@@ -71,7 +71,7 @@ describe("playback", () => {
     expect(getFrameName()).toBe("Photo 1 of 2");
   });
 
-  test("waits at a failed photo until Retry has loaded it", async () => {
+  it("waits at a failed photo until Retry has loaded it", async () => {
     await openViewer([createStoryGroup({ photoCount: 2 })]);
 
     await emitPhotoEvent("error");
@@ -86,7 +86,7 @@ describe("playback", () => {
 });
 
 describe("navigation", () => {
-  test("going back from the first photo of all restarts its five seconds", async () => {
+  it("going back from the first photo of all restarts its five seconds", async () => {
     await playStory();
     await advanceTime(4000);
 
@@ -96,7 +96,7 @@ describe("navigation", () => {
     expect(getFrameName()).toBe("Photo 1 of 2");
   });
 
-  test("going back from a keeper's first photo shows the previous keeper", async () => {
+  it("going back from a keeper's first photo shows the previous keeper", async () => {
     await openViewer([createStoryGroup({ text: "First" }), createStoryGroup({ text: "Second" })]);
     await pressButton("Next photo");
     await screen.findByText("Second");
@@ -106,7 +106,7 @@ describe("navigation", () => {
     expect(screen.getByText("First")).toBeOnTheScreen();
   });
 
-  test("skips a keeper whose story was deleted meanwhile", async () => {
+  it("skips a keeper whose story was deleted meanwhile", async () => {
     const groups = [createStoryGroup(), createStoryGroup(), createStoryGroup({ text: "Third" })];
     const { socket } = await openViewer(groups);
     const [{ author, stories }] = groups.splice(1, 1);
@@ -123,7 +123,7 @@ describe("navigation", () => {
 });
 
 describe("a reply", () => {
-  test("holds the story until it is sent as a message that quotes it", async () => {
+  it("holds the story until it is sent as a message that quotes it", async () => {
     const { socket } = await playStory();
     socket.emitWithAck.mockReturnValue(new Promise(() => undefined));
 
@@ -144,7 +144,7 @@ describe("a reply", () => {
     );
   });
 
-  test("keeps its frame when the photo is tapped to close the keyboard", async () => {
+  it("keeps its frame when the photo is tapped to close the keyboard", async () => {
     await playStory();
     await fireEvent(getReplyInput(), "focus");
 
@@ -153,7 +153,7 @@ describe("a reply", () => {
     expect(getFrameName()).toBe("Photo 1 of 2");
   });
 
-  test("keeps its unsent text across another keeper's story", async () => {
+  it("keeps its unsent text across another keeper's story", async () => {
     await openViewer([createStoryGroup(), createStoryGroup()]);
     await fireEvent.changeText(getReplyInput(), "Half written");
 
@@ -176,20 +176,20 @@ describe("deleting", () => {
     return app;
   }
 
-  test("one of two stories continues with the other", async () => {
+  it("one of two stories continues with the other", async () => {
     await deleteFirstStory(["First", "Second"], new Response(null, { status: 204 }));
 
     expect(await screen.findByText("Second")).toBeOnTheScreen();
     expect(await screen.findByRole("button", { name: "Pause" })).toBeOnTheScreen();
   });
 
-  test("the only story closes the viewer", async () => {
+  it("the only story closes the viewer", async () => {
     const { getPathname } = await deleteFirstStory(["First"], new Response(null, { status: 204 }));
 
     await waitFor(() => expect(getPathname()).toBe("/"));
   });
 
-  test("keeps the story when the request fails", async () => {
+  it("keeps the story when the request fails", async () => {
     await deleteFirstStory(["First"], createProblemResponse(500, "internal_error"));
 
     await screen.findByRole("button", { name: "Pause" });

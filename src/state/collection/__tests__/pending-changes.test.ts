@@ -18,7 +18,7 @@ function createWeightItem(geckoId: string, fields = {}): WeightItem {
   };
 }
 
-test("a pending gecko keeps its identity when another gecko's weight is queued", () => {
+it("a pending gecko keeps its identity when another gecko's weight is queued", () => {
   const emberItem = createWeightItem(ember.id);
   const [expectedGecko] = applyPendingChanges([ember, pesto], [], [emberItem], context);
 
@@ -28,7 +28,7 @@ test("a pending gecko keeps its identity when another gecko's weight is queued",
   expect(gecko).toBe(expectedGecko);
 });
 
-test("a pending gecko shows a second queued weight", () => {
+it("a pending gecko shows a second queued weight", () => {
   const firstItem = createWeightItem(ember.id, { date: "2024-03-01", grams: 30 });
   applyPendingChanges([ember], [], [firstItem], context);
 
@@ -38,7 +38,7 @@ test("a pending gecko shows a second queued weight", () => {
   expect(gecko?.latestWeight?.grams).toBe(31);
 });
 
-test("a pending gecko shows a change of its saved record", () => {
+it("a pending gecko shows a change of its saved record", () => {
   const items = [createWeightItem(ember.id)];
   applyPendingChanges([ember], [], items, context);
 

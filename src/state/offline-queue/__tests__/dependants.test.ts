@@ -9,7 +9,7 @@ const weight = createOperation("weight", { orderingKey: "child", requiredIds: ["
 const message = createOperation("message");
 
 async function enqueueAll(queue, operations) {
-  const itemIds = operations.map((operation) => queue.enqueue(operation));
+  const itemIds = operations.map((operation) => queue.enqueueOperation(operation));
   await jest.runAllTimersAsync();
   return itemIds;
 }
@@ -25,7 +25,7 @@ describe("a failed item", () => {
   const startFailingQueue = (name) =>
     startTestQueue({ errorsByName: { [name]: Array(4).fill(networkError) } });
 
-  test("holds back its dependants, transitively, and nothing else", async () => {
+  it("holds back its dependants, transitively, and nothing else", async () => {
     const queue = startFailingQueue("sire");
 
     await enqueueAll(queue, [sire, child, weight, message]);
@@ -33,7 +33,7 @@ describe("a failed item", () => {
     expect(queue.getStatuses()).toEqual(["sire: failed", "child: pending", "weight: pending"]);
   });
 
-  test("holds back later operations with its ordering key", async () => {
+  it("holds back later operations with its ordering key", async () => {
     const queue = startFailingQueue("message");
 
     await enqueueAll(queue, [message, createOperation("next", { orderingKey: "message" })]);
@@ -41,7 +41,7 @@ describe("a failed item", () => {
     expect(queue.getStatuses()).toEqual(["message: failed", "next: pending"]);
   });
 
-  test("is sent before its dependants on Retry", async () => {
+  it("is sent before its dependants on Retry", async () => {
     const queue = startFailingQueue("sire");
     const [sireItemId] = await enqueueAll(queue, [sire, child, weight]);
 
@@ -51,7 +51,7 @@ describe("a failed item", () => {
     expect(queue.attemptedNames.slice(4)).toEqual(["sire", "child", "weight"]);
   });
 
-  test("returns its dependants as drafts on Discard", async () => {
+  it("returns its dependants as drafts on Discard", async () => {
     const queue = startFailingQueue("child");
     const [childItemId] = await enqueueAll(queue, [child, weight]);
 
@@ -62,7 +62,7 @@ describe("a failed item", () => {
 });
 
 describe("a refused item", () => {
-  test("drops a weight with its reason and still sends the message after it", async () => {
+  it("drops a weight with its reason and still sends the message after it", async () => {
     const queue = startTestQueue({ errorsByName: { weight: [notFoundError] } });
 
     await enqueueAll(queue, [weight, message]);
@@ -72,7 +72,7 @@ describe("a refused item", () => {
     expect(queue.onReject).toHaveBeenCalledWith({ code: "not_found", values: {} });
   });
 
-  test("becomes a draft together with its dependants, which are never attempted", async () => {
+  it("becomes a draft together with its dependants, which are never attempted", async () => {
     const onRelease = jest.fn();
     const queue = startTestQueue({ errorsByName: { sire: [notFoundError] }, onRelease });
 
@@ -87,10 +87,10 @@ describe("a refused item", () => {
     expect(onRelease).not.toHaveBeenCalled();
   });
 
-  test("stays a draft after a restart", async () => {
+  it("stays a draft after a restart", async () => {
     const queue = startTestQueue({ errorsByName: { sire: [notFoundError] } });
     await enqueueAll(queue, [sire]);
-    queue.stop();
+    queue.stopSending();
 
     const nextQueue = startTestQueue({ storage: queue.storage });
     await jest.runAllTimersAsync();
@@ -98,7 +98,7 @@ describe("a refused item", () => {
     expect(nextQueue.getStatuses()).toEqual(["sire: rejected"]);
   });
 
-  test("can be sent again", async () => {
+  it("can be sent again", async () => {
     const queue = startTestQueue({ errorsByName: { sire: [notFoundError] } });
     const [sireItemId] = await enqueueAll(queue, [sire]);
 
@@ -111,7 +111,7 @@ describe("a refused item", () => {
 });
 
 describe("enqueueAndWait", () => {
-  test("hands a refusal to the form and keeps no draft", async () => {
+  it("hands a refusal to the form and keeps no draft", async () => {
     const queue = startTestQueue({ errorsByName: { sire: [notFoundError] } });
 
     const outcome = await queue.enqueueAndWait(sire);
@@ -121,14 +121,14 @@ describe("enqueueAndWait", () => {
     expect(queue.onReject).not.toHaveBeenCalled();
   });
 
-  test("does not wait behind another item", async () => {
+  it("does not wait behind another item", async () => {
     const queue = startTestQueue({ sendOperation: () => new Promise(() => undefined) });
-    queue.enqueue(message);
+    queue.enqueueOperation(message);
 
     expect(await queue.enqueueAndWait(sire)).toEqual({ status: "pending" });
   });
 
-  test("keeps a draft when the refusal arrives after the timeout", async () => {
+  it("keeps a draft when the refusal arrives after the timeout", async () => {
     const queue = startTestQueue({
       sendOperation: () =>
         new Promise((_, reject) => setTimeout(reject, OUTCOME_TIMEOUT_MS + 1, notFoundError)),

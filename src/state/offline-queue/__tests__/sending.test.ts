@@ -11,7 +11,7 @@ beforeEach(() => {
 
 afterEach(() => jest.useRealTimers());
 
-test("sends one operation at a time, in order", async () => {
+it("sends one operation at a time, in order", async () => {
   const events = [];
   const queue = startTestQueue({
     sendOperation: async ({ name }) => {
@@ -21,18 +21,18 @@ test("sends one operation at a time, in order", async () => {
     },
   });
 
-  queue.enqueue(createOperation("a"));
-  queue.enqueue(createOperation("b"));
+  queue.enqueueOperation(createOperation("a"));
+  queue.enqueueOperation(createOperation("b"));
   await jest.runAllTimersAsync();
 
   expect(events).toEqual(["start a", "end a", "start b", "end b"]);
   expect(queue.getItems()).toEqual([]);
 });
 
-test("makes no attempt while offline and sends on reconnect", async () => {
+it("makes no attempt while offline and sends on reconnect", async () => {
   onlineManager.setOnline(false);
   const queue = startTestQueue();
-  queue.enqueue(createOperation("a"));
+  queue.enqueueOperation(createOperation("a"));
   await jest.runAllTimersAsync();
   expect(queue.attemptedNames).toEqual([]);
 
@@ -42,13 +42,13 @@ test("makes no attempt while offline and sends on reconnect", async () => {
   expect(queue.attemptedNames).toEqual(["a"]);
 });
 
-test("uses no retry while the network does not reach the server", async () => {
+it("uses no retry while the network does not reach the server", async () => {
   const queue = startTestQueue({
     errorsByName: { a: Array(6).fill(networkError) },
     isServerReachable: () => false,
   });
 
-  queue.enqueue(createOperation("a"));
+  queue.enqueueOperation(createOperation("a"));
   for (let attemptIndex = 0; attemptIndex < 5; attemptIndex++) {
     await jest.runAllTimersAsync();
     queue.resumeSending();
@@ -59,12 +59,12 @@ test("uses no retry while the network does not reach the server", async () => {
   expect(queue.getStatuses()).toEqual(["a: pending"]);
 });
 
-test.each([0, 503])("retries status %i after 1, 3 and 9 seconds, then fails", async (status) => {
+it.each([0, 503])("retries status %i after 1, 3 and 9 seconds, then fails", async (status) => {
   const error = new ApiError(status, { code: "unknown" });
   const queue = startTestQueue({ errorsByName: { a: Array(4).fill(error) } });
   const attemptCounts = [];
 
-  queue.enqueue(createOperation("a"));
+  queue.enqueueOperation(createOperation("a"));
   for (const elapsedMs of [999, 1, 2_999, 1, 8_999, 1, 60_000]) {
     await jest.advanceTimersByTimeAsync(elapsedMs);
     attemptCounts.push(queue.attemptedNames.length);
@@ -74,11 +74,11 @@ test.each([0, 503])("retries status %i after 1, 3 and 9 seconds, then fails", as
   expect(queue.getStatuses()).toEqual(["a: failed"]);
 });
 
-test("waits for Retry-After on a 429 without using a retry", async () => {
+it("waits for Retry-After on a 429 without using a retry", async () => {
   const error = new ApiError(429, { code: "rate_limited" }, 30_000);
   const queue = startTestQueue({ errorsByName: { a: Array(5).fill(error) } });
 
-  queue.enqueue(createOperation("a"));
+  queue.enqueueOperation(createOperation("a"));
   await jest.advanceTimersByTimeAsync(29_999);
   expect(queue.attemptedNames).toHaveLength(1);
   await jest.runAllTimersAsync();
@@ -87,13 +87,13 @@ test("waits for Retry-After on a 429 without using a retry", async () => {
   expect(queue.getItems()).toEqual([]);
 });
 
-test("keeps the queue for the next sign-in after a 401", async () => {
+it("keeps the queue for the next sign-in after a 401", async () => {
   const queue = startTestQueue({ errorsByName: { a: [new ApiError(401, { code: "unknown" })] } });
-  queue.enqueue(createOperation("a"));
-  queue.enqueue(createOperation("b"));
+  queue.enqueueOperation(createOperation("a"));
+  queue.enqueueOperation(createOperation("b"));
   await jest.runAllTimersAsync();
   expect(queue.attemptedNames).toEqual(["a"]);
-  queue.stop();
+  queue.stopSending();
 
   const nextQueue = startTestQueue({ storage: queue.storage });
   await jest.runAllTimersAsync();
@@ -101,11 +101,11 @@ test("keeps the queue for the next sign-in after a 401", async () => {
   expect(nextQueue.attemptedNames).toEqual(["a", "b"]);
 });
 
-test("restores 200 operations in order after a restart", async () => {
+it("restores 200 operations in order after a restart", async () => {
   const names = Array.from({ length: 200 }, (_, index) => `operation ${index}`);
   const queue = startTestQueue();
-  queue.stop();
-  for (const name of names) queue.enqueue(createOperation(name));
+  queue.stopSending();
+  for (const name of names) queue.enqueueOperation(createOperation(name));
 
   const nextQueue = startTestQueue({ storage: queue.storage });
   await jest.runAllTimersAsync();
@@ -114,19 +114,20 @@ test("restores 200 operations in order after a restart", async () => {
   expect(queue.storage.getAllKeys()).toEqual([]);
 });
 
-test("writes only the new item when the queue is long", () => {
+it("writes only the new item when the queue is long", () => {
   const queue = startTestQueue();
-  queue.stop();
-  for (let index = 0; index < 200; index++) queue.enqueue(createOperation(`operation ${index}`));
+  queue.stopSending();
+  for (let index = 0; index < 200; index++)
+    queue.enqueueOperation(createOperation(`operation ${index}`));
   const setSpy = jest.spyOn(queue.storage, "set");
 
-  queue.enqueue(createOperation("last"));
+  queue.enqueueOperation(createOperation("last"));
 
   expect(setSpy).toHaveBeenCalledTimes(1);
   expect(JSON.parse(setSpy.mock.calls[0][1]).value.operation.name).toBe("last");
 });
 
-test("sends one record when Save is tapped twice", async () => {
+it("sends one record when Save is tapped twice", async () => {
   const queue = startTestQueue();
   const operation = createOperation("a", { createdId: "gecko" });
 
@@ -139,22 +140,22 @@ test("sends one record when Save is tapped twice", async () => {
   expect(queue.attemptedNames).toEqual(["a"]);
 });
 
-test("reports a local fault and fails the item without retries", async () => {
+it("reports a local fault and fails the item without retries", async () => {
   const error = new TypeError("payload is undefined");
   const reportError = jest.fn();
   const queue = startTestQueue({ errorsByName: { a: [error] }, reportError });
 
-  queue.enqueue(createOperation("a"));
+  queue.enqueueOperation(createOperation("a"));
   await jest.runAllTimersAsync();
 
   expect(reportError).toHaveBeenCalledWith(error);
   expect(queue.getStatuses()).toEqual(["a: failed"]);
 });
 
-test("aborts the attempt of an item that is discarded while it is sent", () => {
+it("aborts the attempt of an item that is discarded while it is sent", () => {
   const sendOperation = jest.fn(() => new Promise(() => undefined));
   const queue = startTestQueue({ sendOperation });
-  const itemId = queue.enqueue(createOperation("a"));
+  const itemId = queue.enqueueOperation(createOperation("a"));
 
   queue.discardItem(itemId);
 

@@ -33,8 +33,8 @@ export function startTestQueue({
     reportError: jest.fn(),
     ...options,
   });
-  const stop = queue.start(onReject);
+  const stopSending = queue.startSending(onReject);
   const getItems = () => queue.store.getState().items;
   const getStatuses = () => getItems().map((item) => `${item.operation.name}: ${item.status}`);
-  return { ...queue, storage, stop, attemptedNames, onReject, getItems, getStatuses };
+  return { ...queue, storage, stopSending, attemptedNames, onReject, getItems, getStatuses };
 }

@@ -10,7 +10,7 @@ import {
   registerPhotoFile,
 } from "../photo-cleanup";
 
-test("deletes only the files that no draft and no queue item mentions", () => {
+it("deletes only the files that no draft and no queue item mentions", () => {
   const storage = createMMKV({ id: randomUUID() });
   const deleteFile = jest.fn();
   for (const name of ["draft", "queued", "abandoned"])

@@ -22,13 +22,13 @@ describe("after the documents directory has moved and the cache was purged", () 
     return { fileName, movedFile };
   }
 
-  test("a queued photo still shows", async () => {
+  it("a queued photo still shows", async () => {
     const { fileName } = await saveAndMovePhoto();
 
     expect(await new File(nativePhotoFiles.getFileUri(fileName)).text()).toBe("content");
   });
 
-  test("a queued photo still uploads", async () => {
+  it("a queued photo still uploads", async () => {
     const { fileName, movedFile } = await saveAndMovePhoto();
     const uploadSpy = jest.spyOn(File.prototype, "upload").mockResolvedValue({ status: 201 });
 
@@ -37,7 +37,7 @@ describe("after the documents directory has moved and the cache was purged", () 
     expect(uploadSpy.mock.contexts.map(({ uri }) => uri)).toEqual([movedFile.uri]);
   });
 
-  test("a queued photo is still deleted", async () => {
+  it("a queued photo is still deleted", async () => {
     const { fileName, movedFile } = await saveAndMovePhoto();
 
     nativePhotoFiles.deleteFile(fileName);
@@ -52,11 +52,11 @@ describe("the image cache key", () => {
     return toImageSource(createPhoto({ key, urls }), "medium").cacheKey;
   };
 
-  test("survives a new signature, so the photo shows offline", () => {
+  it("survives a new signature, so the photo shows offline", () => {
     expect([getCacheKey("a", "old"), getCacheKey("a", "new")]).toEqual(["a-medium", "a-medium"]);
   });
 
-  test("changes when a photo is replaced", () => {
+  it("changes when a photo is replaced", () => {
     expect(getCacheKey("b", "old")).toBe("b-medium");
   });
 });

@@ -18,7 +18,7 @@ const getPosts = (queryKey) =>
   queryClient.getQueryData(queryKey).pages.flatMap(({ items }) => items);
 const likePost = ({ id }) => updateCachedPost(queryClient, id, (post) => applyLike(post, true));
 
-test("a like reaches every list that holds the post", () => {
+it("a like reaches every list that holds the post", () => {
   const post = createPost();
   cachePages(postKeys.feed, [[post]]);
   cachePages(postKeys.saved, [[post]]);
@@ -30,7 +30,7 @@ test("a like reaches every list that holds the post", () => {
   ]);
 });
 
-test("a like in a feed of 500 posts replaces one object", () => {
+it("a like in a feed of 500 posts replaces one object", () => {
   cachePages(
     postKeys.feed,
     Array.from({ length: 25 }, () => Array.from({ length: 20 }, () => createPost())),
@@ -44,7 +44,7 @@ test("a like in a feed of 500 posts replaces one object", () => {
   ).toHaveLength(1);
 });
 
-test("a like survives a page that was loading at the time", async () => {
+it("a like survives a page that was loading at the time", async () => {
   const post = createPost();
   cachePages(postKeys.feed, [[post]]);
   const nextPage = Promise.withResolvers();
@@ -63,7 +63,7 @@ test("a like survives a page that was loading at the time", async () => {
   expect(getPosts(postKeys.feed).map(({ likeCount }) => likeCount)).toEqual([1, 0]);
 });
 
-test("the user's own post is inserted once, at the top", () => {
+it("the user's own post is inserted once, at the top", () => {
   const [oldPost, ownPost] = [createPost({ text: "Old" }), createPost({ text: "Own" })];
   cachePages(postKeys.feed, [[oldPost]]);
 

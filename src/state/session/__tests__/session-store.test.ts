@@ -13,7 +13,7 @@ function sendUnauthorizedRequest(session) {
 }
 
 describe("the session store", () => {
-  test("restores the latest user without a request", async () => {
+  it("restores the latest user without a request", async () => {
     const { user, services, session } = await startTestSession();
     session.queryClient.setQueryData(accountKeys.currentUser, { ...user, displayName: "Renamed" });
     apiServer.resetHandlers();
@@ -24,7 +24,7 @@ describe("the session store", () => {
     expect(restartedStore.getState().session.store.getState().user.displayName).toBe("Renamed");
   });
 
-  test("a 401 clears the token and closes the socket", async () => {
+  it("a 401 clears the token and closes the socket", async () => {
     const { services, session, sessionStore, socket } = await startTestSession();
     socket.connect();
 
@@ -35,7 +35,7 @@ describe("the session store", () => {
     expect(socket.connected).toBe(false);
   });
 
-  test("after a 401, stored data returns for that user and for no other", async () => {
+  it("after a 401, stored data returns for that user and for no other", async () => {
     const { user, session } = await startTestSession();
     session.storage.set("draft", "Private");
     await sendUnauthorizedRequest(session);
@@ -47,7 +47,7 @@ describe("the session store", () => {
     expect(sameUser.session.storage.getString("draft")).toBe("Private");
   });
 
-  test("a late 401 for an earlier user leaves the current user signed in", async () => {
+  it("a late 401 for an earlier user leaves the current user signed in", async () => {
     const { session: earlierSession, sessionStore } = await startTestSession();
     const user = createCurrentUser();
     await sessionStore.getState().startSession("second-token", user);
@@ -57,7 +57,7 @@ describe("the session store", () => {
     expect(sessionStore.getState().session.userId).toBe(user.id);
   });
 
-  test("sign-out erases the user's storage, photos, images and notifications", async () => {
+  it("sign-out erases the user's storage, photos, images and notifications", async () => {
     const { user, services, session, sessionStore } = await startTestSession();
     await session.queryClient.fetchQuery({
       queryKey: ["geckos"],
@@ -85,7 +85,7 @@ describe("the socket connection", () => {
 
   afterEach(() => stopConnection());
 
-  test("closes in the background and opens in the foreground", async () => {
+  it("closes in the background and opens in the foreground", async () => {
     const { socket } = await connectSession();
 
     focusManager.setFocused(false);
@@ -95,7 +95,7 @@ describe("the socket connection", () => {
     expect(socket.connected).toBe(true);
   });
 
-  test("opens as soon as the network returns", async () => {
+  it("opens as soon as the network returns", async () => {
     const { socket } = await connectSession();
     onlineManager.setOnline(false);
 
@@ -104,7 +104,7 @@ describe("the socket connection", () => {
     expect(socket.connected).toBe(true);
   });
 
-  test("reconnects after a disconnect by the server", async () => {
+  it("reconnects after a disconnect by the server", async () => {
     const { socket } = await connectSession();
     jest.useFakeTimers();
 
@@ -114,7 +114,7 @@ describe("the socket connection", () => {
     expect(socket.connected).toBe(true);
   });
 
-  test("marks the server unreachable from a failed attempt until it connects", async () => {
+  it("marks the server unreachable from a failed attempt until it connects", async () => {
     const { socket, session } = await connectSession();
     socket.close();
 

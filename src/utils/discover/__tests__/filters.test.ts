@@ -1,7 +1,7 @@
 import { extractQueryFilters } from "../extract-query-filters";
 import { getApplicableFilters, listActiveFilters, removeFilter } from "../filters";
 
-test("each trait is its own chip", () => {
+it("each trait is its own chip", () => {
   expect(listActiveFilters({ traits: ["red", "portholes"], sex: "male" })).toEqual([
     { key: "traits", value: "red" },
     { key: "traits", value: "portholes" },
@@ -9,7 +9,7 @@ test("each trait is its own chip", () => {
   ]);
 });
 
-test("removing one trait keeps the other filters", () => {
+it("removing one trait keeps the other filters", () => {
   const filters = { traits: ["red", "portholes"], country: "KR" };
 
   expect(removeFilter(filters, { key: "traits", value: "red" })).toEqual({
@@ -18,19 +18,19 @@ test("removing one trait keeps the other filters", () => {
   });
 });
 
-test("distance does not apply without a location", () => {
+it("distance does not apply without a location", () => {
   expect(getApplicableFilters({ country: "KR", distanceKm: 25 }, "geckos", false)).toEqual({
     country: "KR",
   });
 });
 
-test("gecko filters do not apply to posts", () => {
+it("gecko filters do not apply to posts", () => {
   expect(getApplicableFilters({ morph: "tiger", distanceKm: 25 }, "posts", true)).toEqual({
     distanceKm: 25,
   });
 });
 
-test.each([
+it.each([
   [
     "find me a female Lilly White listed for breeding within 500 km, and show me who keeps her",
     "Lilly White",

@@ -8,32 +8,32 @@ const fijiAreas = [
   { id: "730:1", latitude: -17, longitude: -179.9, keeperCount: 1 },
 ];
 
-test("a cluster sums the keepers of its areas", () => {
+it("a cluster sums the keepers of its areas", () => {
   const clusters = createClusters([amsterdam, utrecht, seoul], 3, 60);
 
   expect(clusters.map((cluster) => cluster.keeperCount).sort()).toEqual([4, 7]);
 });
 
-test("a cluster lies at the mean position of its keepers", () => {
+it("a cluster lies at the mean position of its keepers", () => {
   const [cluster] = createClusters([amsterdam, utrecht], 3, 5);
 
   expect(cluster.longitude).toBeCloseTo(4.925);
 });
 
-test("areas on both sides of the antimeridian cluster there, not at longitude 0", () => {
+it("areas on both sides of the antimeridian cluster there, not at longitude 0", () => {
   const clusters = createClusters(fijiAreas, 3, 178);
 
   expect(clusters).toHaveLength(1);
   expect(Math.abs(clusters[0].longitude)).toBeCloseTo(180);
 });
 
-test("areas on both sides of the antimeridian separate when zoomed in", () => {
+it("areas on both sides of the antimeridian separate when zoomed in", () => {
   const longitudes = createClusters(fijiAreas, 10, -180).map((cluster) => cluster.longitude);
 
   expect(longitudes.sort()).toEqual([-179.9, 179.9]);
 });
 
-test("the parts of a selected cluster stay selected on a finer grid", () => {
+it("the parts of a selected cluster stay selected on a finer grid", () => {
   const selection = { gridSize: 16, areaIds: ["88:115"], keeperCount: 4 };
 
   const selectedCounts = createClusters([amsterdam, utrecht, seoul], 10, 5)

@@ -7,7 +7,7 @@ const createUnsentItem = (id, threadId) => ({
 });
 const getKeys = (rows) => rows.map(({ key }) => key);
 
-test("puts each unsent comment at the end of its thread", () => {
+it("puts each unsent comment at the end of its thread", () => {
   const replies = { items: [createThread({ id: "reply" })], nextCursor: "next" };
   const threads = [createThread({ id: "a", replyCount: 2, replies }), createThread({ id: "b" })];
 
@@ -19,19 +19,19 @@ test("puts each unsent comment at the end of its thread", () => {
   expect(getKeys(rows)).toEqual(["a", "reply", "replies:a", "answer", "b", "comment"]);
 });
 
-test("still shows an unsent reply whose thread is gone", () => {
+it("still shows an unsent reply whose thread is gone", () => {
   expect(getKeys(buildCommentRows([], [createUnsentItem("answer", "deleted")]))).toEqual([
     "answer",
   ]);
 });
 
-test("shows a comment once when its event arrives before its response", () => {
+it("shows a comment once when its event arrives before its response", () => {
   const rows = buildCommentRows([createThread({ id: "a" })], [createUnsentItem("a")]);
 
   expect(rows.map(({ type }) => type)).toEqual(["comment"]);
 });
 
-test("sorts a live comment after the older ones of a later page, once", () => {
+it("sorts a live comment after the older ones of a later page, once", () => {
   const [first, second, live] = ["first", "second", "live"].map((id) => createThread({ id }));
 
   expect(getKeys(buildCommentRows([first, live, second, live], []))).toEqual([
@@ -41,7 +41,7 @@ test("sorts a live comment after the older ones of a later page, once", () => {
   ]);
 });
 
-test("moves the thread of a linked reply to the top", () => {
+it("moves the thread of a linked reply to the top", () => {
   const replies = { items: [createThread({ id: "reply" })], nextCursor: null };
   const threads = [createThread({ id: "a" }), createThread({ id: "b", replyCount: 1, replies })];
 
