@@ -110,7 +110,7 @@ describe("live events", () => {
   it("reach a stranger who has the post open, with ids only", async () => {
     const { commenter, reader, postId } = await arrangeDiscussion(server);
     const socket = await reader.connectSocket();
-    await socket.send("post:subscribe", { postId });
+    await socket.sendEvent("post:subscribe", { postId });
 
     const { id: commentId } = await createComment(commenter, postId);
     await commenter.patch(`/comments/${commentId}`, { text: "Edited" });
@@ -124,9 +124,9 @@ describe("live events", () => {
   it("stop after unsubscribing", async () => {
     const { commenter, reader, postId } = await arrangeDiscussion(server);
     const socket = await reader.connectSocket();
-    await socket.send("post:subscribe", { postId });
+    await socket.sendEvent("post:subscribe", { postId });
 
-    await socket.send("post:unsubscribe", { postId });
+    await socket.sendEvent("post:unsubscribe", { postId });
     await createComment(commenter, postId);
     await createComment(commenter, postId, { text: `@${reader.handle}` });
     await socket.waitForEvents("activity:new");
@@ -138,7 +138,7 @@ describe("live events", () => {
     const { author, commenter, reader, postId } = await arrangeDiscussion(server);
     await reader.put(`/users/${commenter.id}/block`);
     const socket = await reader.connectSocket();
-    await socket.send("post:subscribe", { postId });
+    await socket.sendEvent("post:subscribe", { postId });
 
     await createComment(commenter, postId);
     const { id: commentId } = await createComment(author, postId);
@@ -151,7 +151,7 @@ describe("live events", () => {
     await author.put(`/users/${reader.id}/block`);
     const socket = await reader.connectSocket();
 
-    const { error } = await socket.send("post:subscribe", { postId });
+    const { error } = await socket.sendEvent("post:subscribe", { postId });
 
     expect(error.code).toBe("not_found");
   });

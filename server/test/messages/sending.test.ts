@@ -22,7 +22,7 @@ describe("message:send", () => {
     const socket = await sender.connectSocket();
     const input = createMessageInput(recipient, { text: "  <b>Hello</b> " });
 
-    const { data } = await socket.send("message:send", input);
+    const { data } = await socket.sendEvent("message:send", input);
 
     expect(data).toMatchObject({
       message: { id: input.id, sequenceNumber: 1, text: "<b>Hello</b>", readAt: null },
@@ -58,8 +58,8 @@ describe("message:send", () => {
     const input = createMessageInput(recipient);
 
     const acknowledgements = [
-      ...(await Promise.all([1, 2].map(() => socket.send("message:send", input)))),
-      await socket.send("message:send", input),
+      ...(await Promise.all([1, 2].map(() => socket.sendEvent("message:send", input)))),
+      await socket.sendEvent("message:send", input),
     ];
 
     expect(acknowledgements.map(({ data }) => data.message.sequenceNumber)).toEqual([1, 1, 1]);
@@ -73,7 +73,7 @@ describe("message:send", () => {
     const [blocker, blocked] = role === "sender" ? [sender, recipient] : [recipient, sender];
     await blocker.put(`/users/${blocked.id}/block`).expect(204);
 
-    const { error } = await socket.send("message:send", createMessageInput(recipient));
+    const { error } = await socket.sendEvent("message:send", createMessageInput(recipient));
 
     expect(error).toMatchObject({ status: 404, code: "recipient_not_found" });
   });
@@ -82,7 +82,7 @@ describe("message:send", () => {
     const socket = await sender.connectSocket();
     await server.database.update(users).set({ status: "suspended" }).where(eq(users.id, sender.id));
 
-    const { error } = await socket.send("message:send", createMessageInput(recipient));
+    const { error } = await socket.sendEvent("message:send", createMessageInput(recipient));
 
     expect(error).toMatchObject({ status: 403, code: "account_suspended" });
   });

@@ -106,7 +106,7 @@ describe("a socket", () => {
       const errorCodes = [];
       for (const [, changes] of await sampleChanges(createChanges({ bodySchema }), 0)) {
         const body = { ...createMessageInput(other.user), postId: other.post.id };
-        const { error } = await socket.send(eventName, applyChanges({ body }, changes).body);
+        const { error } = await socket.sendEvent(eventName, applyChanges({ body }, changes).body);
         errorCodes.push(error?.code);
       }
 
@@ -115,10 +115,10 @@ describe("a socket", () => {
   );
 
   it("stays usable after an unknown event and one with no payload or acknowledgement", async () => {
-    const { socket, send } = await (await server.createUser()).connectSocket();
+    const { socket, sendEvent } = await (await server.createUser()).connectSocket();
 
     socket.emit("no-such-event", {}).emit("message:send").emit("message:send", Buffer.alloc(9), 1);
 
-    expect((await send("message:send", {})).error.code).toBe("validation_failed");
+    expect((await sendEvent("message:send", {})).error.code).toBe("validation_failed");
   });
 });

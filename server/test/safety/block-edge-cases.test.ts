@@ -41,7 +41,7 @@ describe("a socket that had a post open before its author's block", () => {
     const { author, commenter, reader, postId } = await arrangeDiscussion(server);
     const comment = await createComment(commenter, postId);
     const socket = await reader.connectSocket();
-    await socket.send("post:subscribe", { postId });
+    await socket.sendEvent("post:subscribe", { postId });
     await blockUser(author, reader);
     await action(commenter, comment.id);
     await sendTestMessage(commenter, reader);

@@ -23,7 +23,7 @@ export async function connectSocket(serverUrl, token) {
     });
 
   /** Emits a client event and resolves to its acknowledgement, `{ data }` or `{ error }`. */
-  const send = (name, payload) => socket.timeout(15_000).emitWithAck(name, payload);
+  const sendEvent = (name, payload) => socket.timeout(15_000).emitWithAck(name, payload);
 
-  return { socket, getEvents, waitForEvents, send };
+  return { socket, getEvents, waitForEvents, sendEvent };
 }

@@ -81,7 +81,7 @@ describe("reading version 1", () => {
       "offline-queue.createPost": createItemRecord("createPost"),
     });
 
-    queue.start(jest.fn());
+    queue.startSending(jest.fn());
 
     await waitFor(() => expect(queue.store.getState().items).toEqual([]));
     expect(requestBodies).toEqual([
@@ -115,7 +115,7 @@ it("records of another version are not used, and keep their keys and photo files
   };
   const { queue, storage, photoFiles } = await restoreQueue(recordsByKey);
 
-  queue.start(jest.fn());
+  queue.startSending(jest.fn());
 
   expect(queue.store.getState().items).toEqual([]);
   expect(loadDraft(storage, "post")).toBeUndefined();

@@ -23,7 +23,7 @@ export function getGenotypeName({ labels }: PairingTextContext, alleles: string[
     (candidate) => [...candidate.alleles].sort().join() === alleles.join(),
   );
   return entry
-    ? labels.localize<{ name: string }>(entry).name
+    ? labels.localizeEntry<{ name: string }>(entry).name
     : alleles.map(labels.getTraitName).join(" + ");
 }
 
