@@ -20,7 +20,7 @@ export function createS3Storage(s3Url: string, region: string): MediaStorage {
   async function sendRequest(method: "GET" | "PUT" | "DELETE", name: string, body?: Buffer) {
     const response = await client.fetch(`${bucketUrl}/${name}`, {
       method,
-      body: body && new Uint8Array(body),
+      body,
       signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
     });
     const content = Buffer.from(await response.arrayBuffer());
