@@ -48,7 +48,9 @@ export async function listHashtagPosts(
     .innerJoin(postHashtags, eq(postHashtags.postId, posts.id))
     .where(and(eq(postHashtags.tag, tag), isOlderThan(position, cursor), canReachPost(viewer)))
     .orderBy(desc(position.createdAt), desc(position.id))
-    .limit(limit + 1);
+    .limit(limit + 1)
+    .prepare("hashtag_posts")
+    .execute();
   return toPostPage(context, rows, limit);
 }
 

@@ -45,43 +45,42 @@ function toDecodingError(upload: Buffer, error: unknown): ApiError {
   );
 }
 
-async function decodeImage(upload: Buffer) {
+/** sharp streams the pixels, so the decoded image is never held whole. It writes no metadata. */
+async function encodeJpeg(upload: Buffer, size: PhotoSize) {
   try {
     return await sharp(upload, {
       autoOrient: true,
       limitInputPixels: MAX_INPUT_PIXELS,
       failOn: "error",
     })
-      .resize(fitWithin(LONG_EDGE_PIXELS.large))
+      .resize(fitWithin(LONG_EDGE_PIXELS[size]))
       .flatten({ background: "#ffffff" })
       .toColourspace("srgb")
-      .raw()
+      .jpeg({ quality: JPEG_QUALITY })
       .toBuffer({ resolveWithObject: true });
   } catch (error) {
     throw toDecodingError(upload, error);
   }
 }
 
-/** Upright sRGB JPEGs in three sizes. They are encoded from raw pixels, so no metadata survives. */
-export async function processImage(upload: Buffer): Promise<ProcessedImage> {
-  const { data: pixels, info } = await decodeImage(upload);
-  const { width, height, channels } = info;
-  const resizeImage = (edgePixels: number) =>
-    sharp(pixels, { raw: { width, height, channels } }).resize(fitWithin(edgePixels));
-  const encodeJpeg = (size: PhotoSize) =>
-    resizeImage(LONG_EDGE_PIXELS[size]).jpeg({ quality: JPEG_QUALITY }).toBuffer();
+async function calculateThumbhash(image: Buffer): Promise<string> {
+  const { data: pixels, info } = await sharp(image)
+    .resize(fitWithin(THUMBHASH_EDGE_PIXELS))
+    .ensureAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  return Buffer.from(rgbaToThumbHash(info.width, info.height, pixels)).toString("base64");
+}
 
-  const [small, medium, large, preview] = await Promise.all([
-    encodeJpeg("small"),
-    encodeJpeg("medium"),
-    encodeJpeg("large"),
-    resizeImage(THUMBHASH_EDGE_PIXELS).ensureAlpha().raw().toBuffer({ resolveWithObject: true }),
-  ]);
-  const thumbhash = rgbaToThumbHash(preview.info.width, preview.info.height, preview.data);
+/** Upright sRGB JPEGs in three sizes. */
+export async function processImage(upload: Buffer): Promise<ProcessedImage> {
+  const large = await encodeJpeg(upload, "large");
+  const medium = await encodeJpeg(upload, "medium");
+  const small = await encodeJpeg(upload, "small");
   return {
-    width,
-    height,
-    thumbhash: Buffer.from(thumbhash).toString("base64"),
-    files: { small, medium, large },
+    width: large.info.width,
+    height: large.info.height,
+    thumbhash: await calculateThumbhash(small.data),
+    files: { small: small.data, medium: medium.data, large: large.data },
   };
 }

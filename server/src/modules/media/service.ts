@@ -1,10 +1,14 @@
 import { and, eq, type SQL } from "drizzle-orm";
+import pLimit from "p-limit";
 import type { Context } from "../../context.ts";
 import { getFirstRow } from "../../db/database.ts";
 import { media } from "../../db/schema/media.ts";
 import { createIdConflictError } from "../../http/api-error.ts";
 import { processImage, type ProcessedImage } from "./image-processing.ts";
 import { PHOTO_SIZES, type PhotoSize, type UploadedMedia } from "./schemas.ts";
+
+/** Each image being encoded takes tens of megabytes, so further uploads wait their turn. */
+const limitProcessing = pLimit(2);
 
 export function getMediaFileName(key: string, size: PhotoSize): string {
   return `${key}-${size}.jpg`;
@@ -39,7 +43,7 @@ export async function uploadMedia(
   key: string,
   upload: Buffer,
 ): Promise<UploadedMedia> {
-  await storeImage(context, ownerId, key, await processImage(upload));
+  await storeImage(context, ownerId, key, await limitProcessing(() => processImage(upload)));
   const row = getFirstRow(await context.database.select().from(media).where(eq(media.key, key)));
   if (row.ownerId !== ownerId) throw createIdConflictError("Media", key);
   return { key, width: row.width, height: row.height, thumbhash: row.thumbhash };

@@ -23,16 +23,19 @@ export function toPostPage(context: Context, rows: PostRow[], limit: number): Pa
   return toPage(rows, limit, getTimePosition, (row) => toPost(context, row));
 }
 
+/** `name` lets PostgreSQL keep the plan, which takes longer to make than to run. */
 async function listNewestPosts(
   context: Context,
   viewer: Viewer,
-  condition: SQL,
+  { name, condition }: { name: string; condition: SQL },
   { limit, cursor }: TimePageQuery,
 ): Promise<Page<Post>> {
   const rows = await selectPosts(context.database, viewer)
     .where(and(condition, isRegularPost, isOlderThan(posts, cursor), canSeePost(viewer)))
     .orderBy(desc(posts.createdAt), desc(posts.id))
-    .limit(limit + 1);
+    .limit(limit + 1)
+    .prepare(name)
+    .execute();
   return toPostPage(context, rows, limit);
 }
 
@@ -43,7 +46,12 @@ export async function listUserPosts(
   query: TimePageQuery,
 ): Promise<Page<Post>> {
   await assertCanSeeUser(context.database, viewer, userId);
-  return listNewestPosts(context, viewer, eq(posts.authorId, userId), query);
+  return listNewestPosts(
+    context,
+    viewer,
+    { name: "user_posts", condition: eq(posts.authorId, userId) },
+    query,
+  );
 }
 
 export async function listGeckoPosts(
@@ -61,7 +69,7 @@ export async function listGeckoPosts(
 
   // The first half repeats the predicate of posts_gecko_index.
   const isTagged = sql`${posts.geckoIds} <> '{}' and ${arrayContains(posts.geckoIds, [geckoId])}`;
-  return listNewestPosts(context, viewer, isTagged, query);
+  return listNewestPosts(context, viewer, { name: "gecko_posts", condition: isTagged }, query);
 }
 
 const getPostsByIdQuery = definePreparedQuery((database) =>

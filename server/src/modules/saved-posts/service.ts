@@ -41,7 +41,9 @@ export async function listSavedPosts(
       ),
     )
     .orderBy(desc(position.createdAt), desc(position.id))
-    .limit(limit + 1);
+    .limit(limit + 1)
+    .prepare("saved_posts")
+    .execute();
   return toPage(
     rows,
     limit,
