@@ -46,7 +46,12 @@ module.exports = defineConfig([
     "**/expo-env.d.ts",
     "src/api/schema.d.ts",
   ]),
-  expoConfig,
+  // Expo's TypeScript settings match .ts and .tsx only.
+  expoConfig.map((config) =>
+    config.files?.includes("**/*.ts")
+      ? { ...config, files: [...config.files, "**/*.mts"] }
+      : config,
+  ),
   prettierConfig,
   {
     linterOptions: { noInlineConfig: true },
@@ -61,7 +66,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ["**/*.{ts,tsx}"],
+    files: ["**/*.{ts,mts,tsx}"],
     rules: {
       "@typescript-eslint/ban-ts-comment": "error",
       "@typescript-eslint/consistent-type-assertions": ["error", { assertionStyle: "never" }],
