@@ -56,7 +56,6 @@ export const symbols = {
   map: ["map", "map"],
   mention: ["at", "alternate_email"],
   message: ["message", "chat"],
-  minus: ["minus", "remove"],
   more: ["ellipsis", "more_horiz"],
   offline: ["wifi.slash", "wifi_off"],
   outbox: ["tray.and.arrow.up", "outbox"],

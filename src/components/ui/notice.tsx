@@ -4,6 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { radii, spacing, toneColors, type Tone } from "@/constants/theme";
 import { useTheme } from "@/hooks/use-theme";
 
+import { Button, type ButtonProps } from "./button";
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
 
@@ -12,13 +13,15 @@ type NoticeProps = {
   title?: string;
   tone?: Tone;
   icon?: IconName;
-  /** Actions below the message. */
+  /** A button below the message. */
+  action?: Pick<ButtonProps, "label" | "onPress" | "isLoading" | "isDisabled">;
   children?: ReactNode;
   style?: StyleProp<ViewStyle>;
 };
 
 /** An inline explanation, warning or form-level error. */
-export function Notice({ message, title, tone = "neutral", icon, children, style }: NoticeProps) {
+export function Notice(props: NoticeProps) {
+  const { message, title, tone = "neutral", icon, action, children, style } = props;
   const { colors } = useTheme();
   const { background, foreground } = toneColors[tone];
   const isProblem = tone === "danger" || tone === "warning";
@@ -39,6 +42,7 @@ export function Notice({ message, title, tone = "neutral", icon, children, style
         <Text variant="caption" color={foreground}>
           {message}
         </Text>
+        {action && <Button {...action} size="small" variant="secondary" style={styles.action} />}
         {children ? <View style={styles.actions}>{children}</View> : null}
       </View>
     </View>
@@ -48,5 +52,6 @@ export function Notice({ message, title, tone = "neutral", icon, children, style
 const styles = StyleSheet.create({
   notice: { flexDirection: "row", gap: 10, padding: spacing.md, borderRadius: radii.medium },
   body: { flex: 1, gap: 2 },
+  action: { alignSelf: "flex-start", marginTop: 6 },
   actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm, marginTop: 6 },
 });

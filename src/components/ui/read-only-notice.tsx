@@ -4,7 +4,6 @@ import type { StyleProp, ViewStyle } from "react-native";
 
 import { useIsReadOnly } from "@/hooks/session/use-is-read-only";
 
-import { Button } from "./button";
 import { Notice } from "./notice";
 
 /** Renders nothing unless the current user is suspended. */
@@ -12,13 +11,12 @@ export function ReadOnlyNotice({ style }: { style?: StyleProp<ViewStyle> }) {
   const { t } = useTranslation();
   if (!useIsReadOnly()) return null;
   return (
-    <Notice tone="warning" icon="lock" message={t("ui.readOnly")} style={style}>
-      <Button
-        size="small"
-        variant="secondary"
-        label={t("ui.readOnlyReason")}
-        onPress={() => router.push("/activity")}
-      />
-    </Notice>
+    <Notice
+      tone="warning"
+      icon="lock"
+      message={t("ui.readOnly")}
+      action={{ label: t("ui.readOnlyReason"), onPress: () => router.push("/activity") }}
+      style={style}
+    />
   );
 }
