@@ -8,20 +8,31 @@ import { Button, type ButtonProps } from "./button";
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
 
+type NoticeAction = Pick<ButtonProps, "label" | "onPress" | "isLoading" | "isDisabled">;
+
 type NoticeProps = {
   message: string;
   title?: string;
   tone?: Tone;
   icon?: IconName;
-  /** A button below the message. */
-  action?: Pick<ButtonProps, "label" | "onPress" | "isLoading" | "isDisabled">;
+  action?: NoticeAction;
+  secondaryAction?: NoticeAction;
   children?: ReactNode;
   style?: StyleProp<ViewStyle>;
 };
 
 /** An inline explanation, warning or form-level error. */
 export function Notice(props: NoticeProps) {
-  const { message, title, tone = "neutral", icon, action, children, style } = props;
+  const {
+    message,
+    title,
+    tone = "neutral",
+    icon,
+    action,
+    secondaryAction,
+    children,
+    style,
+  } = props;
   const { colors } = useTheme();
   const { background, foreground } = toneColors[tone];
   const isProblem = tone === "danger" || tone === "warning";
@@ -42,7 +53,14 @@ export function Notice(props: NoticeProps) {
         <Text variant="caption" color={foreground}>
           {message}
         </Text>
-        {action && <Button {...action} size="small" variant="secondary" style={styles.action} />}
+        {action && (
+          <View style={styles.actions}>
+            <Button {...action} size="small" variant="secondary" style={styles.action} />
+            {secondaryAction && (
+              <Button {...secondaryAction} size="small" variant="plain" style={styles.action} />
+            )}
+          </View>
+        )}
         {children ? <View style={styles.actions}>{children}</View> : null}
       </View>
     </View>
@@ -52,6 +70,6 @@ export function Notice(props: NoticeProps) {
 const styles = StyleSheet.create({
   notice: { flexDirection: "row", gap: 10, padding: spacing.md, borderRadius: radii.medium },
   body: { flex: 1, gap: 2 },
-  action: { alignSelf: "flex-start", marginTop: 6 },
+  action: { flexShrink: 1 },
   actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm, marginTop: 6 },
 });
