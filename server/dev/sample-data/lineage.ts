@@ -3,6 +3,7 @@ import type { Duration } from "date-fns";
 import { eq } from "drizzle-orm";
 import { geckos } from "../../src/db/schema/geckos.ts";
 import { parentLinks } from "../../src/db/schema/lineage.ts";
+import { runTransaction } from "../../src/db/transaction.ts";
 import { deleteGecko, updateGecko } from "../../src/modules/geckos/service.ts";
 import { createExternalAncestor } from "../../src/modules/lineage/external-ancestors.ts";
 import { listLinks } from "../../src/modules/lineage/link-queries.ts";
@@ -43,7 +44,7 @@ async function linkParents(
         sireId: sireName && getId(sireName),
         damId: damName && getId(damName),
       }));
-    await context.database.transaction((transaction) =>
+    await runTransaction(context.database, (transaction) =>
       setParents(context, transaction, viewer, assignments),
     );
   }

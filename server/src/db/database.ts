@@ -1,11 +1,14 @@
 import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
 import pg from "pg";
 import type { Logger } from "pino";
-import { enableAfterCommit } from "./after-commit.ts";
 import { releaseLostClients } from "./lost-clients.ts";
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
-export type Transaction = Parameters<Parameters<Database["transaction"]>[0]>[0];
+/** Only `runTransaction` creates one. */
+export type Transaction = Parameters<Parameters<Database["transaction"]>[0]>[0] & {
+  /** Defers `callback` until the transaction has committed, and drops it on a rollback. */
+  afterCommit(callback: () => void): void;
+};
 /** For functions that run both inside and outside a caller's transaction. */
 export type QueryExecutor = Database | Transaction;
 
@@ -30,7 +33,7 @@ export function createPool(databaseUrl: string, poolSize: number, logger: Logger
 export function createDatabase(databaseUrl: string, poolSize: number, logger: Logger): Database {
   const pool = createPool(databaseUrl, poolSize, logger);
   releaseLostClients(pool);
-  return enableAfterCommit(drizzle(pool, { casing: "snake_case" }));
+  return drizzle(pool, { casing: "snake_case" });
 }
 
 /** For statements that always return a row, such as an unconditional INSERT … RETURNING. */

@@ -1,7 +1,9 @@
 import { describe, expect, it } from "vitest";
+import { runTransaction } from "../../src/db/transaction.ts";
 import { deleteExpiredActivityJob } from "../../src/modules/activity/jobs.ts";
 import { recordActivity } from "../../src/modules/activity/record-activity.ts";
 import { createGecko } from "../support/geckos.ts";
+import { verifyLinkRequests } from "../support/lineage.ts";
 import { createComment, createPost } from "../support/posts.ts";
 import { countUnreadActivity, listActivity, listActivityKinds } from "../support/safety.ts";
 import { startTestServer } from "../support/test-server.ts";
@@ -100,14 +102,8 @@ describe("the Activity list", () => {
   it("does not name a gecko that became private", async () => {
     const [breeder, keeper] = [await server.createUser(), await server.createUser()];
     const sire = await createGecko(breeder, { name: "Basalt", sex: "male", visibility: "public" });
-    const child = await createGecko(keeper, { name: "Pumpkin" });
-    await recordActivity(server.context, server.database, {
-      kind: "linkVerified",
-      recipientId: keeper.id,
-      actorId: breeder.id,
-      geckoId: child.id,
-      parentGeckoId: sire.id,
-    });
+    await createGecko(keeper, { name: "Pumpkin", sireId: sire.id });
+    await verifyLinkRequests(breeder);
 
     await breeder.patch(`/geckos/${sire.id}`, { visibility: "private" }).expect(200);
 
@@ -199,7 +195,7 @@ describe("activity:new", () => {
     const socket = await user.connectSocket();
     const input = { kind: "follow", recipientId: user.id, actorId: actor.id };
 
-    const failedTransaction = server.database.transaction(async (transaction) => {
+    const failedTransaction = runTransaction(server.database, async (transaction) => {
       await recordActivity(server.context, transaction, input);
       transaction.rollback();
     });

@@ -1,6 +1,7 @@
 import { sql } from "drizzle-orm";
 import { expect, it, onTestFinished } from "vitest";
 import { createDatabase } from "../../src/db/database.ts";
+import { runTransaction } from "../../src/db/transaction.ts";
 import { createLogger } from "../../src/logger.ts";
 import { startTestServer } from "../support/test-server.ts";
 
@@ -13,7 +14,7 @@ it("keeps its pool size when the connection is lost at BEGIN", async () => {
     client.query("select pg_terminate_backend(pg_backend_pid())").catch(() => {});
   });
 
-  await expect(database.transaction(async () => {})).rejects.toThrow("begin");
+  await expect(runTransaction(database, async () => {})).rejects.toThrow("begin");
 
   expect((await database.execute(sql`select 1 as value`)).rows).toEqual([{ value: 1 }]);
 });

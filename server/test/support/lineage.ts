@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { geckos } from "../../src/db/schema/geckos.ts";
+import { runTransaction } from "../../src/db/transaction.ts";
 import { setParents } from "../../src/modules/lineage/set-parents.ts";
 import { createViewer } from "../../src/modules/visibility/viewer.ts";
 import { createGecko } from "./geckos.ts";
@@ -75,7 +76,7 @@ export async function insertPedigree(server, user, animals) {
     sireId: ids[sireId],
     damId: ids[damId],
   }));
-  await server.database.transaction(async (transaction) => {
+  await runTransaction(server.database, async (transaction) => {
     await transaction.insert(geckos).values(rows);
     const viewer = createViewer({ id: user.id, role: "keeper", status: "active" }, now);
     await setParents(server.context, transaction, viewer, assignments);

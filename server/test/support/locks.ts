@@ -1,6 +1,7 @@
 import { sql } from "drizzle-orm";
 import { onTestFinished, vi } from "vitest";
 import { connectClient } from "../../src/db/migrate.ts";
+import { runTransaction } from "../../src/db/transaction.ts";
 
 /** Blocks every statement on `tableName` until the returned function is called. */
 export async function lockTable(server, tableName) {
@@ -29,7 +30,7 @@ export async function waitUntilBlockedOrSettled(server, pending, blockedCount = 
 
 /** Runs `action` while another transaction holds the locks that `takeLocks` takes. */
 export function runWhileLocked(server, takeLocks, action) {
-  return server.database.transaction(async (transaction) => {
+  return runTransaction(server.database, async (transaction) => {
     await takeLocks(transaction);
     return action(transaction);
   });

@@ -8,6 +8,7 @@ import { shareLinks } from "../../db/schema/sharing.ts";
 import { users } from "../../db/schema/users.ts";
 import { weightEntries, weightEntryTombstones } from "../../db/schema/weights.ts";
 import { equalsAny } from "../../db/sql.ts";
+import { runTransaction } from "../../db/transaction.ts";
 import { EMPTY_GECKO_FIELDS } from "../geckos/rules.ts";
 import { releaseUserLinks } from "../lineage/release-links.ts";
 import { releaseMedia } from "../media/jobs.ts";
@@ -71,9 +72,9 @@ export async function eraseAccount(context: Context, userId: string): Promise<vo
 
   // Its own transaction, so that the pedigree lock is not held during the cascade below.
   const viewer = createViewer(user, clock.now());
-  await database.transaction((transaction) => eraseGeckos(context, transaction, viewer));
+  await runTransaction(database, (transaction) => eraseGeckos(context, transaction, viewer));
 
-  await database.transaction(async (transaction) => {
+  await runTransaction(database, async (transaction) => {
     await releaseConversationPhotos(transaction, userId);
     await transaction.delete(users).where(eq(users.id, userId));
   });

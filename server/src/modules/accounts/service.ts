@@ -3,6 +3,7 @@ import type { Context } from "../../context.ts";
 import type { Transaction } from "../../db/database.ts";
 import { identities, sessions, signInCodes } from "../../db/schema/auth.ts";
 import { users, type UserRow } from "../../db/schema/users.ts";
+import { runTransaction } from "../../db/transaction.ts";
 import { ApiError } from "../../http/api-error.ts";
 import { enqueueJob } from "../../jobs/job.ts";
 import { getAuthorRoom, getUserRoom } from "../../realtime/rooms.ts";
@@ -35,7 +36,7 @@ export async function deleteAccount(
       field: "handle",
     });
   }
-  const peerIds = await context.database.transaction(async (transaction) => {
+  const peerIds = await runTransaction(context.database, async (transaction) => {
     await releaseUserLinks(context, transaction, createViewer(user, context.clock.now()));
     await transaction.update(users).set({ status: "deleted" }).where(eq(users.id, user.id));
     await deleteCredentials(transaction, user.id);

@@ -1,7 +1,6 @@
 import { sql } from "drizzle-orm";
 import type { Context } from "../../context.ts";
-import { runAfterCommit } from "../../db/after-commit.ts";
-import type { QueryExecutor } from "../../db/database.ts";
+import type { Transaction } from "../../db/database.ts";
 import { activities, type ActivityKind } from "../../db/schema/activities.ts";
 import { users } from "../../db/schema/users.ts";
 import { getUserRoom } from "../../realtime/rooms.ts";
@@ -45,7 +44,7 @@ const FOREIGN_POST_KINDS: ActivityKind[] = ["mention", "reply", "commentLike"];
  */
 export async function recordActivity(
   context: Context,
-  executor: QueryExecutor,
+  transaction: Transaction,
   input: ActivityInput,
 ): Promise<void> {
   const { kind, recipientId, actorId, postId = null, commentId = null } = input;
@@ -58,7 +57,7 @@ export async function recordActivity(
   const isSubjectVisible = FOREIGN_POST_KINDS.includes(kind)
     ? canSeeActivitySubject(recipient)
     : sql`true`;
-  const { rows } = await executor.execute<RecordedActivity>(sql`
+  const { rows } = await transaction.execute<RecordedActivity>(sql`
     insert into ${activities} (recipient_id, kind, actor_id, post_id, comment_id, gecko_id,
       parent_gecko_id, moderation_action_id, created_at)
     select ${recipientId}, ${kind}, ${actorId}, ${postId}, ${commentId}, ${input.geckoId ?? null},
@@ -71,7 +70,7 @@ export async function recordActivity(
   const [row] = rows;
   // An item with a hidden actor or subject stays out of Activity until that is restored.
   if (!row?.isSubjectVisible || (actorId && !row.actorHandle)) return;
-  runAfterCommit(() =>
+  transaction.afterCommit(() =>
     context.realtime.emit(
       "activity:new",
       { id: row.id, actorHandle: row.actorHandle, kind, actorId, postId, commentId },
@@ -81,26 +80,24 @@ export async function recordActivity(
 }
 
 export function emitActivityChanged(context: Context, recipientId: string): void {
-  runAfterCommit(() =>
-    context.realtime.emit("activity:changed", {}, { rooms: [getUserRoom(recipientId)] }),
-  );
+  context.realtime.emit("activity:changed", {}, { rooms: [getUserRoom(recipientId)] });
 }
 
 /** Withdraws what `recordActivity` recorded for the same input: an unlike, unfollow or cancellation. */
 export async function removeActivity(
   context: Context,
-  executor: QueryExecutor,
+  transaction: Transaction,
   input: ActivityInput & { actorId: string },
 ): Promise<void> {
   const subjectConditions = (["postId", "commentId", "geckoId", "parentGeckoId"] as const).map(
     (name) =>
       input[name] ? sql`${activities[name]} = ${input[name]}` : sql`${activities[name]} is null`,
   );
-  const { rowCount } = await executor.execute(sql`
+  const { rowCount } = await transaction.execute(sql`
     delete from ${activities}
     where ${activities.actorId} = ${input.actorId}
       and ${activities.recipientId} = ${input.recipientId}
       and ${activities.kind} = ${input.kind}
       and ${sql.join(subjectConditions, sql` and `)}`);
-  if (rowCount) emitActivityChanged(context, input.recipientId);
+  if (rowCount) transaction.afterCommit(() => emitActivityChanged(context, input.recipientId));
 }

@@ -2,6 +2,7 @@ import { and, eq } from "drizzle-orm";
 import type { Context } from "../../context.ts";
 import { acquireAdvisoryLock } from "../../db/advisory-lock.ts";
 import { identities } from "../../db/schema/auth.ts";
+import { runTransaction } from "../../db/transaction.ts";
 import { createPendingUser } from "../users/registration.ts";
 import type { ProviderIdentity, ProviderName } from "./identity-provider.ts";
 import { encryptToken } from "./tokens.ts";
@@ -16,7 +17,7 @@ export async function findOrCreateUserId(
     refreshToken && (await encryptToken(config.SECRET_KEY, refreshToken));
   const isThisIdentity = and(eq(identities.issuer, issuer), eq(identities.subject, subject));
 
-  return database.transaction(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     // Two first sign-ins at once would otherwise create two users.
     await acquireAdvisoryLock(transaction, `identity:${issuer}:${subject}`);
     const [identity] = await transaction.select().from(identities).where(isThisIdentity);

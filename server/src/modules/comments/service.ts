@@ -3,6 +3,7 @@ import type { Context } from "../../context.ts";
 import type { Transaction } from "../../db/database.ts";
 import { comments } from "../../db/schema/comments.ts";
 import { posts } from "../../db/schema/posts.ts";
+import { runTransaction } from "../../db/transaction.ts";
 import { ApiError, createIdConflictError, createNotFoundError } from "../../http/api-error.ts";
 import { getPostRoom } from "../../realtime/rooms.ts";
 import { recordActivity } from "../activity/record-activity.ts";
@@ -86,7 +87,7 @@ async function publishComment(
     createdAt: viewer.now,
   };
 
-  const isInserted = await context.database.transaction(async (transaction) => {
+  const isInserted = await runTransaction(context.database, async (transaction) => {
     const { rowCount } = await transaction.insert(comments).values(comment).onConflictDoNothing();
     if (rowCount === 0) return false;
     await recordCommentActivity(context, transaction, comment, post.authorId, answered?.authorId);
@@ -125,7 +126,7 @@ export async function updateComment(
   if (comment.authorId !== viewer.viewerId) throw createNotFoundError("Comment", commentId);
 
   const mentions = await resolveMentions(context.database, viewer, text, comment.mentions);
-  await context.database.transaction(async (transaction) => {
+  await runTransaction(context.database, async (transaction) => {
     await transaction
       .update(comments)
       .set({ text, mentions, editedAt: viewer.now })

@@ -1,8 +1,8 @@
 import { and, desc, eq } from "drizzle-orm";
 import type { Context } from "../../context.ts";
-import { runAfterCommit } from "../../db/after-commit.ts";
 import type { Transaction } from "../../db/database.ts";
 import { follows, users } from "../../db/schema/users.ts";
+import { runTransaction } from "../../db/transaction.ts";
 import { ApiError } from "../../http/api-error.ts";
 import {
   getTimePosition,
@@ -29,7 +29,7 @@ export async function followUser(context: Context, viewer: Viewer, followeeId: s
   if (followeeId === followerId) {
     throw new ApiError("cannot_follow_self", `id ${followeeId} is the caller`);
   }
-  await context.database.transaction(async (transaction) => {
+  await runTransaction(context.database, async (transaction) => {
     await lockUserPair(transaction, followerId, followeeId);
     await assertCanSeeUser(transaction, viewer, followeeId);
     const { rowCount } = await transaction
@@ -52,11 +52,11 @@ export async function deleteFollow(
     .where(and(eq(follows.followerId, followerId), eq(follows.followeeId, followeeId)));
   if (!rowCount) return;
   await removeActivity(context, transaction, toActivity(followerId, followeeId));
-  runAfterCommit(() => context.realtime.leaveRoom(followerId, getAuthorRoom(followeeId)));
+  transaction.afterCommit(() => context.realtime.leaveRoom(followerId, getAuthorRoom(followeeId)));
 }
 
 export function unfollowUser(context: Context, followerId: string, followeeId: string) {
-  return context.database.transaction((transaction) =>
+  return runTransaction(context.database, (transaction) =>
     deleteFollow(context, transaction, followerId, followeeId),
   );
 }

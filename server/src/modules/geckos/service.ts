@@ -4,6 +4,7 @@ import type { Transaction } from "../../db/database.ts";
 import { geckos } from "../../db/schema/geckos.ts";
 import type { UserRow } from "../../db/schema/users.ts";
 import { weightEntries } from "../../db/schema/weights.ts";
+import { runTransaction } from "../../db/transaction.ts";
 import { ApiError, createIdConflictError } from "../../http/api-error.ts";
 import { getUserRoom } from "../../realtime/rooms.ts";
 import { assertEditKeepsLinksValid } from "../lineage/link-conflicts.ts";
@@ -36,7 +37,7 @@ export async function runGeckoWrite<Result>(
   geckoId: string,
   write: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  const result = await context.database.transaction(write);
+  const result = await runTransaction(context.database, write);
   emitGeckoChanged(context, viewer.viewerId, geckoId);
   return result;
 }

@@ -1,10 +1,10 @@
 import { eq } from "drizzle-orm";
 import pLimit from "p-limit";
 import type { Context } from "../../context.ts";
-import { runAfterCommit } from "../../db/after-commit.ts";
 import type { Transaction } from "../../db/database.ts";
 import { imports } from "../../db/schema/imports.ts";
 import type { UserRow } from "../../db/schema/users.ts";
+import { runTransaction } from "../../db/transaction.ts";
 import { ApiError, createIdConflictError } from "../../http/api-error.ts";
 import { getUserRoom } from "../../realtime/rooms.ts";
 import { lockCollection } from "../geckos/queries.ts";
@@ -71,7 +71,7 @@ async function saveImport(
     context.realtime.emit("import:progress", { importId: id, fraction }, { rooms });
   }
 
-  return context.database.transaction(async (transaction) => {
+  return runTransaction(context.database, async (transaction) => {
     await lockCollection(transaction, user.id);
     const savedSummary = await findSavedSummary(transaction, user.id, id);
     if (savedSummary) return savedSummary;
@@ -87,7 +87,8 @@ async function saveImport(
 
     // One event is enough: on any change, a device compares the versions of all its geckos.
     const [firstGecko] = plan.geckos;
-    if (firstGecko) runAfterCommit(() => emitGeckoChanged(context, user.id, firstGecko.id));
+    if (firstGecko)
+      transaction.afterCommit(() => emitGeckoChanged(context, user.id, firstGecko.id));
     return preview.summary;
   });
 }

@@ -4,6 +4,7 @@ import type { Transaction } from "../../db/database.ts";
 import { commentLikes } from "../../db/schema/comments.ts";
 import { postLikes } from "../../db/schema/posts.ts";
 import { users } from "../../db/schema/users.ts";
+import { runTransaction } from "../../db/transaction.ts";
 import {
   getTimePosition,
   isOlderThan,
@@ -27,7 +28,7 @@ function saveLike(
   isLiked: boolean,
   writeLike: (transaction: Transaction) => Promise<{ rowCount: number | null }>,
 ): Promise<boolean> {
-  return context.database.transaction(async (transaction) => {
+  return runTransaction(context.database, async (transaction) => {
     const { rowCount } = await writeLike(transaction);
     if (!rowCount) return false;
     if (isLiked) await recordActivity(context, transaction, activity);

@@ -1,6 +1,6 @@
 import type { Context } from "../../context.ts";
-import { runAfterCommit } from "../../db/after-commit.ts";
 import type { Transaction } from "../../db/database.ts";
+import { runTransaction } from "../../db/transaction.ts";
 import { getUserRoom } from "../../realtime/rooms.ts";
 import type { Viewer } from "../visibility/viewer.ts";
 import { lockPedigree } from "./pedigree-queries.ts";
@@ -26,12 +26,15 @@ export function runPedigreeWrite<Result>(
   viewer: Viewer,
   run: (write: PedigreeWrite) => Promise<Result>,
 ): Promise<Result> {
-  return context.database.transaction(async (transaction) =>
+  return runTransaction(context.database, async (transaction) =>
     run(await beginPedigreeWrite(context, transaction, viewer)),
   );
 }
 
-export function emitLineageChanged({ context }: PedigreeWrite, userIds: (string | null)[]): void {
+export function emitLineageChanged(
+  { context, transaction }: PedigreeWrite,
+  userIds: (string | null)[],
+): void {
   const rooms = [...new Set(userIds)].flatMap((userId) => (userId ? [getUserRoom(userId)] : []));
-  runAfterCommit(() => context.realtime.emit("lineage:changed", {}, { rooms }));
+  transaction.afterCommit(() => context.realtime.emit("lineage:changed", {}, { rooms }));
 }

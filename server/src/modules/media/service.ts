@@ -3,6 +3,7 @@ import pLimit from "p-limit";
 import type { Context } from "../../context.ts";
 import { getFirstRow } from "../../db/database.ts";
 import { media } from "../../db/schema/media.ts";
+import { runTransaction } from "../../db/transaction.ts";
 import { createIdConflictError } from "../../http/api-error.ts";
 import { processImage, type ProcessedImage } from "./image-processing.ts";
 import { PHOTO_SIZES, type PhotoSize, type UploadedMedia } from "./schemas.ts";
@@ -24,7 +25,7 @@ export async function storeImage(
   key: string,
   { files, ...image }: ProcessedImage,
 ): Promise<void> {
-  await database.transaction(async (transaction) => {
+  await runTransaction(database, async (transaction) => {
     const [insertedRow] = await transaction
       .insert(media)
       .values({ ...image, key, ownerId, createdAt: clock.now() })
@@ -58,7 +59,7 @@ export async function deleteMedia({ database, storage }: Context, condition: SQL
   const candidates = await database.select({ key: media.key }).from(media).where(condition);
   for (const { key } of candidates) {
     const isCandidate = eq(media.key, key);
-    await database.transaction(async (transaction) => {
+    await runTransaction(database, async (transaction) => {
       await transaction.select({ key: media.key }).from(media).where(isCandidate).for("update");
       const { rowCount } = await transaction.delete(media).where(and(isCandidate, condition));
       if (!rowCount) return;

@@ -4,6 +4,7 @@ import { getFirstRow, type Transaction } from "../../db/database.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
 import { conversations, messages } from "../../db/schema/messages.ts";
 import { users, type UserRow } from "../../db/schema/users.ts";
+import { runTransaction } from "../../db/transaction.ts";
 import { ApiError, createIdConflictError } from "../../http/api-error.ts";
 import { getUserRoom } from "../../realtime/rooms.ts";
 import { assertOwnsMedia } from "../media/queries.ts";
@@ -87,7 +88,7 @@ function storeMessage(context: Context, sender: Viewer, input: SendMessage) {
   const { id, recipientId, text = "", photoKey, subject } = input;
   const senderId = sender.viewerId;
 
-  return context.database.transaction(async (transaction): Promise<UserRow | undefined> => {
+  return runTransaction(context.database, async (transaction): Promise<UserRow | undefined> => {
     await lockUserPair(transaction, senderId, recipientId);
     const recipient = await getRecipient(transaction, sender, recipientId);
     if (await isReplay(transaction, senderId, input)) return undefined;

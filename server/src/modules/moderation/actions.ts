@@ -1,6 +1,5 @@
 import { and, asc, eq, isNull, ne } from "drizzle-orm";
 import type { Context } from "../../context.ts";
-import { runAfterCommit } from "../../db/after-commit.ts";
 import type { Transaction } from "../../db/database.ts";
 import type { ActivityKind } from "../../db/schema/activities.ts";
 import {
@@ -9,6 +8,7 @@ import {
   type ModerationActionRow,
 } from "../../db/schema/moderation.ts";
 import { users } from "../../db/schema/users.ts";
+import { runTransaction } from "../../db/transaction.ts";
 import { ApiError, createIdConflictError, createNotFoundError } from "../../http/api-error.ts";
 import { getUserRoom } from "../../realtime/rooms.ts";
 import { recordActivity } from "../activity/record-activity.ts";
@@ -62,7 +62,7 @@ async function refreshSuspension(context: Context, transaction: Transaction, use
     .update(users)
     .set({ status: isSuspended ? "suspended" : "active" })
     .where(isLiveUser);
-  runAfterCommit(() =>
+  transaction.afterCommit(() =>
     context.realtime.emit("account:changed", {}, { rooms: [getUserRoom(userId)] }),
   );
   return isSuspended;
@@ -92,7 +92,7 @@ async function applyAction(
 
 /** Resolves every open report on the target. `suspend` also hides it. */
 export function createAction(context: Context, moderatorId: string, input: NewModerationAction) {
-  return context.database.transaction(async (transaction) => {
+  return runTransaction(context.database, async (transaction) => {
     await lockTarget(transaction, input);
     const existing = await findAction(transaction, input.id);
     if (existing?.moderatorId === moderatorId) return;
@@ -149,7 +149,7 @@ async function revertAction(
 
 /** Returns the action's reports to the queue, and the target and account to their earlier state. */
 export function undoAction(context: Context, moderatorId: string, actionId: string) {
-  return context.database.transaction(async (transaction) => {
+  return runTransaction(context.database, async (transaction) => {
     const action = await findAction(transaction, actionId);
     if (!action) throw createNotFoundError("ModerationAction", actionId);
     assertNotAuthor(moderatorId, action.authorId, action);

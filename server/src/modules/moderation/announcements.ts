@@ -1,6 +1,5 @@
 import { and, eq } from "drizzle-orm";
 import type { Context } from "../../context.ts";
-import { runAfterCommit } from "../../db/after-commit.ts";
 import type { Transaction } from "../../db/database.ts";
 import { reports } from "../../db/schema/moderation.ts";
 import { posts } from "../../db/schema/posts.ts";
@@ -56,7 +55,7 @@ export async function announceTargetVisibility(
     ...targetReports.flatMap(({ reporterId }) => (reporterId ? [getUserRoom(reporterId)] : [])),
     ...listReaderRooms(target, authorId, post),
   ];
-  runAfterCommit(() => {
+  transaction.afterCommit(() => {
     const payload = { targetType, targetId, authorId, isHidden };
     context.realtime.emit("content:visibility", payload, {
       rooms,

@@ -4,6 +4,7 @@ import type { Database, Transaction } from "../../db/database.ts";
 import { comments } from "../../db/schema/comments.ts";
 import { moderationActions, reports } from "../../db/schema/moderation.ts";
 import { posts } from "../../db/schema/posts.ts";
+import { runTransaction } from "../../db/transaction.ts";
 import { releaseMedia } from "../media/jobs.ts";
 import type { Target } from "../safety/schemas.ts";
 import { hasTarget, lockTarget, refreshTargetState } from "./target-state.ts";
@@ -66,7 +67,7 @@ export async function eraseUserReports(context: Context, userId: string): Promis
     .from(reports)
     .where(or(eq(reports.reporterId, userId), eq(reports.authorId, userId)));
   for (const target of targets) {
-    await database.transaction((transaction) =>
+    await runTransaction(database, (transaction) =>
       eraseTargetReports(context, transaction, target, userId),
     );
   }

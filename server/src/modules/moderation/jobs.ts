@@ -3,6 +3,7 @@ import { and, eq, isNotNull, lt } from "drizzle-orm";
 import { z } from "zod";
 import { moderationActions, reports } from "../../db/schema/moderation.ts";
 import { equalsAny } from "../../db/sql.ts";
+import { runTransaction } from "../../db/transaction.ts";
 import type { Job } from "../../jobs/job.ts";
 import { releaseMedia } from "../media/jobs.ts";
 
@@ -14,7 +15,7 @@ export const eraseReportEvidenceJob: Job = {
   payload: z.unknown(),
   schedule: "40 3 * * *",
   run: ({ database, clock }) =>
-    database.transaction(async (transaction) => {
+    runTransaction(database, async (transaction) => {
       const cutoff = subDays(clock.now(), EVIDENCE_RETENTION_DAYS);
       const expiredReports = await transaction
         .select({ id: reports.id, photoKeys: reports.photoKeys })

@@ -1,7 +1,6 @@
 import { and, desc, eq, isNull, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import type { Context } from "../../context.ts";
 import { acquireAdvisoryLock } from "../../db/advisory-lock.ts";
-import { runAfterCommit } from "../../db/after-commit.ts";
 import type { Transaction } from "../../db/database.ts";
 import { comments } from "../../db/schema/comments.ts";
 import { geckos } from "../../db/schema/geckos.ts";
@@ -54,7 +53,7 @@ export async function refreshTargetState(
   transaction: Transaction,
   target: Target,
 ): Promise<{ isRestored: boolean }> {
-  runAfterCommit(() =>
+  transaction.afterCommit(() =>
     context.realtime.emit("moderation:changed", {}, { rooms: [MODERATORS_ROOM] }),
   );
 

@@ -3,6 +3,7 @@ import type { Context } from "../../context.ts";
 import type { Transaction } from "../../db/database.ts";
 import { comments } from "../../db/schema/comments.ts";
 import { postLikes, posts, savedPosts } from "../../db/schema/posts.ts";
+import { runTransaction } from "../../db/transaction.ts";
 import { createNotFoundError } from "../../http/api-error.ts";
 import { normalizeSearchText } from "../../text/search-text.ts";
 import { deleteHashtags, insertHashtags } from "../hashtags/service.ts";
@@ -52,7 +53,7 @@ export async function updatePost(
   postId: string,
   { text, photoDescriptions }: UpdatePost,
 ): Promise<Post> {
-  const post = await context.database.transaction(async (transaction) => {
+  const post = await runTransaction(context.database, async (transaction) => {
     const post = await lockOwnPost(transaction, viewer, postId);
     if (post.deletedAt || post.kind === "story") throw createNotFoundError("Post", postId);
     if (text !== undefined && text !== post.text)
@@ -68,7 +69,7 @@ export async function updatePost(
 
 /** Empties a post or story and its comments. Deleting it again changes nothing. */
 export async function deletePost(context: Context, viewer: Viewer, postId: string): Promise<void> {
-  const post = await context.database.transaction(async (transaction) => {
+  const post = await runTransaction(context.database, async (transaction) => {
     const post = await lockOwnPost(transaction, viewer, postId);
     if (post.deletedAt) return post;
 

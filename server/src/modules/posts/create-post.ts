@@ -7,6 +7,7 @@ import { geckos } from "../../db/schema/geckos.ts";
 import { posts } from "../../db/schema/posts.ts";
 import { users } from "../../db/schema/users.ts";
 import { equalsAny } from "../../db/sql.ts";
+import { runTransaction } from "../../db/transaction.ts";
 import { ApiError, createIdConflictError } from "../../http/api-error.ts";
 import { getUserRoom } from "../../realtime/rooms.ts";
 import { normalizeSearchText } from "../../text/search-text.ts";
@@ -78,7 +79,7 @@ async function publishPost(context: Context, { user, viewer }: Author, input: Cr
     createdAt: viewer.now,
   };
 
-  const isInserted = await context.database.transaction(async (transaction) => {
+  const isInserted = await runTransaction(context.database, async (transaction) => {
     const { rowCount } = await transaction.insert(posts).values(post).onConflictDoNothing();
     if (rowCount === 0) return false;
     await assertOwnsMedia(transaction, user.id, input.photoKeys, "photoKeys");

@@ -1,9 +1,9 @@
 import { and, desc, eq, isNotNull, ne, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import type { Context } from "../../context.ts";
-import { runAfterCommit } from "../../db/after-commit.ts";
 import { blocks, users } from "../../db/schema/users.ts";
 import { selectSubquery } from "../../db/sql.ts";
+import { runTransaction } from "../../db/transaction.ts";
 import { ApiError, createNotFoundError } from "../../http/api-error.ts";
 import {
   getTimePosition,
@@ -50,7 +50,7 @@ export async function blockUser(context: Context, viewer: Viewer, blockedId: str
   if (blockedId === blockerId) {
     throw new ApiError("cannot_block_self", `id ${blockedId} is the caller`);
   }
-  await context.database.transaction(async (transaction) => {
+  await runTransaction(context.database, async (transaction) => {
     await lockUserPair(transaction, blockerId, blockedId);
     const isExistingUser = and(
       eq(users.id, blockedId),
@@ -69,12 +69,12 @@ export async function blockUser(context: Context, viewer: Viewer, blockedId: str
     await deleteFollow(context, transaction, blockerId, blockedId);
     await deleteFollow(context, transaction, blockedId, blockerId);
     await cancelRequestsBetweenUsers(context, transaction, viewer, blockedId);
-    runAfterCommit(() => announceVisibility(context, blockerId, blockedId, false));
+    transaction.afterCommit(() => announceVisibility(context, blockerId, blockedId, false));
   });
 }
 
 export async function unblockUser(context: Context, blockerId: string, blockedId: string) {
-  await context.database.transaction(async (transaction) => {
+  await runTransaction(context.database, async (transaction) => {
     await lockUserPair(transaction, blockerId, blockedId);
     const { rowCount } = await transaction
       .delete(blocks)
@@ -83,7 +83,7 @@ export async function unblockUser(context: Context, blockerId: string, blockedId
 
     const isBlockedByOther = (await listBlockedUserIds(transaction, blockerId)).includes(blockedId);
     if (isBlockedByOther) return;
-    runAfterCommit(() => announceVisibility(context, blockerId, blockedId, true));
+    transaction.afterCommit(() => announceVisibility(context, blockerId, blockedId, true));
   });
 }
 

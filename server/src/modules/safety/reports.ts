@@ -1,6 +1,7 @@
 import { and, eq } from "drizzle-orm";
 import type { Context } from "../../context.ts";
 import { reports } from "../../db/schema/moderation.ts";
+import { runTransaction } from "../../db/transaction.ts";
 import { ApiError, createIdConflictError, createNotFoundError } from "../../http/api-error.ts";
 import { lockMedia } from "../media/queries.ts";
 import { hasTarget, lockTarget, refreshTargetState } from "../moderation/target-state.ts";
@@ -15,7 +16,7 @@ function toReport({ id, targetType, targetId, reason, detail, state }: Report): 
 /** A second report by the same user on the same target returns the first and changes nothing. */
 export function createReport(context: Context, viewer: Viewer, input: NewReport): Promise<Report> {
   const reporterId = viewer.viewerId;
-  return context.database.transaction(async (transaction) => {
+  return runTransaction(context.database, async (transaction) => {
     await lockTarget(transaction, input);
     // Before the visibility check: the retried report may be the one that hid the target.
     const [existing] = await transaction

@@ -4,6 +4,7 @@ import { z } from "zod";
 import type { Context } from "../../context.ts";
 import { geckos } from "../../db/schema/geckos.ts";
 import { shareLinks } from "../../db/schema/sharing.ts";
+import { runTransaction } from "../../db/transaction.ts";
 import { ApiError, createNotFoundError } from "../../http/api-error.ts";
 import { lockOwnGecko } from "../geckos/queries.ts";
 import { isInCollection } from "../visibility/visibility.ts";
@@ -48,7 +49,7 @@ export async function createShareLink(
   ownerId: string,
   geckoId: string,
 ): Promise<ShareLink> {
-  await context.database.transaction(async (transaction) => {
+  await runTransaction(context.database, async (transaction) => {
     const { visibility, hidden } = await lockOwnGecko(transaction, ownerId, geckoId);
     if (visibility !== "public" || hidden) {
       throw new ApiError("share_link_needs_public_gecko", `Gecko ${geckoId} is private or hidden`);
@@ -68,7 +69,7 @@ export async function deleteShareLink(
   ownerId: string,
   geckoId: string,
 ): Promise<void> {
-  await database.transaction(async (transaction) => {
+  await runTransaction(database, async (transaction) => {
     await lockOwnGecko(transaction, ownerId, geckoId);
     await revokeShareLink(transaction, geckoId);
   });

@@ -2,6 +2,7 @@ import { subHours } from "date-fns/subHours";
 import { and, lt } from "drizzle-orm";
 import { z } from "zod";
 import { posts } from "../../db/schema/posts.ts";
+import { runTransaction } from "../../db/transaction.ts";
 import type { Job } from "../../jobs/job.ts";
 import { releaseMedia } from "../media/jobs.ts";
 import { STORY_LIFETIME_HOURS } from "../posts/create-post.ts";
@@ -15,7 +16,7 @@ export const deleteOldStoriesJob: Job = {
   schedule: "5 * * * *",
   async run({ database, clock }) {
     const expiredBefore = subHours(clock.now(), STORY_RETENTION_HOURS - STORY_LIFETIME_HOURS);
-    await database.transaction(async (transaction) => {
+    await runTransaction(database, async (transaction) => {
       const stories = await transaction
         .delete(posts)
         .where(and(isStory, lt(posts.expiresAt, expiredBefore)))

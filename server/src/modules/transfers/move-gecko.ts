@@ -1,6 +1,5 @@
 import { randomUUID } from "node:crypto";
 import { and, eq, getTableColumns, sql } from "drizzle-orm";
-import { runAfterCommit } from "../../db/after-commit.ts";
 import { geckos } from "../../db/schema/geckos.ts";
 import { parentLinks } from "../../db/schema/lineage.ts";
 import { media } from "../../db/schema/media.ts";
@@ -109,7 +108,7 @@ export async function moveGecko(
   await moveLinkRequests(write, geckoId);
   await revokeShareLink(transaction, geckoId);
   await movePhotos(write, geckoId, gecko.photoKeys);
-  runAfterCommit(() => {
+  transaction.afterCommit(() => {
     emitGeckoChanged(context, senderId, geckoId);
     emitGeckoChanged(context, recipient.id, geckoId);
   });

@@ -3,6 +3,7 @@ import type { Context } from "../../context.ts";
 import type { Transaction } from "../../db/database.ts";
 import { transfers, type TransferRow } from "../../db/schema/lineage.ts";
 import { users, type UserRow } from "../../db/schema/users.ts";
+import { runTransaction } from "../../db/transaction.ts";
 import { ApiError, createIdConflictError, createNotFoundError } from "../../http/api-error.ts";
 import { recordActivity } from "../activity/record-activity.ts";
 import { lockCollection, lockOwnGecko } from "../geckos/queries.ts";
@@ -85,7 +86,7 @@ export function closeTransfer(
 ): Promise<Transfer> {
   const callerColumn = state === "cancelled" ? transfers.senderId : transfers.recipientId;
   const isOwnTransfer = and(eq(transfers.id, id), eq(callerColumn, user.id));
-  return context.database.transaction(async (transaction) => {
+  return runTransaction(context.database, async (transaction) => {
     await lockBothCollections(transaction, isOwnTransfer);
     const write = await beginPedigreeWrite(context, transaction, viewer);
     const [transfer] = await transaction.select().from(transfers).where(isOwnTransfer);

@@ -3,6 +3,7 @@ import type { Context } from "../../context.ts";
 import { isConstraintViolation } from "../../db/constraint-errors.ts";
 import { getFirstRow, type Transaction } from "../../db/database.ts";
 import { users, type UserRow } from "../../db/schema/users.ts";
+import { runTransaction } from "../../db/transaction.ts";
 import { ApiError } from "../../http/api-error.ts";
 import { getCellRoom } from "../../realtime/rooms.ts";
 import { releaseMedia } from "../media/jobs.ts";
@@ -64,14 +65,14 @@ export async function updateCurrentUser(
   userId: string,
   changes: UserChanges,
 ): Promise<CurrentUser> {
-  const previous = await context.database
-    .transaction((transaction) => saveUser(transaction, userId, changes))
-    .catch((error: unknown) => {
-      if (!isConstraintViolation(error, "users_handle_unique")) throw error;
-      throw new ApiError("handle_taken", `handle "${changes.handle}" is taken`, {
-        field: "handle",
-      });
+  const previous = await runTransaction(context.database, (transaction) =>
+    saveUser(transaction, userId, changes),
+  ).catch((error: unknown) => {
+    if (!isConstraintViolation(error, "users_handle_unique")) throw error;
+    throw new ApiError("handle_taken", `handle "${changes.handle}" is taken`, {
+      field: "handle",
     });
+  });
 
   const user = await getCurrentUser(context, userId);
   if (user.geoCell !== previous.geoCell) {
