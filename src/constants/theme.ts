@@ -74,7 +74,9 @@ export const toneColors: Record<Tone, { background: ColorName; foreground: Color
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48 } as const;
 export const radii = { small: 10, medium: 14, card: 20, sheet: 28, pill: 999 } as const;
 export const screenPadding = 16;
+export const cardPadding = 14;
 export const minTouchTarget = 44;
+export const disabledOpacity = 0.45;
 
 /** Values for the `boxShadow` style. */
 export const shadows = {

@@ -4,7 +4,6 @@ import { StyleSheet, View } from "react-native";
 
 import { GeckoRow } from "@/components/geckos/gecko-row";
 import { BottomSheetList } from "@/components/ui/bottom-sheet";
-import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import { SearchField } from "@/components/ui/search-field";
 import { SectionTitle } from "@/components/ui/section";
@@ -45,16 +44,8 @@ function SearchStatus({
   if (isPaused) return <Notice icon="offline" message={t("lineage.picker.offline")} />;
   if (isSearching) return <Spinner />;
   if (error) {
-    return (
-      <Notice tone="danger" message={getErrorMessage(error)}>
-        <Button
-          size="small"
-          variant="secondary"
-          label={t("common.retry")}
-          onPress={() => retry()}
-        />
-      </Notice>
-    );
+    const action = { label: t("common.retry"), onPress: () => retry() };
+    return <Notice tone="danger" message={getErrorMessage(error)} action={action} />;
   }
   return (
     <Text variant="caption" color="textSecondary" align="center">

@@ -2,7 +2,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import type { Schemas } from "@/api/types";
-import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
 import { Notice } from "@/components/ui/notice";
 import { Photo } from "@/components/ui/photo";
@@ -86,17 +85,9 @@ export function PendingRequests() {
   const { data, error, refetch } = usePendingRequests();
 
   if (!data) {
+    const action = { label: t("common.retry"), onPress: () => refetch() };
     return (
-      error && (
-        <Notice tone="warning" message={t("lineage.requests.loadError")}>
-          <Button
-            size="small"
-            variant="secondary"
-            label={t("common.retry")}
-            onPress={() => refetch()}
-          />
-        </Notice>
-      )
+      error && <Notice tone="warning" message={t("lineage.requests.loadError")} action={action} />
     );
   }
   if (data.parentLinks.length + data.transfers.length === 0) return null;

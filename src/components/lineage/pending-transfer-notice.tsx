@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 
 import type { Schemas } from "@/api/types";
-import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import { useTransferActions } from "@/hooks/lineage/use-transfer-actions";
 import { useIsReadOnly } from "@/hooks/session/use-is-read-only";
@@ -14,6 +13,7 @@ type PendingTransferNoticeProps = {
 export function PendingTransferNotice({ transfer, geckoName }: PendingTransferNoticeProps) {
   const { t } = useTranslation();
   const { cancelTransfer, isPending } = useTransferActions();
+  const isReadOnly = useIsReadOnly();
   const { id, recipient } = transfer;
   const keeper = recipient ? `@${recipient.handle}` : t("lineage.ownership.hiddenKeeper");
 
@@ -23,15 +23,12 @@ export function PendingTransferNotice({ transfer, geckoName }: PendingTransferNo
       icon="transfer"
       title={t("lineage.transfer.pendingTitle", { keeper })}
       message={t("lineage.transfer.pendingMessage", { name: geckoName })}
-    >
-      <Button
-        size="small"
-        variant="secondary"
-        label={t("lineage.transferActions.cancel.label")}
-        isDisabled={useIsReadOnly()}
-        isLoading={isPending}
-        onPress={() => void cancelTransfer(id, geckoName)}
-      />
-    </Notice>
+      action={{
+        label: t("lineage.transferActions.cancel.label"),
+        isDisabled: isReadOnly,
+        isLoading: isPending,
+        onPress: () => void cancelTransfer(id, geckoName),
+      }}
+    />
   );
 }

@@ -1,7 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
-import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import { useOwnGeckos } from "@/hooks/geckos/use-own-geckos";
 import { useLineage } from "@/hooks/lineage/use-lineage-queries";
@@ -52,16 +50,7 @@ export function PrivateAncestorsNotice({ geckoId }: { geckoId: string }) {
       icon="lock"
       title={t("lineage.privateAncestors.title", values)}
       message={t("lineage.privateAncestors.message", values)}
-    >
-      <Button
-        size="small"
-        variant="secondary"
-        label={t("lineage.privateAncestors.action", values)}
-        style={styles.action}
-        onPress={publishAncestors}
-      />
-    </Notice>
+      action={{ label: t("lineage.privateAncestors.action", values), onPress: publishAncestors }}
+    />
   );
 }
-
-const styles = StyleSheet.create({ action: { flexShrink: 1 } });

@@ -8,7 +8,7 @@ import { getInitials } from "@/utils/text";
 import { Photo } from "./photo";
 import { Text } from "./text";
 
-const initialsTones = [toneColors.accent, toneColors.highlight, toneColors.warning];
+const INITIALS_TONES = [toneColors.accent, toneColors.highlight, toneColors.warning];
 
 type AvatarProps = {
   user: { displayName: string; avatar: PhotoSource | null };
@@ -23,7 +23,7 @@ export function Avatar({ user: { displayName, avatar }, size = 40, style }: Avat
   if (avatar) return <Photo photo={avatar} style={[circle, style]} />;
 
   const { background, foreground } =
-    initialsTones[displayName.length % initialsTones.length] ?? toneColors.accent;
+    INITIALS_TONES[displayName.length % INITIALS_TONES.length] ?? toneColors.accent;
   return (
     <View
       aria-hidden

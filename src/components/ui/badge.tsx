@@ -31,7 +31,7 @@ export function Badge({ label, tone = "accent", icon, style }: BadgeProps) {
   );
 }
 
-const maxShownCount = 99;
+const MAX_SHOWN_COUNT = 99;
 
 /** An unread count. Its row or button must include the count in its accessibility label. */
 export function CountBadge({ count, style }: { count: number; style?: StyleProp<ViewStyle> }) {
@@ -40,7 +40,7 @@ export function CountBadge({ count, style }: { count: number; style?: StyleProp<
   return (
     <View aria-hidden style={[styles.count, { backgroundColor: colors.accent }, style]}>
       <Text variant="footnote" weight="semibold" color="onAccent">
-        {count > maxShownCount ? `${maxShownCount}+` : count}
+        {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
       </Text>
     </View>
   );

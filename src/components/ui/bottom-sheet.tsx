@@ -16,7 +16,7 @@ import { OverlayModal } from "./overlay-modal";
 import { PagedList, type PagedListProps } from "./paged-list";
 import { Text } from "./text";
 
-const fullHeightSnapPoints = ["100%"];
+const FULL_HEIGHT_SNAP_POINTS = ["100%"];
 
 export type BottomSheetProps = {
   isOpen: boolean;
@@ -117,7 +117,7 @@ function Sheet(props: BottomSheetProps) {
             accessibilityLabel={null}
             enablePanDownToClose
             enableDynamicSizing={layout !== "list"}
-            snapPoints={layout === "list" ? fullHeightSnapPoints : undefined}
+            snapPoints={layout === "list" ? FULL_HEIGHT_SNAP_POINTS : undefined}
             topInset={topInset}
             backgroundComponent={SheetBackground}
             handleComponent={SheetHandle}
@@ -144,14 +144,14 @@ export function BottomSheet(props: BottomSheetProps) {
   );
 }
 
-const loadedQuery = { isPending: false, error: null, retry: () => undefined };
+const LOADED_QUERY = { isPending: false, error: null, retry: () => undefined };
 
 type BottomSheetListProps<Item> = Omit<PagedListProps<Item>, "query"> &
   Partial<Pick<PagedListProps<Item>, "query">>;
 
 /** A `PagedList` inside a sheet with `layout="list"`. Local data needs no `query`. */
 export function BottomSheetList<Item>({
-  query = loadedQuery,
+  query = LOADED_QUERY,
   ...props
 }: BottomSheetListProps<Item>) {
   const ScrollComponent = useBottomSheetScrollableCreator();

@@ -1,7 +1,7 @@
 import { Children, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { minTouchTarget, radii, spacing, type ColorName } from "@/constants/theme";
+import { disabledOpacity, minTouchTarget, radii, spacing, type ColorName } from "@/constants/theme";
 import type { TextVariant } from "@/constants/typography";
 import { useTheme } from "@/hooks/use-theme";
 
@@ -12,7 +12,7 @@ import { Text } from "./text";
 
 type VariantColors = { foreground: ColorName; background?: ColorName; border?: ColorName };
 
-const variants = {
+const VARIANTS = {
   primary: { foreground: "onAccent", background: "accent" },
   secondary: { foreground: "text", background: "surface", border: "border" },
   tonal: { foreground: "accent", background: "accentSurface" },
@@ -20,12 +20,12 @@ const variants = {
   plain: { foreground: "accent" },
 } satisfies Record<string, VariantColors>;
 
-const heights = { small: 36, medium: minTouchTarget, large: 52 };
+const HEIGHTS = { small: 36, medium: minTouchTarget, large: 52 };
 
 export type ButtonProps = Omit<PressableProps, "children" | "disabled"> & {
   label: string;
-  variant?: keyof typeof variants;
-  size?: keyof typeof heights;
+  variant?: keyof typeof VARIANTS;
+  size?: keyof typeof HEIGHTS;
   icon?: IconName;
   labelVariant?: TextVariant;
   isDisabled?: boolean;
@@ -45,18 +45,18 @@ export function Button({
   ...props
 }: ButtonProps) {
   const { colors } = useTheme();
-  const { foreground, background, border }: VariantColors = variants[variant];
+  const { foreground, background, border }: VariantColors = VARIANTS[variant];
 
   return (
     <Pressable
       aria-label={label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
-      hitSlop={Math.max(0, (minTouchTarget - heights[size]) / 2)}
+      hitSlop={Math.max(0, (minTouchTarget - HEIGHTS[size]) / 2)}
       {...props}
       style={[
         styles.button,
-        { minHeight: heights[size] },
+        { minHeight: HEIGHTS[size] },
         background ? { backgroundColor: colors[background] } : styles.plain,
         border && { borderWidth: 1, borderColor: colors[border] },
         isDisabled && styles.disabled,
@@ -107,7 +107,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.sheet,
   },
   plain: { paddingHorizontal: spacing.xs },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: disabledOpacity },
   label: { flexShrink: 1 },
   row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   stackedRow: { flexDirection: "column", flexWrap: "nowrap" },

@@ -1,6 +1,6 @@
 import { View, type ViewProps } from "react-native";
 
-import { radii, screenPadding, spacing } from "@/constants/theme";
+import { cardPadding, radii, screenPadding, spacing } from "@/constants/theme";
 import { createStyles } from "@/hooks/use-theme";
 
 type CardProps = ViewProps & {
@@ -39,7 +39,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  padded: { padding: 14, gap: spacing.sm },
+  padded: { padding: cardPadding, gap: spacing.sm },
   row: {
     overflow: "hidden",
     marginHorizontal: screenPadding,

@@ -2,14 +2,14 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View, type StyleProp, type ViewStyle } from "react-native";
 
-import { radii, screenPadding, spacing, type ColorName } from "@/constants/theme";
+import { disabledOpacity, radii, screenPadding, spacing, type ColorName } from "@/constants/theme";
 import { createStyles } from "@/hooks/use-theme";
 
 import { Icon, type IconName } from "./icon";
 import { Pressable, type PressableProps } from "./pressable";
 import { Text } from "./text";
 
-const labelColors = {
+const LABEL_COLORS = {
   outline: "text",
   tonal: "accent",
   filled: "onAccent",
@@ -21,7 +21,7 @@ type ChipProps = Omit<PressableProps, "children" | "disabled"> & {
   detail?: string;
   icon?: IconName;
   leading?: ReactNode;
-  variant?: keyof typeof labelColors;
+  variant?: keyof typeof LABEL_COLORS;
   /** Makes the chip a checkbox, filled while selected. */
   isSelected?: boolean;
   /** Adds a cross and makes the whole chip a Remove button, in place of `onPress`. */
@@ -43,7 +43,7 @@ export function Chip({
 }: ChipProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const color = labelColors[variant];
+  const color = LABEL_COLORS[variant];
   const chipStyle = [styles.chip, styles[variant], leading ? styles.withLeading : null, style];
 
   const content = (
@@ -123,7 +123,7 @@ const useStyles = createStyles(({ colors }) => ({
   outline: { borderColor: colors.border, backgroundColor: colors.surface },
   tonal: { borderColor: colors.accentSurface, backgroundColor: colors.accentSurface },
   filled: { borderColor: colors.accent, backgroundColor: colors.accent },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: disabledOpacity },
   label: { flexShrink: 1 },
   group: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.sm },
   scroller: { flexGrow: 0, flexShrink: 0 },

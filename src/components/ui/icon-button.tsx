@@ -1,10 +1,10 @@
-import { minTouchTarget, radii, shadows, type ColorName } from "@/constants/theme";
+import { disabledOpacity, minTouchTarget, radii, shadows, type ColorName } from "@/constants/theme";
 import { createStyles } from "@/hooks/use-theme";
 
 import { Icon, type IconName } from "./icon";
 import { Pressable, type PressableProps } from "./pressable";
 
-const iconColors = {
+const ICON_COLORS = {
   plain: "text",
   floating: "text",
   primary: "onAccent",
@@ -15,7 +15,7 @@ export type IconButtonProps = Omit<PressableProps, "children" | "disabled"> & {
   icon: IconName;
   /** The accessibility label. */
   label: string;
-  variant?: keyof typeof iconColors;
+  variant?: keyof typeof ICON_COLORS;
   color?: ColorName;
   /** The visible diameter. The touch target stays at least 44 points. */
   size?: number;
@@ -53,7 +53,7 @@ export function IconButton({
       <Icon
         name={icon}
         size={iconSize ?? Math.max(16, size / 2)}
-        color={color ?? iconColors[variant]}
+        color={color ?? ICON_COLORS[variant]}
       />
     </Pressable>
   );
@@ -64,5 +64,5 @@ const useStyles = createStyles(({ colors }) => ({
   floating: { backgroundColor: colors.surface, boxShadow: shadows.floating },
   primary: { backgroundColor: colors.accent },
   overlay: { backgroundColor: colors.photoOverlay },
-  disabled: { opacity: 0.4 },
+  disabled: { opacity: disabledOpacity },
 }));

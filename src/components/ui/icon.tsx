@@ -6,17 +6,17 @@ import { symbols, type SymbolName } from "@/constants/symbols";
 import type { ColorName } from "@/constants/theme";
 import { useTheme } from "@/hooks/use-theme";
 
-const heartPath =
+const HEART_PATH =
   "M12 20.6 4.4 13A5.3 5.3 0 0 1 4.4 5.4C6.5 3.4 9.9 3.7 12 6.3 14.1 3.7 17.5 3.4 19.6 5.4A5.3 5.3 0 0 1 19.6 13Z";
-const bookmarkPath =
+const BOOKMARK_PATH =
   "M7.5 3.5H16.5A2 2 0 0 1 18.5 5.5V20.5L12 16.5 5.5 20.5V5.5A2 2 0 0 1 7.5 3.5Z";
 
 /** Icons that a platform's symbol set lacks, and those that share a row with them. 24 × 24. */
-const vectorIcons = {
-  heart: { path: heartPath, isFilled: false, strokeWidth: 1.9 },
-  heartFilled: { path: heartPath, isFilled: true, strokeWidth: 1.9 },
-  bookmark: { path: bookmarkPath, isFilled: false, strokeWidth: 1.9 },
-  bookmarkFilled: { path: bookmarkPath, isFilled: true, strokeWidth: 1.9 },
+const VECTOR_ICONS = {
+  heart: { path: HEART_PATH, isFilled: false, strokeWidth: 1.9 },
+  heartFilled: { path: HEART_PATH, isFilled: true, strokeWidth: 1.9 },
+  bookmark: { path: BOOKMARK_PATH, isFilled: false, strokeWidth: 1.9 },
+  bookmarkFilled: { path: BOOKMARK_PATH, isFilled: true, strokeWidth: 1.9 },
   comment: {
     path: "M3.4 20.6 4.8 15.9A8.4 8.4 0 1 1 8.1 19.2Z",
     isFilled: false,
@@ -39,11 +39,11 @@ const vectorIcons = {
   },
 };
 
-type VectorIconName = keyof typeof vectorIcons;
+type VectorIconName = keyof typeof VECTOR_ICONS;
 export type IconName = SymbolName | VectorIconName;
 
 function isVectorIcon(name: IconName): name is VectorIconName {
-  return name in vectorIcons;
+  return name in VECTOR_ICONS;
 }
 
 type IconProps = { name: IconName; size?: number; color?: ColorName };
@@ -53,7 +53,7 @@ export function Icon({ name, size = 22, color = "text" }: IconProps) {
   const tintColor = useTheme().colors[color];
 
   if (isVectorIcon(name)) {
-    const { path, isFilled, strokeWidth } = vectorIcons[name];
+    const { path, isFilled, strokeWidth } = VECTOR_ICONS[name];
     return (
       <View aria-hidden>
         <Svg width={size} height={size} viewBox="0 0 24 24">

@@ -15,7 +15,7 @@ import { ReadOnlyNotice } from "./read-only-notice";
 import { TextInput, type TextInputProps } from "./text-input";
 
 /** The counter appears from this fraction of `maxCharacters`. */
-const counterThreshold = 0.9;
+const COUNTER_THRESHOLD = 0.9;
 
 type InputBarProps = TextInputProps & {
   value: string;
@@ -60,7 +60,7 @@ export function InputBar({
   return (
     <View style={barStyle}>
       {header}
-      {characterCount >= maxCharacters * counterThreshold && (
+      {characterCount >= maxCharacters * COUNTER_THRESHOLD && (
         <CharacterCounter count={characterCount} limit={maxCharacters} />
       )}
       {isTooLong && <FieldError message={t("ui.tooLong", { limit: maxCharacters })} />}

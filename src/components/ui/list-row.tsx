@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { spacing } from "@/constants/theme";
+import { cardPadding, disabledOpacity, spacing } from "@/constants/theme";
 import { createStyles } from "@/hooks/use-theme";
 
 import { FieldError } from "./field-error";
@@ -114,7 +114,7 @@ const useStyles = createStyles(({ isLargeText }) => ({
     alignItems: "center",
     gap: spacing.md,
     minHeight: 50,
-    paddingHorizontal: 14,
+    paddingHorizontal: cardPadding,
     paddingVertical: spacing.sm,
   },
   body: isLargeText
@@ -124,6 +124,6 @@ const useStyles = createStyles(({ isLargeText }) => ({
   titlesBesideValue: isLargeText ? {} : { marginRight: "auto", maxWidth: "65%" },
   values: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: spacing.sm },
   value: { flexShrink: 1, textAlign: isLargeText ? "left" : "right" },
-  disabled: { opacity: 0.45 },
-  error: { paddingHorizontal: 14, paddingBottom: spacing.md },
+  disabled: { opacity: disabledOpacity },
+  error: { paddingHorizontal: cardPadding, paddingBottom: spacing.md },
 }));

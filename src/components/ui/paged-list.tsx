@@ -14,7 +14,7 @@ import { Spinner } from "./spinner";
 import { Text } from "./text";
 
 /** A shorter list visibly ends by itself. */
-const minItemCountForEndMarker = 10;
+const MIN_ITEM_COUNT_FOR_END_MARKER = 10;
 
 /** The result of `usePagedQuery`. A list without pages supplies only the required fields. */
 export type ListQuery = Pick<PagedQuery<unknown>, "isPending" | "error" | "retry"> &
@@ -72,7 +72,7 @@ export function PagedList<Item>({
   const { t } = useTranslation();
   const paddingBottom = useScrollBottomPadding();
   const itemCount = props.data.length;
-  const defaultEndText = itemCount >= minItemCountForEndMarker ? t("ui.endOfList") : null;
+  const defaultEndText = itemCount >= MIN_ITEM_COUNT_FOR_END_MARKER ? t("ui.endOfList") : null;
 
   const placeholder =
     query.isPending || query.error ? (

@@ -10,7 +10,7 @@ import { Photo } from "./photo";
 import { PhotoViewer } from "./photo-viewer";
 import { Pressable } from "./pressable";
 
-const doublePressIntervalMs = 250;
+const DOUBLE_PRESS_INTERVAL_MS = 250;
 
 type PhotoCarouselProps = {
   photos: readonly PhotoSource[];
@@ -39,7 +39,7 @@ function usePressHandler(onPress: (index: number) => void, onDoublePress?: () =>
     timeoutRef.current = setTimeout(() => {
       timeoutRef.current = undefined;
       onPress(index);
-    }, doublePressIntervalMs);
+    }, DOUBLE_PRESS_INTERVAL_MS);
   };
 }
 

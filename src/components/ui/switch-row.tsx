@@ -7,12 +7,12 @@ import { playHaptic } from "@/utils/haptics";
 
 import { ListRow, type ListRowProps } from "./list-row";
 
-const thumbTravel = 20;
+const THUMB_TRAVEL = 20;
 
 function SwitchIndicator({ isOn }: { isOn: boolean }) {
   const styles = useStyles();
   const thumbPosition = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(isOn ? thumbTravel : 0, { duration: 160 }) }],
+    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 160 }) }],
   }));
 
   return (

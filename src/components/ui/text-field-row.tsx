@@ -1,6 +1,6 @@
 import { View } from "react-native";
 
-import { minTouchTarget, spacing } from "@/constants/theme";
+import { cardPadding, minTouchTarget, spacing } from "@/constants/theme";
 import { createStyles } from "@/hooks/use-theme";
 
 import { FieldError } from "./field-error";
@@ -30,7 +30,7 @@ export function TextFieldRow({ label, error, style, ...props }: TextFieldRowProp
 }
 
 const useStyles = createStyles(({ isLargeText }) => ({
-  container: { paddingHorizontal: 14 },
+  container: { paddingHorizontal: cardPadding },
   row: isLargeText
     ? { paddingVertical: spacing.sm }
     : { flexDirection: "row", alignItems: "center", gap: spacing.md },

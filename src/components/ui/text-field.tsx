@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { View, type StyleProp, type ViewStyle } from "react-native";
 
-import { radii, spacing } from "@/constants/theme";
+import { cardPadding, radii, spacing } from "@/constants/theme";
 import { createStyles } from "@/hooks/use-theme";
 import { countCharacters } from "@/utils/text";
 
@@ -88,7 +88,7 @@ const useStyles = createStyles(({ colors }) => ({
   field: { gap: spacing.sm },
   inset: { paddingHorizontal: spacing.xs },
   frame: {
-    paddingHorizontal: 14,
+    paddingHorizontal: cardPadding,
     borderRadius: radii.medium,
     borderCurve: "continuous",
     borderWidth: 1,

@@ -11,9 +11,9 @@ import { Icon } from "./icon";
 import { Pressable } from "./pressable";
 import { Text } from "./text";
 
-const shortDurationMs = 3000;
-const longDurationMs = 6000;
-const toneIcons = { info: "info", success: "checkCircle", error: "error" } as const;
+const SHORT_DURATION_MS = 3000;
+const LONG_DURATION_MS = 6000;
+const TONE_ICONS = { info: "info", success: "checkCircle", error: "error" } as const;
 
 function ToastView({ toast }: { toast: Toast }) {
   const styles = useStyles();
@@ -29,7 +29,7 @@ function ToastView({ toast }: { toast: Toast }) {
       ]}
     >
       <View role="status" style={styles.toast}>
-        <Icon name={toneIcons[tone]} size={18} color="background" />
+        <Icon name={TONE_ICONS[tone]} size={18} color="background" />
         <Text variant="label" color="background" style={styles.message}>
           {message}
         </Text>
@@ -64,7 +64,7 @@ export function ToastHost() {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
     const isLong = toast.action !== undefined || toast.tone === "error";
-    const timeout = setTimeout(hideToast, isLong ? longDurationMs : shortDurationMs);
+    const timeout = setTimeout(hideToast, isLong ? LONG_DURATION_MS : SHORT_DURATION_MS);
     return () => clearTimeout(timeout);
   }, [toast]);
 

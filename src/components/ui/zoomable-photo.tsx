@@ -19,9 +19,9 @@ import type { PhotoSource } from "@/api/photo-source";
 
 import { Photo } from "./photo";
 
-const maxScale = 4;
-const doubleTapScale = 2.5;
-const dismissDistance = 120;
+const MAX_SCALE = 4;
+const DOUBLE_TAP_SCALE = 2.5;
+const DISMISS_DISTANCE = 120;
 
 type ZoomablePhotoProps = {
   photo: PhotoSource;
@@ -57,12 +57,12 @@ export function ZoomablePhoto({ photo, label, onZoomChange, onDismiss }: Zoomabl
 
   const pinch = usePinchGesture({
     onUpdate: ({ scaleChange }) => scale.set(scale.get() * scaleChange),
-    onDeactivate: () => animateToScale(clamp(scale.get(), 1, maxScale)),
+    onDeactivate: () => animateToScale(clamp(scale.get(), 1, MAX_SCALE)),
   });
   const doubleTap = useTapGesture({
     numberOfTaps: 2,
     maxDistance: 24,
-    onActivate: () => animateToScale(scale.get() > 1 ? 1 : doubleTapScale),
+    onActivate: () => animateToScale(scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE),
   });
   const zoomedPan = usePanGesture({
     enabled: isZoomed,
@@ -70,7 +70,7 @@ export function ZoomablePhoto({ photo, label, onZoomChange, onDismiss }: Zoomabl
       offsetX.set(offsetX.get() + changeX);
       offsetY.set(offsetY.get() + changeY);
     },
-    onDeactivate: () => animateToScale(clamp(scale.get(), 1, maxScale)),
+    onDeactivate: () => animateToScale(clamp(scale.get(), 1, MAX_SCALE)),
   });
   const dismissPan = usePanGesture({
     enabled: !isZoomed,
@@ -80,7 +80,7 @@ export function ZoomablePhoto({ photo, label, onZoomChange, onDismiss }: Zoomabl
     failOffsetX: [-16, 16],
     onUpdate: ({ translationY }) => offsetY.set(translationY),
     onDeactivate: ({ translationY }) => {
-      if (Math.abs(translationY) > dismissDistance) scheduleOnRN(onDismiss);
+      if (Math.abs(translationY) > DISMISS_DISTANCE) scheduleOnRN(onDismiss);
       else offsetY.set(withTiming(0));
     },
   });

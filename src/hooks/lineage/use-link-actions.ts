@@ -25,7 +25,7 @@ export function useLinkActions() {
       title: t(`lineage.linkActions.${key}.title`),
       message: t(`lineage.linkActions.${key}.message`, { name }),
       confirmLabel: t(`lineage.linkActions.${key}.label`),
-      cancelLabel: t("lineage.keep"),
+      cancelLabel: t("lineage.notNow"),
       isDestructive: true,
     });
     return isConfirmed && runAction({ send, successMessage: t(`lineage.linkActions.${key}.done`) });

@@ -31,7 +31,7 @@ export function useTransferActions() {
       title: t(`lineage.transferActions.${answer}.title`),
       message: t(`lineage.transferActions.${answer}.message`, { name }),
       confirmLabel: t(`lineage.transferActions.${answer}.label`),
-      cancelLabel: t("lineage.keep"),
+      cancelLabel: t("lineage.notNow"),
       isDestructive: true,
     });
     return isConfirmed && sendAnswer(answer, id, name);

@@ -64,7 +64,7 @@ function RecipientFields({ gecko }: { gecko: DisplayedGecko }) {
         options={{
           headerRight: () => (
             <HeaderAction
-              label={t("lineage.transfer.send")}
+              label={t("common.send")}
               isLoading={isSending}
               isDisabled={isReadOnly || handle === ""}
               onPress={() => void sendTransfer()}
