@@ -1,6 +1,8 @@
 import { DrizzleQueryError } from "drizzle-orm";
 import pg from "pg";
 
+const FOREIGN_KEY_VIOLATION = "23503";
+
 /** The PostgreSQL error behind a failed query, if `error` is one. */
 export function getDatabaseError(error: unknown): pg.DatabaseError | undefined {
   const cause = error instanceof DrizzleQueryError ? error.cause : error;
@@ -9,4 +11,8 @@ export function getDatabaseError(error: unknown): pg.DatabaseError | undefined {
 
 export function isConstraintViolation(error: unknown, constraintName: string): boolean {
   return getDatabaseError(error)?.constraint === constraintName;
+}
+
+export function isForeignKeyViolation(error: unknown): boolean {
+  return getDatabaseError(error)?.code === FOREIGN_KEY_VIOLATION;
 }

@@ -44,3 +44,22 @@ export async function authorizeSession(
   }
   return session;
 }
+
+/**
+ * Runs `handle` for the session of `token`. An account's erasure can remove the rows that a running
+ * handler needs, so an unexpected failure is reported as 401 once the session has ended.
+ */
+export async function runAuthorized<Result>(
+  context: Context,
+  token: string | undefined,
+  access: UserAccessLevel,
+  handle: (session: Session) => Promise<Result>,
+): Promise<Result> {
+  const session = await authorizeSession(context, token, access);
+  try {
+    return await handle(session);
+  } catch (error) {
+    if (!(error instanceof ApiError)) await authorizeSession(context, token, "authenticated");
+    throw error;
+  }
+}

@@ -3,7 +3,7 @@ import { z } from "zod";
 import type { Context } from "../context.ts";
 import type { Session } from "../modules/auth/sessions.ts";
 import type { SocketEvent } from "../realtime/add-socket-event.ts";
-import { authorizeSession, type AccessLevel, type UserAccessLevel } from "./access.ts";
+import { runAuthorized, type AccessLevel, type UserAccessLevel } from "./access.ts";
 import { createBodyParser, type BodyFormat } from "./body-parser.ts";
 import { ValidationError } from "./problem.ts";
 import { consumeRateLimit, type RateLimitName } from "./rate-limits.ts";
@@ -92,10 +92,11 @@ export function addRoute<Shape extends RequestShape, ResponseSchema extends z.Zo
       }
       return route.handle(await readCall(context, request, response));
     }
-    const session = await authorizeSession(context, getBearerToken(request), route.access);
     const rateLimit = route.rateLimit ?? (route.method === "get" ? undefined : "write");
-    if (rateLimit) await consumeRateLimit(context.rateLimiters, rateLimit, session.user.id);
-    return route.handle({ ...(await readCall(context, request, response)), ...session });
+    return runAuthorized(context, getBearerToken(request), route.access, async (session) => {
+      if (rateLimit) await consumeRateLimit(context.rateLimiters, rateLimit, session.user.id);
+      return route.handle({ ...(await readCall(context, request, response)), ...session });
+    });
   }
 
   api.routes.push({

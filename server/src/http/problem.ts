@@ -2,6 +2,7 @@ import { STATUS_CODES } from "node:http";
 import type { ErrorRequestHandler } from "express";
 import type { Logger } from "pino";
 import { z } from "zod";
+import { isForeignKeyViolation } from "../db/constraint-errors.ts";
 import { ApiError } from "./api-error.ts";
 import { ERROR_STATUSES, type ErrorCode } from "./error-catalogue.ts";
 
@@ -76,6 +77,11 @@ export function toProblem(error: unknown, logger: Logger): Problem {
     const errors = error.issues.slice(0, MAX_FIELD_ERROR_COUNT).map(toFieldError);
     const detail = errors.map(({ field, detail }) => `${field || "body"}: ${detail}`).join("; ");
     return { ...createProblem("validation_failed", detail), errors };
+  }
+  // An account's erasure can delete a row between a handler's access check and its write.
+  if (isForeignKeyViolation(error)) {
+    logger.warn({ error }, "Referenced row was deleted");
+    return createProblem("not_found", "A record that the request refers to was deleted");
   }
   const clientError = clientErrorSchema.safeParse(error);
   if (clientError.success) return toClientProblem(clientError.data);

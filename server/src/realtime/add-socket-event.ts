@@ -1,7 +1,7 @@
 import type { Socket } from "socket.io";
 import type { z } from "zod";
 import type { Context } from "../context.ts";
-import { authorizeSession, type UserAccessLevel } from "../http/access.ts";
+import { runAuthorized, type UserAccessLevel } from "../http/access.ts";
 import type { Api } from "../http/add-route.ts";
 import { ValidationError } from "../http/problem.ts";
 import { consumeRateLimit } from "../http/rate-limits.ts";
@@ -37,12 +37,12 @@ export function addSocketEvent<Payload extends z.ZodType, Response extends z.Zod
 ): void {
   api.socketEvents.push({
     ...event,
-    async handleEvent(context, socket, rawPayload) {
-      const session = await authorizeSession(context, getHandshakeToken(socket), event.access);
-      await consumeRateLimit(context.rateLimiters, "write", session.user.id);
-      const payload = event.payload.safeParse(rawPayload);
-      if (!payload.success) throw new ValidationError(payload.error.issues);
-      return event.handle({ ...session, context, socket, payload: payload.data });
-    },
+    handleEvent: (context, socket, rawPayload) =>
+      runAuthorized(context, getHandshakeToken(socket), event.access, async (session) => {
+        await consumeRateLimit(context.rateLimiters, "write", session.user.id);
+        const payload = event.payload.safeParse(rawPayload);
+        if (!payload.success) throw new ValidationError(payload.error.issues);
+        return event.handle({ ...session, context, socket, payload: payload.data });
+      }),
   });
 }
