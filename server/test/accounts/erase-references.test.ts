@@ -4,7 +4,13 @@ import { eraseUser, listTablesContaining } from "../support/accounts.ts";
 import { createGecko } from "../support/geckos.ts";
 import { sendTestMessage } from "../support/messages.ts";
 import { arrangeDiscussion, createComment, createPost } from "../support/posts.ts";
-import { createDecision, getQueue, postReport, reportAsNewUsers } from "../support/safety.ts";
+import {
+  createDecision,
+  getQueue,
+  listActivityKinds,
+  postReport,
+  reportAsNewUsers,
+} from "../support/safety.ts";
 import { startTestServer } from "../support/test-server.ts";
 
 const server = await startTestServer();
@@ -36,6 +42,30 @@ describe("an erased user's mentions", () => {
     const { body } = await reader.get(`/posts/${postId}`).expect(200);
 
     expect(body).toMatchObject({ text, mentions: [{ userId: reader.id }] });
+  });
+});
+
+describe("the next holder of an erased user's handle", () => {
+  async function arrangeEdit() {
+    const [author, user] = [await server.createUser(), await server.createUser()];
+    const text = `Thanks @${user.handle}`;
+    const post = await createPost(author, { text });
+    await eraseUser(server, user);
+    const nextHolder = await server.createUser({ handle: user.handle });
+    const response = await author.patch(`/posts/${post.id}`, { text: `${text}!` }).expect(200);
+    return { nextHolder, edited: response.body };
+  }
+
+  it("is not linked by an edit", async () => {
+    const { edited } = await arrangeEdit();
+
+    expect(edited.mentions).toEqual([]);
+  });
+
+  it("is not notified by an edit", async () => {
+    const { nextHolder } = await arrangeEdit();
+
+    expect(await listActivityKinds(nextHolder)).toEqual([]);
   });
 });
 

@@ -40,6 +40,14 @@ describe("editing", () => {
     expect(body.mentions).toEqual([{ handle: "mossy", userId: original.id }]);
   });
 
+  it("binds a handle that it adds", async () => {
+    const { author, reader, path } = await arrangePost({ text: "Hi" });
+
+    const { body } = await author.patch(path, { text: `Hi @${reader.handle}` });
+
+    expect(body.mentions).toEqual([{ handle: reader.handle, userId: reader.id }]);
+  });
+
   it("is for the author alone", async () => {
     const { author, reader, path } = await arrangePost({ text: "Mine" });
 

@@ -1,6 +1,7 @@
 import { describe, expect, it } from "vitest";
 import { posts } from "../../src/db/schema/posts.ts";
 import { deleteOldStoriesJob } from "../../src/modules/stories/jobs.ts";
+import { listTablesContaining } from "../support/accounts.ts";
 import { createPost } from "../support/posts.ts";
 import { startTestServer } from "../support/test-server.ts";
 
@@ -34,6 +35,15 @@ describe("GET /stories", () => {
     const groups = await listGroups(viewer);
 
     expect(groups).toMatchObject([{ stories: [{ id: stories[0].id }, { id: stories[1].id }] }]);
+  });
+
+  it("binds a story's mentions to their users", async () => {
+    const [author, mentioned] = [await server.createUser(), await server.createUser()];
+    await createPost(author, { kind: "story", text: `With @${mentioned.handle}` });
+
+    const [{ stories }] = await listGroups(author);
+
+    expect(stories[0].mentions).toEqual([{ handle: mentioned.handle, userId: mentioned.id }]);
   });
 
   it("orders own, then unseen, then seen", async () => {
@@ -129,22 +139,47 @@ describe("a story view", () => {
 });
 
 describe("the hourly story job", () => {
-  it("removes the row and the files after 7 days", async () => {
-    await createStory(await server.createUser());
-    server.clock.advance({ days: 7, minutes: 1 });
-
+  async function runJobAfter(duration) {
+    server.clock.advance(duration);
     await deleteOldStoriesJob.run(server.context, {});
     await server.runJobs();
+  }
 
-    expect([await server.database.$count(posts), await server.listStoredFiles()]).toEqual([0, []]);
+  it("erases the text and the files after 7 days", async () => {
+    await createPost(await server.createUser(), { kind: "story", text: "erasable" });
+
+    await runJobAfter({ days: 7, minutes: 1 });
+
+    expect(await listTablesContaining(server, "erasable")).toEqual([]);
+    expect(await server.listStoredFiles()).toEqual([]);
   });
 
-  it("keeps a story that is 6 days old", async () => {
+  it("erases who saw the story", async () => {
+    const viewer = await server.createUser();
+    const story = await createStory(await createFollowedAuthor(viewer));
+    await viewer.put(`/stories/${story.id}/view`, { seenPhotoCount: 1 }).expect(204);
+
+    await runJobAfter({ days: 8 });
+
+    expect(await listTablesContaining(server, story.id)).toEqual(["posts"]);
+  });
+
+  it("keeps the files of a story that is 6 days old", async () => {
     await createStory(await server.createUser());
-    server.clock.advance({ days: 6 });
 
-    await deleteOldStoriesJob.run(server.context, {});
+    await runJobAfter({ days: 6 });
 
-    expect(await server.database.$count(posts)).toBe(1);
+    expect(await server.listStoredFiles()).toHaveLength(3);
+  });
+
+  it("does not let a replayed create publish the story again", async () => {
+    const author = await server.createUser();
+    const { id } = await createStory(author);
+    await runJobAfter({ days: 8 });
+
+    const replayedStory = await createPost(author, { id, kind: "story" });
+
+    expect(replayedStory.isDeleted).toBe(true);
+    expect(await listHandles(author)).toEqual([]);
   });
 });

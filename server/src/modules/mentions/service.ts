@@ -12,26 +12,47 @@ import type { Mention } from "./schemas.ts";
 /** Bounds how many users one text can notify. Later handles stay plain text. */
 const MENTION_MAX_COUNT = 20;
 
-/** Binds the handles in `text` to users. A handle in `previousMentions` keeps its user. */
-export async function resolveMentions(
+function listMentionedHandles(text: string): string[] {
+  return extractHandles(text).slice(0, MENTION_MAX_COUNT);
+}
+
+async function bindHandles(executor: QueryExecutor, author: Viewer, handles: string[]) {
+  if (handles.length === 0) return [];
+  const handle = sql<string>`lower(${users.handle})`;
+  return executor
+    .select({ handle, userId: users.id })
+    .from(users)
+    .where(and(equalsAny(handle, handles), canSeeUser(author)));
+}
+
+/** Binds the handles in `text` to the users who hold them now. */
+export function resolveMentions(
   executor: QueryExecutor,
   author: Viewer,
   text: string,
-  previousMentions: Mention[] = [],
+  mentions: Mention[] = [],
 ): Promise<Mention[]> {
-  const handles = extractHandles(text).slice(0, MENTION_MAX_COUNT);
-  const keptMentions = previousMentions.filter(({ handle }) => handles.includes(handle));
-  const newHandles = handles.filter(
-    (handle) => !keptMentions.some((kept) => kept.handle === handle),
-  );
-  if (newHandles.length === 0) return keptMentions;
+  const previous = { mentions, text: mentions.map(({ handle }) => `@${handle}`).join(" ") };
+  return resolveEditedMentions(executor, author, previous, text);
+}
 
-  const handle = sql<string>`lower(${users.handle})`;
-  const newMentions = await executor
-    .select({ handle, userId: users.id })
-    .from(users)
-    .where(and(equalsAny(handle, newHandles), canSeeUser(author)));
-  return [...keptMentions, ...newMentions];
+/**
+ * Binds only the handles that the edit adds. The others keep their user, or stay plain text, so
+ * that a handle never reaches a later holder.
+ */
+export async function resolveEditedMentions(
+  executor: QueryExecutor,
+  author: Viewer,
+  previous: { text: string; mentions: Mention[] },
+  text: string,
+): Promise<Mention[]> {
+  const handles = listMentionedHandles(text);
+  const previousHandles = extractHandles(previous.text);
+  const addedHandles = handles.filter((handle) => !previousHandles.includes(handle));
+  return [
+    ...previous.mentions.filter(({ handle }) => handles.includes(handle)),
+    ...(await bindHandles(executor, author, addedHandles)),
+  ];
 }
 
 /** Records activity for each mentioned user who is not among `notifiedUserIds`. */

@@ -72,7 +72,7 @@ export async function refreshTargetState(
     .select({ hidden: table.hidden, underReview: table.underReview })
     .from(table)
     .where(isTargetRow);
-  // An expired story's row may be gone; its reports are still decided from their snapshot.
+  // A target can go with another user's account; its reports are decided from their snapshot.
   if (!previous || (previous.hidden === hidden && previous.underReview === underReview)) {
     return { isRestored: false };
   }

@@ -1,16 +1,15 @@
-import { and, eq, isNull } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 import type { Context } from "../../context.ts";
 import type { Transaction } from "../../db/database.ts";
-import { comments } from "../../db/schema/comments.ts";
-import { postLikes, posts, savedPosts } from "../../db/schema/posts.ts";
+import { posts } from "../../db/schema/posts.ts";
 import { runTransaction } from "../../db/transaction.ts";
 import { createNotFoundError } from "../../http/api-error.ts";
 import { normalizeSearchText } from "../../text/search-text.ts";
 import { deleteHashtags, insertHashtags } from "../hashtags/service.ts";
-import { releaseMedia } from "../media/jobs.ts";
-import { recordMentions, resolveMentions } from "../mentions/service.ts";
+import { recordMentions, resolveEditedMentions } from "../mentions/service.ts";
 import type { Viewer } from "../visibility/viewer.ts";
 import { emitPostEvent } from "./audience.ts";
+import { emptyPosts } from "./empty-posts.ts";
 import { getPost } from "./queries.ts";
 import type { Post, UpdatePost } from "./schemas.ts";
 
@@ -33,7 +32,7 @@ async function replaceText(
   post: StoredPost,
   text: string,
 ) {
-  const mentions = await resolveMentions(transaction, viewer, text, post.mentions);
+  const mentions = await resolveEditedMentions(transaction, viewer, post, text);
   await transaction
     .update(posts)
     .set({ text, mentions, searchText: normalizeSearchText(text), editedAt: viewer.now })
@@ -67,25 +66,11 @@ export async function updatePost(
   return getPost(context, viewer, postId);
 }
 
-/** Empties a post or story and its comments. Deleting it again changes nothing. */
+/** Deleting a post or story again changes nothing. */
 export async function deletePost(context: Context, viewer: Viewer, postId: string): Promise<void> {
   const post = await runTransaction(context.database, async (transaction) => {
     const post = await lockOwnPost(transaction, viewer, postId);
-    if (post.deletedAt) return post;
-
-    const emptiedText = { text: "", mentions: [], deletedAt: viewer.now };
-    await transaction
-      .update(posts)
-      .set({ ...emptiedText, searchText: "", photoKeys: [], photoDescriptions: [], geckoIds: [] })
-      .where(eq(posts.id, postId));
-    await transaction
-      .update(comments)
-      .set(emptiedText)
-      .where(and(eq(comments.postId, postId), isNull(comments.deletedAt)));
-    await transaction.delete(postLikes).where(eq(postLikes.postId, postId));
-    await transaction.delete(savedPosts).where(eq(savedPosts.postId, postId));
-    await deleteHashtags(transaction, postId);
-    await releaseMedia(transaction, post.photoKeys);
+    if (!post.deletedAt) await emptyPosts(transaction, [post], viewer.now);
     return post;
   });
   if (!post.deletedAt) emitPostEvent(context, "post:deleted", post);

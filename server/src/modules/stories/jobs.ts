@@ -4,8 +4,8 @@ import { z } from "zod";
 import { posts } from "../../db/schema/posts.ts";
 import { runTransaction } from "../../db/transaction.ts";
 import type { Job } from "../../jobs/job.ts";
-import { releaseMedia } from "../media/jobs.ts";
 import { STORY_LIFETIME_HOURS } from "../posts/create-post.ts";
+import { emptyPosts } from "../posts/empty-posts.ts";
 import { isStory } from "./service.ts";
 
 const STORY_RETENTION_HOURS = 7 * 24;
@@ -15,16 +15,15 @@ export const deleteOldStoriesJob: Job = {
   payload: z.unknown(),
   schedule: "5 * * * *",
   async run({ database, clock }) {
-    const expiredBefore = subHours(clock.now(), STORY_RETENTION_HOURS - STORY_LIFETIME_HOURS);
+    const now = clock.now();
+    const expiredBefore = subHours(now, STORY_RETENTION_HOURS - STORY_LIFETIME_HOURS);
     await runTransaction(database, async (transaction) => {
       const stories = await transaction
-        .delete(posts)
+        .select({ id: posts.id, photoKeys: posts.photoKeys })
+        .from(posts)
         .where(and(isStory, lt(posts.expiresAt, expiredBefore)))
-        .returning({ photoKeys: posts.photoKeys });
-      await releaseMedia(
-        transaction,
-        stories.flatMap(({ photoKeys }) => photoKeys),
-      );
+        .for("no key update");
+      await emptyPosts(transaction, stories, now);
     });
   },
 };

@@ -7,6 +7,7 @@ const storySchema = postSchema
   .pick({
     id: true,
     text: true,
+    mentions: true,
     photos: true,
     geckos: true,
     hidden: true,

@@ -23,12 +23,13 @@ export const isStory = sql`${posts.kind} = 'story'`;
 
 const getStoriesQuery = definePreparedQuery((database) => {
   const viewer = VIEWER_PLACEHOLDERS;
-  const { id, text, photos, photoDescriptions, geckos, hidden, underReview, createdAt } =
+  const { id, text, mentions, photos, photoDescriptions, geckos, hidden, underReview, createdAt } =
     selectPostFields(viewer);
   return database
     .select({
       id,
       text,
+      mentions,
       photos,
       photoDescriptions,
       geckos,
@@ -73,6 +74,7 @@ export async function listStoryGroups(context: Context, viewer: Viewer): Promise
     group.stories.push({
       id: row.id,
       text: row.text,
+      mentions: row.mentions,
       ...toPostAttachments(context, row),
       hidden: row.hidden,
       underReview: row.underReview,
