@@ -1,6 +1,7 @@
 import { Logger as WorkerLogger, parseCronItems, run, type RunnerOptions } from "graphile-worker";
 import type { Context } from "../context.ts";
 import { createPool } from "../db/database.ts";
+import { deleteAbandonedAccountsJob } from "../modules/accounts/abandoned-accounts.ts";
 import { eraseAccountJob, revokeProviderGrantJob } from "../modules/accounts/jobs.ts";
 import { deleteExpiredActivityJob } from "../modules/activity/jobs.ts";
 import { deleteExpiredSignInsJob } from "../modules/auth/jobs.ts";
@@ -18,6 +19,7 @@ const JOBS: Job[] = [
   deleteOldStoriesJob,
   deleteExpiredActivityJob,
   eraseReportEvidenceJob,
+  deleteAbandonedAccountsJob,
   eraseAccountJob,
   revokeProviderGrantJob,
 ];

@@ -117,6 +117,16 @@ describe("the erase job", () => {
     await moderator.get("/moderation/actions").expect(200);
   });
 
+  it("leaves no id in the log of a decision on the user's profile", async () => {
+    const [user, reporter] = [await server.createUser(), await server.createUser()];
+    await postReport(reporter, "user", user.id).expect(201);
+    await createDecision(await server.createUser({ role: "moderator" }), "hide", "user", user.id);
+
+    await eraseUser(server, user);
+
+    expect(await listTablesContaining(server, user.id)).toEqual([]);
+  });
+
   it("erases a post that commits after the account's deletion", async () => {
     const user = await server.createUser();
     const photoKeys = [await user.uploadPhoto()];

@@ -10,13 +10,15 @@ import { weightEntries, weightEntryTombstones } from "../../db/schema/weights.ts
 import { equalsAny } from "../../db/sql.ts";
 import { runTransaction } from "../../db/transaction.ts";
 import { EMPTY_GECKO_FIELDS } from "../geckos/rules.ts";
-import { releaseUserLinks } from "../lineage/release-links.ts";
+import { runPedigreeWrite, type PedigreeWrite } from "../lineage/pedigree-write.ts";
+import { listAncestorIdsOfOtherOwners } from "../lineage/release-links.ts";
 import { releaseMedia } from "../media/jobs.ts";
 import { deleteMedia } from "../media/service.ts";
 import { deleteMentionsOfUser } from "../mentions/queries.ts";
 import { hasMember } from "../messages/members.ts";
 import { eraseUserReports } from "../moderation/erase-reports.ts";
-import { createViewer, type Viewer } from "../visibility/viewer.ts";
+import { cancelUserTransfers } from "../transfers/close-transfers.ts";
+import { createViewer } from "../visibility/viewer.ts";
 import { refreshLatestWeights } from "../weights/queries.ts";
 
 /** Keeps each gecko's sex and parents, so that no descendant's coefficient changes. */
@@ -40,8 +42,11 @@ async function anonymiseGeckos(transaction: Transaction, geckoIds: string[], now
   await refreshLatestWeights(transaction, geckoIds);
 }
 
-async function eraseGeckos(context: Context, transaction: Transaction, viewer: Viewer) {
-  const ancestorIds = await releaseUserLinks(context, transaction, viewer);
+async function eraseGeckos(write: PedigreeWrite) {
+  const { transaction, viewer } = write;
+  // Again, for a transfer that was being created while the account was deleted.
+  await cancelUserTransfers(write);
+  const ancestorIds = await listAncestorIdsOfOtherOwners(write);
   await anonymiseGeckos(transaction, ancestorIds, viewer.now);
   await transaction.delete(geckos).where(eq(geckos.ownerId, viewer.viewerId));
 }
@@ -71,8 +76,7 @@ export async function eraseAccount(context: Context, userId: string): Promise<vo
   await Promise.all(Object.values(rateLimiters).map((limiter) => limiter.delete(userId)));
 
   // Its own transaction, so that the pedigree lock is not held during the cascade below.
-  const viewer = createViewer(user, clock.now());
-  await runTransaction(database, (transaction) => eraseGeckos(context, transaction, viewer));
+  await runPedigreeWrite(context, createViewer(user, clock.now()), eraseGeckos);
 
   await runTransaction(database, async (transaction) => {
     await releaseConversationPhotos(transaction, userId);

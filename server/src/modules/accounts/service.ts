@@ -1,14 +1,14 @@
-import { eq } from "drizzle-orm";
+import { eq, type SQL } from "drizzle-orm";
 import type { Context } from "../../context.ts";
 import type { Transaction } from "../../db/database.ts";
 import { identities, sessions, signInCodes } from "../../db/schema/auth.ts";
 import { users, type UserRow } from "../../db/schema/users.ts";
-import { runTransaction } from "../../db/transaction.ts";
 import { ApiError } from "../../http/api-error.ts";
 import { enqueueJob } from "../../jobs/job.ts";
 import { getAuthorRoom, getUserRoom } from "../../realtime/rooms.ts";
-import { releaseUserLinks } from "../lineage/release-links.ts";
+import { runPedigreeWrite } from "../lineage/pedigree-write.ts";
 import { listPeerIds } from "../messages/members.ts";
+import { cancelUserTransfers } from "../transfers/close-transfers.ts";
 import { createViewer } from "../visibility/viewer.ts";
 import { eraseAccountJob, revokeProviderGrantJob } from "./jobs.ts";
 
@@ -26,6 +26,19 @@ async function deleteCredentials(transaction: Transaction, userId: string): Prom
   }
 }
 
+/** Hides the users that meet `condition`, ends their sessions and enqueues their erasure. */
+export async function deleteUsers(transaction: Transaction, condition: SQL | undefined) {
+  const deletedUsers = await transaction
+    .update(users)
+    .set({ status: "deleted" })
+    .where(condition)
+    .returning({ userId: users.id });
+  for (const { userId } of deletedUsers) {
+    await deleteCredentials(transaction, userId);
+    await enqueueJob(transaction, eraseAccountJob, { userId });
+  }
+}
+
 export async function deleteAccount(
   context: Context,
   user: UserRow,
@@ -36,12 +49,11 @@ export async function deleteAccount(
       field: "handle",
     });
   }
-  const peerIds = await runTransaction(context.database, async (transaction) => {
-    await releaseUserLinks(context, transaction, createViewer(user, context.clock.now()));
-    await transaction.update(users).set({ status: "deleted" }).where(eq(users.id, user.id));
-    await deleteCredentials(transaction, user.id);
-    await enqueueJob(transaction, eraseAccountJob, { userId: user.id });
-    return listPeerIds(transaction, user.id);
+  const viewer = createViewer(user, context.clock.now());
+  const peerIds = await runPedigreeWrite(context, viewer, async (write) => {
+    await cancelUserTransfers(write);
+    await deleteUsers(write.transaction, eq(users.id, user.id));
+    return listPeerIds(write.transaction, user.id);
   });
   context.realtime.disconnectRoom(getUserRoom(user.id));
   context.realtime.emit(

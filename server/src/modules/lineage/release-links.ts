@@ -7,7 +7,7 @@ import { cancelPendingTransfers } from "../transfers/close-transfers.ts";
 import type { Viewer } from "../visibility/viewer.ts";
 import { childGeckos, listGeckoLinks, listLinks, parentGeckos } from "./link-queries.ts";
 import { deleteLinks, removeLinkRequests } from "./link-writes.ts";
-import { beginPedigreeWrite, emitLineageChanged } from "./pedigree-write.ts";
+import { beginPedigreeWrite, emitLineageChanged, type PedigreeWrite } from "./pedigree-write.ts";
 
 /**
  * Call it before emptying the row of a deleted gecko. A gecko with offspring keeps its links, so
@@ -57,22 +57,12 @@ export async function cancelRequestsBetweenUsers(
   );
 }
 
-/**
- * For erasing an account: cancels its pending transfers and returns the ids of its geckos that are
- * ancestors of other keepers' geckos. Those rows stay, anonymised; all others can be deleted.
- */
-export async function releaseUserLinks(
-  context: Context,
-  transaction: Transaction,
-  viewer: Viewer,
-): Promise<string[]> {
+/** The ids of the acting user's geckos that are ancestors of other keepers' geckos. */
+export async function listAncestorIdsOfOtherOwners({
+  transaction,
+  viewer,
+}: PedigreeWrite): Promise<string[]> {
   const { viewerId } = viewer;
-  const write = await beginPedigreeWrite(context, transaction, viewer);
-  await cancelPendingTransfers(
-    write,
-    or(eq(transfers.senderId, viewerId), eq(transfers.recipientId, viewerId)),
-  );
-
   const isParentOfChild = sql`${geckos.ownerId} = ${viewerId}
     and (${geckos.id} = ${childGeckos.sireId} or ${geckos.id} = ${childGeckos.damId})`;
   const { rows } = await transaction.execute<{ id: string }>(sql`

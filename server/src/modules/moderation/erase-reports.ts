@@ -1,4 +1,5 @@
 import { and, eq, inArray, notExists, or, sql } from "drizzle-orm";
+import { randomUUID } from "node:crypto";
 import type { Context } from "../../context.ts";
 import type { Database, Transaction } from "../../db/database.ts";
 import { comments } from "../../db/schema/comments.ts";
@@ -56,6 +57,14 @@ async function eraseQuotedPosts(database: Database, userId: string): Promise<voi
     .where(and(eq(reports.targetType, "comment"), inArray(reports.targetId, commentIds)));
 }
 
+/** The log keeps its decisions on the profile, under an id that belongs to nobody. */
+async function anonymiseProfileActions(database: Database, userId: string): Promise<void> {
+  await database
+    .update(moderationActions)
+    .set({ targetId: randomUUID() })
+    .where(hasTarget(moderationActions, { targetType: "user", targetId: userId }));
+}
+
 /**
  * Erases the reports by and about `userId`. Each target's state is derived again, because a target
  * that loses reports can fall below the threshold.
@@ -72,4 +81,5 @@ export async function eraseUserReports(context: Context, userId: string): Promis
     );
   }
   await eraseQuotedPosts(database, userId);
+  await anonymiseProfileActions(database, userId);
 }

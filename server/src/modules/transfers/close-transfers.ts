@@ -1,4 +1,4 @@
-import { and, eq, type SQL } from "drizzle-orm";
+import { and, eq, or, type SQL } from "drizzle-orm";
 import { transfers, type TransferRow } from "../../db/schema/lineage.ts";
 import { removeActivity } from "../activity/record-activity.ts";
 import { emitLineageChanged, type PedigreeWrite } from "../lineage/pedigree-write.ts";
@@ -26,4 +26,13 @@ export async function closePendingTransfers(
 
 export function cancelPendingTransfers(write: PedigreeWrite, condition: SQL | undefined) {
   return closePendingTransfers(write, condition, "cancelled");
+}
+
+/** Cancels the pending transfers from and to the acting user. */
+export function cancelUserTransfers(write: PedigreeWrite) {
+  const { viewerId } = write.viewer;
+  return cancelPendingTransfers(
+    write,
+    or(eq(transfers.senderId, viewerId), eq(transfers.recipientId, viewerId)),
+  );
 }
