@@ -121,6 +121,16 @@ describe("POST /messages", () => {
     expect(response.body.code).toBe("photo_not_found");
   });
 
+  it("answers a replay after a block with the stored message and no peer", async () => {
+    const input = createMessageInput(recipient);
+    await sender.post("/messages", input).expect(201);
+    await recipient.put(`/users/${sender.id}/block`).expect(204);
+
+    const { body } = await sender.post("/messages", input).expect(201);
+
+    expect(body).toMatchObject({ message: { id: input.id, sequenceNumber: 1 }, peer: null });
+  });
+
   it("refuses an id that another user's message has", async () => {
     const { id } = await sendTestMessage(sender, recipient);
 

@@ -10,7 +10,7 @@ import {
   markReadSchema,
   messagePageSchema,
   messageQuerySchema,
-  messageWithPeerSchema,
+  sentMessageSchema,
   sendMessageSchema,
   unreadCountSchema,
 } from "./schemas.ts";
@@ -69,7 +69,7 @@ export function addMessageRoutes(api: Api): void {
     summary: "Sends a message; the same as the socket event `message:send`",
     access: "active",
     request: { body: sendMessageSchema },
-    response: messageWithPeerSchema,
+    response: sentMessageSchema,
     status: 201,
     handle: ({ context, viewer, body }) => sendMessage(context, viewer, body),
   });
@@ -78,7 +78,7 @@ export function addMessageRoutes(api: Api): void {
     name: "message:send",
     access: "active",
     payload: sendMessageSchema,
-    response: messageWithPeerSchema,
+    response: sentMessageSchema,
     handle: ({ context, viewer, payload }) => sendMessage(context, viewer, payload),
   });
 }

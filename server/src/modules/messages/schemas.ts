@@ -47,7 +47,16 @@ export const messageWithPeerSchema = z
   .object({ message: messageSchema, peer: userSummarySchema })
   .meta({ id: "MessageWithPeer" });
 
-export type MessageWithPeer = z.output<typeof messageWithPeerSchema>;
+export const sentMessageSchema = z
+  .object({
+    message: messageSchema,
+    peer: z
+      .union([userSummarySchema, z.null()])
+      .meta({ description: "Null when the message was stored before a block hid its recipient." }),
+  })
+  .meta({ id: "SentMessage" });
+
+export type SentMessage = z.output<typeof sentMessageSchema>;
 
 export const readReceiptSchema = z
   .object({

@@ -5,7 +5,7 @@ import { definePreparedQuery } from "../../db/prepared-query.ts";
 import { conversations, messages } from "../../db/schema/messages.ts";
 import { users, type UserRow } from "../../db/schema/users.ts";
 import { runTransaction } from "../../db/transaction.ts";
-import { ApiError, createIdConflictError } from "../../http/api-error.ts";
+import { ApiError, createIdConflictError, createNotFoundError } from "../../http/api-error.ts";
 import { getUserRoom } from "../../realtime/rooms.ts";
 import { assertOwnsMedia } from "../media/queries.ts";
 import { lockUserPair } from "../users/pair-lock.ts";
@@ -13,33 +13,44 @@ import { selectUserSummary, toUserSummary } from "../users/summary.ts";
 import { createViewer, VIEWER_PLACEHOLDERS, type Viewer } from "../visibility/viewer.ts";
 import { canSeeUser } from "../visibility/visibility.ts";
 import { selectMessageFields, toMessage } from "./fields.ts";
-import type { MessageWithPeer, SendMessage } from "./schemas.ts";
+import type { SendMessage, SentMessage } from "./schemas.ts";
 
-const getMessageWithPeerQuery = definePreparedQuery((database) =>
+const getMessageCopyQuery = definePreparedQuery((database) =>
   database
-    .select({ message: selectMessageFields(VIEWER_PLACEHOLDERS), peer: selectUserSummary() })
+    .select({
+      message: selectMessageFields(VIEWER_PLACEHOLDERS),
+      peer: selectUserSummary(),
+      canSeePeer: sql<boolean>`${canSeeUser(VIEWER_PLACEHOLDERS)}`,
+    })
     .from(messages)
     .innerJoin(users, eq(users.id, sql.placeholder("peerId")))
-    .where(and(eq(messages.id, sql.placeholder("messageId")), canSeeUser(VIEWER_PLACEHOLDERS)))
-    .prepare("get_message_with_peer"),
+    .where(eq(messages.id, sql.placeholder("messageId")))
+    .prepare("get_message_copy"),
 );
 
 /** Each member gets their own copy, because they may not both see the subject, or each other. */
-async function findMessageWithPeer(
+async function getMessageCopy(
   context: Context,
   viewer: Viewer,
   messageId: string,
   peerId: string,
-): Promise<MessageWithPeer | undefined> {
-  const query = getMessageWithPeerQuery(context.database);
-  const [row] = await query.execute({ ...viewer, messageId, peerId });
-  return (
-    row && { message: toMessage(context, row.message), peer: toUserSummary(context, row.peer) }
-  );
+): Promise<SentMessage> {
+  const [row] = await getMessageCopyQuery(context.database).execute({
+    ...viewer,
+    messageId,
+    peerId,
+  });
+  if (!row) throw createNotFoundError("Message", messageId);
+  return {
+    message: toMessage(context, row.message),
+    peer: row.canSeePeer ? toUserSummary(context, row.peer) : null,
+  };
 }
 
-function createRecipientNotFoundError(recipientId: string): ApiError {
-  return new ApiError("recipient_not_found", `recipientId ${recipientId} was not found`);
+function emitMessage(context: Context, userId: string, { message, peer }: SentMessage): void {
+  if (!peer) return;
+  const audience = { rooms: [getUserRoom(userId)], actorId: peer.id };
+  context.realtime.emit("message:new", { message, peer }, audience);
 }
 
 async function getRecipient(transaction: Transaction, sender: Viewer, recipientId: string) {
@@ -47,8 +58,8 @@ async function getRecipient(transaction: Transaction, sender: Viewer, recipientI
     .select()
     .from(users)
     .where(and(eq(users.id, recipientId), canSeeUser(sender)));
-  if (!recipient) throw createRecipientNotFoundError(recipientId);
-  return recipient;
+  if (recipient) return recipient;
+  throw new ApiError("recipient_not_found", `recipientId ${recipientId} was not found`);
 }
 
 async function isReplay(transaction: Transaction, senderId: string, input: SendMessage) {
@@ -90,8 +101,9 @@ function storeMessage(context: Context, sender: Viewer, input: SendMessage) {
 
   return runTransaction(context.database, async (transaction): Promise<UserRow | undefined> => {
     await lockUserPair(transaction, senderId, recipientId);
-    const recipient = await getRecipient(transaction, sender, recipientId);
+    // Before the visibility check: a message that was stored before a block has been delivered.
     if (await isReplay(transaction, senderId, input)) return undefined;
+    const recipient = await getRecipient(transaction, sender, recipientId);
     await assertOwnsMedia(transaction, senderId, photoKey ? [photoKey] : [], "photoKey");
 
     const position = await allocateSequenceNumber(transaction, [senderId, recipientId], sender.now);
@@ -118,7 +130,7 @@ export async function sendMessage(
   context: Context,
   sender: Viewer,
   input: SendMessage,
-): Promise<MessageWithPeer> {
+): Promise<SentMessage> {
   const { id, recipientId } = input;
   const senderId = sender.viewerId;
   if (recipientId === senderId) {
@@ -129,18 +141,13 @@ export async function sendMessage(
   }
 
   const recipient = await storeMessage(context, sender, input);
-  const [sendersCopy, recipientsCopy] = await Promise.all([
-    findMessageWithPeer(context, sender, id, recipientId),
-    recipient && findMessageWithPeer(context, createViewer(recipient, sender.now), id, senderId),
-  ]);
-  if (!sendersCopy) throw createRecipientNotFoundError(recipientId);
+  if (!recipient) return getMessageCopy(context, sender, id, recipientId);
 
-  if (recipient) {
-    context.realtime.emit("message:new", sendersCopy, { rooms: [getUserRoom(senderId)] });
-  }
-  if (recipientsCopy) {
-    const audience = { rooms: [getUserRoom(recipientId)], actorId: senderId };
-    context.realtime.emit("message:new", recipientsCopy, audience);
-  }
+  const [sendersCopy, recipientsCopy] = await Promise.all([
+    getMessageCopy(context, sender, id, recipientId),
+    getMessageCopy(context, createViewer(recipient, sender.now), id, senderId),
+  ]);
+  emitMessage(context, senderId, sendersCopy);
+  emitMessage(context, recipientId, recipientsCopy);
   return sendersCopy;
 }
