@@ -9,6 +9,8 @@ import {
   listActivityKinds,
   transferGecko,
 } from "../support/lineage.ts";
+import { lockTable, waitUntilBlockedOrSettled } from "../support/locks.ts";
+import { createPost } from "../support/posts.ts";
 import { startTestServer } from "../support/test-server.ts";
 
 const server = await startTestServer();
@@ -176,6 +178,22 @@ describe("accepting a transfer", () => {
     expect(photoKeys[1]).not.toBe(sharedKey);
     await server.getPublicUrl(photos[1].urls.small).expect(200);
     await createGecko(buyer, { photoKeys });
+  });
+
+  it("copies a photo that the sender is attaching to a post at the same time", async () => {
+    const photoKeys = [await seller.uploadPhoto()];
+    await seller.patch(`/geckos/${gecko.id}`, { photoKeys }).expect(200);
+    const { id } = await createTransfer(seller, gecko, buyer);
+    const unlockTable = await lockTable(server, "post_hashtags");
+    const pendingPost = createPost(seller, { photoKeys, text: "#sold" });
+    await waitUntilBlockedOrSettled(server, pendingPost);
+
+    const pendingAcceptance = Promise.resolve(buyer.post(`/transfers/${id}/accept`).expect(200));
+    await waitUntilBlockedOrSettled(server, pendingAcceptance, 2);
+    await unlockTable();
+    await Promise.all([pendingPost, pendingAcceptance]);
+
+    expect((await getGecko(buyer)).photoKeys).not.toEqual(photoKeys);
   });
 
   it("keeps the verification of the gecko's own parents", async () => {

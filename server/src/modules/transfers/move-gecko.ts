@@ -41,10 +41,13 @@ async function copyPhoto({ context, transaction, viewer }: PedigreeWrite, photo:
 /** A photo that the sender still shows, in a post for instance, is copied instead of moved. */
 async function movePhotos(write: PedigreeWrite, geckoId: string, keys: string[]): Promise<void> {
   const { transaction, viewer } = write;
+  const isPhoto = equalsAny(media.key, keys);
+  // Waits for a record that is attaching one of the photos, which the next statement then sees.
+  await transaction.select({ key: media.key }).from(media).where(isPhoto).for("no key update");
   const photos = await transaction
     .select({ photo: getTableColumns(media), isUnused: sql<boolean>`(${isMediaUnused})` })
     .from(media)
-    .where(equalsAny(media.key, keys));
+    .where(isPhoto);
 
   const copiedKeys = new Map<string, string>();
   for (const { photo, isUnused } of photos) {
