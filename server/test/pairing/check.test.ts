@@ -112,6 +112,14 @@ describe("the female's readiness on 2027-01-10", () => {
   });
 });
 
+it("gives an underage female's age as 17 months on the last day of February", async () => {
+  server.clock.set("2027-02-28T12:00:00Z");
+
+  const { readiness } = await checkNewPair({}, { hatchDate: "2025-08-31" });
+
+  expect(readiness).toMatchObject({ isUnderage: true, ageMonths: 17 });
+});
+
 describe("gene odds", () => {
   const listOutcomes = ({ geneOdds }) =>
     geneOdds
