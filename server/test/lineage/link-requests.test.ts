@@ -162,8 +162,29 @@ describe("offspring", () => {
     const [{ link, ...relatives }] = await listOffspring(breeder);
 
     expect(link.id).toBe(linkId);
-    expect(relatives).toEqual({ child: { kind: "private" }, mate: { kind: "private" } });
+    expect(relatives).toEqual({
+      child: { kind: "private" },
+      mate: { kind: "private" },
+      isMatePending: false,
+    });
     expect(await listOffspring(await server.createUser())).toEqual([]);
+  });
+
+  it.each([
+    ["public", true],
+    ["private", false],
+  ])("that are %s flag a pending link to the mate as %s", async (visibility, isMatePending) => {
+    const dam = await createFemale(await server.createUser());
+    await buyer.patch(`/geckos/${child.id}`, { visibility, damId: dam.id }).expect(200);
+
+    expect(await listOffspring(breeder)).toMatchObject([{ isMatePending }]);
+  });
+
+  it("do not flag the mate for their own pending link", async () => {
+    const dam = await createFemale(buyer);
+    await buyer.patch(`/geckos/${child.id}`, { visibility: "public", damId: dam.id }).expect(200);
+
+    expect(await listOffspring(breeder)).toMatchObject([{ isMatePending: false }]);
   });
 
   it("come in pages", async () => {

@@ -1,8 +1,10 @@
 import { and, desc, eq, isNotNull, sql } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
 import { z } from "zod";
 import type { Context } from "../../context.ts";
 import { geckos } from "../../db/schema/geckos.ts";
 import { parentLinks } from "../../db/schema/lineage.ts";
+import { selectSubquery } from "../../db/sql.ts";
 import { createNotFoundError } from "../../http/api-error.ts";
 import {
   getTimePosition,
@@ -25,9 +27,16 @@ export const offspringSchema = z
   .object({
     child: relativeSchema,
     mate: z.union([relativeSchema, z.null()]).meta({ description: "Null when unknown." }),
+    isMatePending: z.boolean().meta({ description: "The child's link to `mate` is pending." }),
     link: parentLinkSchema,
   })
   .meta({ id: "Offspring" });
+
+const mateLinks = alias(parentLinks, "mate_links");
+
+const isMatePending = selectSubquery<boolean>(sql`exists (select from ${parentLinks} ${mateLinks}
+  where ${mateLinks.childId} = ${parentLinks.childId} and ${mateLinks.role} <> ${parentLinks.role}
+    and ${mateLinks.state} = 'pending')`);
 
 function toMate(context: Context, child: RelativeRow, mate: RelativeRow | null): Relative | null {
   if (!child.isExpandable) return { kind: "private" };
@@ -61,6 +70,7 @@ export async function listOffspring(
       link: selectParentLink(viewer),
       child: selectRelative(viewer, geckos.id),
       mate: sql<RelativeRow | null>`${selectRelative(viewer, mateId)}`,
+      isMatePending,
     })
     .from(parentLinks)
     .innerJoin(geckos, eq(geckos.id, parentLinks.childId))
@@ -75,9 +85,10 @@ export async function listOffspring(
     .orderBy(desc(parentLinks.createdAt), desc(parentLinks.id))
     .limit(limit + 1);
 
-  return toPage(rows, limit, getTimePosition, ({ link, child, mate }) => ({
+  return toPage(rows, limit, getTimePosition, ({ link, child, mate, isMatePending }) => ({
     link,
     child: toRelative(context, child),
     mate: toMate(context, child, mate),
+    isMatePending: child.isExpandable && isMatePending,
   }));
 }

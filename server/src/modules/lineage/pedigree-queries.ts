@@ -1,4 +1,5 @@
 import { sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import { acquireAdvisoryLock } from "../../db/advisory-lock.ts";
 import type { Database, QueryExecutor, Transaction } from "../../db/database.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
 import { geckos, type GeckoRow } from "../../db/schema/geckos.ts";
@@ -31,7 +32,7 @@ export type DetailedMember = ParentIds & { relative: RelativeRow; links: ParentL
  */
 export async function lockPedigree(transaction: Transaction, userId: string): Promise<void> {
   await lockCollection(transaction, userId);
-  await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended('pedigree', 0))`);
+  await acquireAdvisoryLock(transaction, "pedigree");
 }
 
 const parentOfAncestor = sql`ancestors, lateral (

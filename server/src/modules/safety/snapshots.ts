@@ -1,5 +1,4 @@
 import { and, between, eq, ne } from "drizzle-orm";
-import { alias } from "drizzle-orm/pg-core";
 import type { Transaction } from "../../db/database.ts";
 import { comments } from "../../db/schema/comments.ts";
 import { geckos } from "../../db/schema/geckos.ts";
@@ -44,23 +43,21 @@ const readPost: SnapshotReader = async (transaction, viewer, id) => {
 };
 
 const readComment: SnapshotReader = async (transaction, viewer, id) => {
-  const postAuthors = alias(users, "post_authors");
   const [row] = await transaction
     .select({
-      authorId: users.id,
+      authorId: comments.authorId,
       text: comments.text,
       post: { id: posts.id, authorId: posts.authorId, text: posts.text },
     })
     .from(comments)
-    .innerJoin(users, eq(users.id, comments.authorId))
     .innerJoin(posts, eq(posts.id, comments.postId))
-    .innerJoin(postAuthors, eq(postAuthors.id, posts.authorId))
+    .innerJoin(users, eq(users.id, posts.authorId))
     .where(
       and(
         eq(comments.id, id),
         canSeeComment(viewer),
         canSeeParentComment(viewer),
-        canSeePost(viewer, posts, postAuthors),
+        canSeePost(viewer),
       ),
     );
   if (!row) return undefined;
