@@ -3,7 +3,7 @@ import { infiniteQueryOptions } from "@tanstack/react-query";
 import { unwrapResponse, type ApiClient } from "@/api/client";
 import { messageKeys } from "@/api/query-keys/messages";
 
-const PAGE_SIZE = 50;
+export const CHAT_PAGE_SIZE = 50;
 const FIRST_CURSOR: string | null = null;
 
 export function fetchMessages(
@@ -11,7 +11,7 @@ export function fetchMessages(
   peerId: string,
   { signal, ...query }: { cursor?: string; after?: number; signal?: AbortSignal },
 ) {
-  const params = { path: { id: peerId }, query: { ...query, limit: PAGE_SIZE } };
+  const params = { path: { id: peerId }, query: { ...query, limit: CHAT_PAGE_SIZE } };
   return unwrapResponse(api.GET("/users/{id}/messages", { params, signal }));
 }
 
@@ -22,7 +22,7 @@ export function createChatQueryOptions(api: ApiClient, peerId: string) {
       fetchMessages(api, peerId, { cursor: pageParam ?? undefined, signal }),
     initialPageParam: FIRST_CURSOR,
     getNextPageParam: (lastPage) => lastPage.nextCursor,
-    // Socket events and the catch-up keep an open chat current; a refetch would reload every page.
+    // Socket events and the catch-up keep an open chat current.
     refetchOnMount: "always",
     refetchOnReconnect: false,
     refetchOnWindowFocus: false,

@@ -39,11 +39,17 @@ export function useChat(peerId: string) {
     pages?.[0]?.peer ??
     findCachedPeer(queryClient, peerId) ??
     unsentItems[0]?.operation.payload.recipient;
-  const readReceipt = pages?.[0]?.readReceipt ?? null;
+  const rows = buildChatRows({
+    userId,
+    messages,
+    unsentItems,
+    readReceipt: pages?.[0]?.readReceipt ?? null,
+    hasOlderMessages: history.hasNextPage,
+  });
 
   return {
     peer: isUnavailable ? undefined : peer,
-    rows: isUnavailable ? [] : buildChatRows({ userId, messages, unsentItems, readReceipt }),
+    rows: isUnavailable ? [] : rows,
     hasHistory: pages !== undefined,
     query: {
       isPending: history.isPending,

@@ -11,16 +11,9 @@ import { usePagedQuery } from "@/hooks/use-paged-query";
 import { normalizeSearchText } from "@/utils/text";
 
 import { createChatQueryOptions } from "./chat-query";
-import type { UnsentItem } from "./chat-rows";
+import { applyUnsentItems } from "./conversation-items";
 
 const PREFETCHED_CHAT_COUNT = 5;
-
-/** A stored conversation, a conversation with an unsent message, or both. */
-export type ConversationItem = {
-  peer: Schemas["UserSummary"];
-  conversation?: Schemas["Conversation"];
-  unsentItem?: UnsentItem;
-};
 
 function useConversationPages(query: string, isEnabled = true) {
   const { api } = useUserSession();
@@ -47,20 +40,6 @@ function usePrefetchedChats(conversations: Schemas["Conversation"][]) {
       }
     }
   }, [api, queryClient, conversations]);
-}
-
-/** Conversations with an unsent message come first, the most recently written on top. */
-function applyUnsentItems(conversations: Schemas["Conversation"][], unsentItems: UnsentItem[]) {
-  const itemsByPeerId = new Map<string, ConversationItem>();
-  for (const unsentItem of [...unsentItems].reverse()) {
-    const peer = unsentItem.operation.payload.recipient;
-    if (!itemsByPeerId.has(peer.id)) itemsByPeerId.set(peer.id, { peer, unsentItem });
-  }
-  for (const conversation of conversations) {
-    const { peer } = conversation;
-    itemsByPeerId.set(peer.id, { ...itemsByPeerId.get(peer.id), peer, conversation });
-  }
-  return [...itemsByPeerId.values()];
 }
 
 /** `searchText` filters the loaded list at once; the server is asked only if it has more pages. */

@@ -34,13 +34,10 @@ export default {
       emptyMessage: "Messages stay between the two of you unless one is reported.",
       unavailableTitle: "Conversation unavailable",
       unavailableMessage: "You can’t message this keeper.",
-      discardTitle: "Discard this message?",
-      discardMessage: "It hasn’t been sent, and its text or photo will be lost.",
     },
     status: {
       delivered: "Delivered",
       read: "Read {{time}}",
-      hidden: "Hidden by a moderator",
     },
     subject: {
       gecko: "About this gecko",

@@ -32,13 +32,10 @@ export default {
       emptyMessage: "신고하지 않는 한 메시지는 두 사람에게만 보여요.",
       unavailableTitle: "대화를 볼 수 없어요",
       unavailableMessage: "이 사육자에게는 메시지를 보낼 수 없어요.",
-      discardTitle: "이 메시지를 버릴까요?",
-      discardMessage: "아직 보내지 않은 메시지예요. 내용과 사진이 사라져요.",
     },
     status: {
       delivered: "전송됨",
       read: "{{time}} 읽음",
-      hidden: "운영자가 숨김",
     },
     subject: {
       gecko: "게코 문의",

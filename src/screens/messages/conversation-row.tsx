@@ -9,8 +9,8 @@ import { CountBadge } from "@/components/ui/badge";
 import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
 import { screenPadding, spacing } from "@/constants/theme";
+import type { ConversationItem } from "@/hooks/messages/conversation-items";
 import { getMessagePreview } from "@/hooks/messages/message-preview";
-import type { ConversationItem } from "@/hooks/messages/use-conversations";
 import { useFormatters } from "@/hooks/use-formatters";
 import { createStyles, useTheme } from "@/hooks/use-theme";
 

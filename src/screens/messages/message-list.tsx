@@ -17,28 +17,14 @@ import { joinLabels } from "@/utils/join-labels";
 
 import { MessageMenu } from "./message-menu";
 import { MessageRow, type MessageContent } from "./message-row";
+import { DeliveryMark } from "./message-status";
 
 const MAX_END_DISTANCE_POINTS = 40;
 const scrollAnchoring = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
 
-type SeparatorItem = { id: string; separatorTime: string };
-type ListItem = ChatRow | SeparatorItem;
-
-/**
- * Separators are items of their own, and the oldest loaded message gets none while more history
- * exists. An older page then changes nothing at or below the item that anchors the scroll position.
- */
-function insertSeparators(rows: ChatRow[], hasOlderMessages: boolean): ListItem[] {
-  return rows.flatMap((row, index) =>
-    row.hasSeparator && (index > 0 || !hasOlderMessages)
-      ? [{ id: `separator-${row.id}`, separatorTime: row.sentAt }, row]
-      : [row],
-  );
-}
-
-function getItemType(item: ListItem) {
-  if ("separatorTime" in item) return "separator";
-  return (item.message ?? item.unsentItem.operation.payload).photo ? "photo" : "text";
+function getRowType(row: ChatRow) {
+  if (row.type !== "message") return row.type;
+  return (row.message ?? row.unsentItem.operation.payload).photo ? "photo" : "text";
 }
 
 function Separator({ time }: { time: string }) {
@@ -63,7 +49,7 @@ type MessageListProps = Pick<Chat, "rows" | "query"> & {
 
 export function MessageList({ rows, query, peer, onBlocked }: MessageListProps) {
   const { t } = useTranslation();
-  const listRef = useRef<FlashListRef<ListItem>>(null);
+  const listRef = useRef<FlashListRef<ChatRow>>(null);
   const isAtEndRef = useRef(true);
   const scrollOffsetRef = useRef(0);
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
@@ -72,7 +58,8 @@ export function MessageList({ rows, query, peer, onBlocked }: MessageListProps) 
   const openMenu = (content: MessageContent) => setMenu({ content, isOpen: true });
 
   // A received message leaves a reader of older history in place; writing one does not.
-  const lastUnsentId = rows.at(-1)?.unsentItem?.id;
+  const lastRow = rows.at(-1);
+  const lastUnsentId = lastRow?.type === "message" ? lastRow.unsentItem?.id : undefined;
   useEffect(() => {
     if (lastUnsentId) void listRef.current?.scrollToEnd({ animated: true });
   }, [lastUnsentId]);
@@ -92,25 +79,27 @@ export function MessageList({ rows, query, peer, onBlocked }: MessageListProps) 
     if (isAtEndRef.current) void listRef.current?.scrollToEnd({ animated: false });
   }
 
+  function renderRow({ item: row }: { item: ChatRow }) {
+    if (row.type === "separator") return <Separator time={row.time} />;
+    if (row.type === "mark") return <DeliveryMark readAt={row.readAt} />;
+    return (
+      <MessageRow
+        {...row}
+        peerName={peer.displayName}
+        onOpenMenu={openMenu}
+        onOpenPhoto={setOpenPhoto}
+      />
+    );
+  }
+
   return (
     <View style={styles.container} onLayout={keepEndVisible}>
       <FlashList
         ref={listRef}
-        data={insertSeparators(rows, query.hasNextPage)}
+        data={rows}
         keyExtractor={({ id }) => id}
-        getItemType={getItemType}
-        renderItem={({ item }) =>
-          "separatorTime" in item ? (
-            <Separator time={item.separatorTime} />
-          ) : (
-            <MessageRow
-              {...item}
-              peerName={peer.displayName}
-              onOpenMenu={openMenu}
-              onOpenPhoto={setOpenPhoto}
-            />
-          )
-        }
+        getItemType={getRowType}
+        renderItem={renderRow}
         maintainVisibleContentPosition={scrollAnchoring}
         onStartReached={query.loadMore}
         onStartReachedThreshold={1}

@@ -8,7 +8,7 @@ import type { Schemas } from "@/api/types";
 import { Photo } from "@/components/ui/photo";
 import { Pressable } from "@/components/ui/pressable";
 import { radii, screenPadding, spacing } from "@/constants/theme";
-import type { ChatRow } from "@/hooks/messages/chat-rows";
+import type { MessageRowModel } from "@/hooks/messages/chat-rows";
 import { useFormatters } from "@/hooks/use-formatters";
 import { createStyles } from "@/hooks/use-theme";
 import { usePlatformServices } from "@/platform/platform-context";
@@ -18,13 +18,19 @@ import { MessageBubble } from "./message-bubble";
 import { MessageStatus } from "./message-status";
 import { SubjectQuote } from "./subject-quote";
 
-export type MessageContent = Pick<ChatRow, "id" | "sentAt" | "isOwn"> & {
+export type MessageContent = Pick<MessageRowModel, "id" | "sentAt" | "isOwn"> & {
   text: string;
   photo?: PhotoSource | null;
   subject?: Schemas["MessageSubject"] | null;
 };
 
-function useMessageContent({ id, sentAt, isOwn, message, unsentItem }: ChatRow): MessageContent {
+function useMessageContent({
+  id,
+  sentAt,
+  isOwn,
+  message,
+  unsentItem,
+}: MessageRowModel): MessageContent {
   const { photoFiles } = usePlatformServices();
   if (message) return { ...message, isOwn };
   const { text, subject, photo } = unsentItem.operation.payload;
@@ -48,7 +54,7 @@ function SubjectLink({ subject }: { subject: Schemas["MessageSubject"] }) {
   );
 }
 
-type MessageRowProps = ChatRow & {
+type MessageRowProps = MessageRowModel & {
   peerName: string;
   onOpenMenu: (content: MessageContent) => void;
   onOpenPhoto: (photo: PhotoSource) => void;

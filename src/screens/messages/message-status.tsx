@@ -5,11 +5,11 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
-import { spacing, type ColorName } from "@/constants/theme";
-import type { ChatRow, UnsentItem } from "@/hooks/messages/chat-rows";
+import { screenPadding, spacing, type ColorName } from "@/constants/theme";
+import type { MessageRowModel, UnsentItem } from "@/hooks/messages/chat-rows";
+import { useDiscardItem } from "@/hooks/offline-queue/use-discard-item";
 import { useOfflineQueue } from "@/hooks/offline-queue/use-offline-queue";
 import { useUploadProgress } from "@/hooks/photos/use-photo-upload";
-import { useConfirm } from "@/hooks/use-confirm";
 import { useErrorMessage } from "@/hooks/use-error-message";
 import { useFormatters } from "@/hooks/use-formatters";
 import { joinLabels } from "@/utils/join-labels";
@@ -38,20 +38,10 @@ function PendingStatus({ item }: { item: UnsentItem }) {
 
 function NotSentStatus({ item }: { item: UnsentItem }) {
   const { t } = useTranslation();
-  const { retryItem, discardItem } = useOfflineQueue();
-  const confirm = useConfirm();
+  const { retryItem } = useOfflineQueue();
+  const discardItem = useDiscardItem();
   const getErrorMessage = useErrorMessage();
   const reason = item.status === "rejected" && getErrorMessage(item.rejectionReason);
-
-  async function confirmDiscard() {
-    const isConfirmed = await confirm({
-      title: t("messages.chat.discardTitle"),
-      message: t("messages.chat.discardMessage"),
-      confirmLabel: t("common.discard"),
-      isDestructive: true,
-    });
-    if (isConfirmed) discardItem(item.id);
-  }
 
   return (
     <>
@@ -61,7 +51,7 @@ function NotSentStatus({ item }: { item: UnsentItem }) {
           size="small"
           variant="secondary"
           label={t("common.discard")}
-          onPress={confirmDiscard}
+          onPress={() => discardItem(item.id)}
         />
         <Button
           size="small"
@@ -75,35 +65,38 @@ function NotSentStatus({ item }: { item: UnsentItem }) {
   );
 }
 
-/** The delivery mark under one of the user's own messages. */
-export function MessageStatus({
-  row: { message, unsentItem, readAt, isDelivered },
-}: {
-  row: ChatRow;
-}) {
+/** Says why one of the user's own messages is not with its recipient. */
+export function MessageStatus({ row: { message, unsentItem } }: { row: MessageRowModel }) {
   const { t } = useTranslation();
-  const { formatTime, formatDay } = useFormatters();
-
   if (unsentItem?.status === "pending") return <PendingStatus item={unsentItem} />;
   if (unsentItem) return <NotSentStatus item={unsentItem} />;
-  if (message.hidden) {
-    return <StatusLine icon="eyeOff" color="warning" text={t("messages.status.hidden")} />;
-  }
-  if (readAt) {
-    const time = isToday(readAt) ? formatTime(readAt) : formatDay(readAt);
-    return (
-      <StatusLine
-        icon="checkDouble"
-        iconColor="accent"
-        text={t("messages.status.read", { time })}
-      />
-    );
-  }
-  return isDelivered ? <StatusLine icon="check" text={t("messages.status.delivered")} /> : null;
+  if (!message.hidden) return null;
+  return <StatusLine icon="eyeOff" color="warning" text={t("safety.hidden")} />;
+}
+
+export function DeliveryMark({ readAt }: { readAt: string | null }) {
+  const { t } = useTranslation();
+  const { formatTime, formatDay } = useFormatters();
+  const time = readAt && (isToday(readAt) ? formatTime : formatDay)(readAt);
+
+  return (
+    <View style={styles.mark}>
+      {time ? (
+        <StatusLine
+          icon="checkDouble"
+          iconColor="accent"
+          text={t("messages.status.read", { time })}
+        />
+      ) : (
+        <StatusLine icon="check" text={t("messages.status.delivered")} />
+      )}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "center", gap: spacing.xs, marginBottom: 2 },
   text: { flexShrink: 1 },
+  mark: { alignItems: "flex-end", paddingHorizontal: screenPadding, paddingBottom: 3 },
   actions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end", gap: spacing.sm },
 });

@@ -2,14 +2,17 @@ import { act, screen } from "@testing-library/react-native";
 
 import { ChatScreen } from "@/screens/messages/chat-screen";
 import { MessageStatus } from "@/screens/messages/message-status";
-import { cacheMessage } from "@/state/messages/message-cache";
+import { cacheMessage, cacheReadReceipt } from "@/state/messages/message-cache";
 import { createCurrentUser } from "@/testing/factories";
 import { createMessage, createMessagePage } from "@/testing/message-factories";
 import { apiServer, http } from "@/testing/mock-api";
 import { renderWithProviders } from "@/testing/render-with-providers";
 
 // Every render of an own message's row renders its status.
-jest.mock("@/screens/messages/message-status", () => ({ MessageStatus: jest.fn(() => null) }));
+jest.mock("@/screens/messages/message-status", () => ({
+  ...jest.requireActual("@/screens/messages/message-status"),
+  MessageStatus: jest.fn(() => null),
+}));
 jest.mock("expo-router", () => ({
   ...jest.requireActual("expo-router"),
   Stack: { Screen: () => null },
@@ -35,7 +38,7 @@ it("mounts a bounded number of 5,000 messages", async () => {
   expect(screen.getAllByText(/^Number/).length).toBeLessThan(40);
 });
 
-it("renders only the new row and the row that loses its mark", async () => {
+it("renders only a new message's row", async () => {
   const { session, peer } = await renderLongChat(5);
   MessageStatus.mockClear();
 
@@ -43,5 +46,17 @@ it("renders only the new row and the row that loses its mark", async () => {
 
   await screen.findByText("Number 6");
   const renderedTexts = MessageStatus.mock.calls.map(([{ row }]) => row.message.text);
-  expect(renderedTexts.sort()).toEqual(["Number 5", "Number 6"]);
+  expect(renderedTexts).toEqual(["Number 6"]);
+});
+
+it("renders no message's row for a read receipt", async () => {
+  const { session, peer } = await renderLongChat(5);
+  const readAt = "2027-01-10T20:01:00.000Z";
+  const receipt = { readerId: peer.id, senderId: user.id, sequenceNumber: 5, readAt };
+  MessageStatus.mockClear();
+
+  await act(() => cacheReadReceipt(session.queryClient, user.id, receipt));
+
+  await screen.findByText(/^Read /);
+  expect(MessageStatus).not.toHaveBeenCalled();
 });

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 
+import { messageKeys } from "@/api/query-keys/messages";
 import { useMessagesLiveUpdates } from "@/hooks/messages/use-messages-live-updates";
 import { ChatScreen } from "@/screens/messages/chat-screen";
 import { ConversationsScreen } from "@/screens/messages/conversations-screen";
@@ -34,6 +35,14 @@ function serveChat(getPage) {
   apiServer.use(
     http.get("/users/{id}/messages", async ({ query, response }) =>
       response(200).json(await getPage(query.get("after"))),
+    ),
+  );
+}
+
+function refuseChat() {
+  apiServer.use(
+    http.get("/users/{id}/messages", ({ response }) =>
+      response.untyped(createProblemResponse(404, "not_found")),
     ),
   );
 }
@@ -108,18 +117,6 @@ describe("chat", () => {
     expect(screen.getByText("Saturday works.")).toBeVisible();
   });
 
-  it("catches up from its sequence number after a reconnect", async () => {
-    const { socket } = await renderChat();
-    const missedMessage = createMessage({ sequenceNumber: 2, text: "Missed" });
-    serveChat((after) => createMessagePage(after === "1" ? [missedMessage] : []));
-
-    await act(() => socket.close());
-    await act(() => socket.connect());
-
-    expect(await screen.findByText("Missed")).toBeVisible();
-    expect(screen.getByText(greeting.text)).toBeVisible();
-  });
-
   it("keeps a live message that overtakes the history's response", async () => {
     const historyPage = Promise.withResolvers();
     serveChat(() => historyPage.promise);
@@ -167,16 +164,65 @@ describe("chat", () => {
   });
 
   it("gives no input when the peer is unavailable", async () => {
-    apiServer.use(
-      http.get("/users/{id}/messages", ({ response }) =>
-        response.untyped(createProblemResponse(404, "not_found")),
-      ),
-    );
+    refuseChat();
 
     await renderScreen(<ChatScreen peerId={peer.id} />);
 
     expect(await screen.findByText("Conversation unavailable")).toBeVisible();
     expect(screen.queryByLabelText("Message")).toBeNull();
+  });
+});
+
+describe("chat after a reconnect", () => {
+  async function reconnectSocket(socket) {
+    await act(() => socket.close());
+    await act(() => socket.connect());
+  }
+
+  it("shows a missed message from the request after its sequence number", async () => {
+    const { socket } = await renderChat();
+    const missedMessage = createMessage({ sequenceNumber: 2, text: "Missed" });
+    const reload = Promise.withResolvers();
+    serveChat((after) => (after === "1" ? createMessagePage([missedMessage]) : reload.promise));
+
+    await reconnectSocket(socket);
+
+    expect(await screen.findByText("Missed")).toBeVisible();
+    expect(screen.getByText(greeting.text)).toBeVisible();
+    reload.resolve(createMessagePage([missedMessage, greeting]));
+  });
+
+  it("drops a message that a moderator hid", async () => {
+    const { socket } = await renderChat();
+    serveChat(() => createMessagePage([], { lastSequenceNumber: 1 }));
+
+    await reconnectSocket(socket);
+
+    await waitFor(() => expect(screen.queryByText(greeting.text)).toBeNull());
+  });
+
+  it("shows a message that a moderator restored", async () => {
+    const emptyPage = createMessagePage([], { lastSequenceNumber: 1 });
+    serveChat(() => emptyPage);
+    const { socket } = await renderScreen(<ChatScreen peerId={peer.id} />);
+    await screen.findByText(/^Say hello/);
+    serveChat((after) => (after ? emptyPage : createMessagePage([greeting])));
+
+    await reconnectSocket(socket);
+
+    expect(await screen.findByText(greeting.text)).toBeVisible();
+  });
+
+  it("erases the stored messages of a peer who blocked the user", async () => {
+    const { socket, session } = await renderChat();
+    refuseChat();
+
+    await reconnectSocket(socket);
+
+    await waitFor(() =>
+      expect(session.queryClient.getQueryData(messageKeys.chat(peer.id))).toBeUndefined(),
+    );
+    expect(await screen.findByText("Conversation unavailable")).toBeVisible();
   });
 });
 
