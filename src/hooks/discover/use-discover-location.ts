@@ -1,4 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { discoverKeys } from "@/api/query-keys/discover";
@@ -24,6 +25,7 @@ export function useDiscoverLocation() {
     networkMode: "always",
     staleTime: ORIGIN_STALE_TIME_MS,
   });
+  const [isPromptDismissed, setIsPromptDismissed] = useState(false);
   const deviceCell = deviceLocation?.status === "located" ? deviceLocation.geoCell : null;
   const isRefused = permission === "denied" || permission === "blocked";
 
@@ -46,6 +48,8 @@ export function useDiscoverLocation() {
     origin: isRefused ? undefined : (deviceCell ?? profileCell ?? undefined),
     isBlocked: permission === "blocked",
     isLocating,
+    isPromptDismissed,
     locateUser,
+    dismissPrompt: () => setIsPromptDismissed(true),
   };
 }

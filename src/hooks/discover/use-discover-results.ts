@@ -11,7 +11,7 @@ import type { MapBounds } from "@/utils/map-region";
 // Each search is its own query key, so a slow earlier reply cannot replace a later one. The
 // previous results stay while the next load, except offline, where they would pass for the answer.
 
-export type SortedSearch = DiscoverSearch & { sort: DiscoverSort };
+type SortedSearch = DiscoverSearch & { sort: DiscoverSort };
 
 function toQueryParameters<Search extends DiscoverSearch>({
   forBreeding,
@@ -79,14 +79,14 @@ export function useResultCount(segment: "geckos" | "keepers" | null, search: Sor
   return segment === null || isPaused ? undefined : data;
 }
 
-export function useKeeperMap(search: DiscoverSearch, bounds: MapBounds, { enabled = true } = {}) {
+export function useKeeperMap(search: DiscoverSearch, bounds: MapBounds, isEnabled: boolean) {
   const { api } = useUserSession();
   const query = { ...toQueryParameters(search), ...bounds };
   return useQuery({
     queryKey: discoverKeys.map(query),
     queryFn: ({ signal }) =>
       unwrapResponse(api.GET("/discover/map", { params: { query }, signal })),
-    enabled,
+    enabled: isEnabled,
     placeholderData: keepPreviousData,
   });
 }

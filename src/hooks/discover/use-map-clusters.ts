@@ -19,6 +19,7 @@ import {
   getZoomLevel,
   isInRegion,
   WORLD_BOUNDS,
+  type MapRegion,
 } from "@/utils/map-region";
 
 import { useKeeperMap } from "./use-discover-results";
@@ -29,27 +30,32 @@ const MIN_COUNTRY_LONGITUDE_DELTA = 8;
 const NEARBY_LONGITUDE_DELTA = 3;
 const CAMERA_DURATION_MS = 400;
 
-export type MapClusters = Omit<ReturnType<typeof useMapClusters>, "mapRef">;
+export type MapClusters = ReturnType<typeof useMapClusters>;
 
-export function useMapClusters(search: DiscoverSearch) {
+function getInitialRegion(origin: string | undefined): MapRegion {
+  return origin ? createRegion(getCellCenter(origin), CONTINENT_LONGITUDE_DELTA) : WORLD_REGION;
+}
+
+/** Outlives the map's view, so that the camera and the selection survive another segment. */
+export function useMapClusters(search: DiscoverSearch, isMapShown: boolean) {
   const { width } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const mapRef = useRef<MapViewHandle>(null);
-  const [region, setRegion] = useState(() =>
-    search.origin
-      ? createRegion(getCellCenter(search.origin), CONTINENT_LONGITUDE_DELTA)
-      : WORLD_REGION,
-  );
+  const framedSearchKeyRef = useRef<string>(null);
+  const [cameraRegion, setRegion] = useState<MapRegion>();
+  const region = cameraRegion ?? getInitialRegion(search.origin);
   const [selection, setSelection] = useState<(AreaSelection & { searchKey: string }) | null>(null);
-  const query = useKeeperMap(search, getRequestBounds(region));
+  const query = useKeeperMap(search, getRequestBounds(region), isMapShown);
   // Offline, the markers of the previous search would pass for the answer.
   const isUnavailableOffline = query.isPaused && (query.isPending || query.isPlaceholderData);
   const { areas = [], gridSize = 1 } = isUnavailableOffline ? {} : (query.data ?? {});
   const isRegionEmpty =
     query.isSuccess && !query.isPlaceholderData && !areas.some((area) => isInRegion(area, region));
-  const worldQuery = useKeeperMap(search, WORLD_BOUNDS, {
-    enabled: isRegionEmpty || search.country !== undefined,
-  });
+  const worldQuery = useKeeperMap(
+    search,
+    WORLD_BOUNDS,
+    isMapShown && (isRegionEmpty || search.country !== undefined),
+  );
   const worldMap = worldQuery.isPlaceholderData ? undefined : worldQuery.data;
   const searchKey = JSON.stringify(search);
 
@@ -69,15 +75,18 @@ export function useMapClusters(search: DiscoverSearch) {
     if (area) moveCamera(area, CONTINENT_LONGITUDE_DELTA);
   }
 
-  const showAllKeepers = useEffectEvent(() => {
-    if (!worldMap?.areas.length) return;
+  // A search within a country moves the camera to its keepers, once.
+  const frameKeepers = useEffectEvent(() => {
+    if (framedSearchKeyRef.current === searchKey) return;
+    framedSearchKeyRef.current = searchKey;
+    if (!search.country || !worldMap?.areas.length) return;
     const cluster = mergeAreas(worldMap.areas);
     moveCamera(cluster, Math.max(getExpansionDelta(cluster, 1), MIN_COUNTRY_LONGITUDE_DELTA));
   });
-  const loadedCountry = worldMap && search.country;
+  const canFrameKeepers = isMapShown && (!search.country || worldMap !== undefined);
   useEffect(() => {
-    if (loadedCountry) showAllKeepers();
-  }, [loadedCountry]);
+    if (canFrameKeepers) frameKeepers();
+  }, [canFrameKeepers, searchKey]);
 
   return {
     mapRef,

@@ -8,6 +8,7 @@ import { OfflineBar } from "@/components/ui/offline-bar";
 import { Text } from "@/components/ui/text";
 import { screenPadding, spacing } from "@/constants/theme";
 import { useDiscoverState } from "@/hooks/discover/use-discover-state";
+import { useMapClusters } from "@/hooks/discover/use-map-clusters";
 import { useTheme } from "@/hooks/use-theme";
 import { usePlatformServices } from "@/platform/platform-context";
 
@@ -26,12 +27,13 @@ export function DiscoverScreen() {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const { isLargeText } = useTheme();
-  const { map } = usePlatformServices();
+  const isMapAvailable = usePlatformServices().map.isAvailable;
   const discover = useDiscoverState();
   const [openSheet, setOpenSheet] = useState<FilterPicker | "filters" | null>(null);
   const [controlsHeight, setControlsHeight] = useState(0);
   const { segment } = discover;
-  const isMapShown = segment === "map" && map.isAvailable;
+  const isMapShown = segment === "map" && isMapAvailable;
+  const map = useMapClusters(discover.search, isMapShown);
 
   function showSheet(sheet: FilterPicker | "filters") {
     Keyboard.dismiss();
@@ -75,6 +77,7 @@ export function DiscoverScreen() {
       {isMapShown && (
         <KeeperMap
           discover={discover}
+          map={map}
           topInset={controlsHeight}
           onChooseCountry={() => showSheet("country")}
         />

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { useImperativeHandle } from "react";
 
 import { createDiscoveredGecko, createDiscoveredKeeper } from "@/testing/discover-factories";
 import { createFakeServices } from "@/testing/fake-services";
@@ -183,6 +184,57 @@ it("offline, the map drops the markers of the previous search", async () => {
 
   await screen.findByText("Connect to see the keepers in this area.");
   expect(screen.queryByRole("button", { name: "3 keepers" })).toBeNull();
+});
+
+describe("after a visit to another segment", () => {
+  const FIJI_REGION = { latitude: -17, longitude: 178, latitudeDelta: 4, longitudeDelta: 2 };
+
+  /** Resolves to a getter of the map's latest props, and to the spy on its camera. */
+  async function openMap() {
+    const animateToRegion = jest.fn();
+    const MapView = jest.fn(({ ref }) => {
+      useImperativeHandle(ref, () => ({ animateToRegion }));
+      return null;
+    });
+    const services = { ...createFakeServices(), map: { isAvailable: true, View: MapView } };
+    serveMap([AMSTERDAM_AREA]);
+    await openDiscover(() => [], { services });
+    await pressRadio("Map");
+    return { getMapProps: () => MapView.mock.lastCall[0], animateToRegion };
+  }
+
+  async function leaveAndReturn() {
+    await pressRadio("Geckos");
+    await pressRadio("Map");
+  }
+
+  it("the map opens at the region where it was left", async () => {
+    const { getMapProps } = await openMap();
+    await act(() => getMapProps().onRegionChange(FIJI_REGION));
+
+    await leaveAndReturn();
+
+    expect(getMapProps().initialRegion).toEqual(FIJI_REGION);
+  });
+
+  it("a country filter does not move the camera again", async () => {
+    const { animateToRegion } = await openMap();
+    await fireEvent.changeText(getSearchField(), "in Holland");
+    await waitFor(() => expect(animateToRegion).toHaveBeenCalled());
+
+    await leaveAndReturn();
+
+    expect(animateToRegion).toHaveBeenCalledTimes(1);
+  });
+
+  it("the dismissed location prompt stays away", async () => {
+    await openMap();
+    await pressButton("Not now");
+
+    await leaveAndReturn();
+
+    expect(screen.queryByText("Location is off")).toBeNull();
+  });
 });
 
 it("a device without a map lists the keepers", async () => {

@@ -6,7 +6,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Spinner } from "@/components/ui/spinner";
 import { screenPadding, spacing } from "@/constants/theme";
 import type { DiscoverState } from "@/hooks/discover/use-discover-state";
-import { useMapClusters } from "@/hooks/discover/use-map-clusters";
+import type { MapClusters } from "@/hooks/discover/use-map-clusters";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useTheme } from "@/hooks/use-theme";
 import type { MapMarker } from "@/platform/map-view-types";
@@ -23,18 +23,23 @@ const LARGE_TEXT_SHEET_HEIGHT_FRACTION = 0.45;
 
 type KeeperMapProps = {
   discover: DiscoverState;
+  map: MapClusters;
   /** The height of the search controls that float above the map. */
   topInset: number;
   onChooseCountry: () => void;
 };
 
-export function KeeperMap({ discover, topInset, onChooseCountry }: KeeperMapProps) {
+export function KeeperMap({
+  discover,
+  map: { mapRef, ...map },
+  topInset,
+  onChooseCountry,
+}: KeeperMapProps) {
   const { t } = useTranslation();
   const { colorScheme, isLargeText } = useTheme();
   const { formatNumber } = useFormatters();
   const { bottom } = useSafeAreaInsets();
   const { View: MapView } = usePlatformServices().map;
-  const { mapRef, ...map } = useMapClusters(discover.search);
   const { selection } = map;
   const sheetFraction = isLargeText ? LARGE_TEXT_SHEET_HEIGHT_FRACTION : SHEET_HEIGHT_FRACTION;
   const sheetHeight = Math.round(useWindowDimensions().height * sheetFraction) + bottom;

@@ -1,8 +1,8 @@
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 
-import { Button } from "@/components/ui/button";
+import { IconButton } from "@/components/ui/icon-button";
 import { Notice } from "@/components/ui/notice";
 import { radii, shadows } from "@/constants/theme";
 import type { DiscoverState } from "@/hooks/discover/use-discover-state";
@@ -13,7 +13,7 @@ import { LocationNotice } from "../location-notice";
 
 type MapNoticeProps = {
   discover: DiscoverState;
-  map: MapClusters;
+  map: Omit<MapClusters, "mapRef">;
   onLocate: () => void;
   onChooseCountry: () => void;
 };
@@ -34,68 +34,72 @@ function FloatingCard({ children }: { children: ReactNode }) {
 /** The most important of: a failed or paused request, location being off, and an empty area. */
 export function MapNotice({ discover, map, onLocate, onChooseCountry }: MapNoticeProps) {
   const { t } = useTranslation();
-  const [isLocationNoticeDismissed, setIsLocationNoticeDismissed] = useState(false);
-  const { notice } = useStyles();
-  const { query } = map;
+  const styles = useStyles();
+  const { location, search } = discover;
 
-  if (query.isError) {
+  if (map.query.isError) {
     return (
       <FloatingCard>
-        <Notice style={notice} icon="error" message={t("discover.map.loadError")}>
-          <Button size="small" label={t("common.retry")} onPress={() => query.refetch()} />
-        </Notice>
+        <Notice
+          icon="error"
+          message={t("discover.map.loadError")}
+          action={{ label: t("common.retry"), onPress: () => map.query.refetch() }}
+          style={styles.notice}
+        />
       </FloatingCard>
     );
   }
   if (map.isUnavailableOffline) {
     return (
       <FloatingCard>
-        <Notice icon="offline" message={t("discover.map.offline")} style={notice} />
+        <Notice icon="offline" message={t("discover.map.offline")} style={styles.notice} />
       </FloatingCard>
     );
   }
-  if (!discover.location.origin && !isLocationNoticeDismissed && !discover.search.country) {
+  if (!location.origin && !location.isPromptDismissed && !search.country) {
     return (
       <FloatingCard>
-        <LocationNotice style={notice} location={discover.location} onTurnOn={onLocate}>
-          <Button
-            size="small"
-            variant="tonal"
-            label={t("discover.filters.country")}
-            aria-label={t("discover.location.chooseCountry")}
-            onPress={onChooseCountry}
-          />
-          <Button
-            size="small"
-            variant="plain"
-            label={t("discover.location.notNow")}
-            onPress={() => setIsLocationNoticeDismissed(true)}
-          />
-        </LocationNotice>
+        <LocationNotice
+          location={location}
+          secondaryAction={{
+            label: t("discover.location.chooseCountry"),
+            onPress: onChooseCountry,
+          }}
+          style={styles.notice}
+          onTurnOn={onLocate}
+        />
+        <IconButton
+          icon="close"
+          iconSize={18}
+          size={36}
+          color="textSecondary"
+          label={t("discover.location.notNow")}
+          style={styles.dismissButton}
+          onPress={location.dismissPrompt}
+        />
       </FloatingCard>
     );
   }
   if (map.isRegionEmpty) {
-    const message = t(map.isWorldEmpty ? "discover.map.noMatch" : "discover.map.empty");
+    const [action, secondaryAction] = [
+      !map.isWorldEmpty && {
+        label: t("discover.map.showNearest"),
+        onPress: map.showNearestKeepers,
+      },
+      !discover.isBrowsing && {
+        label: t("discover.empty.startOver"),
+        onPress: discover.resetSearch,
+      },
+    ].filter((candidate) => candidate !== false);
     return (
       <FloatingCard>
-        <Notice style={notice} icon="people" message={message}>
-          {!map.isWorldEmpty && (
-            <Button
-              size="small"
-              label={t("discover.map.showNearest")}
-              onPress={map.showNearestKeepers}
-            />
-          )}
-          {!discover.isBrowsing && (
-            <Button
-              size="small"
-              variant="tonal"
-              label={t("discover.empty.startOver")}
-              onPress={discover.resetSearch}
-            />
-          )}
-        </Notice>
+        <Notice
+          icon="people"
+          message={t(map.isWorldEmpty ? "discover.map.noMatch" : "discover.map.empty")}
+          action={action}
+          secondaryAction={secondaryAction}
+          style={styles.notice}
+        />
       </FloatingCard>
     );
   }
@@ -105,4 +109,5 @@ export function MapNotice({ discover, map, onLocate, onChooseCountry }: MapNotic
 const useStyles = createStyles(({ colors }) => ({
   card: { flexGrow: 0, borderRadius: radii.medium, boxShadow: shadows.floating },
   notice: { backgroundColor: colors.surface },
+  dismissButton: { position: "absolute", top: 0, right: 0 },
 }));

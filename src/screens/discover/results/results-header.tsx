@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { LIMITS } from "@/api/limits";
-import { Button } from "@/components/ui/button";
 import { Chip, ChipScroller } from "@/components/ui/chip";
 import { Text } from "@/components/ui/text";
 import { screenPadding, spacing } from "@/constants/theme";
@@ -33,14 +32,14 @@ export function ResultsHeader({ discover, chips, notice }: ResultsHeaderProps) {
         </Text>
       )}
       {filters.distanceKm !== undefined && !location.origin && (
-        <LocationNotice location={location} style={styles.note}>
-          <Button
-            size="small"
-            variant="plain"
-            label={t("discover.location.anyDistance")}
-            onPress={() => discover.changeFilters({ ...filters, distanceKm: undefined })}
-          />
-        </LocationNotice>
+        <LocationNotice
+          location={location}
+          secondaryAction={{
+            label: t("discover.location.anyDistance"),
+            onPress: () => discover.changeFilters({ ...filters, distanceKm: undefined }),
+          }}
+          style={styles.note}
+        />
       )}
       {discover.isBrowsing && recentSearches.length > 0 && (
         <BrowseSection
