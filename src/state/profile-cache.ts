@@ -4,6 +4,7 @@ import { accountKeys } from "@/api/query-keys/account";
 import { discoverKeys } from "@/api/query-keys/discover";
 import { keeperKeys } from "@/api/query-keys/keepers";
 import { postKeys } from "@/api/query-keys/posts";
+import type { Schemas } from "@/api/types";
 
 import { findQueriesWithId } from "./cache-eviction";
 import type { CurrentUser } from "./session/user-session";
@@ -22,11 +23,8 @@ function replaceUserSummaries(value: unknown, user: CurrentUser): unknown {
 }
 
 /** Shows a saved profile in every cached post, comment and list, without reloading them. */
-export function storeOwnProfile(
-  queryClient: QueryClient,
-  previousUser: CurrentUser,
-  user: CurrentUser,
-): void {
+export function storeOwnProfile(queryClient: QueryClient, user: CurrentUser): void {
+  const previousUser = queryClient.getQueryData<CurrentUser>(accountKeys.currentUser);
   for (const query of findQueriesWithId(queryClient, user.id)) {
     const { data, dataUpdatedAt, isInvalidated } = query.state;
     queryClient.setQueryData(query.queryKey, replaceUserSummaries(data, user), {
@@ -35,10 +33,13 @@ export function storeOwnProfile(
     if (isInvalidated) query.invalidate();
   }
   queryClient.setQueryData(accountKeys.currentUser, user);
-  void queryClient.invalidateQueries({ queryKey: keeperKeys.profile(user.id) });
+  queryClient.setQueryData<Schemas["Profile"]>(
+    keeperKeys.profile(user.id),
+    (profile) => profile && { ...profile, bio: user.bio },
+  );
 
   const hasAudienceChanged =
-    user.geoCell !== previousUser.geoCell ||
+    user.geoCell !== previousUser?.geoCell ||
     user.country !== previousUser.country ||
     user.discoverable !== previousUser.discoverable;
   if (!hasAudienceChanged) return;

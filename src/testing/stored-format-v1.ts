@@ -68,4 +68,10 @@ export const V1_PAYLOADS: { [Type in OperationType]: Operation<Type>["payload"] 
     text: "Hello",
     photo: createLocalPhoto("message-photo"),
   },
+  updateProfile: { bio: "Red projects", geoCell: null, avatar: null },
+  createReport: {
+    report: { id: "report", targetType: "post", targetId: "post", reason: "spam", detail: "" },
+    owner: { id: "author", handle: "cheapcrests" },
+  },
+  blockUser: { id: "author", handle: "cheapcrests" },
 };

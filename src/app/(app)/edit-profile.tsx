@@ -1,1 +1,8 @@
-export { EditProfileScreen as default } from "@/screens/profile/edit-profile-screen";
+import { useLocalSearchParams } from "expo-router";
+
+import { EditProfileScreen } from "@/screens/profile/edit-profile-screen";
+
+export default function EditProfileRoute() {
+  const { draftId } = useLocalSearchParams<{ draftId?: string }>();
+  return <EditProfileScreen draftId={draftId} />;
+}

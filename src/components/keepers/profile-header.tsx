@@ -3,10 +3,12 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import type { PhotoSource } from "@/api/photo-source";
 import type { Schemas } from "@/api/types";
 import { RichText } from "@/components/posts/rich-text";
 import { ModerationBadge } from "@/components/safety/moderation-badge";
 import { Avatar } from "@/components/ui/avatar";
+import { Badge } from "@/components/ui/badge";
 import { Button, ButtonRow } from "@/components/ui/button";
 import { PhotoViewer } from "@/components/ui/photo-viewer";
 import { Pressable } from "@/components/ui/pressable";
@@ -14,11 +16,14 @@ import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { radii, screenPadding, spacing } from "@/constants/theme";
 import { useShareProfile } from "@/hooks/keepers/use-share-profile";
+import { toAvatarSource } from "@/hooks/profile/profile-form-values";
+import { usePendingProfileEdit } from "@/hooks/profile/use-pending-profile-edit";
 import { useCurrentUser } from "@/hooks/session/use-current-user";
 import { useIsReadOnly } from "@/hooks/session/use-is-read-only";
 import { useUserSession } from "@/hooks/session/use-user-session";
 import { useFormatters } from "@/hooks/use-formatters";
 import { createStyles } from "@/hooks/use-theme";
+import { usePlatformServices } from "@/platform/platform-context";
 import { joinLabels } from "@/utils/join-labels";
 
 import { FollowButton } from "./follow-button";
@@ -64,12 +69,14 @@ function ProfileActions({ profile }: { profile: Profile }) {
   );
 }
 
-function ProfileAvatar({ profile }: { profile: Profile }) {
+type ProfileAvatarProps = { displayName: string; photo: PhotoSource | null };
+
+function ProfileAvatar({ displayName, photo }: ProfileAvatarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [isViewerOpen, setIsViewerOpen] = useState(false);
-  const avatar = <Avatar user={profile} size={AVATAR_SIZE} />;
-  if (!profile.avatar) return <View style={styles.avatar}>{avatar}</View>;
+  const avatar = <Avatar user={{ displayName, avatar: photo }} size={AVATAR_SIZE} />;
+  if (!photo) return <View style={styles.avatar}>{avatar}</View>;
 
   return (
     <>
@@ -81,9 +88,7 @@ function ProfileAvatar({ profile }: { profile: Profile }) {
       >
         {avatar}
       </Pressable>
-      {isViewerOpen && (
-        <PhotoViewer photos={[profile.avatar]} onClose={() => setIsViewerOpen(false)} />
-      )}
+      {isViewerOpen && <PhotoViewer photos={[photo]} onClose={() => setIsViewerOpen(false)} />}
     </>
   );
 }
@@ -97,7 +102,14 @@ export function ProfileHeader({ profile, coverHeight, onShowGeckos }: ProfileHea
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatCountry } = useFormatters();
+  const { getFileUri } = usePlatformServices().photoFiles;
   const currentUser = useCurrentUser();
+  const isOwnProfile = profile.id === currentUser.id;
+  const pendingEdit = usePendingProfileEdit();
+  const { displayName, handle, country, bio, avatar } = {
+    ...profile,
+    ...(isOwnProfile && pendingEdit),
+  };
 
   return (
     <View>
@@ -107,21 +119,27 @@ export function ProfileHeader({ profile, coverHeight, onShowGeckos }: ProfileHea
         style={coverHeight ? { height: coverHeight } : styles.insetCover}
       />
       <View style={styles.body}>
-        <ProfileAvatar profile={profile} />
+        <ProfileAvatar displayName={displayName} photo={toAvatarSource(avatar, getFileUri)} />
         <Text role="heading" variant="title">
-          {profile.displayName}
+          {displayName}
         </Text>
         <Text variant="caption" color="textSecondary">
           {joinLabels([
-            `@${profile.handle}`,
-            profile.country && formatCountry(profile.country),
+            `@${handle}`,
+            country && formatCountry(country),
             profile.followsViewer && t("keepers.followsYou"),
           ])}
         </Text>
-        {profile.id === currentUser.id && (
-          <ModerationBadge state={currentUser} style={styles.badge} />
+        {isOwnProfile && <ModerationBadge state={currentUser} style={styles.badge} />}
+        {isOwnProfile && pendingEdit && (
+          <Badge
+            tone="neutral"
+            icon="clock"
+            label={t("keepers.profile.unsentChanges")}
+            style={styles.badge}
+          />
         )}
-        {profile.bio !== "" && <RichText text={profile.bio} style={styles.bio} />}
+        {bio !== "" && <RichText text={bio} style={styles.bio} />}
         <ProfileCounts profile={profile} onShowGeckos={onShowGeckos} />
         <ProfileActions profile={profile} />
       </View>

@@ -2,13 +2,14 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import type { ActionSheetItem } from "@/components/ui/action-sheet";
-import { useBlockUser, type BlockableUser } from "@/hooks/safety/use-block-user";
+import { useBlockUser } from "@/hooks/safety/use-block-user";
 import type { ReportTarget } from "@/hooks/safety/use-send-report";
 import { useUserSession } from "@/hooks/session/use-user-session";
+import type { UserReference } from "@/state/offline-queue/operations/safety";
 
 type SafetyActionOptions = ReportTarget & {
   /** The target's author. Undefined while it loads. */
-  owner: BlockableUser | undefined;
+  owner: UserReference | undefined;
   /** For a screen that shows only this user's content and should close. */
   onBlocked?: () => void;
 };

@@ -5,6 +5,7 @@ import { useForm, useFormState } from "react-hook-form";
 import { ApiError } from "@/api/api-error";
 import { unwrapResponse } from "@/api/client";
 import { useOfflineQueue } from "@/hooks/offline-queue/use-offline-queue";
+import { useRejectedOperation } from "@/hooks/offline-queue/use-queue-items";
 import { useCurrentUser } from "@/hooks/session/use-current-user";
 import { useUserSession } from "@/hooks/session/use-user-session";
 import { useErrorMessage } from "@/hooks/use-error-message";
@@ -14,38 +15,49 @@ import { playHaptic } from "@/utils/haptics";
 
 import {
   createProfileFormValues,
-  getProfileChanges,
+  getProfileEdit,
   normalizeHandle,
-  type AvatarValue,
   type ProfileFormValues,
 } from "./profile-form-values";
+import { usePendingProfileEdit } from "./use-pending-profile-edit";
 
 const TEXT_FIELDS = ["displayName", "handle", "bio"] as const;
 
-/** The form behind Profile setup and Edit profile. */
-export function useProfileForm() {
+/** The form behind Profile setup and Edit profile. `draftId` names a refused edit in the Outbox. */
+export function useProfileForm(draftId?: string) {
   const { api, queryClient } = useUserSession();
-  const { photoUploader } = useOfflineQueue();
+  const { photoUploader, enqueueAndWait, discardItem } = useOfflineQueue();
   const getErrorMessage = useErrorMessage();
-  const [originalUser] = useState(useCurrentUser());
+  const user = useCurrentUser();
+  const pendingEdit = usePendingProfileEdit();
+  const draft = useRejectedOperation(draftId, "updateProfile");
+  const [originalValues] = useState({ ...createProfileFormValues(user), ...pendingEdit });
   const { control, handleSubmit, setError } = useForm<ProfileFormValues>({
-    defaultValues: createProfileFormValues(originalUser),
+    defaultValues: { ...originalValues, ...draft?.operation.payload },
     mode: "onChange",
   });
   const { isDirty, isSubmitting } = useFormState({ control });
 
-  async function getAvatarKey(avatar: AvatarValue) {
-    if (!avatar) return null;
-    return "remote" in avatar ? avatar.remote.key : photoUploader.uploadPhoto(avatar.local);
+  /** Not queued: the rest of the app opens only once the server has accepted the handle. */
+  async function completeSetup(values: ProfileFormValues) {
+    const { avatar, ...changes } = getProfileEdit(originalValues, values);
+    const body = {
+      ...changes,
+      handle: normalizeHandle(values.handle),
+      displayName: values.displayName,
+      avatarKey: avatar && (await photoUploader.uploadPhoto(avatar)),
+      hasAcceptedTerms: true as const,
+    };
+    storeOwnProfile(queryClient, await unwrapResponse(api.POST("/me/setup", { body })));
   }
 
-  async function sendProfile(values: ProfileFormValues) {
-    const changes = getProfileChanges(originalUser, values, await getAvatarKey(values.avatar));
-    if (originalUser.hasCompletedSetup) return unwrapResponse(api.PATCH("/me", { body: changes }));
-    const names = { handle: normalizeHandle(values.handle), displayName: values.displayName };
-    return unwrapResponse(
-      api.POST("/me/setup", { body: { ...changes, ...names, hasAcceptedTerms: true } }),
-    );
+  async function enqueueEdit(values: ProfileFormValues) {
+    const payload = getProfileEdit(originalValues, values);
+    if (Object.keys(payload).length > 0) {
+      const outcome = await enqueueAndWait({ type: "updateProfile", payload });
+      if (outcome.status === "rejected") throw outcome.error;
+    }
+    if (draft) discardItem(draft.id);
   }
 
   function showError(error: Error) {
@@ -56,12 +68,9 @@ export function useProfileForm() {
   }
 
   const { mutate, isPending } = useMutation({
-    mutationFn: sendProfile,
+    mutationFn: user.hasCompletedSetup ? enqueueEdit : completeSetup,
     onError: showError,
-    onSuccess(user) {
-      playHaptic("success");
-      storeOwnProfile(queryClient, originalUser, user);
-    },
+    onSuccess: () => playHaptic("success"),
   });
 
   return {

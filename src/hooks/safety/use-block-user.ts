@@ -1,44 +1,35 @@
-import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
-import { unwrapResponse } from "@/api/client";
-import { useUserSession } from "@/hooks/session/use-user-session";
+import { useOfflineQueue } from "@/hooks/offline-queue/use-offline-queue";
 import { useConfirm } from "@/hooks/use-confirm";
 import { useErrorMessage } from "@/hooks/use-error-message";
-import { applyUserVisibility } from "@/state/cache-eviction";
+import type { UserReference } from "@/state/offline-queue/operations/safety";
 import { showToast } from "@/state/toast";
 
-export type BlockableUser = { id: string; handle: string };
-
-/** Returns a function that asks, then blocks, and resolves to whether the user was blocked. */
-export function useBlockUser(): (user: BlockableUser) => Promise<boolean> {
+/** Returns a function that asks first, and resolves to whether the block was sent or queued. */
+export function useBlockUser(): (user: UserReference) => Promise<boolean> {
   const { t } = useTranslation();
-  const { api } = useUserSession();
-  const queryClient = useQueryClient();
+  const { enqueueAndWait } = useOfflineQueue();
   const confirm = useConfirm();
   const getErrorMessage = useErrorMessage();
 
-  const { mutateAsync } = useMutation({
-    mutationFn: ({ id }: BlockableUser) =>
-      unwrapResponse(api.PUT("/users/{id}/block", { params: { path: { id } } })),
-    onSuccess: (_result, { id, handle }) => {
-      applyUserVisibility(queryClient, id, false);
-      showToast(t("safety.block.done", { handle }), { tone: "success" });
-    },
-    onError: (error) => showToast(getErrorMessage(error), { tone: "error" }),
-  });
-
-  return async (user) => {
+  return async ({ id, handle }) => {
     const isConfirmed = await confirm({
-      title: t("safety.block.title", { handle: user.handle }),
+      title: t("safety.block.title", { handle }),
       message: t("safety.block.message"),
       confirmLabel: t("safety.block.confirm"),
       isDestructive: true,
     });
     if (!isConfirmed) return false;
-    return mutateAsync(user).then(
-      () => true,
-      () => false,
-    );
+
+    const outcome = await enqueueAndWait({ type: "blockUser", payload: { id, handle } });
+    if (outcome.status === "rejected") {
+      showToast(getErrorMessage(outcome.error), { tone: "error" });
+      return false;
+    }
+    if (outcome.status === "sent")
+      showToast(t("safety.block.done", { handle }), { tone: "success" });
+    else showToast(t("safety.block.pending", { handle }));
+    return true;
   };
 }

@@ -8,9 +8,8 @@ import { useConfirm } from "@/hooks/use-confirm";
 import { useErrorMessage } from "@/hooks/use-error-message";
 import { usePagedQuery } from "@/hooks/use-paged-query";
 import { applyUserVisibility, evictFromCache } from "@/state/cache-eviction";
+import type { UserReference } from "@/state/offline-queue/operations/safety";
 import { showToast } from "@/state/toast";
-
-import type { BlockableUser } from "./use-block-user";
 
 export function useBlockedUsers() {
   const { api } = useUserSession();
@@ -21,7 +20,7 @@ export function useBlockedUsers() {
   });
 }
 
-export function useUnblockUser({ id, handle }: BlockableUser) {
+export function useUnblockUser({ id, handle }: UserReference) {
   const { t } = useTranslation();
   const { api } = useUserSession();
   const queryClient = useQueryClient();
@@ -29,7 +28,7 @@ export function useUnblockUser({ id, handle }: BlockableUser) {
   const getErrorMessage = useErrorMessage();
 
   const mutation = useMutation({
-    mutationFn: (user: BlockableUser) =>
+    mutationFn: (user: UserReference) =>
       unwrapResponse(api.DELETE("/users/{id}/block", { params: { path: { id: user.id } } })),
     onSuccess: (_result, user) => {
       // Removes the row from the blocked list without waiting for the refetch.

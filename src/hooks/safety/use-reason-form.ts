@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { LIMITS } from "@/api/limits";
 import type { Schemas } from "@/api/types";
-import { countCharacters } from "@/utils/text";
+import { useLengthValidator } from "@/hooks/use-length-validator";
 
 type ReportReason = Schemas["ReportReason"];
 
@@ -15,20 +15,14 @@ export function useReasonForm(defaultReason: ReportReason | null = null) {
   const { control, handleSubmit } = useForm<{ reason: ReportReason | null; text: string }>({
     defaultValues: { reason: defaultReason, text: "" },
   });
-  const limit = LIMITS.reportDetailMaxLength;
+  const validateLength = useLengthValidator()(LIMITS.reportDetailMaxLength);
 
   const reason = useController({
     control,
     name: "reason",
     rules: { required: t("safety.reasonRequired") },
   });
-  const text = useController({
-    control,
-    name: "text",
-    rules: {
-      validate: (value) => countCharacters(value.trim()) <= limit || t("ui.tooLong", { limit }),
-    },
-  });
+  const text = useController({ control, name: "text", rules: { validate: validateLength } });
 
   function submitReason(onValid: (result: ReasonFormResult) => void) {
     return handleSubmit((values) => {

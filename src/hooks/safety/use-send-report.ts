@@ -1,23 +1,27 @@
 import { useMutation } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
+import { useState } from "react";
 
-import { unwrapResponse } from "@/api/client";
 import type { Schemas } from "@/api/types";
-import { useUserSession } from "@/hooks/session/use-user-session";
+import { useOfflineQueue } from "@/hooks/offline-queue/use-offline-queue";
+import type { UserReference } from "@/state/offline-queue/operations/safety";
 import { playHaptic } from "@/utils/haptics";
 
 import type { ReasonFormResult } from "./use-reason-form";
 
-export type ReportTarget = { targetType: Schemas["ReportTargetType"]; targetId: string };
+export type ReportTarget = Pick<Schemas["NewReport"], "targetType" | "targetId">;
 
-/** Sending twice is safe: the server keeps one report for each reporter and target. */
-export function useSendReport(target: ReportTarget) {
-  const { api } = useUserSession();
+/** The mutation's data is "sent" or "pending", and its error is the server's refusal. */
+export function useSendReport(target: ReportTarget, owner: UserReference) {
+  const { enqueueAndWait } = useOfflineQueue();
+  const [id] = useState(randomUUID);
   return useMutation({
-    mutationFn: ({ reason, text }: ReasonFormResult) =>
-      unwrapResponse(
-        api.POST("/reports", { body: { id: randomUUID(), ...target, reason, detail: text } }),
-      ),
+    async mutationFn({ reason, text }: ReasonFormResult) {
+      const report = { id, ...target, reason, detail: text };
+      const outcome = await enqueueAndWait({ type: "createReport", payload: { report, owner } });
+      if (outcome.status === "rejected") throw outcome.error;
+      return outcome.status;
+    },
     onSuccess: () => playHaptic("success"),
   });
 }

@@ -15,6 +15,8 @@ export default {
     profile: {
       editProfile: "Edit profile",
       shareProfile: "Share profile",
+      outboxTitle: "Profile changes",
+      unsentChanges: "Changes not sent yet",
       geckoLabel_one: "gecko",
       geckoLabel_other: "geckos",
       followerLabel_one: "follower",

@@ -26,6 +26,10 @@ export default {
         "Moderators see this message and up to four before it. @{{handle}} isn’t told who sent the report.",
       sentTitle: "Report sent",
       sentMessage: "Thank you. A moderator will review it. You can also block @{{handle}}.",
+      pendingTitle: "Report saved",
+      pendingMessage:
+        "It waits in your Outbox and sends by itself. You can also block @{{handle}}.",
+      outboxTitle: "Report about @{{handle}}",
     },
     block: {
       action: "Block @{{handle}}",
@@ -34,6 +38,7 @@ export default {
         "You won’t see each other’s posts, comments, profiles or messages. Follows and pending requests between you end. Existing parent links stay.",
       confirm: "Block",
       done: "@{{handle}} is blocked.",
+      pending: "@{{handle}} isn’t blocked yet. It waits in your Outbox and sends by itself.",
     },
     unblock: {
       action: "Unblock @{{handle}}",

@@ -14,6 +14,8 @@ export default {
     profile: {
       editProfile: "프로필 수정",
       shareProfile: "프로필 공유",
+      outboxTitle: "프로필 변경",
+      unsentChanges: "변경 사항 전송 전",
       geckoLabel_other: "게코",
       followerLabel_other: "팔로워",
       followingLabel: "팔로잉",

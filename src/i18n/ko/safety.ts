@@ -26,6 +26,10 @@ export default {
         "운영자가 이 메시지와 바로 앞의 메시지를 최대 4개까지 확인해요. @{{handle}}님에게는 누가 신고했는지 알리지 않아요.",
       sentTitle: "신고를 보냈어요",
       sentMessage: "감사합니다. 운영자가 검토할 거예요. @{{handle}}님을 차단할 수도 있어요.",
+      pendingTitle: "신고를 저장했어요",
+      pendingMessage:
+        "보낼 편지함에서 기다렸다가 자동으로 전송돼요. @{{handle}}님을 차단할 수도 있어요.",
+      outboxTitle: "@{{handle}}님에 대한 신고",
     },
     block: {
       action: "@{{handle}} 차단",
@@ -34,6 +38,8 @@ export default {
         "서로의 게시물, 댓글, 프로필, 메시지가 보이지 않아요. 팔로우와 대기 중인 요청은 취소되고, 이미 연결된 부모 정보는 유지돼요.",
       confirm: "차단",
       done: "@{{handle}}님을 차단했어요.",
+      pending:
+        "@{{handle}}님 차단은 아직 적용되지 않았어요. 보낼 편지함에서 기다렸다가 자동으로 전송돼요.",
     },
     unblock: {
       action: "@{{handle}} 차단 해제",

@@ -13,6 +13,7 @@ import { minTouchTarget, radii, screenPadding, spacing } from "@/constants/theme
 import { useFormatters } from "@/hooks/use-formatters";
 import { createStyles, useTheme } from "@/hooks/use-theme";
 import { buildActivityRowModel } from "@/utils/activity/activity-row-model";
+import { joinLabels } from "@/utils/join-labels";
 
 type ActivityRowProps = { item: Schemas["ActivityItem"] };
 
@@ -61,7 +62,7 @@ export function ActivityRow({ item }: ActivityRowProps) {
           </Text>
         ))}
         <Text variant="caption" color={item.isRead ? "textSecondary" : "accent"}>
-          {item.isRead ? age : `${t("activity.new")} · ${age}`}
+          {joinLabels([!item.isRead && t("activity.new"), age])}
         </Text>
       </View>
       {item.photo && <Photo photo={item.photo} style={styles.photo} />}

@@ -12,7 +12,7 @@ import { Spinner } from "@/components/ui/spinner";
 import { Text } from "@/components/ui/text";
 import { radii, spacing } from "@/constants/theme";
 import { usePhotoPicker } from "@/hooks/photos/use-photo-picker";
-import type { ProfileFormValues } from "@/hooks/profile/profile-form-values";
+import { toAvatarSource, type ProfileFormValues } from "@/hooks/profile/profile-form-values";
 import { createStyles } from "@/hooks/use-theme";
 import { usePlatformServices } from "@/platform/platform-context";
 
@@ -23,10 +23,8 @@ export function AvatarField({ control }: { control: Control<ProfileFormValues> }
   const { value, onChange } = useController({ control, name: "avatar" }).field;
   const displayName = useWatch({ control, name: "displayName" });
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const picker = usePhotoPicker({ onPick: ([local]) => onChange({ local }) });
-  const avatar =
-    value &&
-    ("remote" in value ? value.remote : { uri: photoFiles.getFileUri(value.local.fileName) });
+  const picker = usePhotoPicker({ onPick: ([photo]) => onChange(photo) });
+  const avatar = toAvatarSource(value, photoFiles.getFileUri);
 
   const items: ActionSheetItem[] = [
     {

@@ -12,10 +12,10 @@ import { AvatarField } from "./avatar-field";
 import { LocationFields } from "./location-fields";
 import { BioField, DisplayNameField, HandleField } from "./text-fields";
 
-export function EditProfileScreen() {
+export function EditProfileScreen({ draftId }: { draftId?: string }) {
   const { t } = useTranslation();
   const isReadOnly = useIsReadOnly();
-  const { control, isDirty, isSaving, saveProfile } = useProfileForm();
+  const { control, isDirty, isSaving, saveProfile } = useProfileForm(draftId);
   const { closeScreen } = useDiscardConfirmation(isDirty);
 
   const renderSaveAction = () => (

@@ -2,7 +2,6 @@ import { useState } from "react";
 import { useController, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "@/components/ui/button";
 import { CountryPicker } from "@/components/ui/country-picker";
 import { ListRow } from "@/components/ui/list-row";
 import { Notice } from "@/components/ui/notice";
@@ -63,14 +62,12 @@ export function LocationFields({ control }: { control: Control<ProfileFormValues
         />
       </ListSection>
       {isDenied && (
-        <Notice tone="warning" icon="locationOff" message={t("profileForm.locationDenied")}>
-          <Button
-            size="small"
-            variant="secondary"
-            label={t("common.openSettings")}
-            onPress={openSystemSettings}
-          />
-        </Notice>
+        <Notice
+          tone="warning"
+          icon="locationOff"
+          message={t("profileForm.locationDenied")}
+          action={{ label: t("common.openSettings"), onPress: openSystemSettings }}
+        />
       )}
       <CountryPicker
         isOpen={isCountryPickerOpen}

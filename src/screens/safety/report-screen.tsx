@@ -7,23 +7,26 @@ import { HeaderAction } from "@/components/ui/header-buttons";
 import { Notice } from "@/components/ui/notice";
 import { FormScreen, ScrollScreen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
-import { useBlockUser, type BlockableUser } from "@/hooks/safety/use-block-user";
+import { useBlockUser } from "@/hooks/safety/use-block-user";
 import { useReasonForm } from "@/hooks/safety/use-reason-form";
 import { useSendReport, type ReportTarget } from "@/hooks/safety/use-send-report";
 import { useDiscardConfirmation } from "@/hooks/use-discard-confirmation";
 import { useErrorMessage } from "@/hooks/use-error-message";
+import type { UserReference } from "@/state/offline-queue/operations/safety";
 
-type ReportScreenProps = { target: ReportTarget; owner: BlockableUser };
+type ReportScreenProps = { target: ReportTarget; owner: UserReference };
 
-function ReportSent({ owner, onClose }: { owner: BlockableUser; onClose: () => void }) {
+type ReportOutcomeProps = { status: "sent" | "pending"; owner: UserReference; onClose: () => void };
+
+function ReportOutcome({ status, owner, onClose }: ReportOutcomeProps) {
   const { t } = useTranslation();
   const blockUser = useBlockUser();
   return (
     <ScrollScreen>
       <EmptyState
-        icon="checkCircle"
-        title={t("safety.report.sentTitle")}
-        message={t("safety.report.sentMessage", { handle: owner.handle })}
+        icon={status === "sent" ? "checkCircle" : "clock"}
+        title={t(`safety.report.${status}Title`)}
+        message={t(`safety.report.${status}Message`, { handle: owner.handle })}
         action={{ label: t("common.done"), onPress: onClose }}
         secondaryAction={{
           label: t("safety.block.action", { handle: owner.handle }),
@@ -40,7 +43,7 @@ export function ReportScreen({ target, owner }: ReportScreenProps) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const form = useReasonForm();
-  const report = useSendReport(target);
+  const report = useSendReport(target, owner);
   const hasUnsentText = form.text.field.value.trim() !== "" && !report.isSuccess;
   const { closeScreen } = useDiscardConfirmation(hasUnsentText);
 
@@ -57,7 +60,7 @@ export function ReportScreen({ target, owner }: ReportScreenProps) {
     <>
       <Stack.Screen options={{ title: t("safety.report.action"), headerRight: () => sendButton }} />
       {report.isSuccess ? (
-        <ReportSent owner={owner} onClose={closeScreen} />
+        <ReportOutcome status={report.data} owner={owner} onClose={closeScreen} />
       ) : (
         <FormScreen stickyHeaderIndices={report.error ? [0] : undefined}>
           {report.error && (

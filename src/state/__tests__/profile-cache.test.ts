@@ -1,5 +1,6 @@
 import { QueryClient } from "@tanstack/react-query";
 
+import { accountKeys } from "@/api/query-keys/account";
 import { discoverKeys } from "@/api/query-keys/discover";
 import { postKeys } from "@/api/query-keys/posts";
 import { createCurrentUser, createUserSummary } from "@/testing/factories";
@@ -16,6 +17,7 @@ function createCache() {
     { id: "other-post", author: createUserSummary({ displayName: "Tom K." }) },
   ];
   queryClient.setQueryData(postKeys.feed, { pages: [{ items }], pageParams: [undefined] });
+  queryClient.setQueryData(accountKeys.currentUser, user);
   queryClient.setQueryData(browseKey, { keepers: [] });
   const getPosts = () => queryClient.getQueryData(postKeys.feed).pages[0].items;
   const isInvalidated = (queryKey) => queryClient.getQueryState(queryKey).isInvalidated;
@@ -26,7 +28,7 @@ it("a new name reaches the user's cached posts and leaves other posts identical"
   const { queryClient, getPosts } = createCache();
   const otherPost = getPosts()[1];
 
-  storeOwnProfile(queryClient, user, { ...user, displayName: "Moss" });
+  storeOwnProfile(queryClient, { ...user, displayName: "Moss" });
 
   expect(getPosts()[0].author.displayName).toBe("Moss");
   expect(getPosts()[1]).toBe(otherPost);
@@ -35,7 +37,7 @@ it("a new name reaches the user's cached posts and leaves other posts identical"
 it("a new name reloads neither the feed nor Discover", () => {
   const { queryClient, isInvalidated } = createCache();
 
-  storeOwnProfile(queryClient, user, { ...user, displayName: "Moss" });
+  storeOwnProfile(queryClient, { ...user, displayName: "Moss" });
 
   expect([postKeys.feed, browseKey].map(isInvalidated)).toEqual([false, false]);
 });
@@ -43,7 +45,7 @@ it("a new name reloads neither the feed nor Discover", () => {
 it("a new location reloads Discover but not the feed", () => {
   const { queryClient, isInvalidated } = createCache();
 
-  storeOwnProfile(queryClient, user, { ...user, geoCell: "1423:1848" });
+  storeOwnProfile(queryClient, { ...user, geoCell: "1423:1848" });
 
   expect([postKeys.feed, browseKey].map(isInvalidated)).toEqual([false, true]);
 });

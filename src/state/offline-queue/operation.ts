@@ -5,10 +5,18 @@ import { commentHandlers, type CommentPayloads } from "./operations/comments";
 import { geckoHandlers, type GeckoPayloads } from "./operations/geckos";
 import { messageHandlers, type MessagePayloads } from "./operations/messages";
 import { postHandlers, type PostPayloads } from "./operations/posts";
+import { profileHandlers, type ProfilePayloads } from "./operations/profile";
+import { safetyHandlers, type SafetyPayloads } from "./operations/safety";
 import { weightHandlers, type WeightPayloads } from "./operations/weights";
 import type { QueueItem } from "./queue-item";
 
-type Payloads = PostPayloads & CommentPayloads & GeckoPayloads & WeightPayloads & MessagePayloads;
+type Payloads = PostPayloads &
+  CommentPayloads &
+  GeckoPayloads &
+  WeightPayloads &
+  MessagePayloads &
+  ProfilePayloads &
+  SafetyPayloads;
 
 export type OperationType = keyof Payloads;
 
@@ -26,6 +34,8 @@ const handlers: OperationHandlers<Payloads> = {
   ...geckoHandlers,
   ...weightHandlers,
   ...messageHandlers,
+  ...profileHandlers,
+  ...safetyHandlers,
 };
 
 export function getOperationDependencies<Type extends OperationType>(operation: Operation<Type>) {

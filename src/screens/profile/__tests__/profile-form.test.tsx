@@ -1,10 +1,13 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { router } from "expo-router";
 import { HttpResponse } from "msw";
 
+import { createProfile } from "@/testing/discover-factories";
 import { createCurrentUser } from "@/testing/factories";
 import { createFakeServices } from "@/testing/fake-services";
 import { apiServer, createProblemResponse, http } from "@/testing/mock-api";
 import { renderApp } from "@/testing/render-app";
+import { setOnline } from "@/testing/test-session";
 
 const pressButton = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
 const pressSwitch = async (name) => fireEvent.press(await screen.findByRole("switch", { name }));
@@ -31,6 +34,13 @@ async function openForm(url, user, services) {
 const openSetup = (services) =>
   openForm("/", createCurrentUser({ hasCompletedSetup: false }), services);
 const openEditor = (fields) => openForm("/edit-profile", createCurrentUser(fields));
+
+function refuseHandle() {
+  const errors = [{ field: "handle", code: "handle_taken", detail: "" }];
+  apiServer.use(
+    http.untyped.patch("*/me", () => createProblemResponse(409, "handle_taken", { errors })),
+  );
+}
 
 describe("Profile setup", () => {
   it("sends the grid cell, never the coordinates, and opens the feed", async () => {
@@ -111,10 +121,7 @@ describe("Edit profile", () => {
 
   it("a refusal appears on its field and keeps the text", async () => {
     await openEditor();
-    const errors = [{ field: "handle", code: "handle_taken", detail: "" }];
-    apiServer.use(
-      http.untyped.patch("*/me", () => createProblemResponse(409, "handle_taken", { errors })),
-    );
+    refuseHandle();
     await typeText("Handle", "ember");
 
     await pressButton("Save");
@@ -134,5 +141,56 @@ describe("Edit profile", () => {
 
     await pressButton("Close");
     await waitFor(() => expect(app.getPathname()).toBe("/"));
+  });
+});
+
+describe("Edit profile offline", () => {
+  /** Saves `text` in the field `label` from Me, without a network. */
+  async function saveOffline(label, text) {
+    const user = createCurrentUser();
+    apiServer.use(
+      http.get("/users/{id}", ({ response }) => response(200).json(createProfile({ id: user.id }))),
+    );
+    const app = await openForm("/me", user);
+    await pressButton("Edit profile");
+    await act(() => setOnline(false));
+    await typeText(label, text);
+    await pressButton("Save");
+    await waitFor(() => expect(app.getPathname()).toBe("/me"));
+    return app;
+  }
+
+  it("shows the edit on Me as unsent", async () => {
+    await saveOffline("Bio", "Red projects");
+
+    expect(screen.getByText("Red projects")).toBeOnTheScreen();
+    expect(screen.getByText("Changes not sent yet")).toBeOnTheScreen();
+  });
+
+  it("sends the edit once online", async () => {
+    const app = await saveOffline("Bio", "Red projects");
+
+    await act(() => setOnline(true));
+
+    await waitFor(() => expect(app.bodies).toEqual([{ bio: "Red projects" }]));
+  });
+
+  it("starts a second edit from the unsent one", async () => {
+    await saveOffline("Bio", "Red projects");
+
+    await pressButton("Edit profile");
+
+    expect(await screen.findByLabelText("Bio")).toHaveDisplayValue("Red projects");
+  });
+
+  it("reopens an edit that was refused later from the Outbox", async () => {
+    await saveOffline("Handle", "ember");
+    refuseHandle();
+    await act(() => setOnline(true));
+    await act(() => router.push("/outbox"));
+
+    await pressButton("Edit draft");
+
+    expect(await screen.findByLabelText("Handle")).toHaveDisplayValue("ember");
   });
 });

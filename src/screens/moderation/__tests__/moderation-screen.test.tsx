@@ -1,0 +1,45 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { createCurrentUser } from "@/testing/factories";
+import { apiServer, http } from "@/testing/mock-api";
+import { renderApp } from "@/testing/render-app";
+import { createModerationAction, createModerationCase } from "@/testing/safety-factories";
+
+const pressButton = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
+const moderationCase = createModerationCase();
+
+/** Resolves to the bodies of the decisions that the app sends. */
+async function openQueue() {
+  const bodies = [];
+  apiServer.use(
+    http.get("/moderation/queue", ({ response }) =>
+      response(200).json({ items: [moderationCase], nextCursor: null, openCount: 1 }),
+    ),
+    http.post("/moderation/actions", async ({ request, response }) => {
+      bodies.push(await request.json());
+      return response(201).json(createModerationAction());
+    }),
+  );
+  await renderApp("/moderation", { user: createCurrentUser({ role: "moderator" }) });
+  return bodies;
+}
+
+it("is not shown to a keeper", async () => {
+  await renderApp("/moderation");
+
+  expect(await screen.findByText("Nothing here")).toBeOnTheScreen();
+});
+
+it("hides a target with the most reported reason and a note", async () => {
+  const bodies = await openQueue();
+
+  await pressButton("Hide: Post by @cheapcrests");
+  await fireEvent.changeText(await screen.findByLabelText(/^Note to the author/), "Too crowded");
+  await pressButton("Hide");
+
+  await screen.findByText("Hidden from other keepers.");
+  const { targetId } = moderationCase;
+  expect(bodies).toMatchObject([
+    { type: "hide", targetId, reason: "animalWelfare", note: "Too crowded" },
+  ]);
+});

@@ -1,0 +1,40 @@
+import { unwrapResponse } from "@/api/client";
+import type { Schemas } from "@/api/types";
+import { applyUserVisibility } from "@/state/cache-eviction";
+
+import type { OperationHandlers } from "../operation-handler";
+
+export type UserReference = Pick<Schemas["UserSummary"], "id" | "handle">;
+
+export type SafetyPayloads = {
+  createReport: { report: Schemas["NewReport"]; owner: UserReference };
+  blockUser: UserReference;
+};
+
+/** A block hides the reported content from the reporter, so it must not overtake the report. */
+const getUserOrderingKey = ({ id }: UserReference) => `user:${id}`;
+
+export const safetyHandlers: OperationHandlers<SafetyPayloads> = {
+  createReport: {
+    getDependencies: ({ report, owner }) => ({
+      orderingKey: getUserOrderingKey(owner),
+      createdId: report.id,
+    }),
+    async send({ report }, { api }) {
+      await unwrapResponse(api.POST("/reports", { body: report }));
+    },
+    summarize: ({ report, owner }, { t }) => ({
+      title: t("safety.report.outboxTitle", { handle: owner.handle }),
+      text: report.detail,
+    }),
+  },
+
+  blockUser: {
+    getDependencies: (user) => ({ orderingKey: getUserOrderingKey(user) }),
+    async send({ id }, { api, queryClient }) {
+      await unwrapResponse(api.PUT("/users/{id}/block", { params: { path: { id } } }));
+      applyUserVisibility(queryClient, id, false);
+    },
+    summarize: ({ handle }, { t }) => ({ title: t("safety.block.action", { handle }) }),
+  },
+};
