@@ -5,7 +5,6 @@ import { weightEntries, type WeightEntryRow } from "../../src/db/schema/weights.
 import type { TraitSelection } from "../../src/modules/catalog/catalog.ts";
 import { createIdCodeAllocator, getFirstIdCode } from "../../src/modules/geckos/id-codes.ts";
 import { applyGeckoChanges, EMPTY_GECKO_FIELDS } from "../../src/modules/geckos/rules.ts";
-import { getListedGeoCell } from "../../src/modules/users/location.ts";
 import { refreshLatestWeights } from "../../src/modules/weights/queries.ts";
 import { convertGramsToTenths } from "../../src/modules/weights/rules.ts";
 import { ILLUSTRATION_VIEWS, type IllustratedMorph } from "./illustrations.ts";
@@ -130,7 +129,6 @@ export async function insertSampleGeckos(
       ...applyGeckoChanges(EMPTY_GECKO_FIELDS, { ...changes, photoKeys }, createdAt),
       id,
       ownerId: owner.id,
-      geoCell: getListedGeoCell(owner),
       createdAt,
       updatedAt: createdAt,
     };

@@ -3,7 +3,6 @@ import { z } from "zod";
 import { commentLikes, comments } from "../../src/db/schema/comments.ts";
 import { geckos, type GeckoRow } from "../../src/db/schema/geckos.ts";
 import { postHashtags, postLikes, posts, savedPosts } from "../../src/db/schema/posts.ts";
-import { getListedGeoCell } from "../../src/modules/users/location.ts";
 import { isPublicGecko } from "../../src/modules/visibility/visibility.ts";
 import { extractHandles, extractHashtags } from "../../src/text/entities.ts";
 import { normalizeSearchText } from "../../src/text/search-text.ts";
@@ -52,7 +51,7 @@ async function buildPost(sample: SampleContext, publicGeckos: GeckoRow[], source
     photoKeys,
     photoDescriptions: [source.description],
     geckoIds: gecko ? [gecko.id] : [],
-    geoCell: getListedGeoCell(author),
+    geoCell: author.discoverable ? author.geoCell : null,
     editedAt: source.isEdited ? sample.getPastDate({ minutes: source.ageMinutes - 5 }) : null,
     createdAt: sample.getPastDate({ minutes: source.ageMinutes }),
   };

@@ -1,16 +1,19 @@
 import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
 import pg from "pg";
 import type { Logger } from "pino";
-import { releaseLostClients } from "./lost-clients.ts";
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
+/** One client of the pool. */
+export type Connection = NodePgDatabase & { $client: pg.PoolClient };
 /** Only `runTransaction` creates one. */
 export type Transaction = Parameters<Parameters<Database["transaction"]>[0]>[0] & {
   /** Defers `callback` until the transaction has committed, and drops it on a rollback. */
   afterCommit(callback: () => void): void;
+  /** Where the transaction runs, for `definePreparedQuery`. */
+  connection: Connection;
 };
 /** For functions that run both inside and outside a caller's transaction. */
-export type QueryExecutor = Database | Transaction;
+export type QueryExecutor = Database | Connection | Transaction;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 
@@ -30,10 +33,12 @@ export function createPool(databaseUrl: string, poolSize: number, logger: Logger
   return pool;
 }
 
+export function createQueryBuilder<Client extends pg.Pool | pg.PoolClient>(client: Client) {
+  return drizzle(client, { casing: "snake_case" });
+}
+
 export function createDatabase(databaseUrl: string, poolSize: number, logger: Logger): Database {
-  const pool = createPool(databaseUrl, poolSize, logger);
-  releaseLostClients(pool);
-  return drizzle(pool, { casing: "snake_case" });
+  return createQueryBuilder(createPool(databaseUrl, poolSize, logger));
 }
 
 /** For statements that always return a row, such as an unconditional INSERT … RETURNING. */

@@ -3,7 +3,7 @@ import type pg from "pg";
 import { Server } from "socket.io";
 import type { Dependencies } from "../context.ts";
 import { createPool } from "../db/database.ts";
-import { releaseLostClients } from "../db/lost-clients.ts";
+import { releaseLostClients } from "./lost-clients.ts";
 
 /** One connection holds LISTEN and one sends NOTIFY, which keeps events in order. */
 const ADAPTER_POOL_SIZE = 2;

@@ -1,7 +1,10 @@
+import { eq } from "drizzle-orm";
 import * as fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { posts } from "../../src/db/schema/posts.ts";
+import { users } from "../../src/db/schema/users.ts";
 import { createGecko } from "../support/geckos.ts";
+import { runWhileLocked, waitUntilBlockedOrSettled } from "../support/locks.ts";
 import {
   createComment,
   createPost,
@@ -70,6 +73,22 @@ describe("contents", () => {
 });
 
 describe("live events", () => {
+  it("list a post in the cell that its author was moving to while it was created", async () => {
+    const reader = await server.createUser({ geoCell: BERLIN });
+    const author = await server.createUser({ geoCell: UTRECHT });
+    const moveAuthor = (transaction) =>
+      transaction.update(users).set({ geoCell: BERLIN }).where(eq(users.id, author.id));
+
+    const { creation } = await runWhileLocked(server, moveAuthor, async () => {
+      const creation = createPost(author, { text: "Moved" });
+      await waitUntilBlockedOrSettled(server, creation);
+      return { creation };
+    });
+    await creation;
+
+    expect(await listTexts(reader, "/feed")).toEqual(["Moved"]);
+  });
+
   it("give one row and one event for an author who is both followed and nearby", async () => {
     const reader = await server.createUser({ geoCell: UTRECHT });
     const author = await createFollowedUser(reader, { geoCell: AMSTERDAM });

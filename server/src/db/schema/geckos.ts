@@ -1,4 +1,4 @@
-import { sql } from "drizzle-orm";
+import { sql, type SQLWrapper } from "drizzle-orm";
 import {
   boolean,
   date,
@@ -16,6 +16,12 @@ import { users } from "./users.ts";
 export const GECKO_SEXES = ["male", "female", "unsexed"] as const;
 export const GECKO_STATUSES = ["active", "forBreeding", "sold", "deceased"] as const;
 export const GECKO_VISIBILITIES = ["public", "private"] as const;
+
+/** Repeats `isPublicGecko`, for partial indexes. */
+function isPublic(table: Record<"deletedAt" | "isExternal" | "visibility" | "hidden", SQLWrapper>) {
+  return sql`${table.deletedAt} is null and not ${table.isExternal}
+          and ${table.visibility} = 'public' and not ${table.hidden}`;
+}
 
 export const geckos = pgTable(
   "geckos",
@@ -46,8 +52,6 @@ export const geckos = pgTable(
     /** An ancestor that is not on Crestkin, stated by `ownerId`. */
     isExternal: boolean().notNull().default(false),
     breederName: text(),
-    /** The owner's cell while the owner is discoverable, otherwise null. */
-    geoCell: text(),
     searchText: text().notNull().default(""),
     ...createModerationColumns(),
     /** A deleted gecko keeps an emptied row: the "removed ancestor" of its descendants. */
@@ -60,12 +64,10 @@ export const geckos = pgTable(
       .on(table.ownerId, sql`lower(${table.idCode})`)
       .where(sql`${table.deletedAt} is null and not ${table.isExternal}`),
     index("geckos_owner_index").on(table.ownerId, table.createdAt, table.id),
+    index("geckos_public_morph_index").on(table.ownerId, table.morph).where(isPublic(table)),
     index("geckos_public_id_code_index")
       .on(sql`(lower(${table.idCode}) collate "C")`)
-      .where(
-        sql`${table.deletedAt} is null and not ${table.isExternal}
-          and ${table.visibility} = 'public' and not ${table.hidden}`,
-      ),
+      .where(isPublic(table)),
     index("geckos_sire_index").on(table.sireId),
     index("geckos_dam_index").on(table.damId),
     // Not partial: the planner keeps statistics only for the expressions of full indexes.

@@ -1,6 +1,7 @@
 import { sql } from "drizzle-orm";
 import { check, index, integer, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 import { createModerationColumns, createTimestampColumn } from "../columns.ts";
+import { createMentionsColumn } from "./posts.ts";
 import { createUserIdColumn } from "./users.ts";
 
 export const MESSAGE_SUBJECT_TYPES = ["gecko", "pairing", "story"] as const;
@@ -34,6 +35,7 @@ export const messages = pgTable(
     senderId: createUserIdColumn(),
     recipientId: createUserIdColumn(),
     text: text().notNull(),
+    mentions: createMentionsColumn(),
     photoKey: uuid(),
     subjectType: text({ enum: MESSAGE_SUBJECT_TYPES }),
     /** A story's id, or a gecko's. Each read checks that the viewer can still see it. */
@@ -46,5 +48,8 @@ export const messages = pgTable(
     uniqueIndex("messages_sequence_unique").on(table.conversationId, table.sequenceNumber),
     index("messages_sender_index").on(table.senderId, table.photoKey),
     index("messages_recipient_index").on(table.recipientId, table.readAt, table.conversationId),
+    index("messages_mention_index")
+      .using("gin", table.mentions.op("jsonb_path_ops"))
+      .where(sql`${table.mentions} <> '[]'`),
   ],
 );

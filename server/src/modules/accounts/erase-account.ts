@@ -31,7 +31,6 @@ async function anonymiseGeckos(transaction: Transaction, geckoIds: string[], now
       visibility: geckos.visibility,
       ownerId: null,
       breederName: null,
-      geoCell: null,
       deletedAt: now,
       updatedAt: now,
     })

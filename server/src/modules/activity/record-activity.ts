@@ -1,10 +1,13 @@
-import { sql } from "drizzle-orm";
+import { notInArray, sql } from "drizzle-orm";
 import type { Context } from "../../context.ts";
 import type { Transaction } from "../../db/database.ts";
+import { definePreparedQuery } from "../../db/prepared-query.ts";
 import { activities, type ActivityKind } from "../../db/schema/activities.ts";
 import { users } from "../../db/schema/users.ts";
+import { selectSubquery } from "../../db/sql.ts";
 import { getUserRoom } from "../../realtime/rooms.ts";
 import { isNotBlocked } from "../visibility/blocks.ts";
+import { VIEWER_PLACEHOLDERS } from "../visibility/viewer.ts";
 import { canSeeActivitySubject } from "./subject-visibility.ts";
 
 export interface ActivityInput {
@@ -19,12 +22,6 @@ export interface ActivityInput {
   moderationActionId?: string;
 }
 
-type RecordedActivity = {
-  id: string;
-  isSubjectVisible: boolean | null;
-  actorHandle: string | null;
-};
-
 /** These happen once, so a second record is a replay or an edit. Other kinds can recur. */
 const SINGLE_OCCURRENCE_KINDS: ActivityKind[] = [
   "postLike",
@@ -38,6 +35,44 @@ const SINGLE_OCCURRENCE_KINDS: ActivityKind[] = [
 /** These can be on another user's post, which the recipient may be unable to see. */
 const FOREIGN_POST_KINDS: ActivityKind[] = ["mention", "reply", "commentLike"];
 
+/** The viewer is the recipient. The select list is in the order of the table's columns. */
+const getInsertActivityQuery = definePreparedQuery((database) => {
+  const recipient = VIEWER_PLACEHOLDERS;
+  const actorId = sql`${sql.placeholder("actorId")}::uuid`;
+  return database
+    .insert(activities)
+    .select(
+      sql`select gen_random_uuid(), ${recipient.viewerId}, ${sql.placeholder("kind")}, ${actorId},
+        ${sql.placeholder("postId")}, ${sql.placeholder("commentId")},
+        ${sql.placeholder("geckoId")}, ${sql.placeholder("parentGeckoId")},
+        ${sql.placeholder("moderationActionId")}, false, ${recipient.now}
+      where ${actorId} is null or ${isNotBlocked(recipient, actorId)}`,
+    )
+    .onConflictDoUpdate({
+      target: [
+        activities.actorId,
+        activities.recipientId,
+        activities.kind,
+        activities.postId,
+        activities.commentId,
+        activities.geckoId,
+        activities.parentGeckoId,
+        activities.moderationActionId,
+      ],
+      set: { createdAt: sql`excluded.created_at`, isRead: false },
+      setWhere: notInArray(activities.kind, SINGLE_OCCURRENCE_KINDS),
+    })
+    .returning({
+      id: activities.id,
+      isSubjectVisible: selectSubquery<boolean | null>(
+        sql`${notInArray(activities.kind, FOREIGN_POST_KINDS)} or ${canSeeActivitySubject(recipient)}`,
+      ),
+      actorHandle: selectSubquery<string | null>(sql`select ${users.handle} from ${users}
+        where ${users.id} = ${activities.actorId} and not ${users.hidden}`),
+    })
+    .prepare("insert_activity");
+});
+
 /**
  * Adds an item to the recipient's Activity and emits `activity:new` once the transaction commits.
  * Does nothing for the recipient's own action or across a block.
@@ -50,24 +85,18 @@ export async function recordActivity(
   const { kind, recipientId, actorId, postId = null, commentId = null } = input;
   if (actorId === recipientId) return;
 
-  const recipient = { viewerId: recipientId, isModerator: false, now: context.clock.now() };
-  const conflictAction = SINGLE_OCCURRENCE_KINDS.includes(kind)
-    ? sql`nothing`
-    : sql`update set created_at = excluded.created_at, is_read = false`;
-  const isSubjectVisible = FOREIGN_POST_KINDS.includes(kind)
-    ? canSeeActivitySubject(recipient)
-    : sql`true`;
-  const { rows } = await transaction.execute<RecordedActivity>(sql`
-    insert into ${activities} (recipient_id, kind, actor_id, post_id, comment_id, gecko_id,
-      parent_gecko_id, moderation_action_id, created_at)
-    select ${recipientId}, ${kind}, ${actorId}, ${postId}, ${commentId}, ${input.geckoId ?? null},
-      ${input.parentGeckoId ?? null}, ${input.moderationActionId ?? null}, ${recipient.now}
-    where ${actorId ? isNotBlocked(recipient, sql`${actorId}::uuid`) : sql`true`}
-    on conflict on constraint activities_event_unique do ${conflictAction}
-    returning id, ${isSubjectVisible} as "isSubjectVisible", (select ${users.handle} from ${users}
-      where ${users.id} = ${activities.actorId} and not ${users.hidden}) as "actorHandle"`);
-
-  const [row] = rows;
+  const [row] = await getInsertActivityQuery(transaction.connection).execute({
+    viewerId: recipientId,
+    isModerator: false,
+    now: context.clock.now(),
+    kind,
+    actorId,
+    postId,
+    commentId,
+    geckoId: input.geckoId ?? null,
+    parentGeckoId: input.parentGeckoId ?? null,
+    moderationActionId: input.moderationActionId ?? null,
+  });
   // An item with a hidden actor or subject stays out of Activity until that is restored.
   if (!row?.isSubjectVisible || (actorId && !row.actorHandle)) return;
   transaction.afterCommit(() =>

@@ -1,6 +1,7 @@
-import { and, eq, isNull, ne, or } from "drizzle-orm";
+import { and, eq, isNull, ne, or, sql } from "drizzle-orm";
 import type { Context } from "../../context.ts";
 import type { Transaction } from "../../db/database.ts";
+import { definePreparedQuery } from "../../db/prepared-query.ts";
 import { comments } from "../../db/schema/comments.ts";
 import { posts } from "../../db/schema/posts.ts";
 import { runTransaction } from "../../db/transaction.ts";
@@ -67,6 +68,22 @@ async function recordCommentActivity(
   await recordMentions(context, transaction, source, comment.mentions, notifiedUserIds);
 }
 
+const getInsertCommentQuery = definePreparedQuery((database) =>
+  database
+    .insert(comments)
+    .values({
+      id: sql.placeholder("id"),
+      postId: sql.placeholder("postId"),
+      parentId: sql.placeholder("parentId"),
+      authorId: sql.placeholder("authorId"),
+      text: sql.placeholder("text"),
+      mentions: sql.placeholder("mentions"),
+      createdAt: sql.placeholder("createdAt"),
+    })
+    .onConflictDoNothing()
+    .prepare("insert_comment"),
+);
+
 async function publishComment(
   context: Context,
   viewer: Viewer,
@@ -80,7 +97,7 @@ async function publishComment(
   const comment = {
     id: input.id,
     postId,
-    parentId: answered?.parentId ?? answered?.id,
+    parentId: answered?.parentId ?? answered?.id ?? null,
     authorId: viewer.viewerId,
     text: input.text,
     mentions: await resolveMentions(context.database, viewer, input.text),
@@ -88,7 +105,7 @@ async function publishComment(
   };
 
   const isInserted = await runTransaction(context.database, async (transaction) => {
-    const { rowCount } = await transaction.insert(comments).values(comment).onConflictDoNothing();
+    const { rowCount } = await getInsertCommentQuery(transaction.connection).execute(comment);
     if (rowCount === 0) return false;
     await recordCommentActivity(context, transaction, comment, post.authorId, answered?.authorId);
     return true;

@@ -1,6 +1,6 @@
 import { and, asc, eq, isNull, sql, type SQL } from "drizzle-orm";
 import type { Context } from "../../context.ts";
-import type { Database } from "../../db/database.ts";
+import type { QueryExecutor } from "../../db/database.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
 import { comments } from "../../db/schema/comments.ts";
 import { users } from "../../db/schema/users.ts";
@@ -36,10 +36,10 @@ const EARLIEST_POSITION: TimePosition = {
 
 const isVisible = canSeeComment(VIEWER_PLACEHOLDERS);
 
-function selectCommentPage(database: Database, condition: SQL | undefined) {
+function selectCommentPage(executor: QueryExecutor, condition: SQL | undefined) {
   const isAfterCursor = sql`(${comments.createdAt}, ${comments.id})
     > (${sql.placeholder("createdAt")}::timestamptz, ${sql.placeholder("id")}::uuid)`;
-  return selectComments(database)
+  return selectComments(executor)
     .where(and(condition, isAfterCursor, isVisible))
     .orderBy(asc(comments.createdAt), asc(comments.id))
     .limit(sql.placeholder("rowLimit"));

@@ -1,10 +1,13 @@
 import { and, eq, or, sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
 import { geckos } from "../../db/schema/geckos.ts";
+import { ANY_TRAIT, keptTraits } from "../../db/schema/kept-traits.ts";
 import { users } from "../../db/schema/users.ts";
+import { equalsAny } from "../../db/sql.ts";
 import { normalizeSearchText } from "../../text/search-text.ts";
 import { hasHandle } from "../users/handles.ts";
 import type { Viewer } from "../visibility/viewer.ts";
-import { canDiscoverGecko, canDiscoverUser, isPublicGecko } from "../visibility/visibility.ts";
+import { canDiscoverGecko, canDiscoverUser } from "../visibility/visibility.ts";
 import { matchesLocation } from "./location-conditions.ts";
 import type { SearchFilters } from "./request-schemas.ts";
 import { getTraitGroups, parseSearchTerms, type SearchTerm } from "./search-terms.ts";
@@ -45,15 +48,21 @@ function hasTraits(traitGroups: string[][]): SQL | undefined {
   );
 }
 
-/** Undefined when no filter concerns the gecko itself. */
-export function matchesGeckoFilters(filters: SearchFilters): SQL | undefined {
-  const traitValues = [...(filters.morph ? [filters.morph] : []), ...(filters.traits ?? [])];
+function getFilterTraitGroups({ morph, traits = [] }: SearchFilters): string[][] {
+  return [...(morph ? [morph] : []), ...traits].flatMap(getTraitGroups);
+}
+
+function matchesAttributes(gecko: typeof geckos | typeof keptTraits, filters: SearchFilters) {
   return and(
-    hasTraits(traitValues.flatMap(getTraitGroups)),
-    filters.sex ? eq(geckos.sex, filters.sex) : undefined,
-    filters.forBreeding ? eq(geckos.status, "forBreeding") : undefined,
-    filters.verified ? sql`${geckos.hasVerifiedBloodline}` : undefined,
+    filters.sex ? eq(gecko.sex, filters.sex) : undefined,
+    filters.forBreeding ? eq(gecko.status, "forBreeding") : undefined,
+    filters.verified ? sql`${gecko.hasVerifiedBloodline}` : undefined,
   );
+}
+
+export function hasGeckoFilters(filters: SearchFilters): boolean {
+  const { morph, traits = [], sex, forBreeding, verified } = filters;
+  return [morph, ...traits, sex, forBreeding, verified].some(Boolean);
 }
 
 /** For `geckos` joined to their owners in `users`. A term can also be the owner's handle. */
@@ -70,25 +79,26 @@ export function matchesGeckoSearch(
   return joinConditions([
     canDiscoverGecko(viewer),
     matchesLocation(filters),
-    matchesGeckoFilters(filters),
+    hasTraits(getFilterTraitGroups(filters)),
+    matchesAttributes(geckos, filters),
     ...parseSearchTerms(filters.query).map(matchesTerm),
   ]);
 }
 
-/** True for a keeper who keeps a gecko that meets `geckoCondition`, or who meets `alternative`. */
-function keepsGecko(geckoCondition: SQL, method: AccessMethod, alternative?: SQL): SQL | undefined {
-  const selectOwnerIds = (condition: SQL) => sql`select ${geckos.ownerId} from ${geckos}
-    where ${isPublicGecko()} and ${geckos.status} in ('active', 'forBreeding') and ${condition}`;
-  if (method === "scan") {
-    // IS TRUE keeps GIN indexes out of this lookup for one user. It is a scalar subquery because
-    // the planner may hash an EXISTS, reading every such gecko.
-    const isOwnGecko = sql`${geckos.ownerId} = ${users.id} and (${geckoCondition}) is true`;
-    return or(alternative, sql`(${selectOwnerIds(isOwnGecko)} limit 1) is not null`);
-  }
-  const ownerIds = selectOwnerIds(geckoCondition);
-  // OFFSET 0 makes the subquery run once, instead of searching a GIN index for each user.
-  if (!alternative) return sql`${users.id} in (${ownerIds} offset 0)`;
-  return sql`${users.id} in (${ownerIds} union all select ${users.id} from ${users} where ${alternative} offset 0)`;
+/** True for a keeper of a gecko that meets `filters` and has a value from each of `extraGroups`. */
+function keepsGecko(filters: SearchFilters, extraGroups: string[][] = []): SQL {
+  const groups = [...getFilterTraitGroups(filters), ...extraGroups];
+  const [firstGroup = [ANY_TRAIT], ...otherGroups] = groups;
+  const other = alias(keptTraits, "other_kept_traits");
+  const hasOtherTrait = (group: string[]) => sql`exists (select from ${keptTraits} ${other}
+    where ${other.ownerId} = ${keptTraits.ownerId} and ${other.geckoId} = ${keptTraits.geckoId}
+      and ${equalsAny(other.trait, group)})`;
+  return sql`exists (select from ${keptTraits} where ${and(
+    eq(keptTraits.ownerId, users.id),
+    equalsAny(keptTraits.trait, firstGroup),
+    matchesAttributes(keptTraits, filters),
+    ...otherGroups.map(hasOtherTrait),
+  )})`;
 }
 
 /** Terms that name traits match a keeper's name, or all together one gecko of that keeper. */
@@ -100,17 +110,18 @@ export function matchesKeeperSearch(
   const terms = parseSearchTerms(filters.query);
   const nameTerms = terms.filter((term) => term.traitGroups.length === 0);
   const traitTerms = terms.filter((term) => term.traitGroups.length > 0);
-  const matchesName = (searchTerms: SearchTerm[]) =>
-    and(...searchTerms.map(({ text }) => containsText(users.searchText, text, method)));
-  const geckoCondition = matchesGeckoFilters(filters);
-  const traitCondition = hasTraits(traitTerms.flatMap((term) => term.traitGroups));
+  const traitGroups = traitTerms.flatMap((term) => term.traitGroups);
+  const matchesName = (searchTerms: SearchTerm[], nameMethod: AccessMethod) =>
+    and(...searchTerms.map(({ text }) => containsText(users.searchText, text, nameMethod)));
 
   return joinConditions([
     canDiscoverUser(viewer),
     matchesLocation(filters),
-    matchesName(nameTerms),
-    geckoCondition && keepsGecko(geckoCondition, method),
-    traitCondition &&
-      keepsGecko(joinConditions([geckoCondition, traitCondition]), method, matchesName(traitTerms)),
+    matchesName(nameTerms, method),
+    hasGeckoFilters(filters) ? keepsGecko(filters) : undefined,
+    // No index on names can serve one side of this OR.
+    traitTerms.length > 0
+      ? or(matchesName(traitTerms, "scan"), keepsGecko(filters, traitGroups))
+      : undefined,
   ]);
 }

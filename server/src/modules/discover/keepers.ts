@@ -7,15 +7,15 @@ import { selectSubquery } from "../../db/sql.ts";
 import type { Page } from "../../http/pagination.ts";
 import { calculateRoundedDistanceKm } from "../geo/geo-cell.ts";
 import { hasHandle } from "../users/handles.ts";
-import { getListedGeoCell } from "../users/location.ts";
+import { listedGeoCell } from "../users/location.ts";
 import { handleSchema } from "../users/schemas.ts";
 import { selectKeeperFields, toKeeper } from "../users/summary.ts";
 import { VIEWER_PLACEHOLDERS, type Viewer } from "../visibility/viewer.ts";
 import { canDiscoverUser, canSeeUser, isPublicGecko } from "../visibility/visibility.ts";
-import { joinConditions, matchesGeckoFilters, matchesKeeperSearch } from "./conditions.ts";
+import { hasGeckoFilters, joinConditions, matchesKeeperSearch } from "./conditions.ts";
 import { countResults, findPositions, type SearchSource } from "./find-positions.ts";
 import { loadPage, sortByIds } from "./load-page.ts";
-import { isInAreas, matchesLocation } from "./location-conditions.ts";
+import { isInAreas } from "./location-conditions.ts";
 import type { KeeperPageQuery, SearchFilters, SortedSearch } from "./request-schemas.ts";
 import type { DiscoveredKeeper, ResultCount } from "./response-schemas.ts";
 import { parseSearchTerms } from "./search-terms.ts";
@@ -26,8 +26,7 @@ const getKeepersQuery = definePreparedQuery((database) =>
   database
     .select({
       ...selectKeeperFields(VIEWER_PLACEHOLDERS),
-      geoCell: users.geoCell,
-      discoverable: users.discoverable,
+      geoCell: listedGeoCell,
       morphCounts: selectSubquery<Record<string, number> | null>(sql`
         select json_object_agg(morph, gecko_count) from (
           select ${geckos.morph} as morph, count(*) as gecko_count from ${geckos}
@@ -53,7 +52,7 @@ export async function loadKeepers(
     );
     return {
       ...toKeeper(context, row),
-      distanceKm: calculateRoundedDistanceKm(origin ?? null, getListedGeoCell(row)),
+      distanceKm: calculateRoundedDistanceKm(origin ?? null, row.geoCell),
       geckoCount: morphCounts.reduce((sum, [, geckoCount]) => sum + geckoCount, 0),
       topMorphs: morphCounts
         .map(([morph]) => morph)
@@ -92,7 +91,7 @@ const getHandleOwnerQuery = definePreparedQuery((database) =>
 );
 
 function hasFilters(filters: SearchFilters): boolean {
-  return Boolean(matchesLocation(filters) ?? matchesGeckoFilters(filters));
+  return Boolean(filters.country ?? filters.distanceKm) || hasGeckoFilters(filters);
 }
 
 /** One or two words of a name and no filter, which leaves the statements few possible forms. */

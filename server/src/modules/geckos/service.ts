@@ -14,7 +14,6 @@ import { setParents } from "../lineage/set-parents.ts";
 import { releaseMedia } from "../media/jobs.ts";
 import { assertOwnsMedia } from "../media/queries.ts";
 import { revokeShareLink } from "../sharing/revoke-share-link.ts";
-import { getListedGeoCell } from "../users/location.ts";
 import type { Viewer } from "../visibility/viewer.ts";
 import { refreshLatestWeights } from "../weights/queries.ts";
 import { getFirstIdCode } from "./id-codes.ts";
@@ -89,7 +88,6 @@ async function insertGecko(
       ...fields,
       id: input.id,
       ownerId: owner.id,
-      geoCell: getListedGeoCell(owner),
       createdAt: now,
       updatedAt: now,
     })

@@ -10,7 +10,6 @@ import { listGeckoLinks } from "../lineage/link-queries.ts";
 import { lockPedigree } from "../lineage/pedigree-queries.ts";
 import type { PedigreeWrite } from "../lineage/pedigree-write.ts";
 import { createLinks, setParents } from "../lineage/set-parents.ts";
-import { getListedGeoCell } from "../users/location.ts";
 import { refreshLatestWeights } from "../weights/queries.ts";
 import { convertGramsToTenths } from "../weights/rules.ts";
 import { EDITABLE_FIELDS, listEditedFields, type PlannedGecko } from "./planning/plan-geckos.ts";
@@ -25,7 +24,6 @@ type SaveStep = () => Promise<unknown>;
 function upsertGeckos({ transaction, viewer, owner }: ImportWrite, planned: PlannedGecko[]) {
   const sharedFields = {
     ownerId: owner.id,
-    geoCell: getListedGeoCell(owner),
     createdAt: viewer.now,
     updatedAt: viewer.now,
   };

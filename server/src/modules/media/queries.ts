@@ -1,7 +1,8 @@
 import { sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import type { Transaction } from "../../db/database.ts";
+import { definePreparedQuery } from "../../db/prepared-query.ts";
 import { media } from "../../db/schema/media.ts";
-import { equalsAny, selectSubquery } from "../../db/sql.ts";
+import { selectSubquery } from "../../db/sql.ts";
 import { ApiError } from "../../http/api-error.ts";
 import type { UploadedMedia } from "./schemas.ts";
 
@@ -21,13 +22,18 @@ export function selectPhotos(keys: SQLWrapper): SQL<UploadedMedia[]> {
     from ${media} where ${media.key} = any(${keys})`);
 }
 
-/** Keeps `deleteMedia` off the photos until the transaction ends. Returns those that exist. */
-export function lockMedia(transaction: Transaction, keys: string[]) {
-  return transaction
+const getLockMediaQuery = definePreparedQuery((database) =>
+  database
     .select({ key: media.key, ownerId: media.ownerId })
     .from(media)
-    .where(equalsAny(media.key, keys))
-    .for("share");
+    .where(sql`${media.key} = any(${sql.placeholder("keys")})`)
+    .for("share")
+    .prepare("lock_media"),
+);
+
+/** Keeps `deleteMedia` off the photos until the transaction ends. Returns those that exist. */
+export function lockMedia(transaction: Transaction, keys: string[]) {
+  return getLockMediaQuery(transaction.connection).execute({ keys });
 }
 
 /** Only a key's owner can attach it to a record. Call it in the transaction that attaches it. */

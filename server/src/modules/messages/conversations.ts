@@ -1,6 +1,6 @@
 import { and, count, desc, eq, inArray, sql } from "drizzle-orm";
 import type { Context } from "../../context.ts";
-import { getFirstRow, type Database } from "../../db/database.ts";
+import { getFirstRow, type QueryExecutor } from "../../db/database.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
 import { conversations, messages } from "../../db/schema/messages.ts";
 import { users } from "../../db/schema/users.ts";
@@ -25,8 +25,8 @@ const lastShownMessageId = sql`(select ${messages.id} from ${messages}
   order by ${messages.sequenceNumber} desc limit 1)`;
 
 /** The page is chosen first, so that messages and photos are read for its rows only. */
-function selectPageIds(database: Database) {
-  return database
+function selectPageIds(executor: QueryExecutor) {
+  return executor
     .select({ id: conversations.id })
     .from(conversations)
     .innerJoin(users, isPeer)

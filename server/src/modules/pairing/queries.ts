@@ -6,13 +6,14 @@ import { users } from "../../db/schema/users.ts";
 import { createNotFoundError } from "../../http/api-error.ts";
 import { isOlderThan, type TimePosition } from "../../http/pagination.ts";
 import { geckoSummaryColumns } from "../geckos/summary.ts";
+import { listedGeoCell } from "../users/location.ts";
 import { VIEWER_PLACEHOLDERS, type Viewer } from "../visibility/viewer.ts";
 import { canDiscoverGecko, canSeeGecko, isInCollection } from "../visibility/visibility.ts";
 import { getLatestMatureHatchDate, getUtcDate, MIN_BREEDING_WEIGHT_TENTHS } from "./readiness.ts";
 
 const getVisibleGeckosQuery = definePreparedQuery((database) =>
   database
-    .select({ ...geckoSummaryColumns, geoCell: geckos.geoCell })
+    .select({ ...geckoSummaryColumns, geoCell: listedGeoCell })
     .from(geckos)
     .innerJoin(users, eq(users.id, geckos.ownerId))
     .where(

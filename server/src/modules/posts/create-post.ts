@@ -15,11 +15,11 @@ import type { Session } from "../auth/sessions.ts";
 import { insertHashtags } from "../hashtags/service.ts";
 import { assertOwnsMedia } from "../media/queries.ts";
 import { recordMentions, resolveMentions } from "../mentions/service.ts";
-import { getListedGeoCell } from "../users/location.ts";
+import { listedGeoCell } from "../users/location.ts";
 import { VIEWER_PLACEHOLDERS, type Viewer } from "../visibility/viewer.ts";
 import { isInCollection } from "../visibility/visibility.ts";
 import { emitPostEvent } from "./audience.ts";
-import { selectPostFields, toPost } from "./queries.ts";
+import { postReferenceFields, selectPostFields, toPost } from "./queries.ts";
 import type { CreatedPost, CreatePost } from "./schemas.ts";
 
 export const STORY_LIFETIME_HOURS = 24;
@@ -63,27 +63,55 @@ async function assertOwnsGeckos(transaction: Transaction, ownerId: string, gecko
   }
 }
 
+// The lock makes a concurrent change of location wait, so that it then rewrites this post too.
+const authorGeoCell = sql`(select ${listedGeoCell} from ${users}
+  where ${users.id} = ${sql.placeholder("authorId")} for share)`;
+
+const getInsertPostQuery = definePreparedQuery((database) =>
+  database
+    .insert(posts)
+    .values({
+      id: sql.placeholder("id"),
+      authorId: sql.placeholder("authorId"),
+      kind: sql.placeholder("kind"),
+      text: sql.placeholder("text"),
+      searchText: sql.placeholder("searchText"),
+      mentions: sql.placeholder("mentions"),
+      photoKeys: sql.placeholder("photoKeys"),
+      photoDescriptions: sql.placeholder("photoDescriptions"),
+      geckoIds: sql.placeholder("geckoIds"),
+      createdAt: sql.placeholder("createdAt"),
+      // Not a bare placeholder, whose encoder for timestamps fails on null.
+      expiresAt: sql`${sql.placeholder("expiresAt")}`,
+      geoCell: authorGeoCell,
+    })
+    .onConflictDoNothing()
+    .returning(postReferenceFields)
+    .prepare("insert_post"),
+);
+
 /** Inserts and announces the post, unless a post with its id exists already. */
 async function publishPost(context: Context, { user, viewer }: Author, input: CreatePost) {
-  const { kind = "post", text = "" } = input;
+  const { kind = "post", text = "", photoDescriptions = [], geckoIds = [] } = input;
   const isStory = kind === "story";
   const post = {
     ...input,
     kind,
     text,
+    photoDescriptions,
+    geckoIds,
     authorId: user.id,
     searchText: normalizeSearchText(text),
     mentions: await resolveMentions(context.database, viewer, text),
-    geoCell: getListedGeoCell(user),
     expiresAt: isStory ? addHours(viewer.now, STORY_LIFETIME_HOURS) : null,
     createdAt: viewer.now,
   };
 
-  const isInserted = await runTransaction(context.database, async (transaction) => {
-    const { rowCount } = await transaction.insert(posts).values(post).onConflictDoNothing();
-    if (rowCount === 0) return false;
+  const insertedPost = await runTransaction(context.database, async (transaction) => {
+    const [reference] = await getInsertPostQuery(transaction.connection).execute(post);
+    if (!reference) return undefined;
     await assertOwnsMedia(transaction, user.id, input.photoKeys, "photoKeys");
-    await assertOwnsGeckos(transaction, user.id, input.geckoIds ?? []);
+    await assertOwnsGeckos(transaction, user.id, geckoIds);
     if (!isStory) {
       await insertHashtags(transaction, post);
       await recordMentions(
@@ -93,12 +121,12 @@ async function publishPost(context: Context, { user, viewer }: Author, input: Cr
         post.mentions,
       );
     }
-    return true;
+    return reference;
   });
-  if (!isInserted) return;
+  if (!insertedPost) return;
 
   const rooms = user.hidden ? [getUserRoom(user.id)] : undefined;
-  emitPostEvent(context, isStory ? "story:new" : "feed:new", post, rooms);
+  emitPostEvent(context, isStory ? "story:new" : "feed:new", insertedPost, rooms);
 }
 
 export async function createPost(

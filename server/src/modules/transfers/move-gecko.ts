@@ -21,7 +21,6 @@ import { isMediaUnused } from "../media/references.ts";
 import { PHOTO_SIZES } from "../media/schemas.ts";
 import { getMediaFileName } from "../media/service.ts";
 import { revokeShareLink } from "../sharing/revoke-share-link.ts";
-import { getListedGeoCell } from "../users/location.ts";
 import { listBlockedUserIds } from "../visibility/blocks.ts";
 
 type MediaRow = typeof media.$inferSelect;
@@ -104,7 +103,6 @@ export async function moveGecko(
       searchText: buildGeckoSearchText({ ...gecko, idCode }),
       status: "active",
       listedAt: null,
-      geoCell: getListedGeoCell(recipient),
       updatedAt: viewer.now,
     })
     .where(eq(geckos.id, geckoId));

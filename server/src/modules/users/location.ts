@@ -1,16 +1,24 @@
-import { eq } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import type { Transaction } from "../../db/database.ts";
-import { geckos } from "../../db/schema/geckos.ts";
 import { posts } from "../../db/schema/posts.ts";
-import type { UserRow } from "../../db/schema/users.ts";
+import { users } from "../../db/schema/users.ts";
 
-/** The cell that a user's posts and geckos carry: none unless the user is discoverable. */
-export function getListedGeoCell(user: Pick<UserRow, "discoverable" | "geoCell">): string | null {
-  return user.discoverable ? user.geoCell : null;
-}
+/** The cell that others may learn of the `users` row in scope: none unless it is discoverable. */
+export const listedGeoCell = sql<
+  string | null
+>`case when ${users.discoverable} then ${users.geoCell} end`;
 
-export async function rewriteListedGeoCell(transaction: Transaction, user: UserRow): Promise<void> {
-  const geoCell = getListedGeoCell(user);
-  await transaction.update(posts).set({ geoCell }).where(eq(posts.authorId, user.id));
-  await transaction.update(geckos).set({ geoCell }).where(eq(geckos.ownerId, user.id));
+/** A post carries its author's listed cell, so that the feed finds nearby posts by one index. */
+export async function rewriteListedGeoCell(transaction: Transaction, userId: string) {
+  await transaction
+    .update(posts)
+    .set({ geoCell: listedGeoCell })
+    .from(users)
+    .where(
+      and(
+        eq(users.id, userId),
+        eq(posts.authorId, userId),
+        sql`${posts.geoCell} is distinct from ${listedGeoCell}`,
+      ),
+    );
 }

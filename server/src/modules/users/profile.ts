@@ -1,6 +1,6 @@
 import { and, eq, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import type { Context } from "../../context.ts";
-import type { Database, QueryExecutor } from "../../db/database.ts";
+import type { QueryExecutor } from "../../db/database.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
 import { geckos } from "../../db/schema/geckos.ts";
 import { posts } from "../../db/schema/posts.ts";
@@ -20,7 +20,7 @@ function countFollows(ownColumn: SQLWrapper, otherColumn: SQLWrapper): SQL<numbe
     where ${ownColumn} = ${users.id} and ${canSeeUserId(VIEWER_PLACEHOLDERS, otherColumn)}`);
 }
 
-function selectProfile(database: Database, isRequestedUser: SQL) {
+function selectProfile(executor: QueryExecutor, isRequestedUser: SQL) {
   const viewer = VIEWER_PLACEHOLDERS;
   const isVisiblePost = sql`${posts.authorId} = ${users.id} and ${posts.kind} = 'post'
     and ${canSeePost(viewer)}`;
@@ -32,7 +32,7 @@ function selectProfile(database: Database, isRequestedUser: SQL) {
     (select ${posts.photoKeys}[1] from ${posts} where ${isVisiblePost}
       order by ${posts.createdAt} desc limit 1))`;
 
-  return database
+  return executor
     .select({
       ...selectKeeperFields(viewer),
       bio: users.bio,

@@ -9,7 +9,7 @@ import { getCellRoom } from "../../realtime/rooms.ts";
 import { releaseMedia } from "../media/jobs.ts";
 import { assertOwnsMedia } from "../media/queries.ts";
 import { findHandleOwnerId, suggestHandle } from "./handles.ts";
-import { getListedGeoCell, rewriteListedGeoCell } from "./location.ts";
+import { rewriteListedGeoCell } from "./location.ts";
 import { buildUserSearchText } from "./registration.ts";
 import type { CurrentUser, ProfileChanges } from "./schemas.ts";
 import { selectUserSummary, toUserSummary } from "./summary.ts";
@@ -51,8 +51,8 @@ async function saveUser(transaction: Transaction, userId: string, changes: UserC
     .update(users)
     .set({ ...changes, searchText: buildUserSearchText(updated) })
     .where(isThisUser);
-  if (getListedGeoCell(updated) !== getListedGeoCell(previous)) {
-    await rewriteListedGeoCell(transaction, updated);
+  if (updated.geoCell !== previous.geoCell || updated.discoverable !== previous.discoverable) {
+    await rewriteListedGeoCell(transaction, userId);
   }
   if (previous.avatarKey && previous.avatarKey !== updated.avatarKey) {
     await releaseMedia(transaction, [previous.avatarKey]);

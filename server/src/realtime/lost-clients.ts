@@ -1,10 +1,10 @@
 import type pg from "pg";
 
 /**
- * Returns a checked-out client to the pool when its connection ends. Drizzle after a failed BEGIN
- * and the Socket.IO adapter never do, so each lost connection would shrink the pool for good.
+ * Returns a checked-out client to the pool when its connection ends. The Socket.IO adapter never
+ * does, so each lost connection would shrink its pool for good.
  */
-export function releaseLostClients(pool: pg.Pool, onLost?: () => void): void {
+export function releaseLostClients(pool: pg.Pool, onLost: () => void): void {
   const checkedOutClients = new Set<pg.PoolClient>();
   pool.on("acquire", (client) => checkedOutClients.add(client));
   pool.on("release", (_error, client) => checkedOutClients.delete(client));
@@ -12,7 +12,7 @@ export function releaseLostClients(pool: pg.Pool, onLost?: () => void): void {
     client.once("end", () => {
       if (!checkedOutClients.has(client)) return;
       client.release(true);
-      onLost?.();
+      onLost();
     });
   });
 }
