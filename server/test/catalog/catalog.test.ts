@@ -3,6 +3,8 @@ import { catalog, getTraitSearchTerms } from "../../src/modules/catalog/catalog.
 import { findTraitIds, matchTraitPhrases } from "../../src/modules/catalog/match-traits.ts";
 import { resolveTraits } from "../../src/modules/catalog/resolve-traits.ts";
 
+const NO_TRAITS = { morph: "", traits: [] };
+
 describe("catalog", () => {
   it("resolves every name and alias to its own trait", () => {
     const misroutedTerms = catalog.traits.flatMap(({ id }) =>
@@ -46,7 +48,7 @@ describe("resolveTraits", () => {
     ["a possible het", "", ["66% het axanthic"], "", ["66% het axanthic"]],
     ["a doubtful gene", "Cappuccino?", [], "Cappuccino?", []],
   ])("stores %s", (_name, morph, traits, expectedMorph, expectedTraits) => {
-    expect(resolveTraits({ morph, traits })).toEqual({
+    expect(resolveTraits({ morph, traits }, NO_TRAITS)).toEqual({
       morph: expectedMorph,
       traits: expectedTraits,
       violation: null,
@@ -57,7 +59,31 @@ describe("resolveTraits", () => {
     [["cappuccino", "sable", "highway"], "too_many_alleles"],
     [["super-cappuccino", "sable"], "too_many_alleles"],
     [["Super Lilly White"], "lethal_genotype"],
+    [["Red Super Lilly White"], "lethal_genotype"],
+    [["Luwak line", "highway"], "too_many_alleles"],
   ])("reports %j as %s", (traits, expectedCode) => {
-    expect(resolveTraits({ morph: "", traits }).violation?.code).toBe(expectedCode);
+    expect(resolveTraits({ morph: "", traits }, NO_TRAITS).violation?.code).toBe(expectedCode);
   });
+});
+
+describe("custom text", () => {
+  const resolveText = (text) => resolveTraits({ morph: text, traits: [] }, NO_TRAITS);
+
+  it.each([
+    ["lilly-white line", ["lilly-white"]],
+    ["het capp", ["cappuccino"]],
+    ["Sunset Frappuccino", ["cappuccino", "lilly-white"]],
+    ["Lilly White, poss het axanthic?", ["lilly-white"]],
+    ["Sable? LW", ["lilly-white"]],
+    ["릴리라인", ["lilly-white"]],
+  ])("%s is kept and adds its risk genes", (text, expectedTraits) => {
+    expect(resolveText(text)).toMatchObject({ morph: text, traits: expectedTraits });
+  });
+
+  it.each(["non-Lilly sibling", "논릴리", "poss het capp", "50% Sable", "Capped", "Axanthic line"])(
+    "%s adds no gene",
+    (text) => {
+      expect(resolveText(text).traits).toEqual([]);
+    },
+  );
 });

@@ -16,6 +16,23 @@ describe("GET /catalog", () => {
 
     expect(body.traits[0]).toMatchObject({ id: "lilly-white", korean: { name: "릴리화이트" } });
   });
+
+  it("lists the smallest sets of traits with too many alleles", async () => {
+    const { body } = await (await server.createUser()).get("/catalog");
+
+    expect(body.alleleConflicts.map((traitIds) => traitIds.join(" + ")).sort()).toEqual([
+      "cappuccino + sable + highway",
+      "cappuccino + super-highway",
+      "cappuccino + super-sable",
+      "highway + super-cappuccino",
+      "highway + super-sable",
+      "sable + super-cappuccino",
+      "sable + super-highway",
+      "super-cappuccino + super-highway",
+      "super-cappuccino + super-sable",
+      "super-sable + super-highway",
+    ]);
+  });
 });
 
 describe("GET /geckos/:id", () => {

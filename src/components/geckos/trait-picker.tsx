@@ -80,6 +80,7 @@ function TraitList(props: TraitPickerProps) {
         <ListRow
           icon="add"
           title={t("geckos.picker.addCustom", { text })}
+          subtitle={t("geckos.picker.customHint")}
           error={isTooLong ? t("ui.tooLong", { limit: LIMITS.traitMaxLength }) : null}
           isDisabled={isTooLong}
           hasChevron={false}

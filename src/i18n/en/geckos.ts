@@ -89,6 +89,7 @@ export default {
       search: "Search morphs and traits",
       searchOrAdd: "Search, or type your own",
       addCustom: "Add “{{text}}”",
+      customHint: "If it names a gene with a breeding risk, that gene is recorded too.",
       noMatch: "Not in the catalog",
       groups: {
         morph: "Morphs",

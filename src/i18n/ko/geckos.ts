@@ -87,6 +87,7 @@ export default {
       search: "모프와 형질 검색",
       searchOrAdd: "검색하거나 직접 입력",
       addCustom: "“{{text}}” 추가",
+      customHint: "번식 위험이 있는 유전자 이름이 들어 있으면 그 유전자도 함께 기록돼요.",
       noMatch: "목록에 없어요",
       groups: {
         morph: "모프",

@@ -12,20 +12,27 @@ import { ListSection } from "@/components/ui/section";
 import { spacing } from "@/constants/theme";
 import { useCatalog } from "@/hooks/geckos/use-catalog";
 import type { GeckoForm } from "@/hooks/geckos/use-gecko-form";
-import { listTraitValues } from "@/utils/geckos/trait-labels";
+import { findGenotypeError } from "@/utils/geckos/genotype-error";
+import { listTraitValues, type TraitSelection } from "@/utils/geckos/trait-labels";
 
-export function TraitFields({ form: { control } }: { form: GeckoForm }) {
+export function TraitFields({ form: { control, setValue } }: { form: GeckoForm }) {
   const { t } = useTranslation();
-  const { getTraitName } = useCatalog();
+  const { catalog, ...labels } = useCatalog();
+  const { getTraitName } = labels;
   const [openPicker, setOpenPicker] = useState<"morph" | "traits" | null>(null);
-  const limit = LIMITS.traitMaxCount;
+
+  function validateSelection(selection: TraitSelection) {
+    const limit = LIMITS.traitMaxCount;
+    if (selection.traits.length > limit) return t("errors.too_many_traits", { limit });
+    const error = catalog && findGenotypeError(listTraitValues(selection), catalog, labels);
+    return error ? t(`errors.${error.code}`, { names: error.names }) : true;
+  }
+
   const morphController = useController({ control, name: "morph" });
   const traitsController = useController({
     control,
     name: "traits",
-    rules: {
-      validate: (values) => values.length <= limit || t("errors.too_many_traits", { limit }),
-    },
+    rules: { validate: (_, fields) => validateSelection(fields) },
   });
   const morph = morphController.field.value;
   const traits = traitsController.field.value;
@@ -33,9 +40,8 @@ export function TraitFields({ form: { control } }: { form: GeckoForm }) {
   /** A value appears once across the morph and the traits. */
   function setSelection(nextMorph: string, nextTraits: string[]) {
     morphController.field.onChange(nextMorph);
-    traitsController.field.onChange(
-      [...new Set(nextTraits)].filter((value) => value !== nextMorph),
-    );
+    const otherTraits = [...new Set(nextTraits)].filter((value) => value !== nextMorph);
+    setValue("traits", otherTraits, { shouldValidate: true });
   }
 
   function showPicker(picker: "morph" | "traits") {

@@ -49,9 +49,13 @@ export function createCustomOption(text: string): TraitOption {
   return { group: "custom", name: text, values: [text], searchTerms: [normalizeSearchText(text)] };
 }
 
-/** Exact names and aliases come first, then those that start with the query, then the rest. */
+/**
+ * Exact names and aliases come first, then those that start with the query, those that contain it,
+ * and those that are whole words of a longer query.
+ */
 export function searchTraitOptions(options: TraitOption[], query: string) {
   const term = normalizeSearchText(query);
+  const spacedTerm = ` ${term.replace(/[-,/]/g, " ")} `;
   const findMatches = (isMatch: (searchTerm: string) => boolean) =>
     options.filter(({ searchTerms }) => searchTerms.some(isMatch));
   const exactMatches = findMatches((searchTerm) => searchTerm === term);
@@ -59,6 +63,7 @@ export function searchTraitOptions(options: TraitOption[], query: string) {
     ...exactMatches,
     ...findMatches((searchTerm) => searchTerm.startsWith(term)),
     ...findMatches((searchTerm) => searchTerm.includes(term)),
+    ...findMatches((searchTerm) => spacedTerm.includes(` ${searchTerm} `)),
   ]);
   return { matches: [...matches], hasExactMatch: exactMatches.length > 0 };
 }

@@ -1,7 +1,7 @@
-import { catalogSchema, type Trait } from "./schemas.ts";
+import { catalogFileSchema, type Trait } from "./schemas.ts";
 import catalogJson from "./trait-catalog.json" with { type: "json" };
 
-export const catalog = catalogSchema.parse(catalogJson);
+export const catalog = catalogFileSchema.parse(catalogJson);
 
 /** Each value is a catalog id or custom text. An empty `morph` means that none is recorded. */
 export type TraitSelection = { morph: string; traits: string[] };

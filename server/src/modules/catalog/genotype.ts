@@ -22,6 +22,28 @@ export function getLocusAlleles(selection: TraitSelection, locus: Locus): string
     .sort();
 }
 
+export function hasTooManyAlleles(selection: TraitSelection, locus: Locus): boolean {
+  return getLocusAlleles(selection, locus).length > 2;
+}
+
+function listSubsets(values: string[]): string[][] {
+  return values.reduce<string[][]>(
+    (subsets, value) => [...subsets, ...subsets.map((subset) => [...subset, value])],
+    [[]],
+  );
+}
+
+/** Lists the minimal sets of trait ids that have too many alleles at `locus`. */
+export function listAlleleConflicts(locus: Locus): string[][] {
+  const isConflict = (traits: string[]) => hasTooManyAlleles({ morph: "", traits }, locus);
+  const traitIds = catalog.traits
+    .filter(({ alleles }) => alleles.some((allele) => locus.alleles.includes(allele)))
+    .map(({ id }) => id);
+  return listSubsets(traitIds)
+    .filter(isConflict)
+    .filter((conflict) => listSubsets(conflict).filter(isConflict).length === 1);
+}
+
 /** Returns the catalog's risk for the alleles of one locus, given in any order. */
 export function findGenotypeRisk(alleles: string[]): GenotypeRisk | undefined {
   const key = alleles.toSorted().join();

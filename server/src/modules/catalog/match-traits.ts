@@ -5,7 +5,7 @@ export type TraitPhrase = { text: string; traitIds: string[] };
 
 const MAX_PHRASE_WORD_COUNT = 4;
 const WORD_PATTERN = /[\p{L}\p{M}\p{N}]+%?/gu;
-const UNSPACED_SCRIPT_PATTERN = /^[\p{scx=Hangul}\p{scx=Katakana}\p{scx=Hiragana}]+$/u;
+export const UNSPACED_SCRIPT_PATTERN = /^[\p{scx=Hangul}\p{scx=Katakana}\p{scx=Hiragana}]+$/u;
 
 /** Folds case, width, Latin accents, spaces and punctuation: "Lilly-Weiß" equals "lilly weiß". */
 export function toPhraseKey(text: string): string {

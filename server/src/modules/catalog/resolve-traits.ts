@@ -5,8 +5,9 @@ import {
   listTraitValues,
   type TraitSelection,
 } from "./catalog.ts";
-import { getLocusAlleles, getTwoCopyForm } from "./genotype.ts";
+import { getTwoCopyForm, hasTooManyAlleles } from "./genotype.ts";
 import { findTraitIds, matchTraitPhrases, toPhraseKey } from "./match-traits.ts";
+import { listNamedRiskGeneIds } from "./risk-genes.ts";
 
 /** `names` lists the English names of the genotype or of the conflicting traits. */
 export type GenotypeViolation = { code: "lethal_genotype" | "too_many_alleles"; names: string };
@@ -41,10 +42,12 @@ function removeDuplicates(values: string[]): string[] {
 function findGenotypeViolation(selection: TraitSelection): GenotypeViolation | null {
   const values = listTraitValues(selection);
   const valueKeys = values.map(toPhraseKey);
-  const lethal = lethalGenotypes.find(({ keys }) => keys.some((key) => valueKeys.includes(key)));
+  const lethal = lethalGenotypes.find(({ keys }) =>
+    keys.some((key) => valueKeys.some((valueKey) => valueKey.includes(key))),
+  );
   if (lethal) return { code: "lethal_genotype", names: lethal.name };
 
-  const locus = catalog.loci.find((candidate) => getLocusAlleles(selection, candidate).length > 2);
+  const locus = catalog.loci.find((candidate) => hasTooManyAlleles(selection, candidate));
   if (!locus) return null;
   const conflictingIds = values.filter((value) =>
     findTrait(value)?.alleles.some((allele) => locus.alleles.includes(allele)),
@@ -55,11 +58,18 @@ function findGenotypeViolation(selection: TraitSelection): GenotypeViolation | n
 /**
  * Returns the stored form of a selection: aliases become ids, combinations expand, each value
  * appears once across `morph` and `traits`, and a two-copy form replaces its one-copy form.
+ * Custom text that names a gene with a genotype risk adds that gene, unless `saved` already has
+ * the text: the owner can then remove a gene that the text did not mean.
  * The caller must refuse a result whose `violation` is not null.
  */
-export function resolveTraits(selection: TraitSelection): ResolvedTraits {
+export function resolveTraits(selection: TraitSelection, saved: TraitSelection): ResolvedTraits {
   const morphValues = expandValue(selection.morph);
-  const values = [...morphValues, ...selection.traits.flatMap(expandValue)];
+  const statedValues = [...morphValues, ...selection.traits.flatMap(expandValue)];
+  const savedValues = listTraitValues(saved);
+  const newTexts = statedValues.filter(
+    (value) => !findTrait(value) && !savedValues.includes(value),
+  );
+  const values = [...statedValues, ...newTexts.flatMap(listNamedRiskGeneIds)];
   const primaryValue = morphValues.find((value) => findTrait(value)?.isMorph) ?? morphValues[0];
   const morph = primaryValue === undefined ? "" : getTwoCopyForm(primaryValue, values);
   const traits = removeDuplicates(values.map((value) => getTwoCopyForm(value, values))).filter(

@@ -1,8 +1,11 @@
 import { addRoute, type Api } from "../../http/add-route.ts";
 import { catalog } from "./catalog.ts";
+import { listAlleleConflicts } from "./genotype.ts";
 import { catalogSchema } from "./schemas.ts";
 
 export function addCatalogRoutes(api: Api): void {
+  const alleleConflicts = catalog.loci.flatMap(listAlleleConflicts);
+
   addRoute(api, {
     method: "get",
     path: "/catalog",
@@ -11,6 +14,6 @@ export function addCatalogRoutes(api: Api): void {
     access: "authenticated",
     request: {},
     response: catalogSchema,
-    handle: () => catalog,
+    handle: () => ({ ...catalog, alleleConflicts }),
   });
 }

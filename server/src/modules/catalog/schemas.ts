@@ -50,12 +50,18 @@ const traitSchema = z
   })
   .meta({ id: "Trait" });
 
-export const catalogSchema = z
-  .object({
-    loci: z.array(locusSchema),
-    genotypeRisks: z.array(genotypeRiskSchema),
-    combinations: z.array(traitCombinationSchema),
-    traits: z.array(traitSchema),
+export const catalogFileSchema = z.object({
+  loci: z.array(locusSchema),
+  genotypeRisks: z.array(genotypeRiskSchema),
+  combinations: z.array(traitCombinationSchema),
+  traits: z.array(traitSchema),
+});
+
+export const catalogSchema = catalogFileSchema
+  .extend({
+    alleleConflicts: z
+      .array(z.array(z.string()))
+      .describe("Each set of trait ids is refused with too_many_alleles."),
   })
   .meta({ id: "Catalog" });
 

@@ -48,8 +48,8 @@ export function buildGeckoSearchText(gecko: TraitSelection & { name: string; idC
   return normalizeSearchText([gecko.name, gecko.idCode, ...customValues].join(" "));
 }
 
-function resolveValidTraits(selection: TraitSelection): TraitSelection {
-  const { morph, traits, violation } = resolveTraits(selection);
+function resolveValidTraits(selection: TraitSelection, saved: TraitSelection): TraitSelection {
+  const { morph, traits, violation } = resolveTraits(selection, saved);
   if (violation) {
     const { code, names } = violation;
     throw new ApiError(code, `morph and traits describe an impossible genotype: ${names}`, {
@@ -82,10 +82,13 @@ export function applyGeckoChanges(
     sex: changes.sex ?? current.sex,
     hatchDate,
     hatchApprox: hatchDate !== null && (changes.hatchApprox ?? current.hatchApprox),
-    ...resolveValidTraits({
-      morph: changes.morph ?? current.morph,
-      traits: changes.traits ?? current.traits,
-    }),
+    ...resolveValidTraits(
+      {
+        morph: changes.morph ?? current.morph,
+        traits: changes.traits ?? current.traits,
+      },
+      current,
+    ),
     photoKeys: [...new Set(changes.photoKeys ?? current.photoKeys)],
     status: changes.status ?? current.status,
     visibility: changes.visibility ?? current.visibility,

@@ -110,7 +110,10 @@ function readTraits(
   }
 
   const { morph, traits } = selectMorph(morphValues);
-  const { violation, ...selection } = resolveTraits({ morph, traits: [...traits, ...traitValues] });
+  const { violation, ...selection } = resolveTraits(
+    { morph, traits: [...traits, ...traitValues] },
+    current,
+  );
   if (violation) report("impossibleGenotype", cell, violation.names);
   else if (!geckoChangesSchema.safeParse(selection).success) report("invalidTraits", cell);
   else return selection;

@@ -1,11 +1,12 @@
 import { LIMITS } from "../../../limits.ts";
 import { findTrait, type TraitSelection } from "../../catalog/catalog.ts";
 import { matchTraitPhrases, type TraitPhrase } from "../../catalog/match-traits.ts";
+import { UNCERTAINTY_PATTERN } from "../../catalog/risk-genes.ts";
 
 /** A quoted text, in which `""` is one quote, or a run up to the next list separator. */
 const LIST_ITEM = /\s*"((?:[^"]|"")+)"\s*(?=[,;]|$)|([^,;/|+&\n、，]+)/g;
-/** These change the meaning of the next trait: "poss het Axanthic" does not carry the gene. */
-const QUALIFIER = /^(pos|poss|possible|possibly|prob|probable|ph|het|super|no|non|not|\d{1,2}%)$/i;
+/** Like a word of uncertainty, these change the meaning of the next trait. */
+const ZYGOSITY = /^(het|super)$/i;
 const MAX_WORD_COUNT = LIMITS.traitMaxCount * 3;
 const CONNECTIVE = /^(and|with|w|x)$/i;
 
@@ -39,7 +40,8 @@ function parseListItem(item: string): string[] {
   const values: string[] = [];
   let customWords: string[] = [];
   for (const phrase of phrases) {
-    const isQualified = QUALIFIER.test(customWords.at(-1) ?? "");
+    const previousWord = customWords.at(-1) ?? "";
+    const isQualified = UNCERTAINTY_PATTERN.test(previousWord) || ZYGOSITY.test(previousWord);
     if (isQualified || isCustomWord(phrase)) customWords.push(phrase.text);
     if (isCustomWord(phrase)) continue;
     values.push(customWords.join(" "), ...(isQualified ? [] : phrase.traitIds));

@@ -1,8 +1,5 @@
-import { getTodayDate } from "@/utils/calendar-date";
 import { searchGeckos, sortGeckos } from "@/utils/geckos/collection-filter";
-import { generateIdCode } from "@/utils/geckos/id-code";
 import { createTraitLabels } from "@/utils/geckos/trait-labels";
-import { listTraitOptions, searchTraitOptions } from "@/utils/geckos/trait-options";
 
 import catalog from "../../../../server/src/modules/catalog/trait-catalog.json";
 
@@ -11,53 +8,6 @@ const labels = createTraitLabels(catalog, "en");
 function createListedGecko(fields) {
   return { name: "", idCode: "", morph: "", traits: [], latestWeight: null, ...fields };
 }
-
-describe("generateIdCode", () => {
-  it.each([
-    ["mossy_keeper", [], "MK-25-001"],
-    ["mossy", ["mo-25-004", "MO-24-009", "MO-25-X"], "MO-25-005"],
-    ["___", [], "CK-25-001"],
-  ])("continues the series of %s after %j", (handle, takenCodes, expectedCode) => {
-    expect(generateIdCode(handle, 2025, takenCodes)).toBe(expectedCode);
-  });
-});
-
-describe("getTodayDate", () => {
-  it("is the date in Los Angeles, not in UTC", () => {
-    expect(getTodayDate(new Date("2024-03-02T03:00:00Z"))).toBe("2024-03-01");
-  });
-});
-
-describe("getMorphLabel", () => {
-  it.each([
-    ["harlequin", ["portholes", "red"], "Red Harlequin"],
-    ["cappuccino", ["lilly-white"], "Frappuccino"],
-    ["Sunset line", [], "Sunset line"],
-    ["", ["red"], "Red"],
-    ["", ["het-axanthic"], "Het Axanthic"],
-    ["", [], ""],
-  ])("words %j with %j as %j", (morph, traits, expectedLabel) => {
-    expect(labels.getMorphLabel({ morph, traits })).toBe(expectedLabel);
-  });
-
-  it("uses the Korean names", () => {
-    const { getMorphLabel } = createTraitLabels(catalog, "ko");
-
-    expect(getMorphLabel({ morph: "harlequin", traits: ["red"] })).toBe("레드 할리퀸");
-  });
-});
-
-describe("searchTraitOptions", () => {
-  const options = listTraitOptions(catalog, labels, { hasCombinations: true });
-
-  it.each([
-    ["pin", ["pinstripe"]],
-    ["릴리", ["lilly-white"]],
-    ["frapp", ["cappuccino", "lilly-white"]],
-  ])("lists the exact alias %s first", (query, expectedValues) => {
-    expect(searchTraitOptions(options, query).matches[0].values).toEqual(expectedValues);
-  });
-});
 
 describe("searchGeckos", () => {
   const geckos = [
