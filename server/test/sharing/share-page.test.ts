@@ -48,14 +48,21 @@ describe("the page", () => {
     }
   });
 
-  it("has link-preview tags, and is closed to search engines and caches", async () => {
-    const user = await server.createUser();
-    const gecko = await createSharedGecko(user, { photoKeys: [await user.uploadPhoto()] });
+  it("is closed to search engines and caches", async () => {
+    const gecko = await createSharedGecko(await server.createUser());
 
-    const { text, headers } = await server.getPublicUrl(gecko.url).expect(200);
+    const { headers } = await server.getPublicUrl(gecko.url).expect(200);
 
     expect(headers["x-robots-tag"]).toContain("noindex");
     expect(headers["cache-control"]).toBe("no-store");
+  });
+
+  it("has link-preview tags", async () => {
+    const user = await server.createUser();
+    const gecko = await createSharedGecko(user, { photoKeys: [await user.uploadPhoto()] });
+
+    const text = await getPage(gecko.url);
+
     expect(text).toContain('property="og:title" content="Ember · Pedigree"');
     const imageUrl = /og:image" content="([^"]+)"/.exec(text)[1].replaceAll("&amp;", "&");
     await server.getPublicUrl(imageUrl).expect(200);
@@ -71,6 +78,13 @@ describe("the page", () => {
 });
 
 describe("every view", () => {
+  it("names the base colour and the combination", async () => {
+    const user = await server.createUser();
+    const gecko = await createSharedGecko(user, { morph: "Frappuccino", traits: ["red"] });
+
+    for (const view of await getViews(user, gecko)) expect(view).toContain("Red Frappuccino");
+  });
+
   it("keeps users' text as text", async () => {
     const text = '"><script>x</script>';
     const user = await server.createUser({ displayName: text });

@@ -5,13 +5,13 @@ import { unwrapResponse } from "@/api/client";
 import type { PhotoSource } from "@/api/photo-source";
 import { geckoKeys } from "@/api/query-keys/geckos";
 import type { Schemas } from "@/api/types";
-import { usePendingOperations } from "@/hooks/offline-queue/use-queue-items";
 import { useCurrentUser } from "@/hooks/session/use-current-user";
 import { useUserSession } from "@/hooks/session/use-user-session";
 import { useOwnWeights } from "@/hooks/weights/use-own-weights";
 import { usePlatformServices } from "@/platform/platform-context";
 import { toPhotoSource, type OwnGecko, type OwnWeightEntry } from "@/state/collection/own-gecko";
 
+import { useIsGeckoUnsent } from "./use-is-gecko-unsent";
 import { useOwnGeckos } from "./use-own-geckos";
 
 export type DisplayedGecko = Omit<OwnGecko, "photos"> & {
@@ -39,9 +39,7 @@ export function useGecko(geckoId = "") {
   const owner = useCurrentUser();
   const ownGecko = useOwnGeckos().geckos.find(({ id }) => id === geckoId);
   const weights = useOwnWeights(geckoId);
-  const isUnsent = usePendingOperations("createGecko").some(
-    ({ operation }) => operation.payload.geckoId === geckoId,
-  );
+  const isUnsent = useIsGeckoUnsent(geckoId);
   const { data, error, isPaused, refetch } = useQuery({
     queryKey: geckoKeys.detail(geckoId),
     queryFn: ({ signal }): Promise<DisplayedGecko> =>

@@ -2,7 +2,6 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { PendingTransferNotice } from "@/components/lineage/pending-transfer-notice";
-import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import { ReadOnlyNotice } from "@/components/ui/read-only-notice";
 import type { DisplayedGecko } from "@/hooks/geckos/use-gecko";
@@ -26,14 +25,11 @@ export function GeckoNotices({ gecko, isOwn }: { gecko: DisplayedGecko; isOwn: b
         <Notice tone="warning" icon="offline" message={t("geckos.detail.pending")} />
       )}
       {gecko.syncStatus === "failed" && (
-        <Notice tone="danger" message={t("geckos.detail.notSent")}>
-          <Button
-            variant="secondary"
-            size="small"
-            label={t("geckos.detail.openOutbox")}
-            onPress={() => router.push("/outbox")}
-          />
-        </Notice>
+        <Notice
+          tone="danger"
+          message={t("geckos.detail.notSent")}
+          action={{ label: t("geckos.detail.openOutbox"), onPress: () => router.push("/outbox") }}
+        />
       )}
     </>
   );

@@ -19,9 +19,11 @@ function PostsFallback({ posts: { isPaused, error, retry } }: { posts: Posts }) 
   if (isPaused) return <Notice icon="offline" message={t("geckos.detail.postsOffline")} />;
   if (error) {
     return (
-      <Notice tone="warning" message={t("geckos.detail.postsFailed")}>
-        <Button variant="secondary" size="small" label={t("common.retry")} onPress={retry} />
-      </Notice>
+      <Notice
+        tone="warning"
+        message={t("geckos.detail.postsFailed")}
+        action={{ label: t("common.retry"), onPress: retry }}
+      />
     );
   }
   return (

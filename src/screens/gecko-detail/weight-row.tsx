@@ -3,9 +3,10 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Badge } from "@/components/ui/badge";
+import { CardRow } from "@/components/ui/card";
 import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
-import { radii, screenPadding, spacing } from "@/constants/theme";
+import { spacing } from "@/constants/theme";
 import { useFormatters } from "@/hooks/use-formatters";
 import { createStyles } from "@/hooks/use-theme";
 import type { OwnWeightEntry } from "@/state/collection/own-gecko";
@@ -35,7 +36,6 @@ type WeightRowProps = {
   isLast: boolean;
 };
 
-/** Rows are separate list cells that together look like one card. */
 export function WeightRow({ entry, canEdit, isFirst, isLast }: WeightRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -54,7 +54,6 @@ export function WeightRow({ entry, canEdit, isFirst, isLast }: WeightRowProps) {
     formatGrams(entry.grams),
     change?.dropPercent && t("growth.dropFlag"),
   ];
-  const style = [styles.row, isFirst && styles.firstRow, isLast && styles.lastRow];
   const content = (
     <>
       <View style={styles.titles}>
@@ -83,44 +82,35 @@ export function WeightRow({ entry, canEdit, isFirst, isLast }: WeightRowProps) {
 
   if (!canEdit) {
     return (
-      <View accessible style={style}>
+      <CardRow accessible isFirst={isFirst} isLast={isLast} style={styles.row}>
         {content}
-      </View>
+      </CardRow>
     );
   }
   return (
-    <Pressable
-      feedback="highlight"
-      aria-label={spokenParts.filter(Boolean).join(", ")}
-      accessibilityHint={t("growth.edit")}
-      style={style}
-      onPress={() => router.push(`/geckos/${entry.geckoId}/weight?entryId=${entry.id}`)}
-    >
-      {content}
-    </Pressable>
+    <CardRow isFirst={isFirst} isLast={isLast}>
+      <Pressable
+        feedback="highlight"
+        aria-label={spokenParts.filter(Boolean).join(", ")}
+        accessibilityHint={t("growth.edit")}
+        style={styles.row}
+        onPress={() => router.push(`/geckos/${entry.geckoId}/weight?entryId=${entry.id}`)}
+      >
+        {content}
+      </Pressable>
+    </CardRow>
   );
 }
 
-const useStyles = createStyles(({ colors, isLargeText }) => ({
+const useStyles = createStyles(({ isLargeText }) => ({
   row: {
     flexDirection: isLargeText ? "column" : "row",
     alignItems: isLargeText ? "flex-start" : "center",
     gap: spacing.sm,
     minHeight: 50,
-    marginHorizontal: screenPadding,
     paddingHorizontal: 14,
     paddingVertical: spacing.sm,
-    borderWidth: 1,
-    borderTopWidth: 0,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
   },
-  firstRow: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
-  },
-  lastRow: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
   titles: isLargeText ? {} : { flex: 1 },
   inline: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
 }));

@@ -128,14 +128,12 @@ export function CollectionScreen() {
             <OfflineBar style={styles.offlineBar} />
             <ReadOnlyNotice style={styles.notice} />
             {collection.hasSyncFailed && isOnline && (
-              <Notice tone="warning" message={t("geckos.list.syncFailed")} style={styles.notice}>
-                <Button
-                  variant="secondary"
-                  size="small"
-                  label={t("common.retry")}
-                  onPress={collection.retry}
-                />
-              </Notice>
+              <Notice
+                tone="warning"
+                message={t("geckos.list.syncFailed")}
+                action={{ label: t("common.retry"), onPress: collection.retry }}
+                style={styles.notice}
+              />
             )}
             {hasGeckos && (
               <CollectionFilters

@@ -12,6 +12,7 @@ import { QueryState } from "@/components/ui/query-state";
 import { ScrollScreen } from "@/components/ui/screen";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { radii, spacing } from "@/constants/theme";
+import { useIsGeckoUnsent } from "@/hooks/geckos/use-is-gecko-unsent";
 import { useOwnGeckos } from "@/hooks/geckos/use-own-geckos";
 import { useShareLink } from "@/hooks/sharing/use-share-link";
 import { useErrorMessage } from "@/hooks/use-error-message";
@@ -31,7 +32,7 @@ function ShareSkeleton() {
   );
 }
 
-function GeckoSharing({ gecko }: { gecko: OwnGecko }) {
+function LinkSettings({ gecko }: { gecko: OwnGecko }) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
@@ -39,18 +40,11 @@ function GeckoSharing({ gecko }: { gecko: OwnGecko }) {
 
   return (
     <>
-      <Card isPadded={false}>
-        <GeckoRow gecko={gecko} style={styles.geckoRow} />
-      </Card>
       {changeError && <Notice tone="danger" message={getErrorMessage(changeError)} />}
       {!isOnline && query.data && (
         <Notice tone="warning" icon="offline" message={t("sharing.offline")} />
       )}
-      <QueryState
-        query={query}
-        skeleton={<ShareSkeleton />}
-        notFound={gecko.syncStatus ? <GeckoUnsent /> : <GeckoNotFound />}
-      >
+      <QueryState query={query} skeleton={<ShareSkeleton />} notFound={<GeckoNotFound />}>
         {({ url }) =>
           url ? (
             <ActiveLink gecko={gecko} url={url} isChanging={isChanging} onTurnOff={turnOffLink} />
@@ -59,6 +53,18 @@ function GeckoSharing({ gecko }: { gecko: OwnGecko }) {
           )
         }
       </QueryState>
+    </>
+  );
+}
+
+function GeckoSharing({ gecko }: { gecko: OwnGecko }) {
+  const isUnsent = useIsGeckoUnsent(gecko.id);
+  return (
+    <>
+      <Card isPadded={false}>
+        <GeckoRow gecko={gecko} style={styles.geckoRow} />
+      </Card>
+      {isUnsent ? <GeckoUnsent /> : <LinkSettings gecko={gecko} />}
     </>
   );
 }

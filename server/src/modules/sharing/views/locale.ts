@@ -1,4 +1,4 @@
-import { findTrait, getTraitName } from "../../catalog/catalog.ts";
+import { findTrait } from "../../catalog/catalog.ts";
 import { ENGLISH_TEXTS, KOREAN_TEXTS, type PageTexts } from "./texts.ts";
 
 export const PAGE_LANGUAGES = ["en", "ko"] as const;
@@ -19,6 +19,8 @@ function createLocale(language: (typeof PAGE_LANGUAGES)[number], texts: PageText
     maximumFractionDigits: 2,
   });
   const formatDate = (date: string) => dayFormat.format(new Date(date));
+  const formatName = ({ name, korean }: { name: string; korean: { name: string } }) =>
+    language === "ko" ? korean.name : name;
 
   return {
     language,
@@ -26,8 +28,11 @@ function createLocale(language: (typeof PAGE_LANGUAGES)[number], texts: PageText
     formatDate,
     formatGrams: (grams: number) => `${grams.toFixed(1)} g`,
     formatPercent: (ratio: number) => percentFormat.format(ratio),
-    formatTrait: (value: string) =>
-      language === "ko" ? (findTrait(value)?.korean.name ?? value) : getTraitName(value),
+    formatName,
+    formatTrait(value: string): string {
+      const trait = findTrait(value);
+      return trait ? formatName(trait) : value;
+    },
     formatHatchDate(gecko: { hatchDate: string | null; hatchApprox: boolean }): string {
       const { hatchDate, hatchApprox } = gecko;
       if (hatchDate === null) return texts.notRecorded;

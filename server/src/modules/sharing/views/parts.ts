@@ -1,5 +1,5 @@
 import { html, type Html } from "../../../html/html.ts";
-import { findTrait, type TraitSelection } from "../../catalog/catalog.ts";
+import { catalog, findTrait, listTraitValues, type TraitSelection } from "../../catalog/catalog.ts";
 import type { GeckoDetail } from "../../geckos/schemas.ts";
 import { WINDOW_SLOT_COUNT } from "../../lineage/pedigree.ts";
 import type { SharedPedigree } from "../shared-pedigree.ts";
@@ -38,11 +38,20 @@ export function renderSexSign(sex: GeckoDetail["sex"], { texts }: Locale): Html 
   );
 }
 
-/** Falls back to a morph among the traits, where a marketplace export leaves it. */
-export function getMorphLabel(gecko: TraitSelection, { formatTrait }: Locale): string {
-  return formatTrait(
-    gecko.morph || (gecko.traits.find((trait) => findTrait(trait)?.isMorph) ?? ""),
+/** Worded as in the app: the base colour, then the combination or the morph. */
+export function getMorphLabel(gecko: TraitSelection, locale: Locale): string {
+  const values = listTraitValues(gecko);
+  const combination = catalog.combinations.find(({ traitIds }) =>
+    traitIds.every((traitId) => values.includes(traitId)),
   );
+  const baseColor = values.find((value) => findTrait(value)?.category === "baseColor");
+  // A marketplace export leaves the morph among the traits.
+  const morph = gecko.morph || gecko.traits.find((value) => findTrait(value)?.isMorph);
+  const names = [
+    baseColor && baseColor !== morph && locale.formatTrait(baseColor),
+    combination ? locale.formatName(combination) : morph && locale.formatTrait(morph),
+  ];
+  return names.filter(Boolean).join(" ");
 }
 
 function renderFact(label: string, value: string): Html {
