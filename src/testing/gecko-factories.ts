@@ -47,11 +47,12 @@ export function createWeightEntry(
 export function serveCollection(
   geckos: Schemas["Gecko"][],
   entries: Schemas["WeightEntry"][] = [],
+  photoQuery = "signature=first",
 ) {
   const requestedIds: Record<"geckos" | "weights", string[]> = { geckos: [], weights: [] };
   apiServer.use(
     http.get("/gecko-versions", ({ response }) =>
-      response(200).json({ items: geckos.map(({ id, version }) => ({ id, version })) }),
+      response(200).json({ items: geckos.map(({ id, version }) => ({ id, version })), photoQuery }),
     ),
     http.get("/geckos", ({ query, response }) => {
       const ids = query.get("ids")?.split(",") ?? [];

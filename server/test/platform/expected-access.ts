@@ -6,6 +6,7 @@ export const EXPECTED_ACCESS = {
     "GET /assets/:name",
     "GET /auth/authorize",
     "GET /auth/callback/:provider",
+    "GET /geckos/:id/photos/:key/:size",
     "GET /health",
     "GET /legal/:page",
     "GET /media/:key/:size",

@@ -146,6 +146,13 @@ function createRecordExamples(server, { own, other }) {
     }),
     deleteShareLink: async () => withId(await createSharedGecko(user)),
     getSharePage: () => ({ params: { token: other.shareUrl.split("/").at(-1) } }),
+    async getGeckoPhotoFile() {
+      const key = await user.uploadPhoto();
+      const { id } = await createGecko(user, { photoKeys: [key] });
+      const { photoQuery } = (await user.get("/gecko-versions")).body;
+      const query = Object.fromEntries(new URLSearchParams(photoQuery));
+      return { params: { id, key, size: "small" }, query };
+    },
     getGeckoDocument: () => ({ params: { id: own.female.id, kind: "certificate" } }),
   };
 }

@@ -7,6 +7,7 @@ import { useSocketEvent } from "@/hooks/use-socket-event";
 import { useSocketReconnect } from "@/hooks/use-socket-reconnect";
 
 import { useCatalogQuery } from "./use-catalog";
+import { useCoverPrefetch } from "./use-cover-prefetch";
 import { createCollectionQueryOptions } from "./use-own-geckos";
 
 /** A replayed queue causes a burst of events, which one sync covers. */
@@ -18,6 +19,7 @@ export function useGeckosLiveUpdates(): void {
   const syncTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   useQuery({ ...createCollectionQueryOptions(session), notifyOnChangeProps: [] });
   useCatalogQuery();
+  useCoverPrefetch();
 
   function scheduleSync() {
     clearTimeout(syncTimerRef.current);

@@ -1,11 +1,13 @@
 import { onlineManager, queryOptions, useQuery } from "@tanstack/react-query";
 import { useState } from "react";
+import { useMMKVString } from "react-native-mmkv";
 
 import { geckoKeys } from "@/api/query-keys/geckos";
 import { usePendingOperations } from "@/hooks/offline-queue/use-queue-items";
 import { useUserSession } from "@/hooks/session/use-user-session";
 import { usePlatformServices } from "@/platform/platform-context";
-import { loadGeckos, loadWeights } from "@/state/collection/collection-storage";
+import { loadGeckos, loadWeights, PHOTO_QUERY_KEY } from "@/state/collection/collection-storage";
+import { toOwnGecko } from "@/state/collection/own-gecko";
 import { applyPendingChanges } from "@/state/collection/pending-changes";
 import { syncCollection } from "@/state/collection/sync-collection";
 import type { UserSession } from "@/state/session/user-session";
@@ -29,11 +31,13 @@ export function useOwnGeckos() {
   const { data, error, isPending, isPaused, refetch } = useQuery(
     createCollectionQueryOptions(session),
   );
+  const [photoQuery = ""] = useMMKVString(PHOTO_QUERY_KEY, session.storage);
   const geckoItems = usePendingOperations("createGecko", "updateGecko", "deleteGecko");
   const weightItems = usePendingOperations("createWeight", "updateWeight", "deleteWeight");
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  const geckos = applyPendingChanges(data ?? [], geckoItems, weightItems, {
+  const savedGeckos = (data ?? []).map((gecko) => toOwnGecko(gecko, photoQuery));
+  const geckos = applyPendingChanges(savedGeckos, geckoItems, weightItems, {
     userId: session.userId,
     getFileUri: photoFiles.getFileUri,
     getWeights: (geckoId) => loadWeights(session.storage, geckoId),

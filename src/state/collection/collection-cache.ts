@@ -10,19 +10,23 @@ import {
   storeGecko,
   storeWeights,
 } from "./collection-storage";
-import { toOwnGecko, type OwnGecko } from "./own-gecko";
+import { toStoredGecko, type StoredGecko } from "./own-gecko";
 
 export type CollectionCache = Pick<UserSession, "queryClient" | "storage">;
 
 /** Matches no server version, so the next sync fetches the gecko together with its weights. */
 const UNCONFIRMED_VERSION = "";
 
-export function getCachedGeckos({ queryClient, storage }: CollectionCache): OwnGecko[] {
-  return queryClient.getQueryData<OwnGecko[]>(geckoKeys.collection) ?? loadGeckos(storage) ?? [];
+export function getCachedGeckos({ queryClient, storage }: CollectionCache): StoredGecko[] {
+  return queryClient.getQueryData<StoredGecko[]>(geckoKeys.collection) ?? loadGeckos(storage) ?? [];
 }
 
 /** Updates the query and the device's storage together. Other geckos keep their identity. */
-export function writeGeckos(cache: CollectionCache, saved: OwnGecko[], removedIds: string[] = []) {
+export function writeGeckos(
+  cache: CollectionCache,
+  saved: StoredGecko[],
+  removedIds: string[] = [],
+) {
   const geckosById = new Map(getCachedGeckos(cache).map((gecko) => [gecko.id, gecko]));
   for (const gecko of saved) {
     geckosById.set(gecko.id, gecko);
@@ -36,7 +40,7 @@ export function writeGeckos(cache: CollectionCache, saved: OwnGecko[], removedId
 }
 
 export function cacheSavedGecko(cache: CollectionCache, gecko: Schemas["Gecko"]): void {
-  writeGeckos(cache, [{ ...toOwnGecko(gecko), version: UNCONFIRMED_VERSION }]);
+  writeGeckos(cache, [{ ...toStoredGecko(gecko), version: UNCONFIRMED_VERSION }]);
 }
 
 export function updateCachedWeights(

@@ -1,6 +1,7 @@
 import { addRoute, type Api } from "../../http/add-route.ts";
 import { createPageSchema, timePageQuerySchema } from "../../http/pagination.ts";
 import { idParamsSchema, noContentSchema } from "../../http/schemas.ts";
+import { addGeckoPhotoRoutes, signCollectionPhotos } from "./photo-routes.ts";
 import {
   getGeckoDetail,
   listOwnGeckos,
@@ -19,6 +20,8 @@ import {
 import { createGecko, deleteGecko, updateGecko } from "./service.ts";
 
 export function addGeckoRoutes(api: Api): void {
+  addGeckoPhotoRoutes(api);
+
   addRoute(api, {
     method: "get",
     path: "/geckos",
@@ -38,7 +41,10 @@ export function addGeckoRoutes(api: Api): void {
     access: "authenticated",
     request: {},
     response: geckoVersionListSchema,
-    handle: async ({ context, user }) => ({ items: await listOwnGeckoVersions(context, user.id) }),
+    handle: async ({ context, user }) => ({
+      items: await listOwnGeckoVersions(context, user.id),
+      photoQuery: signCollectionPhotos(context, user.id),
+    }),
   });
 
   addRoute(api, {

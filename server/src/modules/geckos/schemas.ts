@@ -77,6 +77,7 @@ export const geckoDetailSchema = z
 
 export const geckoVersionListSchema = z.object({
   items: z.array(z.object({ id: z.uuid(), version: geckoVersionSchema })),
+  photoQuery: z.string().meta({ description: "The signed query string for getGeckoPhotoFile." }),
 });
 
 export const idListQuerySchema = z

@@ -4,8 +4,9 @@ import { addRoute, binaryBodySchema, type Api } from "../../http/add-route.ts";
 import { createNotFoundError } from "../../http/api-error.ts";
 import { idSchema, noContentSchema } from "../../http/schemas.ts";
 import { LIMITS } from "../../limits.ts";
-import { PHOTO_SIZES, uploadedMediaSchema } from "./schemas.ts";
-import { getMediaFileName, uploadMedia } from "./service.ts";
+import { PHOTO_SIZES, signedQuerySchema, uploadedMediaSchema } from "./schemas.ts";
+import { sendMediaFile } from "./send-media-file.ts";
+import { uploadMedia } from "./service.ts";
 import { isSignatureValid } from "./signed-urls.ts";
 
 export function addMediaRoutes(api: Api): void {
@@ -35,20 +36,15 @@ export function addMediaRoutes(api: Api): void {
     access: "anonymous",
     request: {
       params: z.object({ key: idSchema, size: z.enum(PHOTO_SIZES) }),
-      query: z.object({ expires: z.coerce.number().int(), signature: z.string() }),
+      query: signedQuerySchema,
     },
     contentType: "image/jpeg",
     response: noContentSchema,
     async handle({ context, params, query, httpResponse }) {
-      const file = isSignatureValid(context, params.key, query)
-        ? await context.storage.readFile(getMediaFileName(params.key, params.size))
-        : undefined;
-      if (!file) throw createNotFoundError("Photo", params.key);
-      httpResponse
-        .set("Cache-Control", "private, max-age=43200, immutable")
-        .set("Cross-Origin-Resource-Policy", "cross-origin")
-        .type("image/jpeg")
-        .send(file);
+      if (!isSignatureValid(context, params.key, query)) {
+        throw createNotFoundError("Photo", params.key);
+      }
+      await sendMediaFile(context, httpResponse, params);
     },
   });
 }

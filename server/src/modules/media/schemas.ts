@@ -3,6 +3,11 @@ import { z } from "zod";
 export const PHOTO_SIZES = ["small", "medium", "large"] as const;
 export type PhotoSize = (typeof PHOTO_SIZES)[number];
 
+export const signedQuerySchema = z.object({
+  expires: z.coerce.number().int(),
+  signature: z.string(),
+});
+
 export const uploadedMediaSchema = z
   .object({
     key: z.uuid(),

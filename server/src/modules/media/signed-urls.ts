@@ -8,19 +8,24 @@ const SIGNATURE_LENGTH = 27;
 
 type SigningContext = Pick<Context, "config" | "clock">;
 
-function createSignature({ config }: SigningContext, key: string, expires: number): string {
+function createSignature({ config }: SigningContext, subject: string, expires: number): string {
   return createHmac("sha256", config.SECRET_KEY)
-    .update(`media:${key}:${expires}`)
+    .update(`media:${subject}:${expires}`)
     .digest("base64url")
     .slice(0, SIGNATURE_LENGTH);
+}
+
+/** Returns the query string that `isSignatureValid` accepts for `subject` until it expires. */
+export function createSignedQuery(context: SigningContext, subject: string): string {
+  const windowIndex = Math.floor(context.clock.now().getTime() / 1000 / EXPIRY_WINDOW_SECONDS);
+  const expires = (windowIndex + 2) * EXPIRY_WINDOW_SECONDS;
+  return `expires=${expires}&signature=${createSignature(context, subject, expires)}`;
 }
 
 /** Signs a photo. Call it only for photos of a record that the viewer may see. */
 export function toPhoto(context: SigningContext, media: UploadedMedia): Photo {
   const { key, width, height, thumbhash } = media;
-  const windowIndex = Math.floor(context.clock.now().getTime() / 1000 / EXPIRY_WINDOW_SECONDS);
-  const expires = (windowIndex + 2) * EXPIRY_WINDOW_SECONDS;
-  const query = `expires=${expires}&signature=${createSignature(context, key, expires)}`;
+  const query = createSignedQuery(context, key);
   const getUrl = (size: PhotoSize) => `${context.config.PUBLIC_URL}/media/${key}/${size}?${query}`;
   return {
     key,
@@ -40,10 +45,10 @@ export function toOptionalPhoto(
 
 export function isSignatureValid(
   context: SigningContext,
-  key: string,
+  subject: string,
   { expires, signature }: { expires: number; signature: string },
 ): boolean {
-  const expected = Buffer.from(createSignature(context, key, expires));
+  const expected = Buffer.from(createSignature(context, subject, expires));
   const actual = Buffer.from(signature);
   return (
     expires * 1000 > context.clock.now().getTime() &&

@@ -45,15 +45,27 @@ describe("synchronizing", () => {
     expect(requestedIds).toEqual({ geckos: [changed.id], weights: [changed.id] });
   });
 
-  it("renews expired photo URLs without fetching the weights again", async () => {
-    const coverPhoto = createPhoto({ urls: { small: "http://api.test/photo?expires=1" } });
-    const gecko = createGecko({ coverPhoto });
-    const { refreshList } = await renderSyncedCollection([gecko]);
-    const requestedIds = serveCollection([gecko]);
+  it("gives the photos a renewed signature", async () => {
+    const gecko = createGecko({ id: "ember", photos: [createPhoto({ key: "cover" })] });
+    const { refreshList, findGecko } = await renderSyncedCollection([gecko]);
+    serveCollection([gecko], [], "signature=renewed");
 
     await refreshList();
 
-    expect(requestedIds).toEqual({ geckos: [gecko.id], weights: [] });
+    expect(findGecko("ember").coverPhoto.urls.small).toBe(
+      "http://api.test/geckos/ember/photos/cover/small?signature=renewed",
+    );
+  });
+
+  it("fetches no gecko when only the signature was renewed", async () => {
+    const coverPhoto = createPhoto({ urls: { small: "http://api.test/photo?expires=1" } });
+    const gecko = createGecko({ coverPhoto, photos: [coverPhoto] });
+    const { refreshList } = await renderSyncedCollection([gecko]);
+    const requestedIds = serveCollection([gecko], [], "signature=renewed");
+
+    await refreshList();
+
+    expect(requestedIds).toEqual({ geckos: [], weights: [] });
   });
 
   it("erases a gecko that left the collection, with its weights", async () => {

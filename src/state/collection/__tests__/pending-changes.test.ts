@@ -1,11 +1,11 @@
 import { createGecko, createWeightEntry } from "@/testing/gecko-factories";
 
-import { toOwnGecko } from "../own-gecko";
+import { toOwnGecko, toStoredGecko } from "../own-gecko";
 import { applyPendingChanges, type WeightItem } from "../pending-changes";
 
 const context = { userId: "user", getFileUri: () => "", getWeights: () => [] };
-const ember = toOwnGecko(createGecko({ name: "Ember" }));
-const pesto = toOwnGecko(createGecko({ name: "Pesto" }));
+const ember = toOwnGecko(toStoredGecko(createGecko({ name: "Ember" })), "");
+const pesto = toOwnGecko(toStoredGecko(createGecko({ name: "Pesto" })), "");
 
 function createWeightItem(geckoId: string, fields = {}): WeightItem {
   const entry = createWeightEntry({ geckoId, ...fields });
