@@ -9,7 +9,7 @@ const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
 export async function sendMessage(
   { api, socket }: { api: ApiClient; socket: AppSocket },
   body: Schemas["SendMessage"],
-): Promise<Schemas["MessageWithPeer"]> {
+): Promise<Schemas["SentMessage"]> {
   // The socket is closed in the background, where a photo's upload can still finish.
   if (!socket.connected) return unwrapResponse(api.POST("/messages", { body }));
 

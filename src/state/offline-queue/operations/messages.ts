@@ -24,14 +24,15 @@ export const messageHandlers: OperationHandlers<MessagePayloads> = {
     }),
     getPhotos: ({ photo }) => (photo ? [photo] : []),
     async send({ id, recipient, text, photo, subject }, context) {
-      const sentMessage = await sendMessage(context, {
+      const { message, peer } = await sendMessage(context, {
         id,
         recipientId: recipient.id,
         text,
         photoKey: photo && context.getPhotoKey(photo),
         subject: subject?.preview ? { type: subject.type, id: subject.preview.id } : undefined,
       });
-      cacheMessage(context.queryClient, sentMessage);
+      // The replay of a message that was stored before a block has no `peer`.
+      if (peer) cacheMessage(context.queryClient, { message, peer });
     },
     summarize: ({ recipient, text }, { t }) => ({
       title: t("messages.outboxTitle", { name: recipient.displayName }),
