@@ -51,6 +51,19 @@ test("a new conversation arrives live, with delivered and read marks", async ({ 
   await expect(annaPage.getByRole("button", { name: /M: She is!$/ })).toBeVisible();
 });
 
+test("a search without a conversation continues in New message", async ({ openApp }) => {
+  const [anna, ben] = await createUsers();
+  await sendApiMessage(await createUser(), anna, "Hello");
+  const page = await openApp(anna, "/messages");
+  await expect(page.getByText("Hello")).toBeVisible();
+  await page.getByRole("searchbox").fill(ben.handle);
+  await expect(page.getByText("No conversation found")).toBeVisible();
+
+  await page.getByText("New message").click();
+
+  await expect(page.getByRole("button", { name: ben.handle })).toBeVisible();
+});
+
 test("queued messages survive a restart and follow one order for both keepers", async ({
   openApp,
 }) => {

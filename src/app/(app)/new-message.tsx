@@ -1,5 +1,8 @@
+import { useLocalSearchParams } from "expo-router";
+
 import { NewMessageScreen } from "@/screens/messages/new-message-screen";
 
 export default function NewMessageRoute() {
-  return <NewMessageScreen />;
+  const { query } = useLocalSearchParams<{ query?: string }>();
+  return <NewMessageScreen initialSearchText={query} />;
 }

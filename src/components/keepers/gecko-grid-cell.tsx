@@ -16,13 +16,12 @@ export function useGeckoColumnCount(): number {
 type GeckoGridCellProps = {
   gecko: Schemas["GeckoSummary"];
   index: number;
-  caption?: string;
   /** Takes the place of the gap below the card. */
   footer?: ReactNode;
 };
 
 /** Carries the screen's side padding itself, so that the list's header can reach the edges. */
-export function GeckoGridCell({ gecko, index, caption, footer }: GeckoGridCellProps) {
+export function GeckoGridCell({ gecko, index, footer }: GeckoGridCellProps) {
   const columnCount = useGeckoColumnCount();
   const column = index % columnCount;
   return (
@@ -33,7 +32,7 @@ export function GeckoGridCell({ gecko, index, caption, footer }: GeckoGridCellPr
         marginBottom: footer ? 0 : GUTTER,
       }}
     >
-      <GeckoCard gecko={gecko} caption={caption} aspectRatio={columnCount === 1 ? 1 : undefined} />
+      <GeckoCard gecko={gecko} aspectRatio={columnCount === 1 ? 1 : undefined} />
       {footer}
     </View>
   );

@@ -30,11 +30,16 @@ export function KeeperRow({ keeper, subtitle, detail, trailing, onPress }: Keepe
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatCountry } = useFormatters();
-  const numberOfLines = useTheme().isLargeText ? 2 : 1;
+  const { isLargeText } = useTheme();
   const subtitleText =
     subtitle ?? joinLabels([`@${keeper.handle}`, keeper.country && formatCountry(keeper.country)]);
   const followButton = "isFollowing" in keeper ? <FollowButton keeper={keeper} /> : null;
   const trailingContent = trailing === undefined ? followButton : trailing;
+  const captions = [subtitleText, detail].filter(Boolean).map((caption) => (
+    <Text key={caption} variant="caption" color="textSecondary">
+      {caption}
+    </Text>
+  ));
 
   return (
     <View style={styles.row}>
@@ -43,20 +48,16 @@ export function KeeperRow({ keeper, subtitle, detail, trailing, onPress }: Keepe
         style={styles.identity}
         onPress={onPress ?? (() => router.push(`/keepers/${keeper.id}`))}
       >
-        <Avatar user={keeper} size={46} />
-        <View style={styles.lines}>
-          <Text variant="headline" numberOfLines={numberOfLines}>
-            {keeper.displayName}
-          </Text>
-          <Text variant="caption" color="textSecondary" numberOfLines={numberOfLines}>
-            {subtitleText}
-          </Text>
-          {detail ? (
-            <Text variant="caption" color="textSecondary" numberOfLines={numberOfLines}>
-              {detail}
+        <View style={styles.avatarLine}>
+          <Avatar user={keeper} size={46} />
+          <View style={styles.lines}>
+            <Text variant="headline" numberOfLines={2}>
+              {keeper.displayName}
             </Text>
-          ) : null}
+            {!isLargeText && captions}
+          </View>
         </View>
+        {isLargeText && captions}
       </Pressable>
       {trailingContent}
     </View>
@@ -69,14 +70,9 @@ const useStyles = createStyles(({ isLargeText }) => ({
     alignItems: isLargeText ? "stretch" : "center",
     gap: spacing.sm,
     paddingHorizontal: screenPadding,
-    paddingVertical: spacing.sm,
+    paddingVertical: isLargeText ? spacing.md : spacing.sm,
   },
-  identity: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.md,
-  },
+  identity: { flexGrow: 1, flexShrink: 1 },
+  avatarLine: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   lines: { flex: 1 },
 }));

@@ -8,17 +8,25 @@ import { Text } from "@/components/ui/text";
 import { minTouchTarget, spacing } from "@/constants/theme";
 import { useFormatters } from "@/hooks/use-formatters";
 
-type CountProps = { count: number; label: string; onPress: () => void };
+type CountProps = {
+  name: "geckos" | "followers" | "following";
+  count: number;
+  onPress: () => void;
+};
 
-function Count({ count, label, onPress }: CountProps) {
-  const { formatCount } = useFormatters();
+function Count({ name, count, onPress }: CountProps) {
+  const { t } = useTranslation();
+  const total = useFormatters().formatCount(count);
+  // The number comes first in English and last in Korean.
+  const [prefix, suffix] = t(`keepers.profile.counts.${name}`, { count, total }).split(total);
   return (
     <Pressable style={styles.count} onPress={onPress}>
       <Text variant="caption" color="textSecondary">
+        {prefix}
         <Text variant="numeric" color="text">
-          {formatCount(count)}
+          {total}
         </Text>
-        {` ${label}`}
+        {suffix}
       </Text>
     </Pressable>
   );
@@ -27,24 +35,19 @@ function Count({ count, label, onPress }: CountProps) {
 type ProfileCountsProps = { profile: Schemas["Profile"]; onShowGeckos: () => void };
 
 export function ProfileCounts({ profile, onShowGeckos }: ProfileCountsProps) {
-  const { t } = useTranslation();
   const { id, geckoCount, followerCount, followingCount } = profile;
 
   return (
     <View style={styles.row}>
-      <Count
-        count={geckoCount}
-        label={t("keepers.profile.geckoLabel", { count: geckoCount })}
-        onPress={onShowGeckos}
-      />
+      <Count count={geckoCount} name="geckos" onPress={onShowGeckos} />
       <Count
         count={followerCount}
-        label={t("keepers.profile.followerLabel", { count: followerCount })}
+        name="followers"
         onPress={() => router.push(`/keepers/${id}/followers`)}
       />
       <Count
         count={followingCount}
-        label={t("keepers.profile.followingLabel")}
+        name="following"
         onPress={() => router.push(`/keepers/${id}/following`)}
       />
     </View>
@@ -52,6 +55,6 @@ export function ProfileCounts({ profile, onShowGeckos }: ProfileCountsProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.lg },
+  row: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.lg, marginBottom: spacing.xs },
   count: { justifyContent: "center", minHeight: minTouchTarget, paddingVertical: spacing.xs },
 });

@@ -119,7 +119,9 @@ export function ProfileHeader({ profile, coverHeight, onShowGeckos }: ProfileHea
         style={coverHeight ? { height: coverHeight } : styles.insetCover}
       />
       <View style={styles.body}>
-        <ProfileAvatar displayName={displayName} photo={toAvatarSource(avatar, getFileUri)} />
+        <View style={!coverHeight && styles.insetAvatar}>
+          <ProfileAvatar displayName={displayName} photo={toAvatarSource(avatar, getFileUri)} />
+        </View>
         <Text role="heading" variant="title">
           {displayName}
         </Text>
@@ -153,7 +155,7 @@ export function ProfileHeaderSkeleton({ coverHeight }: CoverProps) {
     <SkeletonGroup>
       <Skeleton radius={0} style={coverHeight ? { height: coverHeight } : styles.insetCover} />
       <View style={[styles.body, styles.skeletonBody]}>
-        <View style={styles.avatar}>
+        <View style={[styles.avatar, !coverHeight && styles.insetAvatar]}>
           <Skeleton width={AVATAR_SIZE} height={AVATAR_SIZE} radius={radii.pill} />
         </View>
         <Skeleton width="55%" height={20} />
@@ -167,8 +169,8 @@ export function ProfileHeaderSkeleton({ coverHeight }: CoverProps) {
 
 const useStyles = createStyles(({ colors }) => ({
   insetCover: {
-    height: 112,
-    marginHorizontal: screenPadding - spacing.sm,
+    height: 156,
+    marginHorizontal: screenPadding,
     borderRadius: radii.card,
   },
   body: { paddingHorizontal: screenPadding },
@@ -181,6 +183,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.background,
   },
+  insetAvatar: { marginLeft: radii.card },
   badge: { alignSelf: "flex-start", marginTop: 6 },
   bio: { marginTop: 6 },
 }));

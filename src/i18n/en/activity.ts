@@ -5,7 +5,6 @@ export default {
     openProfile: "Open the profile of @{{handle}}",
     emptyTitle: "Nothing yet",
     emptyMessage: "Likes, comments, mentions and new followers show up here.",
-    emptyAction: "Find keepers",
     endOfList: "Activity is kept for 90 days.",
     unknownGecko: "a gecko",
     unknownParent: "a gecko",

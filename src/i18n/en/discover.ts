@@ -7,7 +7,6 @@ export default {
       tooShort: "Type at least two characters to search.",
       tooLong: "Shorten your search to {{wordCount}} words and {{characterCount}} characters.",
     },
-    keptBy: "Kept by {{name}}",
     segmentsLabel: "Search in",
     segments: { geckos: "Geckos", keepers: "Keepers", posts: "Posts", map: "Map" },
     counts: {
@@ -35,7 +34,7 @@ export default {
       any: "Any",
       distance: "Distance",
       kilometers: "{{distance}} km",
-      withinDistance: "Within {{distance}} km",
+      withinDistance: "Within {{distance}}\u00a0km",
       world: "World",
       country: "Country",
       anyCountry: "Any country",

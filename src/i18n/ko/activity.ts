@@ -5,7 +5,6 @@ export default {
     openProfile: "@{{handle}} 프로필 열기",
     emptyTitle: "아직 소식이 없어요",
     emptyMessage: "좋아요, 댓글, 멘션, 새 팔로워가 여기에 표시돼요.",
-    emptyAction: "사육자 찾기",
     endOfList: "활동은 90일 동안 보관돼요.",
     unknownGecko: "게코",
     unknownParent: "다른 게코",

@@ -7,7 +7,6 @@ export default {
       tooShort: "두 글자 이상 입력해 주세요.",
       tooLong: "검색어를 {{wordCount}}단어, {{characterCount}}자 이내로 줄여 주세요.",
     },
-    keptBy: "사육자 {{name}}",
     segmentsLabel: "검색 대상",
     segments: { geckos: "게코", keepers: "사육자", posts: "게시물", map: "지도" },
     counts: {

@@ -28,7 +28,7 @@ export default {
       messageOptions: "이 메시지의 옵션을 열어요",
       spokenMessage: "{{sender}}, {{time}}: {{text}}",
       scrollToLatest: "최근 메시지로 이동",
-      emptyTitle: "{{name}} 님에게 인사해 보세요",
+      emptyTitle: "{{name}}님에게 인사해 보세요",
       emptyMessage: "신고하지 않는 한 메시지는 두 사람에게만 보여요.",
       unavailableTitle: "대화를 볼 수 없어요",
       unavailableMessage: "이 사육자에게는 메시지를 보낼 수 없어요.",
@@ -45,7 +45,7 @@ export default {
       geckoUnavailable: "더 이상 볼 수 없는 게코예요",
       remove: "인용한 게코 제거",
     },
-    outboxTitle: "{{name}} 님에게 보내는 메시지",
+    outboxTitle: "{{name}}님에게 보내는 메시지",
   },
   errors: {
     cannot_message_self: "나에게는 메시지를 보낼 수 없어요.",

@@ -45,6 +45,7 @@ export function ActivityRow({ item }: ActivityRowProps) {
   const { formatRelativeTime } = useFormatters();
   const { sentence, details, href } = buildActivityRowModel(item, t);
   const age = formatRelativeTime(item.createdAt);
+  const thumbnail = item.photo && <Photo photo={item.photo} style={styles.photo} />;
 
   const content = (
     <>
@@ -56,16 +57,27 @@ export function ActivityRow({ item }: ActivityRowProps) {
             </Text>
           ))}
         </Text>
-        {details.map((detail) => (
-          <Text key={detail} variant="caption" color="textSecondary">
-            {detail}
+        {details.length > 0 && (
+          <View style={styles.details}>
+            {details.map((detail) => (
+              <Text key={detail} variant="caption">
+                {detail}
+              </Text>
+            ))}
+          </View>
+        )}
+        <View style={styles.footer}>
+          <Text
+            variant="caption"
+            color={item.isRead ? "textSecondary" : "accent"}
+            style={styles.age}
+          >
+            {joinLabels([!item.isRead && t("activity.new"), age])}
           </Text>
-        ))}
-        <Text variant="caption" color={item.isRead ? "textSecondary" : "accent"}>
-          {joinLabels([!item.isRead && t("activity.new"), age])}
-        </Text>
+          {isLargeText && thumbnail}
+        </View>
       </View>
-      {item.photo && <Photo photo={item.photo} style={styles.photo} />}
+      {!isLargeText && thumbnail}
     </>
   );
 
@@ -101,12 +113,22 @@ const useStyles = createStyles(({ colors, isLargeText }) => ({
     ? { flex: 1, gap: spacing.sm }
     : { flex: 1, flexDirection: "row", alignItems: "center", gap: spacing.md },
   content: {
-    flex: isLargeText ? undefined : 1,
-    flexDirection: isLargeText ? "column" : "row",
-    gap: isLargeText ? spacing.sm : spacing.md,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: "row",
+    gap: spacing.md,
     minHeight: minTouchTarget,
   },
-  lines: { flex: isLargeText ? undefined : 1, justifyContent: "center", gap: 2 },
+  lines: { flex: 1, justifyContent: "center", gap: 2 },
+  details: {
+    gap: 6,
+    marginVertical: spacing.xs,
+    paddingLeft: 10,
+    borderLeftWidth: 2,
+    borderLeftColor: colors.border,
+  },
+  footer: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  age: { flex: 1 },
   photo: { width: minTouchTarget, height: minTouchTarget, borderRadius: radii.small },
   shield: {
     alignItems: "center",

@@ -1,9 +1,9 @@
-import { router } from "expo-router";
 import { Stack } from "expo-router/stack";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { SuggestedKeepers } from "@/components/keepers/suggested-keepers";
 import { PendingRequests } from "@/components/lineage/pending-requests";
 import { EmptyState } from "@/components/ui/empty-state";
 import { OfflineBar } from "@/components/ui/offline-bar";
@@ -20,6 +20,20 @@ function ActivityHeader() {
     <View style={styles.requests}>
       <PendingRequests />
     </View>
+  );
+}
+
+function EmptyActivity() {
+  const { t } = useTranslation();
+  return (
+    <>
+      <EmptyState
+        icon="bell"
+        title={t("activity.emptyTitle")}
+        message={t("activity.emptyMessage")}
+      />
+      <SuggestedKeepers />
+    </>
   );
 }
 
@@ -47,17 +61,7 @@ export function ActivityScreen() {
         ListHeaderComponent={ActivityHeader}
         maintainVisibleContentPosition={{ autoscrollToTopThreshold: 80 }}
         endText={query.items.length >= 10 ? t("activity.endOfList") : null}
-        empty={
-          <EmptyState
-            icon="bell"
-            title={t("activity.emptyTitle")}
-            message={t("activity.emptyMessage")}
-            action={{
-              label: t("activity.emptyAction"),
-              onPress: () => router.dismissTo("/discover"),
-            }}
-          />
-        }
+        empty={<EmptyActivity />}
       />
     </>
   );

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import { CountBadge } from "@/components/ui/badge";
 import { IconButton } from "@/components/ui/icon-button";
@@ -7,7 +7,7 @@ import { SearchField } from "@/components/ui/search-field";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { screenPadding, shadows, spacing } from "@/constants/theme";
 import type { DiscoverState } from "@/hooks/discover/use-discover-state";
-import { useTheme } from "@/hooks/use-theme";
+import { createStyles, useTheme } from "@/hooks/use-theme";
 
 const SEGMENTS = ["geckos", "keepers", "posts", "map"] as const;
 
@@ -20,6 +20,7 @@ type SearchControlsProps = {
 
 export function SearchControls({ discover, isFloating, onOpenFilters }: SearchControlsProps) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { isLargeText } = useTheme();
   const searchLabel = t(
     discover.segment === "posts" ? "discover.postSearchPlaceholder" : "discover.searchPlaceholder",
@@ -63,10 +64,11 @@ export function SearchControls({ discover, isFloating, onOpenFilters }: SearchCo
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   controls: { gap: 10, paddingHorizontal: screenPadding, paddingBottom: spacing.xs },
   searchRow: { flexDirection: "row", alignItems: "center", gap: 10 },
   searchField: { flex: 1 },
   filterCount: { position: "absolute", top: -4, right: -4, pointerEvents: "none" },
-  floating: { boxShadow: shadows.floating },
-});
+  // The track has the colour of the map's land, so it needs an outline there.
+  floating: { boxShadow: `0 0 0 1px ${colors.border}, ${shadows.floating}` },
+}));

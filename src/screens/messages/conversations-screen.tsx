@@ -16,15 +16,17 @@ import { useIsReadOnly } from "@/hooks/session/use-is-read-only";
 
 import { ConversationRow } from "./conversation-row";
 
-const openNewMessage = () => router.push("/new-message");
+const openNewMessage = (query?: string) =>
+  router.push({ pathname: "/new-message", params: { query } });
 
-function EmptyConversations({ isSearching }: { isSearching: boolean }) {
+function EmptyConversations({ searchText }: { searchText: string }) {
   const { t } = useTranslation();
   const isReadOnly = useIsReadOnly();
+  const isSearching = searchText !== "";
   const action = {
     label: t("messages.newMessage"),
     icon: "compose",
-    onPress: openNewMessage,
+    onPress: () => openNewMessage(searchText),
   } as const;
 
   return (
@@ -47,7 +49,11 @@ export function ConversationsScreen() {
 
   const renderNewMessageButton = () => (
     <HeaderButtons>
-      <HeaderButton icon="compose" label={t("messages.newMessage")} onPress={openNewMessage} />
+      <HeaderButton
+        icon="compose"
+        label={t("messages.newMessage")}
+        onPress={() => openNewMessage()}
+      />
     </HeaderButtons>
   );
 
@@ -74,7 +80,7 @@ export function ConversationsScreen() {
           </>
         }
         skeleton={<SkeletonRows avatarSize={54} />}
-        empty={<EmptyConversations isSearching={isSearching} />}
+        empty={<EmptyConversations searchText={deferredSearchText} />}
       />
       <Stack.Screen options={{ headerRight: isReadOnly ? undefined : renderNewMessageButton }} />
     </>

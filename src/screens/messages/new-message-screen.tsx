@@ -17,9 +17,9 @@ function openChat(peerId: string) {
   router.push(`/chat/${peerId}`);
 }
 
-export function NewMessageScreen() {
+export function NewMessageScreen({ initialSearchText = "" }: { initialSearchText?: string }) {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState("");
+  const [searchText, setSearchText] = useState(initialSearchText);
   const { keepers, ...query } = useKeeperSearch(searchText);
   const isSearching = searchText.trim() !== "";
 

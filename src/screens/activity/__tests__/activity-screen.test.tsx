@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 
+import { createDiscoveredKeeper } from "@/testing/discover-factories";
 import { apiServer, http } from "@/testing/mock-api";
 import { renderApp } from "@/testing/render-app";
 import { createActivityItem } from "@/testing/safety-factories";
@@ -35,4 +36,17 @@ it("marks its items read only once the screen is left", async () => {
   await act(() => router.push("/settings/blocked"));
 
   await waitFor(() => expect(markRead).toHaveBeenCalledTimes(1));
+});
+
+it("suggests keepers to follow while it is empty", async () => {
+  serveActivity([]);
+  apiServer.use(
+    http.get("/discover/suggested-keepers", ({ response }) =>
+      response(200).json({ items: [createDiscoveredKeeper()] }),
+    ),
+  );
+
+  await renderApp("/activity");
+
+  expect(await screen.findByRole("button", { name: "Follow Fernhouse Geckos" })).toBeOnTheScreen();
 });

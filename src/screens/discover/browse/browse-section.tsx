@@ -42,12 +42,15 @@ const styles = StyleSheet.create({
   section: { marginTop: spacing.md },
   titleRow: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
-    gap: spacing.sm,
+    alignContent: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.sm,
     minHeight: 36,
     paddingHorizontal: screenPadding,
   },
   loneTitleRow: { marginBottom: -spacing.md },
-  title: { flex: 1 },
+  title: { flexShrink: 1 },
   cards: { gap: 10, paddingHorizontal: screenPadding, paddingTop: 2 },
 });

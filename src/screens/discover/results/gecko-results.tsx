@@ -5,7 +5,6 @@ import {
   GeckoGridSkeleton,
   useGeckoColumnCount,
 } from "@/components/keepers/gecko-grid-cell";
-import { useDiscoverLabels } from "@/hooks/discover/use-discover-labels";
 import { useGeckoResults } from "@/hooks/discover/use-discover-results";
 import type { DiscoverState } from "@/hooks/discover/use-discover-state";
 
@@ -16,7 +15,6 @@ import { ResultsList } from "./results-list";
 import { ResultsSummary } from "./results-summary";
 
 export function GeckoResults({ discover, header }: { discover: DiscoverState; header: ReactNode }) {
-  const { getGeckoLocationLabel } = useDiscoverLabels();
   const results = useGeckoResults({ ...discover.search, sort: discover.sort });
 
   return (
@@ -25,12 +23,7 @@ export function GeckoResults({ discover, header }: { discover: DiscoverState; he
       results={results}
       numColumns={useGeckoColumnCount()}
       renderItem={({ item, index }) => (
-        <GeckoGridCell
-          gecko={item}
-          index={index}
-          caption={getGeckoLocationLabel(item)}
-          footer={<OwnerLink owner={item.owner} />}
-        />
+        <GeckoGridCell gecko={item} index={index} footer={<OwnerLink gecko={item} />} />
       )}
       ListHeaderComponent={
         <>

@@ -30,7 +30,8 @@ export function ResultsSummary({ discover, segment, results }: ResultsSummaryPro
   const count = results.hasNextPage
     ? serverCount
     : { count: results.items.length, isCapped: false };
-  if (results.items.length === 0 && !results.isPending) return null;
+  const isLoading = results.isPending && !results.isPaused;
+  if (results.items.length === 0 && !isLoading) return null;
 
   function changeSort(nextSort: DiscoverSort) {
     discover.setSort(nextSort);

@@ -117,6 +117,16 @@ describe("chat", () => {
     expect(screen.getByText("Saturday works.")).toBeVisible();
   });
 
+  it("neither keeps nor shows a message whose replay is acknowledged after a block", async () => {
+    const { socket } = await renderChat();
+    const message = createMessage({ text: "Replayed", sequenceNumber: 2, senderId: user.id });
+    socket.emitWithAck.mockResolvedValue({ data: { message, peer: null } });
+
+    await sendText("Replayed");
+
+    await waitFor(() => expect(screen.queryByText("Replayed")).toBeNull());
+  });
+
   it("keeps a live message that overtakes the history's response", async () => {
     const historyPage = Promise.withResolvers();
     serveChat(() => historyPage.promise);
@@ -182,14 +192,13 @@ describe("chat after a reconnect", () => {
   it("shows a missed message from the request after its sequence number", async () => {
     const { socket } = await renderChat();
     const missedMessage = createMessage({ sequenceNumber: 2, text: "Missed" });
-    const reload = Promise.withResolvers();
-    serveChat((after) => (after === "1" ? createMessagePage([missedMessage]) : reload.promise));
+    const unansweredReload = new Promise(() => undefined);
+    serveChat((after) => (after === "1" ? createMessagePage([missedMessage]) : unansweredReload));
 
     await reconnectSocket(socket);
 
     expect(await screen.findByText("Missed")).toBeVisible();
     expect(screen.getByText(greeting.text)).toBeVisible();
-    reload.resolve(createMessagePage([missedMessage, greeting]));
   });
 
   it("drops a message that a moderator hid", async () => {
