@@ -57,6 +57,8 @@ module.exports = {
     },
     blockedPermissions: [
       "android.permission.ACCESS_FINE_LOCATION",
+      // NetInfo uses it only for Wi-Fi details, and checks for it first.
+      "android.permission.ACCESS_WIFI_STATE",
       "android.permission.READ_EXTERNAL_STORAGE",
       "android.permission.SYSTEM_ALERT_WINDOW",
       // Merged in from expo-notifications' Firebase dependency; the app has no remote push.

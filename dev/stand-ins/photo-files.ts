@@ -48,6 +48,7 @@ export const previewPhotoFiles: PhotoFileService = {
   },
   getFileUri,
   getByteCount: async (uri) => (await readBlob(uri)).size,
+  deletePickedFile: (uri) => URL.revokeObjectURL(uri),
   deleteFile,
   deleteUserFiles: (userId) =>
     [...objectUrls.keys()].filter((name) => name.startsWith(`${userId}/`)).forEach(deleteFile),

@@ -12,6 +12,7 @@ import { Pager } from "./pager";
 import { previewPhotoFiles } from "./photo-files";
 
 const TOKEN_KEY = "crestkin.token";
+const UNREVOKED_TOKENS_KEY = "crestkin.unrevoked-tokens";
 
 function subscribeToConnectivity(listener: (isConnected: boolean) => void) {
   const controller = new AbortController();
@@ -27,6 +28,9 @@ export const previewServices: PlatformServices = {
     getToken: async () => localStorage.getItem(TOKEN_KEY),
     setToken: async (token) => localStorage.setItem(TOKEN_KEY, token),
     deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
+    getUnrevokedTokens: async () => JSON.parse(localStorage.getItem(UNREVOKED_TOKENS_KEY) ?? "[]"),
+    setUnrevokedTokens: async (tokens) =>
+      localStorage.setItem(UNREVOKED_TOKENS_KEY, JSON.stringify(tokens)),
   },
   photoFiles: previewPhotoFiles,
   // The preview has no camera, so it shows the path for a denied permission.

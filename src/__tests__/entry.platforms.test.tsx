@@ -33,7 +33,9 @@ it("the production entry starts on Sign-in", async () => {
 it("the production entry opens the native tabs for a stored token", async () => {
   apiServer.use(http.get("/me", ({ response }) => response(200).json(createCurrentUser())));
   await nativeTokenStore.setToken("token");
-  SecureStore.getItemAsync.mockResolvedValue("token");
+  SecureStore.getItemAsync.mockImplementation(async (key) =>
+    key === "session-token" ? "token" : null,
+  );
 
   await render(<App />);
 

@@ -14,7 +14,10 @@ export function createAuthorizationHeader(token: string) {
   return { Authorization: `Bearer ${token}` };
 }
 
-/** React Native's HTTP stack has no timeout of its own on Android. */
+/**
+ * Android's HTTP client has no timeout of its own. `fetch` resolves at the headers, so the body is
+ * read here too, where a connection that stalls halfway still times out.
+ */
 async function fetchWithTimeout(request: Request, timeoutMs: number): Promise<Response> {
   const controller = new AbortController();
   const abortRequest = () => controller.abort();
@@ -22,7 +25,10 @@ async function fetchWithTimeout(request: Request, timeoutMs: number): Promise<Re
   request.signal.addEventListener("abort", abortRequest);
   if (request.signal.aborted) abortRequest();
   try {
-    return await fetch(request, { signal: controller.signal });
+    const response = await fetch(request, { signal: controller.signal });
+    const { status, headers } = response;
+    // A response with status 204 must have a null body.
+    return new Response((await response.text()) || null, { status, headers });
   } finally {
     clearTimeout(timer);
   }

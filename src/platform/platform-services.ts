@@ -1,5 +1,7 @@
 import type { ComponentType } from "react";
 
+import type { Coordinates } from "@/utils/geo-cell";
+
 import type { MapService } from "./map-view-types";
 import type {
   DatePickerProps,
@@ -20,6 +22,9 @@ export type TokenStore = {
   getToken: () => Promise<string | null>;
   setToken: (token: string) => Promise<void>;
   deleteToken: () => Promise<void>;
+  /** Tokens of signed-out sessions that the server has not revoked yet. */
+  getUnrevokedTokens: () => Promise<string[]>;
+  setUnrevokedTokens: (tokens: string[]) => Promise<void>;
 };
 
 export type UploadRequest = {
@@ -43,6 +48,8 @@ export type PhotoFileService = {
   getFileUri: (fileName: string) => string;
   /** The size in bytes of the file at `uri`, for picker results without `fileSize`. */
   getByteCount: (uri: string) => Promise<number>;
+  /** Deletes the picker's copy of an original, which has the photo's location in its metadata. */
+  deletePickedFile: (uri: string) => void;
   /** Does nothing when the file is already deleted. */
   deleteFile: (fileName: string) => void;
   deleteUserFiles: (userId: string) => void;
@@ -74,8 +81,6 @@ export type PrintingService = {
   printHtml: (document: PrintDocument) => Promise<void>;
   sharePdf: (document: PrintDocument & { fileName: string }) => Promise<void>;
 };
-
-export type Coordinates = { latitude: number; longitude: number };
 
 export type LocationService = PermissionService & {
   /** A coarse position, or null when location services are off or the request times out. */
@@ -119,7 +124,7 @@ export type PlatformServices = {
   /** Resolves to null when the user cancels. */
   pickDocument: (mimeTypes: string[]) => Promise<PickedDocument | null>;
   openSystemSettings: () => Promise<void>;
-  /** Deletes cached images and the last shared file. */
+  /** Deletes cached images and the last shared or picked document. */
   clearCaches: () => Promise<void>;
   /** Applies the appearance setting to native chrome: dialogs, keyboard, tab bar. */
   setColorScheme: (appearance: "system" | "light" | "dark") => void;

@@ -37,10 +37,13 @@ function createPermissionService() {
 
 function createTokenStore() {
   let storedToken: string | null = null;
+  let unrevokedTokens: string[] = [];
   return {
     getToken: async () => storedToken,
     setToken: async (token: string) => void (storedToken = token),
     deleteToken: async () => void (storedToken = null),
+    getUnrevokedTokens: async () => unrevokedTokens,
+    setUnrevokedTokens: async (tokens: string[]) => void (unrevokedTokens = tokens),
   };
 }
 
@@ -54,6 +57,7 @@ export function createFakeServices() {
       saveFile: jest.fn(async (userId: string) => `${userId}/${randomUUID()}.jpg`),
       getFileUri: (fileName) => `file:///photos/${fileName}`,
       getByteCount: jest.fn(async () => 1024),
+      deletePickedFile: jest.fn(),
       deleteFile: jest.fn(),
       deleteUserFiles: jest.fn(),
       uploadFile: jest.fn(async ({ url }: { url: string }) => {

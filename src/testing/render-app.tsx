@@ -1,4 +1,4 @@
-import { waitFor } from "@testing-library/react-native";
+import { act, waitFor } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 import type { ReactNode } from "react";
 
@@ -29,4 +29,17 @@ export async function renderApp(initialUrl = "/", options: RenderAppOptions = {}
   const result = await renderRouter("src/app", { initialUrl, wrapper });
   await waitFor(() => expect(result.getRouterState()?.routes[0]?.state).toBeDefined());
   return { ...result, user, services, socket: user && getFakeSocket() };
+}
+
+type RenderedApp = Awaited<ReturnType<typeof renderApp>>;
+
+export function waitForPathname(app: RenderedApp, pathname: string): Promise<void> {
+  return waitFor(() => expect(app.getPathname()).toBe(pathname));
+}
+
+/** Taps a notification and waits for its screen. */
+export async function tapNotification(app: RenderedApp, pathname: string): Promise<void> {
+  const listener = jest.mocked(app.services.notifications.subscribeToTaps).mock.lastCall?.[0];
+  await act(async () => listener?.(pathname));
+  await waitForPathname(app, pathname);
 }

@@ -50,6 +50,21 @@ describe("unwrapResponse", () => {
 
     await expect(request).rejects.toMatchObject({ status: 0, code: "network" });
   });
+
+  it("rejects with status 0 when the body stalls after the headers", async () => {
+    const fetchSpy = jest
+      .spyOn(globalThis, "fetch")
+      .mockImplementation(async (_url, { signal }) => {
+        const start = (stream) =>
+          signal.addEventListener("abort", () => stream.error(signal.reason));
+        return new Response(new ReadableStream({ start }));
+      });
+
+    const request = unwrapResponse(createApiClient({ timeoutMs: 1 }).GET("/me"));
+
+    await expect(request).rejects.toMatchObject({ status: 0, code: "network" });
+    fetchSpy.mockRestore();
+  });
 });
 
 describe("uploadMedia", () => {

@@ -12,11 +12,7 @@ export function useSignOut() {
   const endSession = useSessionState((state) => state.endSession);
   const unsentItemCount = useUnsentItemCount();
 
-  async function signOut() {
-    await endSession(session, "signedOut");
-    // Offline, the token is gone from the device and lapses on the server when it idles out.
-    await session.api.DELETE("/auth/session").catch(() => undefined);
-  }
+  const signOut = () => endSession(session, "signedOut");
 
   async function confirmSignOut() {
     const isConfirmed = await confirm({

@@ -1,4 +1,4 @@
-import { useLinkingURL } from "expo-linking";
+import { clearInitialURL, useLinkingURL } from "expo-linking";
 import { router, type Href } from "expo-router";
 import { useEffect, useEffectEvent, useRef } from "react";
 
@@ -15,7 +15,10 @@ export function useDeferredLink(canOpenLinks: boolean): void {
   });
 
   useEffect(() => {
-    if (url) deferLink(url);
+    if (!url) return;
+    deferLink(url);
+    // Android keeps the URL while the process lives, so a later launch would open it again.
+    clearInitialURL();
   }, [url]);
 
   useEffect(() => {

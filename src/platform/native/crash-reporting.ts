@@ -1,17 +1,10 @@
 import * as Sentry from "@sentry/react-native";
 
-const URL_FIELDS = ["url", "from", "to"];
-
-/** Query strings hold search terms, media signatures and sign-in codes. */
-function removeQueryStrings(breadcrumb: Sentry.Breadcrumb): Sentry.Breadcrumb {
-  const data = { ...breadcrumb.data };
-  for (const field of URL_FIELDS) {
-    const value: unknown = data[field];
-    if (typeof value === "string") data[field] = value.replace(/[?#].*/s, "");
-  }
-  delete data["http.query"];
-  delete data["http.fragment"];
-  return { ...breadcrumb, data };
+/** Query strings hold search terms, grid cells and media signatures. */
+function removeQueryString(breadcrumb: Sentry.Breadcrumb): Sentry.Breadcrumb {
+  const url: unknown = breadcrumb.data?.url;
+  if (typeof url !== "string") return breadcrumb;
+  return { ...breadcrumb, data: { ...breadcrumb.data, url: url.replace(/[?#].*/s, "") } };
 }
 
 export function startCrashReporting(dsn: string | undefined): void {
@@ -19,9 +12,11 @@ export function startCrashReporting(dsn: string | undefined): void {
   Sentry.init({
     dsn,
     sendDefaultPii: false,
-    beforeBreadcrumb: removeQueryStrings,
-    // Breadcrumbs recorded by the native SDKs bypass `beforeBreadcrumb`.
-    beforeSend: (event) => ({ ...event, breadcrumbs: event.breadcrumbs?.map(removeQueryStrings) }),
+    // Sessions would contact Sentry on every start; the privacy page names crash reports only.
+    enableAutoSessionTracking: false,
+    // The iOS SDK would record complete URLs, and send them with a native crash past any JS filter.
+    enableNetworkBreadcrumbs: false,
+    beforeBreadcrumb: removeQueryString,
   });
 }
 

@@ -16,7 +16,8 @@ import { nativeNotifications } from "./notifications";
 import { Pager } from "./pager";
 import { nativePhotoFiles } from "./photo-files";
 import { nativePrinting } from "./printing";
-import { deleteOutgoingFiles, nativeSharing } from "./sharing";
+import { nativeSharing } from "./sharing";
+import { deleteTemporaryFiles } from "./temporary-files";
 import { nativeTokenStore } from "./token-store";
 
 export const nativeServices: PlatformServices = {
@@ -30,7 +31,7 @@ export const nativeServices: PlatformServices = {
   pickDocument,
   openSystemSettings: () => Linking.openSettings(),
   async clearCaches() {
-    deleteOutgoingFiles();
+    deleteTemporaryFiles();
     await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
   },
   setColorScheme: (appearance) =>

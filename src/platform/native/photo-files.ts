@@ -8,6 +8,10 @@ const PHOTO_DIRECTORY = "photos";
 const getFile = (fileName: string) => new File(Paths.document, PHOTO_DIRECTORY, fileName);
 const getUserDirectory = (userId: string) => new Directory(Paths.document, PHOTO_DIRECTORY, userId);
 
+function deleteIfExists(entry: File | Directory) {
+  if (entry.exists) entry.delete();
+}
+
 export const nativePhotoFiles: PhotoFileService = {
   async saveFile(userId, sourceUri) {
     const fileName = `${userId}/${randomUUID()}.jpg`;
@@ -20,15 +24,14 @@ export const nativePhotoFiles: PhotoFileService = {
 
   getByteCount: async (uri) => new File(uri).size,
 
-  deleteFile(fileName) {
-    const file = getFile(fileName);
-    if (file.exists) file.delete();
+  deletePickedFile(uri) {
+    // For an unknown media type, Android's picker returns the gallery's own content:// URI.
+    if (uri.startsWith("file:")) deleteIfExists(new File(uri));
   },
 
-  deleteUserFiles(userId) {
-    const directory = getUserDirectory(userId);
-    if (directory.exists) directory.delete();
-  },
+  deleteFile: (fileName) => deleteIfExists(getFile(fileName)),
+
+  deleteUserFiles: (userId) => deleteIfExists(getUserDirectory(userId)),
 
   uploadFile: ({ fileName, url, headers, signal, onProgress }) =>
     getFile(fileName).upload(url, {

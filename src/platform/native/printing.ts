@@ -3,7 +3,7 @@ import { printAsync, printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 
 import type { PrintingService } from "../platform-services";
-import { createOutgoingFile } from "./sharing";
+import { createTemporaryFile } from "./temporary-files";
 
 // iOS rejects with this code when the user closes the print dialog.
 const PRINT_CANCELLED_CODE = "ERR_PRINT_INCOMPLETE";
@@ -21,7 +21,7 @@ export const nativePrinting: PrintingService = {
 
   async sharePdf({ fileName, ...document }) {
     const { uri } = await printToFileAsync(document);
-    const file = createOutgoingFile(fileName);
+    const file = createTemporaryFile(fileName);
     await new File(uri).move(file);
     await shareAsync(file.uri, { mimeType: "application/pdf", UTI: "com.adobe.pdf" });
   },

@@ -1,29 +1,9 @@
-import { Directory, File, Paths } from "expo-file-system";
+import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Platform, Share } from "react-native";
 
 import type { SharingService } from "../platform-services";
-
-// Characters that a file system refuses, or that java.net.URI refuses in a file's URI on Android.
-const UNSAFE_FILE_NAME_PATTERN = /[\\/:*?"<>|%#[\]{}^`]/g;
-
-const getOutgoingDirectory = () => new Directory(Paths.cache, "outgoing");
-
-export function deleteOutgoingFiles(): void {
-  const directory = getOutgoingDirectory();
-  if (directory.exists) directory.delete();
-}
-
-/**
- * The receiving app can read a shared file after the share sheet closes, so each file is deleted
- * when the next one is shared.
- */
-export function createOutgoingFile(fileName: string): File {
-  deleteOutgoingFiles();
-  const directory = getOutgoingDirectory();
-  directory.create();
-  return new File(directory, fileName.replace(UNSAFE_FILE_NAME_PATTERN, "_"));
-}
+import { createTemporaryFile } from "./temporary-files";
 
 export const nativeSharing: SharingService = {
   async shareLink({ url, title }) {
@@ -32,14 +12,14 @@ export const nativeSharing: SharingService = {
   },
 
   async shareFile({ fileName, mimeType, content }) {
-    const file = createOutgoingFile(fileName);
+    const file = createTemporaryFile(fileName);
     file.create();
     await file.write(content);
     await shareAsync(file.uri, { mimeType });
   },
 
   async shareDownload({ fileName, mimeType, url, headers }) {
-    const file = await File.downloadFileAsync(url, createOutgoingFile(fileName), { headers });
+    const file = await File.downloadFileAsync(url, createTemporaryFile(fileName), { headers });
     await shareAsync(file.uri, { mimeType });
   },
 };

@@ -4,6 +4,7 @@ import { createMMKV } from "react-native-mmkv";
 import type { TokenStore } from "../platform-services";
 
 const TOKEN_KEY = "session-token";
+const UNREVOKED_TOKENS_KEY = "unrevoked-tokens";
 const INSTALL_MARKER_KEY = "has-stored-token";
 
 // Device-only, so that a backup restored on another phone carries no session.
@@ -26,5 +27,15 @@ export const nativeTokenStore: TokenStore = {
     installStorage.set(INSTALL_MARKER_KEY, true);
   },
 
-  deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY, OPTIONS),
+  async deleteToken() {
+    // If the deletion fails, the missing marker still keeps the next start signed out.
+    installStorage.remove(INSTALL_MARKER_KEY);
+    await SecureStore.deleteItemAsync(TOKEN_KEY, OPTIONS);
+  },
+
+  getUnrevokedTokens: async () =>
+    JSON.parse((await SecureStore.getItemAsync(UNREVOKED_TOKENS_KEY, OPTIONS)) ?? "[]"),
+
+  setUnrevokedTokens: (tokens) =>
+    SecureStore.setItemAsync(UNREVOKED_TOKENS_KEY, JSON.stringify(tokens), OPTIONS),
 };

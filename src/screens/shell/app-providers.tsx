@@ -8,6 +8,7 @@ import { DesignSystemProvider } from "@/components/ui/design-system-provider";
 import { useAuthStatus } from "@/hooks/session/use-auth-status";
 import { useCurrentUserRefresh } from "@/hooks/session/use-current-user-refresh";
 import { useSessionState } from "@/hooks/session/use-session-state";
+import { useTokenRevocation } from "@/hooks/session/use-token-revocation";
 import { useDeferredLink } from "@/hooks/shell/use-deferred-link";
 import { useDeviceState } from "@/hooks/shell/use-device-state";
 import { useAppFonts } from "@/hooks/use-app-fonts";
@@ -48,9 +49,13 @@ export function AppProviders({ children }: { children: ReactNode }) {
   const isRestoring = useStore(sessionStore, (state) => state.isRestoring);
   const isReady = useAppFonts() && !isRestoring;
   useDeviceState();
+  useTokenRevocation();
 
   useEffect(() => {
-    void sessionStore.getState().restoreSession();
+    const { restoreSession, releaseSession } = sessionStore.getState();
+    void restoreSession();
+    // After a crash or a recreated Android activity, the next mount opens a session of its own.
+    return releaseSession;
   }, [sessionStore]);
 
   useEffect(() => {

@@ -6,6 +6,7 @@ import { createApiClient, unwrapResponse } from "@/api/client";
 import type { PlatformServices } from "@/platform/platform-services";
 import { readJson, writeJson } from "@/state/json-storage";
 
+import { revokeTokens, scheduleRevocation } from "./token-revocation";
 import { createUserSession, type CurrentUser, type UserSession } from "./user-session";
 
 const SIGNED_IN_USER_KEY = "signed-in-user";
@@ -22,6 +23,8 @@ export type SessionState = {
   expireSession: () => Promise<void>;
   /** Also erases the user's data from the device, even if `session` has expired meanwhile. */
   endSession: (session: UserSession, reason: "signedOut" | "accountDeleted") => Promise<void>;
+  /** Stops the session's socket, uploads and timers, and leaves the user signed in on the device. */
+  releaseSession: () => void;
 };
 
 export type SessionStore = StoreApi<SessionState>;
@@ -93,9 +96,13 @@ export function createSessionStore(services: PlatformServices): SessionStore {
       expireSession: () => closeSession("expired").catch(reportError),
 
       async endSession(session, reason) {
+        if (reason === "signedOut") await scheduleRevocation(tokenStore).catch(reportError);
         await closeSession(reason).catch(reportError);
         await eraseUserData(session).catch(reportError);
+        await revokeTokens(tokenStore).catch(reportError);
       },
+
+      releaseSession: () => sessionController.abort(),
     };
   });
 }

@@ -29,13 +29,14 @@ export type UserSession = {
   store: StoreApi<UserState>;
   /** For authenticated requests that bypass `api`, such as a download to disk. */
   authorizationHeader: Record<string, string>;
-  uploadMedia: (upload: MediaUpload) => Promise<Schemas["UploadedMedia"]>;
+  uploadMedia: (upload: Omit<MediaUpload, "signal">) => Promise<Schemas["UploadedMedia"]>;
   /** Aborted when the session ends. Nothing may write to `storage` after that. */
   signal: AbortSignal;
 };
 
 export function openUserStorage(userId: string): MMKV {
-  return createMMKV({ id: `user-${userId}` });
+  // By default one failed checksum discards the whole file, with the only copy of the queue.
+  return createMMKV({ id: `user-${userId}`, recoveryStrategy: "recover-on-error" });
 }
 
 type UserSessionOptions = {
@@ -79,7 +80,7 @@ export function createUserSession(options: UserSessionOptions): UserSession {
     queryClient,
     store,
     authorizationHeader: createAuthorizationHeader(token),
-    uploadMedia: (upload) => uploadMedia(photoFiles, credentials, upload),
+    uploadMedia: (upload) => uploadMedia(photoFiles, credentials, { ...upload, signal }),
     signal,
   };
 }

@@ -1,5 +1,9 @@
+import { getLinkingURL } from "expo-linking";
+
 import { redirectSystemPath } from "@/app/+native-intent";
 import { getLinkedRoute } from "@/utils/app-links";
+
+jest.mock("expo-linking", () => ({ getLinkingURL: jest.fn(() => null) }));
 
 it.each([
   ["crestkin://geckos/1", "/geckos/1"],
@@ -17,6 +21,12 @@ it("a share link opens the app's route", () => {
   const path = "https://crestkin.example/open/geckos/1";
 
   expect(redirectSystemPath({ path, initial: true })).toBe("/geckos/1");
+});
+
+it("a launch link opens although the router timed out waiting for it", () => {
+  getLinkingURL.mockReturnValueOnce("https://crestkin.example/open/geckos/1");
+
+  expect(redirectSystemPath({ path: "crestkin:///", initial: true })).toBe("/geckos/1");
 });
 
 it("the sign-in callback causes no navigation", () => {

@@ -8,6 +8,7 @@ import { pickDocument } from "../document-picker";
 import { nativePhotoFiles } from "../photo-files";
 import { nativePrinting } from "../printing";
 import { nativeSharing } from "../sharing";
+import { deleteTemporaryFiles } from "../temporary-files";
 
 jest.mock("expo-document-picker");
 jest.mock("expo-print");
@@ -44,6 +45,14 @@ describe("photo files", () => {
     expect(uris.map((uri) => new File(uri).exists)).toEqual([false, true]);
   });
 
+  it("the picker's copy of an original can be deleted", async () => {
+    const { uri } = await createCachedFile("original.heic");
+
+    nativePhotoFiles.deletePickedFile(uri);
+
+    expect(new File(uri).exists).toBe(false);
+  });
+
   it("deleting a missing file does nothing", () => {
     expect(() => nativePhotoFiles.deleteFile("user-1/missing.jpg")).not.toThrow();
   });
@@ -74,10 +83,10 @@ describe("sharing", () => {
     );
   });
 
-  it("a file name from a user's text stays inside the outgoing directory", async () => {
+  it("a file name from a user's text stays inside the temporary directory", async () => {
     await nativeSharing.shareFile({ fileName: "../Ember.csv", mimeType: "text/csv", content: "a" });
 
-    expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/outgoing\/\.\._Ember\.csv$/), {
+    expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/temporary\/\.\._Ember\.csv$/), {
       mimeType: "text/csv",
     });
   });
@@ -95,8 +104,32 @@ it("closing the print dialog is not an error", async () => {
   await expect(nativePrinting.printHtml({ html: "" })).resolves.toBeUndefined();
 });
 
-it("cancelling the document picker gives null", async () => {
-  getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+describe("the document picker", () => {
+  async function pickCachedDocument() {
+    const { uri } = await createCachedFile("copy.csv");
+    getDocumentAsync.mockResolvedValue({ assets: [{ uri, name: "geckos.csv" }] });
+    return { uri, document: await pickDocument(["text/csv"]) };
+  }
 
-  expect(await pickDocument(["text/csv"])).toBeNull();
+  it("gives the file's name and content", async () => {
+    const { document } = await pickCachedDocument();
+
+    expect(document).toMatchObject({ name: "geckos.csv", byteCount: 7 });
+    expect(new TextDecoder().decode(await document.readBytes())).toBe("content");
+  });
+
+  it("leaves no copy after the temporary files are deleted", async () => {
+    const { uri, document } = await pickCachedDocument();
+
+    deleteTemporaryFiles();
+
+    expect(new File(uri).exists).toBe(false);
+    await expect(document.readBytes()).rejects.toThrow();
+  });
+
+  it("gives null when the user cancels", async () => {
+    getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+
+    expect(await pickDocument(["text/csv"])).toBeNull();
+  });
 });

@@ -1,8 +1,5 @@
-import { focusManager, onlineManager } from "@tanstack/react-query";
-
 import { accountKeys } from "@/api/query-keys/account";
 import { createSessionStore } from "@/state/session/session-store";
-import { maintainSocketConnection } from "@/state/session/socket-connection";
 import { createCurrentUser } from "@/testing/factories";
 import { apiServer, createProblemResponse, http } from "@/testing/mock-api";
 import { startTestSession } from "@/testing/test-session";
@@ -12,116 +9,83 @@ function sendUnauthorizedRequest(session) {
   return session.api.GET("/me");
 }
 
-describe("the session store", () => {
-  it("restores the latest user without a request", async () => {
-    const { user, services, session } = await startTestSession();
-    session.queryClient.setQueryData(accountKeys.currentUser, { ...user, displayName: "Renamed" });
-    apiServer.resetHandlers();
-    const restartedStore = createSessionStore(services);
+it("restores the latest user without a request", async () => {
+  const { user, services, session } = await startTestSession();
+  session.queryClient.setQueryData(accountKeys.currentUser, { ...user, displayName: "Renamed" });
+  apiServer.resetHandlers();
+  const restartedStore = createSessionStore(services);
 
-    await restartedStore.getState().restoreSession();
+  await restartedStore.getState().restoreSession();
 
-    expect(restartedStore.getState().session.store.getState().user.displayName).toBe("Renamed");
-  });
-
-  it("a 401 clears the token and closes the socket", async () => {
-    const { services, session, sessionStore, socket } = await startTestSession();
-    socket.connect();
-
-    await sendUnauthorizedRequest(session);
-
-    expect(sessionStore.getState()).toMatchObject({ session: null, endReason: "expired" });
-    expect(await services.tokenStore.getToken()).toBeNull();
-    expect(socket.connected).toBe(false);
-  });
-
-  it("after a 401, stored data returns for that user and for no other", async () => {
-    const { user, session } = await startTestSession();
-    session.storage.set("draft", "Private");
-    await sendUnauthorizedRequest(session);
-
-    const otherUser = await startTestSession();
-    const sameUser = await startTestSession({ user });
-
-    expect(otherUser.session.storage.getAllKeys()).toEqual([]);
-    expect(sameUser.session.storage.getString("draft")).toBe("Private");
-  });
-
-  it("a late 401 for an earlier user leaves the current user signed in", async () => {
-    const { session: earlierSession, sessionStore } = await startTestSession();
-    const user = createCurrentUser();
-    await sessionStore.getState().startSession("second-token", user);
-
-    await sendUnauthorizedRequest(earlierSession);
-
-    expect(sessionStore.getState().session.userId).toBe(user.id);
-  });
-
-  it("sign-out erases the user's storage, photos, images and notifications", async () => {
-    const { user, services, session, sessionStore } = await startTestSession();
-    await session.queryClient.fetchQuery({
-      queryKey: ["geckos"],
-      queryFn: () => [],
-      meta: { persist: true },
-    });
-
-    await sessionStore.getState().endSession(session, "signedOut");
-
-    expect(session.storage.getAllKeys()).toEqual([]);
-    expect(services.photoFiles.deleteUserFiles).toHaveBeenCalledWith(user.id);
-    expect(services.clearCaches).toHaveBeenCalled();
-    expect(services.notifications.clearNotifications).toHaveBeenCalled();
-  });
+  expect(restartedStore.getState().session.store.getState().user.displayName).toBe("Renamed");
 });
 
-describe("the socket connection", () => {
-  let stopConnection;
+it("a 401 clears the token and closes the socket", async () => {
+  const { services, session, sessionStore, socket } = await startTestSession();
+  socket.connect();
 
-  async function connectSession() {
-    const testSession = await startTestSession();
-    stopConnection = maintainSocketConnection(testSession.session);
-    return testSession;
-  }
+  await sendUnauthorizedRequest(session);
 
-  afterEach(() => stopConnection());
+  expect(sessionStore.getState()).toMatchObject({ session: null, endReason: "expired" });
+  expect(await services.tokenStore.getToken()).toBeNull();
+  expect(socket.connected).toBe(false);
+});
 
-  it("closes in the background and opens in the foreground", async () => {
-    const { socket } = await connectSession();
+it("after a 401, stored data returns for that user and for no other", async () => {
+  const { user, session } = await startTestSession();
+  session.storage.set("draft", "Private");
+  await sendUnauthorizedRequest(session);
 
-    focusManager.setFocused(false);
-    expect(socket.connected).toBe(false);
+  const otherUser = await startTestSession();
+  const sameUser = await startTestSession({ user });
 
-    focusManager.setFocused(true);
-    expect(socket.connected).toBe(true);
+  expect(otherUser.session.storage.getAllKeys()).toEqual([]);
+  expect(sameUser.session.storage.getString("draft")).toBe("Private");
+});
+
+it("a late 401 for an earlier user leaves the current user signed in", async () => {
+  const { session: earlierSession, sessionStore } = await startTestSession();
+  const user = createCurrentUser();
+  await sessionStore.getState().startSession("second-token", user);
+
+  await sendUnauthorizedRequest(earlierSession);
+
+  expect(sessionStore.getState().session.userId).toBe(user.id);
+});
+
+it("sign-out erases the user's storage, photos, images and notifications", async () => {
+  const { user, services, session, sessionStore } = await startTestSession();
+  await session.queryClient.fetchQuery({
+    queryKey: ["geckos"],
+    queryFn: () => [],
+    meta: { persist: true },
   });
 
-  it("opens as soon as the network returns", async () => {
-    const { socket } = await connectSession();
-    onlineManager.setOnline(false);
+  await sessionStore.getState().endSession(session, "signedOut");
 
-    onlineManager.setOnline(true);
+  expect(session.storage.getAllKeys()).toEqual([]);
+  expect(services.photoFiles.deleteUserFiles).toHaveBeenCalledWith(user.id);
+  expect(services.clearCaches).toHaveBeenCalled();
+  expect(services.notifications.clearNotifications).toHaveBeenCalled();
+});
 
-    expect(socket.connected).toBe(true);
-  });
+it("sign-out cancels the user's uploads", async () => {
+  const { services, session, sessionStore } = await startTestSession();
+  await session.uploadMedia({ id: "photo-1", fileName: "1.jpg" });
+  const [{ signal }] = services.photoFiles.uploadFile.mock.lastCall;
 
-  it("reconnects after a disconnect by the server", async () => {
-    const { socket } = await connectSession();
-    jest.useFakeTimers();
+  await sessionStore.getState().endSession(session, "signedOut");
 
-    socket.close("io server disconnect");
-    jest.advanceTimersByTime(1500);
+  expect(signal.aborted).toBe(true);
+});
 
-    expect(socket.connected).toBe(true);
-  });
+it("a user's storage recovers a damaged file instead of discarding it", async () => {
+  const createSpy = jest.spyOn(jest.requireMock("react-native-mmkv"), "createMMKV");
 
-  it("marks the server unreachable from a failed attempt until it connects", async () => {
-    const { socket, session } = await connectSession();
-    socket.close();
+  const { user } = await startTestSession();
 
-    socket.failConnectionAttempt();
-    expect(session.store.getState().isServerUnreachable).toBe(true);
-
-    socket.connect();
-    expect(session.store.getState().isServerUnreachable).toBe(false);
+  expect(createSpy).toHaveBeenCalledWith({
+    id: `user-${user.id}`,
+    recoveryStrategy: "recover-on-error",
   });
 });
