@@ -61,7 +61,7 @@ const useStyles = createStyles(({ colors }) => ({
   backdrop: {
     flex: 1,
     justifyContent: "center",
-    padding: spacing.xxl,
+    padding: spacing.xl,
     backgroundColor: "rgba(0, 0, 0, 0.45)",
   },
   dialog: {

@@ -1,5 +1,5 @@
 import { apiUrl } from "../support/addresses";
-import { signIn } from "../support/api";
+import { createUser, signIn } from "../support/api";
 import { expect, test } from "../support/screenshot-test";
 import { signInWithProvider } from "../support/sign-in";
 
@@ -53,11 +53,20 @@ test("settings", async ({ openApp, capture }) => {
   await expect(page.getByRole("heading", { name: "Settings" })).toBeVisible();
   await capture(page, "settings");
 
+  await page.getByRole("button", { name: "Delete account" }).scrollIntoViewIfNeeded();
+  await capture(page, "settings-end");
+
   await page.getByRole("button", { name: "Notifications" }).click();
   await page.getByRole("switch", { name: "Messages" }).click();
   await page.getByRole("switch", { name: "Weekly weigh-in reminder" }).click();
   await expect(page.getByRole("button", { name: "Day Sunday" })).toBeVisible();
   await capture(page, "notifications");
+
+  await page.getByRole("button", { name: "Day Sunday" }).click();
+  await expect(page.getByRole("radio", { name: "Friday" })).toBeVisible();
+  await capture(page, "reminder-day");
+  await page.getByRole("radio", { name: "Friday" }).click();
+  await expect(page.getByRole("radio", { name: "Friday" })).toBeHidden();
 
   for (const title of ["Appearance", "Language", "About", "Delete account"]) {
     await page.getByRole("button", { name: "Back" }).click();
@@ -65,6 +74,32 @@ test("settings", async ({ openApp, capture }) => {
     await expect(page.getByRole("heading", { name: title })).toBeVisible();
     await capture(page, title.toLowerCase().replace(" ", "-"));
   }
+});
+
+test("blocked notifications", async ({ openApp, capture }) => {
+  const page = await openApp(await signIn("fernhouse"), "/settings/notifications");
+  await page.getByRole("switch", { name: "Messages" }).click();
+  await expect(page.getByText("Notifications are turned off")).toBeVisible();
+  await capture(page, "notifications-blocked");
+});
+
+test("account deletion", async ({ openApp, capture }) => {
+  const user = await createUser();
+  const page = await openApp(user, "/settings/delete-account");
+  async function confirmDeletion() {
+    await page.getByRole("button", { name: "Delete my account" }).click();
+    await page.getByRole("alertdialog").getByRole("button", { name: "Delete" }).click();
+  }
+  await page.getByRole("textbox", { name: "Type your handle" }).fill(user.handle);
+
+  await page.route(`${apiUrl}/me?*`, (route) => route.abort(), { times: 1 });
+  await confirmDeletion();
+  await expect(page.getByText("Can’t reach Crestkin")).toBeVisible();
+  await capture(page, "delete-account-error");
+
+  await confirmDeletion();
+  await expect(page.getByText("Your account has been deleted")).toBeVisible();
+  await capture(page, "sign-in-account-deleted");
 });
 
 test("licenses", async ({ openApp, capture }) => {
@@ -81,12 +116,30 @@ test("suspended", async ({ openApp, capture }) => {
   const page = await openApp(await signIn("cheapcrests"), "/me");
   await expect(page.getByText("Your account is suspended")).toBeVisible();
   await capture(page, "me-suspended");
+
+  await page.getByRole("button", { name: "Settings" }).click();
+  await expect(page.getByRole("heading", { name: "Settings" })).toBeVisible();
+  await capture(page, "settings-suspended");
 });
 
 test("not found", async ({ openApp, capture }) => {
   const page = await openApp(await signIn("tom_k"), "/no-such-screen");
   await expect(page.getByText("Nothing here")).toBeVisible();
   await capture(page, "not-found");
+});
+
+test("crash", async ({ openApp, capture }) => {
+  const user = await signIn("tom_k");
+  const { data: currentUser } = await user.api.GET("/me");
+  // A name that is not a string makes the first row of Settings throw.
+  const json = { ...currentUser, displayName: {} };
+  const page = await openApp(user, "/settings", {
+    prepare: (newPage) => newPage.route(`${apiUrl}/me`, (route) => route.fulfill({ json })),
+  });
+  await expect(page.getByRole("heading", { name: "Something went wrong" })).toBeVisible();
+  // React and `reportError` have logged the error that this test caused.
+  await page.clearConsoleMessages();
+  await capture(page, "crash");
 });
 
 test("legal page", async ({ page, capture }) => {

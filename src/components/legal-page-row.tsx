@@ -5,7 +5,7 @@ import { useOpenLegalPage, type LegalPage } from "@/hooks/use-open-legal-page";
 import { Icon, type IconName } from "./ui/icon";
 import { ListRow } from "./ui/list-row";
 
-const icons: Record<LegalPage, IconName> = {
+const ICONS: Record<LegalPage, IconName> = {
   terms: "document",
   rules: "people",
   privacy: "lock",
@@ -18,7 +18,7 @@ export function LegalPageRow({ page }: { page: LegalPage }) {
   return (
     <ListRow
       role="link"
-      icon={icons[page]}
+      icon={ICONS[page]}
       title={t(`settings.${page}`)}
       accessory={<Icon name="externalLink" size={16} color="textSecondary" />}
       onPress={() => openLegalPage(page)}

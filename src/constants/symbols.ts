@@ -12,6 +12,7 @@ export const symbols = {
   bell: ["bell", "notifications"],
   bellOff: ["bell.slash", "notifications_off"],
   block: ["nosign", "block"],
+  calendar: ["calendar", "calendar_today"],
   camera: ["camera", "photo_camera"],
   certificate: ["rosette", "workspace_premium"],
   chart: ["chart.xyaxis.line", "show_chart"],

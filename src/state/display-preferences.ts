@@ -5,13 +5,13 @@ import { createJSONStorage, persist } from "zustand/middleware";
 import type { ColorScheme } from "@/constants/theme";
 import type { LanguagePreference } from "@/i18n/languages";
 
-export const textScales = [1, 1.3, 1.6, 2] as const;
+export const TEXT_SCALES = [1, 1.3, 1.6, 2] as const;
 
 export type DisplayPreferences = {
   appearance: ColorScheme | "system";
   language: LanguagePreference;
   /** Multiplies the system's font scale. */
-  textScale: (typeof textScales)[number];
+  textScale: (typeof TEXT_SCALES)[number];
 };
 
 // These preferences belong to the device, not to a user: they apply on Sign-in too.

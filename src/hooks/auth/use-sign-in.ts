@@ -18,6 +18,8 @@ type SignInResult =
   | { status: "signedIn"; session: Schemas["Session"] }
   | { status: "cancelled" | "providerUnavailable" | "failed" };
 
+type SignInFailure = ApiError | "providerUnavailable" | "failed";
+
 async function requestSession(provider: ProviderName): Promise<SignInResult> {
   const api = createApiClient({ timeoutMs: SIGN_IN_TIMEOUT_MS });
   // Otherwise an unreachable server would show as the browser's own error page.
@@ -49,23 +51,26 @@ export function useSignIn() {
   const getErrorMessage = useErrorMessage();
   const startSession = useSessionState((state) => state.startSession);
   const [pendingProvider, setPendingProvider] = useState<ProviderName | null>(null);
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const [failure, setFailure] = useState<SignInFailure | null>(null);
 
   async function signIn(provider: ProviderName) {
     setPendingProvider(provider);
-    setErrorMessage(null);
+    setFailure(null);
     try {
       const result = await requestSession(provider);
       if (result.status === "signedIn") {
         await startSession(result.session.token, result.session.user);
       } else if (result.status !== "cancelled") {
-        setErrorMessage(t(`auth.${result.status}`));
+        setFailure(result.status);
       }
     } catch (error) {
-      setErrorMessage(error instanceof ApiError ? getErrorMessage(error) : t("auth.failed"));
+      setFailure(error instanceof ApiError ? error : "failed");
     }
     setPendingProvider(null);
   }
+
+  const errorMessage =
+    failure instanceof ApiError ? getErrorMessage(failure) : failure && t(`auth.${failure}`);
 
   return { signIn, pendingProvider, errorMessage };
 }

@@ -2,6 +2,7 @@ export default {
   shell: {
     tabs: { feed: "Feed", geckos: "Geckos", discover: "Discover", messages: "Messages", me: "Me" },
     goToFeed: "Go to Feed",
+    browserUnavailable: "Couldn’t open the page. Check that your phone has a browser.",
     discard: {
       title: "Discard your changes?",
       message: "What you entered here won’t be saved.",
@@ -11,7 +12,6 @@ export default {
     crash: {
       title: "Something went wrong",
       message: "Your records and anything waiting to be sent are safe.",
-      retry: "Try again",
     },
   },
   auth: {

@@ -45,6 +45,7 @@ export default {
     },
     about: {
       title: "About",
+      contents: "Terms, privacy and licences",
       description: "A pedigree registry and community for crested gecko keepers.",
     },
     licenses: {
@@ -61,8 +62,8 @@ export default {
       removedMessages: "Your conversations, for both of you",
       removedGeckos: "Your geckos and their weights",
       keptTitle: "What stays",
-      keptAncestors:
-        "Geckos in other keepers’ pedigrees, with no name, photos, notes or owner, so their trees stay whole",
+      keptAncestors: "Geckos in other keepers’ pedigrees",
+      keptAncestorsHint: "Without name, photos, notes or owner, so their trees stay whole",
       keptModeration: "The record of any moderation decisions",
       exportFirst: "Export your collection first",
       handleLabel: "Type your handle to confirm",

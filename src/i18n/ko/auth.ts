@@ -2,6 +2,7 @@ export default {
   shell: {
     tabs: { feed: "피드", geckos: "게코", discover: "둘러보기", messages: "메시지", me: "내 정보" },
     goToFeed: "피드로 이동",
+    browserUnavailable: "페이지를 열 수 없어요. 휴대폰에 브라우저가 있는지 확인해 주세요.",
     discard: {
       title: "변경 사항을 버릴까요?",
       message: "입력한 내용이 저장되지 않아요.",
@@ -11,16 +12,14 @@ export default {
     crash: {
       title: "문제가 발생했어요",
       message: "기록과 전송 대기 중인 항목은 안전하게 보관되어 있어요.",
-      retry: "다시 시도",
     },
   },
   auth: {
     appName: "Crestkin",
-    tagline: "모든 혈통을 한눈에.\n그 뒤의 사육자들을 만나 보세요.",
+    tagline: "모든 혈통을 한눈에.\n혈통을 이어 가는 사육자들을 만나 보세요.",
     apple: "Apple로 계속하기",
     google: "Google로 계속하기",
-    legal:
-      "계속하면 <terms>이용약관</terms>과 <rules>커뮤니티 규칙</rules>에\n동의하는 것으로 간주돼요.",
+    legal: "계속하면 <terms>이용약관</terms>과 <rules>커뮤니티 규칙</rules>에 동의하게 돼요.",
     failed: "로그인하지 못했어요. 다시 시도해 주세요.",
     providerUnavailable: "지금은 이 방법으로 로그인할 수 없어요. 다른 방법을 이용해 주세요.",
     expired: "로그아웃되었어요. 다시 로그인하면 대기 중인 항목이 전송돼요.",

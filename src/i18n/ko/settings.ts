@@ -42,6 +42,7 @@ export default {
     },
     about: {
       title: "앱 정보",
+      contents: "이용약관, 개인정보 처리방침, 라이선스",
       description: "크레스티드 게코 사육자를 위한 혈통 등록부이자 커뮤니티예요.",
     },
     licenses: {
@@ -58,8 +59,8 @@ export default {
       removedMessages: "대화 (상대방에게서도 삭제돼요)",
       removedGeckos: "게코와 체중 기록",
       keptTitle: "남는 것",
-      keptAncestors:
-        "다른 사육자의 혈통에 있는 게코. 혈통도가 끊기지 않도록 이름, 사진, 메모, 소유자 없이 남아요",
+      keptAncestors: "다른 사육자의 혈통에 있는 게코",
+      keptAncestorsHint: "혈통도가 끊기지 않도록 이름, 사진, 메모, 소유자 없이 남아요",
       keptModeration: "운영진의 조치 기록",
       exportFirst: "먼저 컬렉션 내보내기",
       handleLabel: "확인을 위해 내 아이디 입력",

@@ -9,7 +9,7 @@ import type { ProviderName } from "@/hooks/auth/use-sign-in";
 import { useTheme } from "@/hooks/use-theme";
 
 /** Both providers' brand guidelines fix these colours. */
-const brandColors = {
+const BRAND_COLORS = {
   apple: {
     light: { backgroundColor: "#000000", borderColor: "#000000", color: "#FFFFFF" },
     dark: { backgroundColor: "#FFFFFF", borderColor: "#FFFFFF", color: "#000000" },
@@ -20,9 +20,9 @@ const brandColors = {
   },
 };
 
-function AppleLogo({ color }: { color: string }) {
+function AppleLogo({ color, size }: { color: string; size: number }) {
   return (
-    <Svg width={18} height={18} viewBox="0 0 24 24">
+    <Svg width={size} height={size} viewBox="0 0 24 24">
       <Path
         fill={color}
         d="M12.152 6.896c-.948 0-2.415-1.078-3.96-1.04-2.04.027-3.91 1.183-4.961 3.014-2.117 3.675-.546 9.103 1.519 12.09 1.013 1.454 2.208 3.09 3.792 3.039 1.52-.065 2.09-.987 3.935-.987 1.831 0 2.35.987 3.96.948 1.637-.026 2.676-1.48 3.676-2.948 1.156-1.688 1.636-3.325 1.662-3.415-.039-.013-3.182-1.221-3.22-4.857-.026-3.04 2.48-4.494 2.597-4.559-1.429-2.09-3.623-2.324-4.39-2.376-2-.156-3.675 1.09-4.61 1.09zM15.53 3.83c.843-1.012 1.4-2.427 1.245-3.83-1.207.052-2.662.805-3.532 1.818-.78.896-1.454 2.338-1.273 3.714 1.338.104 2.715-.688 3.559-1.701"
@@ -31,9 +31,9 @@ function AppleLogo({ color }: { color: string }) {
   );
 }
 
-function GoogleLogo() {
+function GoogleLogo({ size }: { size: number }) {
   return (
-    <Svg width={18} height={18} viewBox="0 0 48 48">
+    <Svg width={size} height={size} viewBox="0 0 48 48">
       <Path
         fill="#EA4335"
         d="M24 9.5c3.54 0 6.71 1.22 9.21 3.6l6.85-6.85C35.9 2.38 30.47 0 24 0 14.62 0 6.51 5.38 2.56 13.22l7.98 6.19C12.43 13.72 17.74 9.5 24 9.5z"
@@ -62,16 +62,19 @@ type ProviderButtonProps = {
 
 export function ProviderButton({ provider, pendingProvider, onPress }: ProviderButtonProps) {
   const { t } = useTranslation();
-  const { color, ...frameColors } = brandColors[provider][useTheme().colorScheme];
+  const { colorScheme, isLargeText } = useTheme();
+  const { color, ...frameColors } = BRAND_COLORS[provider][colorScheme];
+  const size = isLargeText ? 28 : 18;
   const isPending = pendingProvider === provider;
-  const logo = provider === "apple" ? <AppleLogo color={color} /> : <GoogleLogo />;
+  const logo =
+    provider === "apple" ? <AppleLogo color={color} size={size} /> : <GoogleLogo size={size} />;
 
   return (
     <Pressable
       aria-busy={isPending}
       disabled={pendingProvider !== null}
       style={[styles.button, frameColors]}
-      onPress={() => void onPress(provider)}
+      onPress={() => onPress(provider)}
     >
       <View aria-hidden>{isPending ? <ActivityIndicator color={color} /> : logo}</View>
       <Text variant="headline" align="center" style={[styles.label, { color }]}>

@@ -1,12 +1,12 @@
 import { Image } from "expo-image";
 import { LinearGradient } from "expo-linear-gradient";
-import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { Trans, useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { AppIcon } from "@/components/app-icon";
+import { AppLogo } from "@/components/app-logo";
+import { LightStatusBar } from "@/components/light-status-bar";
 import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
 import { illustrations } from "@/constants/illustrations";
@@ -42,17 +42,19 @@ export function SignInScreen() {
 
   return (
     <ScrollView bounces={false} contentContainerStyle={[styles.screen, { paddingBottom }]}>
-      <StatusBar style="light" />
+      <LightStatusBar />
       <View aria-hidden style={styles.hero}>
-        <Image source={illustrations.signIn} accessibilityLabel="" style={styles.heroImage} />
+        <Image
+          source={illustrations.signIn}
+          contentPosition="right"
+          accessibilityLabel=""
+          style={styles.heroImage}
+        />
         <LinearGradient colors={[`${background}00`, background]} style={styles.heroFade} />
       </View>
 
       <View style={styles.brand}>
-        <AppIcon />
-        <Text role="heading" variant="largeTitle" align="center">
-          {t("auth.appName")}
-        </Text>
+        <AppLogo />
         <Text color="textSecondary" align="center">
           {t("auth.tagline")}
         </Text>
@@ -81,6 +83,6 @@ const styles = StyleSheet.create({
   heroFade: { ...StyleSheet.absoluteFill, top: "62%" },
   brand: { alignItems: "center", gap: spacing.sm, marginTop: -52, paddingHorizontal: spacing.xl },
   actions: { gap: 10, marginTop: 28, paddingHorizontal: spacing.xl },
-  legal: { marginTop: spacing.sm, paddingHorizontal: spacing.xxl },
+  legal: { alignSelf: "center", maxWidth: 272, marginTop: spacing.sm },
   link: { textDecorationLine: "underline" },
 });

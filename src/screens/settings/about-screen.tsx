@@ -4,7 +4,7 @@ import { Stack } from "expo-router/stack";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { AppIcon } from "@/components/app-icon";
+import { AppLogo } from "@/components/app-logo";
 import { LegalPageRow } from "@/components/legal-page-row";
 import { ListRow } from "@/components/ui/list-row";
 import { ScrollScreen } from "@/components/ui/screen";
@@ -19,10 +19,7 @@ export function AboutScreen() {
     <ScrollScreen>
       <Stack.Screen options={{ title: t("settings.about.title") }} />
       <View style={styles.brand}>
-        <AppIcon />
-        <Text role="heading" variant="title">
-          {t("auth.appName")}
-        </Text>
+        <AppLogo />
         <Text color="textSecondary" align="center">
           {t("settings.about.description")}
         </Text>

@@ -3,15 +3,16 @@ import { useTranslation } from "react-i18next";
 
 import { ListRow } from "@/components/ui/list-row";
 import { ScrollScreen } from "@/components/ui/screen";
-import { ListSection } from "@/components/ui/section";
+import { ListSection, Section } from "@/components/ui/section";
 import {
   setDisplayPreferences,
-  textScales,
+  TEXT_SCALES,
   useDisplayPreferences,
 } from "@/state/display-preferences";
 
-const appearances = ["system", "light", "dark"] as const;
-const textSizeNames = { 1: "default", 1.3: "large", 1.6: "larger", 2: "largest" } as const;
+import { ThemePicker } from "./theme-picker";
+
+const TEXT_SIZE_NAMES = { 1: "default", 1.3: "large", 1.6: "larger", 2: "largest" } as const;
 
 export function AppearanceScreen() {
   const { t } = useTranslation();
@@ -20,24 +21,20 @@ export function AppearanceScreen() {
   return (
     <ScrollScreen>
       <Stack.Screen options={{ title: t("settings.appearance.title") }} />
-      <ListSection title={t("settings.appearance.theme")}>
-        {appearances.map((appearance) => (
-          <ListRow
-            key={appearance}
-            title={t(`settings.appearance.${appearance}`)}
-            isSelected={appearance === preferences.appearance}
-            onPress={() => setDisplayPreferences({ appearance })}
-          />
-        ))}
-      </ListSection>
+      <Section title={t("settings.appearance.theme")}>
+        <ThemePicker
+          value={preferences.appearance}
+          onChange={(appearance) => setDisplayPreferences({ appearance })}
+        />
+      </Section>
       <ListSection
         title={t("settings.appearance.textSize")}
         footer={t("settings.appearance.textSizeHint")}
       >
-        {textScales.map((textScale) => (
+        {TEXT_SCALES.map((textScale) => (
           <ListRow
             key={textScale}
-            title={t(`settings.appearance.textSizes.${textSizeNames[textScale]}`)}
+            title={t(`settings.appearance.textSizes.${TEXT_SIZE_NAMES[textScale]}`)}
             isSelected={textScale === preferences.textScale}
             onPress={() => setDisplayPreferences({ textScale })}
           />

@@ -1,7 +1,6 @@
 import { router } from "expo-router";
 import { Stack } from "expo-router/stack";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { ListRow } from "@/components/ui/list-row";
@@ -18,15 +17,12 @@ export function DeleteAccountScreen() {
   return (
     <FormScreen>
       <Stack.Screen options={{ title: t("title") }} />
-      <Notice tone="warning" title={t("heading")} message={t("intro")}>
-        <Button
-          size="small"
-          variant="secondary"
-          label={t("exportFirst")}
-          style={styles.exportButton}
-          onPress={() => router.push("/settings/export")}
-        />
-      </Notice>
+      <Notice
+        tone="warning"
+        title={t("heading")}
+        message={t("intro")}
+        action={{ label: t("exportFirst"), onPress: () => router.push("/settings/export") }}
+      />
       <ListSection title={t("removedTitle")}>
         <ListRow icon="person" title={t("removedProfile")} />
         <ListRow icon="gallery" title={t("removedPosts")} />
@@ -34,7 +30,7 @@ export function DeleteAccountScreen() {
         <ListRow icon="grid" title={t("removedGeckos")} />
       </ListSection>
       <ListSection title={t("keptTitle")}>
-        <ListRow icon="lineage" title={t("keptAncestors")} />
+        <ListRow icon="lineage" title={t("keptAncestors")} subtitle={t("keptAncestorsHint")} />
         <ListRow icon="shield" title={t("keptModeration")} />
       </ListSection>
       <TextField
@@ -58,5 +54,3 @@ export function DeleteAccountScreen() {
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({ exportButton: { flexShrink: 1 } });

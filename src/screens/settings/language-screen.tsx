@@ -7,7 +7,7 @@ import { ListSection } from "@/components/ui/section";
 import { languageNames, languages } from "@/i18n/languages";
 import { setDisplayPreferences, useDisplayPreferences } from "@/state/display-preferences";
 
-const languageOptions = ["system", ...languages] as const;
+const LANGUAGE_OPTIONS = ["system", ...languages] as const;
 
 export function LanguageScreen() {
   const { t } = useTranslation();
@@ -17,7 +17,7 @@ export function LanguageScreen() {
     <ScrollScreen>
       <Stack.Screen options={{ title: t("settings.language.title") }} />
       <ListSection footer={t("settings.language.hint")}>
-        {languageOptions.map((language) => (
+        {LANGUAGE_OPTIONS.map((language) => (
           <ListRow
             key={language}
             title={language === "system" ? t("settings.language.system") : languageNames[language]}

@@ -7,6 +7,7 @@ import { StyleSheet } from "react-native";
 import licenses from "@/assets/licenses/licenses.json";
 import { BottomSheet } from "@/components/ui/bottom-sheet";
 import { Button } from "@/components/ui/button";
+import { CardRow } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
 import { screenPadding, spacing } from "@/constants/theme";
@@ -34,16 +35,17 @@ export function LicensesScreen() {
             {t("settings.licenses.hint")}
           </Text>
         }
-        renderItem={({ item }) => (
-          <ListRow
-            title={item.name}
-            subtitle={item.license}
-            style={styles.row}
-            onPress={() => {
-              setProject(item);
-              setIsSheetOpen(true);
-            }}
-          />
+        renderItem={({ item, index }) => (
+          <CardRow isFirst={index === 0} isLast={index === licenses.projects.length - 1}>
+            <ListRow
+              title={item.name}
+              subtitle={item.license}
+              onPress={() => {
+                setProject(item);
+                setIsSheetOpen(true);
+              }}
+            />
+          </CardRow>
         )}
       />
       <BottomSheet
@@ -62,6 +64,5 @@ export function LicensesScreen() {
 }
 
 const styles = StyleSheet.create({
-  hint: { paddingHorizontal: screenPadding, paddingVertical: spacing.sm },
-  row: { paddingHorizontal: screenPadding },
+  hint: { paddingHorizontal: screenPadding + spacing.xs, paddingVertical: spacing.sm },
 });

@@ -1,7 +1,6 @@
 import { Stack } from "expo-router/stack";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "@/components/ui/button";
 import type { IconName } from "@/components/ui/icon";
 import { Notice } from "@/components/ui/notice";
 import { ScrollScreen } from "@/components/ui/screen";
@@ -14,7 +13,7 @@ import { NOTIFICATION_KINDS, type NotificationKind } from "@/state/notification-
 
 import { ReminderScheduleRows } from "./reminder-schedule-rows";
 
-const icons: Record<NotificationKind, IconName> = {
+const ICONS: Record<NotificationKind, IconName> = {
   messages: "message",
   comments: "mention",
   follows: "personAdd",
@@ -41,21 +40,20 @@ export function NotificationsScreen() {
   return (
     <ScrollScreen>
       <Stack.Screen options={{ title: t("notifications.title") }} />
-      {(permission === "denied" || permission === "blocked") && (
-        <Notice tone="warning" icon="bellOff" message={t("notifications.blocked")}>
-          <Button
-            size="small"
-            variant="secondary"
-            label={t("common.openSettings")}
-            onPress={openSystemSettings}
-          />
-        </Notice>
+      {/* Android 13 reports "denied" before its first prompt, which a switch can still show. */}
+      {permission === "blocked" && (
+        <Notice
+          tone="warning"
+          icon="bellOff"
+          message={t("notifications.blocked")}
+          action={{ label: t("common.openSettings"), onPress: openSystemSettings }}
+        />
       )}
       <ListSection title={t("notifications.liveTitle")} footer={t("notifications.liveHint")}>
         {NOTIFICATION_KINDS.map((kind) => (
           <SwitchRow
             key={kind}
-            icon={icons[kind]}
+            icon={ICONS[kind]}
             title={t(`notifications.kinds.${kind}`)}
             {...getSwitchProps(kind)}
           />

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { ActionSheet } from "@/components/ui/action-sheet";
 import { Divider } from "@/components/ui/card";
+import type { IconName } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { useLocale } from "@/hooks/use-locale";
 import type { WeeklySchedule } from "@/platform/platform-services";
@@ -14,6 +15,7 @@ const HOURS = [8, 12, 17, 18, 19, 20, 21, 22];
 const toDate = ({ weekday, hour }: WeeklySchedule) => new Date(2023, 0, weekday, hour);
 
 type OptionRowProps = {
+  icon: IconName;
   title: string;
   options: number[];
   value: number;
@@ -21,7 +23,7 @@ type OptionRowProps = {
   onChange: (option: number) => void;
 };
 
-function OptionRow({ title, options, value, formatOption, onChange }: OptionRowProps) {
+function OptionRow({ icon, title, options, value, formatOption, onChange }: OptionRowProps) {
   const [isOpen, setIsOpen] = useState(false);
   const items = options.map((option) => ({
     label: formatOption(option),
@@ -30,7 +32,12 @@ function OptionRow({ title, options, value, formatOption, onChange }: OptionRowP
   }));
   return (
     <>
-      <ListRow title={title} value={formatOption(value)} onPress={() => setIsOpen(true)} />
+      <ListRow
+        icon={icon}
+        title={title}
+        value={formatOption(value)}
+        onPress={() => setIsOpen(true)}
+      />
       <ActionSheet title={title} items={items} isOpen={isOpen} onClose={() => setIsOpen(false)} />
     </>
   );
@@ -50,6 +57,7 @@ export function ReminderScheduleRows({ schedule, onChange }: ReminderScheduleRow
   return (
     <>
       <OptionRow
+        icon="calendar"
         title={t("notifications.reminderDay")}
         options={WEEKDAYS}
         value={schedule.weekday}
@@ -58,6 +66,7 @@ export function ReminderScheduleRows({ schedule, onChange }: ReminderScheduleRow
       />
       <Divider />
       <OptionRow
+        icon="clock"
         title={t("notifications.reminderTime")}
         options={HOURS}
         value={schedule.hour}

@@ -1,4 +1,3 @@
-import Constants from "expo-constants";
 import { router } from "expo-router";
 import { Stack } from "expo-router/stack";
 import { useTranslation } from "react-i18next";
@@ -10,7 +9,6 @@ import { ListRow } from "@/components/ui/list-row";
 import { ReadOnlyNotice } from "@/components/ui/read-only-notice";
 import { ScrollScreen } from "@/components/ui/screen";
 import { ListSection } from "@/components/ui/section";
-import { Text } from "@/components/ui/text";
 import { useSignOut } from "@/hooks/auth/use-sign-out";
 import { useCurrentUser } from "@/hooks/session/use-current-user";
 import { useIsReadOnly } from "@/hooks/session/use-is-read-only";
@@ -98,11 +96,10 @@ export function SettingsScreen() {
       <ListSection title={t("settings.sections.support")}>
         <LegalPageRow page="support" />
         <LegalPageRow page="rules" />
-        <LegalPageRow page="terms" />
-        <LegalPageRow page="privacy" />
         <ListRow
           icon="info"
           title={t("settings.about.title")}
+          subtitle={t("settings.about.contents")}
           onPress={() => router.push("/settings/about")}
         />
       </ListSection>
@@ -121,9 +118,6 @@ export function SettingsScreen() {
           onPress={() => router.push("/settings/delete-account")}
         />
       </ListSection>
-      <Text variant="footnote" color="textSecondary" align="center">
-        {t("settings.version", { version: Constants.expoConfig?.version ?? "" })}
-      </Text>
     </ScrollScreen>
   );
 }

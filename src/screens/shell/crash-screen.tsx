@@ -2,13 +2,10 @@ import type { ErrorBoundaryProps } from "expo-router";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
-import { Button } from "@/components/ui/button";
 import { DesignSystemProvider } from "@/components/ui/design-system-provider";
-import { Icon } from "@/components/ui/icon";
-import { Text } from "@/components/ui/text";
-import { spacing } from "@/constants/theme";
+import { EmptyState } from "@/components/ui/empty-state";
+import { ScrollScreen } from "@/components/ui/screen";
 import { createStyles } from "@/hooks/use-theme";
 import { usePlatformServices } from "@/platform/platform-context";
 
@@ -16,16 +13,14 @@ function CrashMessage({ onRetry }: { onRetry: () => void }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View style={styles.screen}>
-      <Icon name="warning" size={44} color="highlight" />
-      <Text role="heading" variant="title" align="center">
-        {t("shell.crash.title")}
-      </Text>
-      <Text color="textSecondary" align="center">
-        {t("shell.crash.message")}
-      </Text>
-      <Button label={t("shell.crash.retry")} size="large" style={styles.button} onPress={onRetry} />
-    </View>
+    <ScrollScreen style={styles.screen} contentContainerStyle={styles.content}>
+      <EmptyState
+        icon="warning"
+        title={t("shell.crash.title")}
+        message={t("shell.crash.message")}
+        action={{ label: t("common.retry"), icon: "retry", onPress: onRetry }}
+      />
+    </ScrollScreen>
   );
 }
 
@@ -46,13 +41,6 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  screen: {
-    flex: 1,
-    alignItems: "center",
-    justifyContent: "center",
-    gap: spacing.md,
-    padding: spacing.xxl,
-    backgroundColor: colors.background,
-  },
-  button: { alignSelf: "stretch", marginTop: spacing.md },
+  screen: { backgroundColor: colors.background },
+  content: { flexGrow: 1 },
 }));

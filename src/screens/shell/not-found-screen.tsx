@@ -7,7 +7,7 @@ import { ScrollScreen } from "@/components/ui/screen";
 export function NotFoundScreen() {
   const { t } = useTranslation();
   return (
-    <ScrollScreen>
+    <ScrollScreen contentContainerStyle={{ flexGrow: 1 }}>
       <NotFoundState
         action={{ label: t("shell.goToFeed"), onPress: () => router.dismissTo("/") }}
       />

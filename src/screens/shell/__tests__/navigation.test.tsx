@@ -1,18 +1,27 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { router } from "expo-router";
 
+import * as userSession from "@/state/session/user-session";
 import { createFakeServices } from "@/testing/fake-services";
-import { renderApp } from "@/testing/render-app";
+import { renderApp, tapNotification, waitForPathname } from "@/testing/render-app";
 
 const pressButton = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
-const waitForPath = (app, pathname) => waitFor(() => expect(app.getPathname()).toBe(pathname));
-
-async function tapNotification(app, path) {
-  const [listener] = app.services.notifications.subscribeToTaps.mock.lastCall;
-  await act(async () => listener(path));
-  await waitForPath(app, path);
-}
 
 describe("a notification's target", () => {
+  it("opens above the tabs when its tap launched the app", async () => {
+    const services = createFakeServices();
+    services.notifications.subscribeToTaps.mockImplementationOnce((listener) => {
+      listener("/activity");
+      return () => undefined;
+    });
+    const app = await renderApp("/", { services });
+    await waitForPathname(app, "/activity");
+
+    await act(async () => router.back());
+
+    expect(app.getPathname()).toBe("/");
+  });
+
   it("has a Close button above a modal, which keeps its typed text", async () => {
     const app = await renderApp("/edit-profile");
     await fireEvent.changeText(await screen.findByLabelText("Name"), "Moss");
@@ -20,7 +29,7 @@ describe("a notification's target", () => {
     await tapNotification(app, "/activity");
     await pressButton("Close");
 
-    await waitForPath(app, "/edit-profile");
+    await waitForPathname(app, "/edit-profile");
     expect(screen.getByLabelText("Name")).toHaveDisplayValue("Moss");
   });
 
@@ -57,12 +66,37 @@ describe("a render error", () => {
     expect(services.reportError).toHaveBeenCalledWith(error);
   });
 
+  it("releases the session, so that a retry does not run beside it", async () => {
+    const sessionSpy = jest.spyOn(userSession, "createUserSession");
+
+    await renderCrashedApp();
+
+    expect(sessionSpy.mock.results.at(-1).value.signal.aborted).toBe(true);
+  });
+
   it("can be retried, with the user still signed in", async () => {
     const { TabNavigator } = await renderCrashedApp();
     TabNavigator.mockImplementation(createFakeServices().navigation.TabNavigator);
 
-    await pressButton("Try again");
+    await pressButton("Retry");
 
     expect(await screen.findByRole("button", { name: /^Geckos/ })).toBeOnTheScreen();
+  });
+});
+
+describe("the iOS status bar", () => {
+  const getStatusBarStyle = () =>
+    screen.container.queryAll(({ props }) => props.statusBarStyle)[0].props.statusBarStyle;
+
+  it("is light over the photo of Sign-in", async () => {
+    await renderApp("/", { user: null });
+
+    await waitFor(() => expect(getStatusBarStyle()).toBe("light"));
+  });
+
+  it("follows the theme on other screens", async () => {
+    await renderApp("/settings");
+
+    expect(getStatusBarStyle()).toBe("auto");
   });
 });

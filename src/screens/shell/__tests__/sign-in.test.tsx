@@ -4,7 +4,7 @@ import { delay, HttpResponse } from "msw";
 
 import { createCurrentUser } from "@/testing/factories";
 import { apiServer, createProblemResponse, http } from "@/testing/mock-api";
-import { renderApp } from "@/testing/render-app";
+import { renderApp, waitForPathname } from "@/testing/render-app";
 
 jest.mock("expo-auth-session", () => ({ AuthRequest: jest.fn(), makeRedirectUri: jest.fn() }));
 
@@ -29,14 +29,12 @@ async function pressSignIn(initialUrl = "/") {
   return app;
 }
 
-const waitForPath = (app, pathname) => waitFor(() => expect(app.getPathname()).toBe(pathname));
-
 it("a first sign-in stores the token and opens Profile setup", async () => {
   mockProvider(undefined, createCurrentUser({ hasCompletedSetup: false }));
 
   const app = await pressSignIn();
 
-  await waitForPath(app, "/profile-setup");
+  await waitForPathname(app, "/profile-setup");
   expect(await app.services.tokenStore.getToken()).toBe("new-token");
 });
 
@@ -48,7 +46,18 @@ it("a link that opened the signed-out app opens after sign-in", async () => {
 
   const app = await pressSignIn("/keepers/@mossy");
 
-  await waitForPath(app, "/keepers/@mossy");
+  await waitForPathname(app, "/keepers/@mossy");
+  urlSpy.mockRestore();
+});
+
+it("a link that opened the app is not kept for its next launch", async () => {
+  const linking = jest.requireMock("expo-linking");
+  const urlSpy = jest.spyOn(linking, "useLinkingURL").mockReturnValue("crestkin://activity");
+  const clearSpy = jest.spyOn(linking, "clearInitialURL");
+
+  await renderApp("/activity");
+
+  expect(clearSpy).toHaveBeenCalled();
   urlSpy.mockRestore();
 });
 
