@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { minTouchTarget, radii, screenPadding, spacing } from "@/constants/theme";
 import { createStyles } from "@/hooks/use-theme";
 
+import { IconButton } from "./icon-button";
 import { OverlayModal } from "./overlay-modal";
 import { PagedList, type PagedListProps } from "./paged-list";
 import { Text } from "./text";
@@ -25,7 +26,7 @@ export type BottomSheetProps = {
   /** The sheet has left the screen, so another modal can be presented. */
   onDismiss?: () => void;
   title?: string;
-  /** A button opposite the title. */
+  /** A button opposite the title. A `list` sheet has Close there by default. */
   headerAction?: ReactNode;
   /**
    * `content` fits the sheet to its children, pads them and scrolls them when they overflow.
@@ -59,14 +60,18 @@ function SheetHeader({ title, headerAction }: Pick<BottomSheetProps, "title" | "
 }
 
 function SheetBody({ layout = "content", footer, children, ...header }: BottomSheetProps) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const bottomPadding = { paddingBottom: useSafeAreaInsets().bottom + spacing.lg };
 
   if (layout === "list") {
+    const closeButton = (
+      <IconButton icon="close" label={t("common.close")} onPress={() => header.onClose()} />
+    );
     return (
       <View style={styles.fill}>
         <View style={styles.listHeader}>
-          <SheetHeader {...header} />
+          <SheetHeader title={header.title} headerAction={header.headerAction ?? closeButton} />
         </View>
         {children}
         {footer ? <View style={[styles.listFooter, bottomPadding]}>{footer}</View> : null}
@@ -88,7 +93,7 @@ function Sheet(props: BottomSheetProps) {
   const { isOpen, onClose, onDismiss, layout } = props;
   const { t } = useTranslation();
   const styles = useStyles();
-  const topInset = useSafeAreaInsets().top + spacing.xl;
+  const topInset = useSafeAreaInsets().top + (layout === "list" ? 0 : spacing.xl);
   const sheetRef = useRef<GorhomBottomSheet>(null);
 
   // The modal keeps its children mounted until its exit animation has ended.
@@ -102,12 +107,16 @@ function Sheet(props: BottomSheetProps) {
 
   return (
     <>
-      <Pressable
-        role="button"
-        aria-label={t("common.close")}
-        style={styles.backdrop}
-        onPress={() => onClose()}
-      />
+      {layout === "list" ? (
+        <View style={styles.backdrop} />
+      ) : (
+        <Pressable
+          role="button"
+          aria-label={t("common.close")}
+          style={styles.backdrop}
+          onPress={() => onClose()}
+        />
+      )}
       <KeyboardAvoidingView behavior="padding" style={styles.passThrough}>
         <View style={styles.passThrough}>
           <GorhomBottomSheet

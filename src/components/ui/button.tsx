@@ -1,4 +1,4 @@
-import { Children, type ReactNode } from "react";
+import { Children, createContext, use, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { disabledOpacity, minTouchTarget, radii, spacing, type ColorName } from "@/constants/theme";
@@ -22,11 +22,14 @@ const VARIANTS = {
 
 const HEIGHTS = { small: 36, medium: minTouchTarget, large: 52 };
 
+const IsInButtonRowContext = createContext(false);
+
 export type ButtonProps = Omit<PressableProps, "children" | "disabled"> & {
   label: string;
   variant?: keyof typeof VARIANTS;
   size?: keyof typeof HEIGHTS;
   icon?: IconName;
+  trailingIcon?: IconName;
   labelVariant?: TextVariant;
   isDisabled?: boolean;
   /** Shows a spinner and ignores presses. */
@@ -38,6 +41,7 @@ export function Button({
   variant = "primary",
   size = "medium",
   icon,
+  trailingIcon,
   labelVariant,
   isDisabled = false,
   isLoading = false,
@@ -45,6 +49,7 @@ export function Button({
   ...props
 }: ButtonProps) {
   const { colors } = useTheme();
+  const isInRow = use(IsInButtonRowContext);
   const { foreground, background, border }: VariantColors = VARIANTS[variant];
 
   return (
@@ -59,6 +64,7 @@ export function Button({
         { minHeight: HEIGHTS[size] },
         background ? { backgroundColor: colors[background] } : styles.plain,
         border && { borderWidth: 1, borderColor: colors[border] },
+        isInRow && styles.stretched,
         isDisabled && styles.disabled,
         style,
       ]}
@@ -77,18 +83,19 @@ export function Button({
       >
         {label}
       </Text>
+      {trailingIcon && <Icon name={trailingIcon} size={18} color={foreground} />}
     </Pressable>
   );
 }
 
-/** Equal-width buttons side by side, stacked at large text sizes. */
+/** Buttons of equal size side by side, stacked at large text sizes. */
 export function ButtonRow({ children }: { children: ReactNode }) {
   const { isLargeText } = useTheme();
   return (
     <View style={[styles.row, isLargeText && styles.stackedRow]}>
       {Children.toArray(children).map((child, index) => (
         <View key={index} style={!isLargeText && styles.rowItem}>
-          {child}
+          <IsInButtonRowContext value>{child}</IsInButtonRowContext>
         </View>
       ))}
     </View>
@@ -106,6 +113,7 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     borderRadius: radii.sheet,
   },
+  stretched: { flexGrow: 1 },
   plain: { paddingHorizontal: spacing.xs },
   disabled: { opacity: disabledOpacity },
   label: { flexShrink: 1 },

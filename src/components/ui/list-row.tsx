@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { cardPadding, disabledOpacity, spacing } from "@/constants/theme";
-import { createStyles } from "@/hooks/use-theme";
+import { createStyles, useTheme } from "@/hooks/use-theme";
 
 import { FieldError } from "./field-error";
 import { Icon, type IconName } from "./icon";
@@ -51,6 +51,14 @@ export function ListRow({
   const styles = useStyles();
   const isChevronShown = hasChevron ?? (isSelected === undefined && !isDestructive && !accessory);
   const valueText = value || placeholder;
+  // Beside a switch, a large subtitle would have room for two words a line.
+  const isSubtitleBelow = useTheme().isLargeText && Boolean(accessory);
+  const subtitleText = subtitle ? (
+    <Text variant="caption" color="textSecondary" style={isSubtitleBelow && styles.subtitleBelow}>
+      {subtitle}
+    </Text>
+  ) : null;
+  const rowStyle = [styles.row, isSubtitleBelow && styles.wrappingRow, style];
 
   const content = (
     <>
@@ -59,11 +67,7 @@ export function ListRow({
       <View style={styles.body}>
         <View style={valueText ? styles.titlesBesideValue : styles.titles}>
           <Text color={isDestructive ? "danger" : "text"}>{title}</Text>
-          {subtitle ? (
-            <Text variant="caption" color="textSecondary">
-              {subtitle}
-            </Text>
-          ) : null}
+          {!isSubtitleBelow && subtitleText}
         </View>
         {trailing || valueText ? (
           <View style={styles.values}>
@@ -85,6 +89,7 @@ export function ListRow({
       {isChevronShown && props.onPress && (
         <Icon name="chevronRight" size={18} color="textSecondary" />
       )}
+      {isSubtitleBelow && subtitleText}
     </>
   );
 
@@ -96,12 +101,12 @@ export function ListRow({
           disabled={isDisabled}
           {...(isSelected !== undefined && { role: "radio", "aria-checked": isSelected })}
           {...props}
-          style={[styles.row, isDisabled && styles.disabled, style]}
+          style={[rowStyle, isDisabled && styles.disabled]}
         >
           {content}
         </Pressable>
       ) : (
-        <View style={[styles.row, style]}>{content}</View>
+        <View style={rowStyle}>{content}</View>
       )}
       <FieldError message={error} style={styles.error} />
     </View>
@@ -115,8 +120,10 @@ const useStyles = createStyles(({ isLargeText }) => ({
     gap: spacing.md,
     minHeight: 50,
     paddingHorizontal: cardPadding,
-    paddingVertical: spacing.sm,
+    paddingVertical: 10,
   },
+  wrappingRow: { flexWrap: "wrap", rowGap: spacing.xs },
+  subtitleBelow: { width: "100%" },
   body: isLargeText
     ? { flex: 1, gap: spacing.xs }
     : { flex: 1, flexDirection: "row", alignItems: "center", gap: spacing.md },

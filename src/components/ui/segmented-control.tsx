@@ -7,6 +7,9 @@ import { playHaptic } from "@/utils/haptics";
 import { Pressable } from "./pressable";
 import { Text } from "./text";
 
+/** With more options, equal segments are too narrow for a long label on a 320-point screen. */
+const MAX_EQUAL_SEGMENT_COUNT = 3;
+
 type SegmentedControlProps<Value> = {
   /** The accessibility label of the group. */
   label?: string;
@@ -35,7 +38,11 @@ export function SegmentedControl<Value>({
             role="radio"
             aria-checked={isSelected}
             hitSlop={{ top: 6, bottom: 6 }}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={[
+              styles.segment,
+              options.length > MAX_EQUAL_SEGMENT_COUNT && styles.fittedSegment,
+              isSelected && styles.selectedSegment,
+            ]}
             onPress={() => {
               playHaptic("selection");
               onChange(option.value);
@@ -74,6 +81,7 @@ const useStyles = createStyles(({ colors, colorScheme, fontScale }) => ({
     paddingVertical: spacing.xs,
     borderRadius: radii.card - 3,
   },
+  fittedSegment: { flexBasis: "auto" },
   selectedSegment: {
     backgroundColor: colorScheme === "dark" ? colors.border : colors.surface,
     boxShadow: shadows.control,

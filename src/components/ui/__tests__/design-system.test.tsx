@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { useState } from "react";
 
 import { ApiError } from "@/api/api-error";
@@ -72,6 +72,18 @@ describe("controls", () => {
     await fireEvent.press(screen.getByRole("button", { name: "Delete" }));
 
     expect(openStates).toEqual([false]);
+  });
+
+  it("closes a full-height sheet from a button beside its title", async () => {
+    const onClose = jest.fn();
+    await renderWithProviders(
+      <CountryPicker isOpen value={null} onChange={jest.fn()} onClose={onClose} />,
+    );
+    const header = screen.getByRole("heading", { name: "Country" }).parent;
+
+    await fireEvent.press(within(header).getByRole("button", { name: "Close" }));
+
+    expect(onClose).toHaveBeenCalledTimes(1);
   });
 
   it("picks a country by search", async () => {
