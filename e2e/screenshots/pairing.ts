@@ -1,5 +1,7 @@
-import { createUser } from "../support/api";
+import { apiUrl } from "../support/addresses";
+import { createUser, signIn } from "../support/api";
 import { createGecko } from "../support/gecko-records";
+import { captureListStates } from "../support/list-states";
 import { signInWithGeckos } from "../support/sample-family";
 import { expect, test } from "../support/screenshot-test";
 
@@ -10,6 +12,9 @@ test("pairing check", async ({ openApp, capture }) => {
   await capture(page, "start");
 
   await page.getByRole("button", { name: "Choose a male" }).click();
+  await expect(page.getByRole("button", { name: /^Basalt, / })).toBeInViewport();
+  await capture(page, "picker");
+
   await page.getByRole("button", { name: /^Basalt, / }).click();
   await expect(page.getByText("6.25%")).toBeVisible();
   await capture(page, "caution");
@@ -47,4 +52,31 @@ test("matches of an unsexed gecko", async ({ openApp, capture }) => {
   const page = await openApp(user, `/geckos/${await createGecko(user)}/matches`);
   await expect(page.getByText("Sex needed first")).toBeVisible();
   await capture(page, "matches-unsexed");
+});
+
+test("pairing check without data", async ({ openApp, capture }) => {
+  const { user, getGeckoId } = await signInWithGeckos("fernhouse");
+  const path = `/pairing?maleId=${getGeckoId("Basalt")}&femaleId=${getGeckoId("Mochi")}`;
+  await captureListStates({
+    urlPattern: `${apiUrl}/pairing*`,
+    openList: (prepare) => openApp(user, path, { prepare }),
+    capture: (page, state) => capture(page, `check-${state}`),
+  });
+});
+
+test("matches without data", async ({ openApp, capture }) => {
+  const { user, getGeckoId } = await signInWithGeckos("fernhouse");
+  await captureListStates({
+    urlPattern: `${apiUrl}/geckos/*/suggestions*`,
+    openList: (prepare) => openApp(user, `/geckos/${getGeckoId("Ember")}/matches`, { prepare }),
+    capture: (page, state) => capture(page, `matches-${state}`),
+  });
+});
+
+test("pairing check by a suspended keeper", async ({ openApp, capture }) => {
+  const { getGeckoId } = await signInWithGeckos("fernhouse");
+  const path = `/pairing?maleId=${getGeckoId("Basalt")}&femaleId=${getGeckoId("Mochi")}`;
+  const page = await openApp(await signIn("cheapcrests"), path);
+  await page.getByRole("button", { name: "Open Mochi" }).scrollIntoViewIfNeeded();
+  await capture(page, "check-suspended");
 });

@@ -1,9 +1,11 @@
+import { router } from "expo-router";
 import { Stack } from "expo-router/stack";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { Schemas } from "@/api/types";
+import { GeckoUnsent } from "@/components/geckos/gecko-unsent";
 import { TraitPicker } from "@/components/geckos/trait-picker";
 import { Chip, ChipGroup } from "@/components/ui/chip";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -18,7 +20,10 @@ import { Spinner } from "@/components/ui/spinner";
 import { Text } from "@/components/ui/text";
 import { radii, spacing } from "@/constants/theme";
 import { useCatalog } from "@/hooks/geckos/use-catalog";
+import { useGecko, type DisplayedGecko } from "@/hooks/geckos/use-gecko";
 import { useSuggestions } from "@/hooks/pairing/use-pairing-queries";
+import { useIsReadOnly } from "@/hooks/session/use-is-read-only";
+import { useUserSession } from "@/hooks/session/use-user-session";
 import { useDraft } from "@/hooks/use-draft";
 import { showToast } from "@/state/toast";
 
@@ -68,7 +73,7 @@ function Goals({ goalTraits, onChange }: GoalsProps) {
   );
 }
 
-function Heading({ gecko, isRanking }: { gecko: Schemas["GeckoSummary"]; isRanking: boolean }) {
+function Heading({ gecko, isRanking }: { gecko: DisplayedGecko; isRanking: boolean }) {
   const { t } = useTranslation();
   return (
     <View style={styles.heading}>
@@ -99,8 +104,8 @@ function SuggestionList({ items }: { items: Schemas["PairingSuggestion"][] }) {
   }
   return (
     <View style={styles.list}>
-      {items.map((suggestion) => (
-        <SuggestionCard key={suggestion.gecko.id} suggestion={suggestion} />
+      {items.map((suggestion, index) => (
+        <SuggestionCard key={suggestion.gecko.id} suggestion={suggestion} rank={index + 1} />
       ))}
       <Notice message={t("pairing.matches.explanation")} />
     </View>
@@ -110,8 +115,6 @@ function SuggestionList({ items }: { items: Schemas["PairingSuggestion"][] }) {
 function MatchesSkeleton() {
   return (
     <SkeletonGroup style={styles.list}>
-      <Skeleton width="75%" height={46} />
-      <Skeleton width="40%" height={34} radius={radii.pill} />
       {[0, 1, 2].map((index) => (
         <Skeleton key={index} height={150} radius={radii.card} />
       ))}
@@ -119,33 +122,51 @@ function MatchesSkeleton() {
   );
 }
 
+/** The goals stay editable whatever becomes of the ranking's request. */
+function Matches({ gecko }: { gecko: DisplayedGecko }) {
+  const { draft: goalTraits, setDraft: setGoalTraits } = useDraft(`goals:${gecko.id}`, NO_GOALS);
+  const query = useSuggestions(gecko.id, goalTraits);
+  const { isPaused, isPlaceholderData } = query;
+
+  return (
+    <>
+      <Heading gecko={gecko} isRanking={isPlaceholderData && !isPaused} />
+      <Goals goalTraits={goalTraits} onChange={setGoalTraits} />
+      <QueryState query={query} skeleton={<MatchesSkeleton />} notFound={<GeckoUnsent />}>
+        {({ items }) =>
+          isPlaceholderData && isPaused ? <OfflineState /> : <SuggestionList items={items} />
+        }
+      </QueryState>
+    </>
+  );
+}
+
+function UnsexedState({ gecko: { id, name, ownerId } }: { gecko: DisplayedGecko }) {
+  const { t } = useTranslation();
+  const isOwn = useUserSession().userId === ownerId;
+  const canEdit = !useIsReadOnly() && isOwn;
+  const editGecko = {
+    label: t("geckos.actions.edit"),
+    onPress: () => router.push({ pathname: "/gecko-editor", params: { id } }),
+  };
+  return (
+    <EmptyState
+      icon="help"
+      title={t("pairing.matches.unsexedTitle")}
+      message={t("pairing.matches.unsexedMessage", { name })}
+      action={canEdit ? editGecko : undefined}
+    />
+  );
+}
+
 export function MatchesScreen({ geckoId }: { geckoId: string }) {
   const { t } = useTranslation();
-  const { draft: goalTraits, setDraft: setGoalTraits } = useDraft(`goals:${geckoId}`, NO_GOALS);
-  const query = useSuggestions(geckoId, goalTraits);
-
   return (
     <ScrollScreen contentContainerStyle={styles.content}>
       <Stack.Screen options={{ title: t("pairing.matches.title") }} />
-      <QueryState query={query} skeleton={<MatchesSkeleton />}>
-        {({ gecko, items }) =>
-          gecko.sex === "unsexed" ? (
-            <EmptyState
-              icon="help"
-              title={t("pairing.matches.unsexedTitle")}
-              message={t("pairing.matches.unsexedMessage", { name: gecko.name })}
-            />
-          ) : (
-            <>
-              <Heading gecko={gecko} isRanking={query.isPlaceholderData} />
-              <Goals goalTraits={goalTraits} onChange={setGoalTraits} />
-              {query.isPaused && query.isPlaceholderData ? (
-                <OfflineState />
-              ) : (
-                <SuggestionList items={items} />
-              )}
-            </>
-          )
+      <QueryState query={useGecko(geckoId)} skeleton={<MatchesSkeleton />}>
+        {(gecko) =>
+          gecko.sex === "unsexed" ? <UnsexedState gecko={gecko} /> : <Matches gecko={gecko} />
         }
       </QueryState>
     </ScrollScreen>

@@ -5,6 +5,7 @@ import Svg, { Circle } from "react-native-svg";
 
 import type { Schemas } from "@/api/types";
 import { SexIcon } from "@/components/geckos/sex-icon";
+import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Photo } from "@/components/ui/photo";
@@ -51,8 +52,11 @@ function ScoreRing({ score }: { score: number }) {
   );
 }
 
-export function SuggestionCard({ suggestion }: { suggestion: Schemas["PairingSuggestion"] }) {
+type SuggestionCardProps = { suggestion: Schemas["PairingSuggestion"]; rank: number };
+
+export function SuggestionCard({ suggestion, rank }: SuggestionCardProps) {
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   const context = usePairingTextContext();
   const { t, labels } = context;
   const { getLocationLabel } = useDiscoverLabels();
@@ -67,6 +71,19 @@ export function SuggestionCard({ suggestion }: { suggestion: Schemas["PairingSug
       ? t("pairing.matches.yours")
       : joinLabels([`@${handle}`, getLocationLabel(distanceKm, country)]);
   const reasons = suggestion.reasons.map((reason) => describeReason(context, reason));
+  const titles = (
+    <View style={styles.titles}>
+      <View style={styles.nameRow}>
+        <Text variant="cardTitle" numberOfLines={2} style={styles.shrinking}>
+          {gecko.name}
+        </Text>
+        <SexIcon sex={gecko.sex} />
+      </View>
+      <Text variant="caption" color="textSecondary">
+        {joinLabels([morph, origin], "\n")}
+      </Text>
+    </View>
+  );
 
   return (
     <Pressable
@@ -75,20 +92,13 @@ export function SuggestionCard({ suggestion }: { suggestion: Schemas["PairingSug
     >
       <Card>
         <View style={styles.header}>
-          <Photo photo={gecko.coverPhoto} style={styles.photo} />
-          <View style={styles.titles}>
-            <View style={styles.nameRow}>
-              <Text variant="cardTitle" numberOfLines={2} style={styles.shrinking}>
-                {gecko.name}
-              </Text>
-              <SexIcon sex={gecko.sex} />
-            </View>
-            <Text variant="caption" color="textSecondary">
-              {joinLabels([morph, origin], "\n")}
-            </Text>
-          </View>
+          <Photo photo={gecko.coverPhoto} style={styles.photo}>
+            <Badge tone="overlay" label={String(rank)} style={styles.rank} />
+          </Photo>
+          {!isLargeText && titles}
           <ScoreRing score={score} />
         </View>
+        {isLargeText && titles}
         <View style={styles.reasons}>
           {reasons.map(({ text, isWarning }) => (
             <View key={text} style={styles.reason}>
@@ -111,13 +121,13 @@ export function SuggestionCard({ suggestion }: { suggestion: Schemas["PairingSug
 const useStyles = createStyles(({ isLargeText }) => ({
   header: {
     flexDirection: "row",
-    flexWrap: isLargeText ? "wrap" : "nowrap",
     alignItems: "center",
     justifyContent: "space-between",
     gap: spacing.md,
   },
   photo: { width: 64, height: 64, borderRadius: radii.medium },
-  titles: isLargeText ? { flexGrow: 1, flexBasis: "70%" } : { flex: 1 },
+  rank: { margin: 3 },
+  titles: isLargeText ? {} : { flex: 1 },
   nameRow: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
   shrinking: { flexShrink: 1 },
   ring: { alignItems: "center", justifyContent: "center", width: RING_SIZE, height: RING_SIZE },
