@@ -67,7 +67,7 @@ test("check 5: a dashed link turns solid when the sire's keeper verifies it", as
 
   await buyerPage.getByRole("button", { name: /^Add sire/ }).click();
   await buyerPage.getByRole("searchbox").fill(idCode);
-  await buyerPage.getByRole("button", { name: /^Basalt, Male/ }).click();
+  await buyerPage.getByRole("button", { name: /^Basalt, .*Male$/ }).click();
   await expect(buyerPage.getByRole("button", { name: /^Basalt.*Pending/ })).toBeVisible();
   await expect(sireEdge).toHaveAttribute("stroke-dasharray");
 

@@ -56,7 +56,7 @@ test("a breeder's season, from an empty account to a sale", async ({ openApp, ca
     await expect(page.getByRole("button", { name: "Sire, Pending, Pico" })).toBeVisible();
     await page.getByRole("textbox", { name: "Name" }).fill("Fig");
     await pressButton(page, "Save");
-    await expect(page.getByText("2 offspring")).toBeVisible();
+    await expect(page.getByRole("heading", { name: "2 offspring" })).toBeVisible();
     await capture(page, "clutch");
   });
 

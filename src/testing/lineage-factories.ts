@@ -1,6 +1,8 @@
 import type { Schemas } from "@/api/types";
 import { getSlotRole } from "@/utils/lineage/tree-layout";
 
+import { apiServer, http } from "./mock-api";
+
 type GeckoRelative = Extract<Schemas["Relative"], { kind: "gecko" }>;
 type ParentLink = Schemas["ParentLink"];
 
@@ -48,8 +50,11 @@ export function createLineageNode(
   };
 }
 
-export function createLineage(nodes: Schemas["LineageNode"][]): Schemas["Lineage"] {
-  return {
+export function serveLineage(
+  nodes: Schemas["LineageNode"][],
+  fields: Partial<Schemas["Lineage"]> = {},
+): void {
+  const lineage: Schemas["Lineage"] = {
     nodes,
     coefficient: 0,
     rating: "ok",
@@ -57,5 +62,15 @@ export function createLineage(nodes: Schemas["LineageNode"][]): Schemas["Lineage
     isIncomplete: true,
     hasPendingLinks: false,
     hasVerifiedBloodline: false,
+    ...fields,
   };
+  apiServer.use(http.get("/geckos/{id}/lineage", ({ response }) => response(200).json(lineage)));
+}
+
+export function createOffspring(
+  child: GeckoRelative,
+  fields: Partial<Schemas["Offspring"]> = {},
+): Schemas["Offspring"] {
+  const link = createParentLink({ id: `link-${child.id}` });
+  return { child, mate: null, isMatePending: false, link, ...fields };
 }

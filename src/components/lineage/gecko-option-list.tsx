@@ -4,12 +4,14 @@ import { StyleSheet, View } from "react-native";
 
 import { GeckoRow } from "@/components/geckos/gecko-row";
 import { BottomSheetList } from "@/components/ui/bottom-sheet";
+import { Icon } from "@/components/ui/icon";
 import { Notice } from "@/components/ui/notice";
 import { SearchField } from "@/components/ui/search-field";
 import { SectionTitle } from "@/components/ui/section";
 import { Spinner } from "@/components/ui/spinner";
 import { Text } from "@/components/ui/text";
 import { screenPadding, spacing } from "@/constants/theme";
+import { useCatalog } from "@/hooks/geckos/use-catalog";
 import { usePickerOptions, type PickerOption } from "@/hooks/lineage/use-picker-options";
 import { useErrorMessage } from "@/hooks/use-error-message";
 import { joinLabels } from "@/utils/join-labels";
@@ -47,9 +49,10 @@ function SearchStatus({
     const action = { label: t("common.retry"), onPress: () => retry() };
     return <Notice tone="danger" message={getErrorMessage(error)} action={action} />;
   }
+  if (!hasNoMatch) return null;
   return (
-    <Text variant="caption" color="textSecondary" align="center">
-      {joinLabels([hasNoMatch && t("lineage.picker.noMatch"), t("lineage.picker.hint")], " ")}
+    <Text color="textSecondary" align="center">
+      {t("lineage.picker.noMatch")}
     </Text>
   );
 }
@@ -67,7 +70,32 @@ function SectionHeader({ section: { title, note } }: { section: OptionSection })
   );
 }
 
+type OptionRowProps = { option: PickerOption; isSelected: boolean; onPress: () => void };
+
+function OptionRow({ option, isSelected, onPress }: OptionRowProps) {
+  const { t } = useTranslation();
+  const { getMorphLabel } = useCatalog();
+  const { sex, morph = "", traits = [], detail, ownerHandle, inactiveStatus } = option;
+  const subtitle = joinLabels([
+    sex === "unsexed" && t("geckos.sexes.unsexed"),
+    getMorphLabel({ morph, traits }),
+    detail,
+    ownerHandle && `@${ownerHandle}`,
+    inactiveStatus && t(`geckos.statuses.${inactiveStatus}`),
+  ]);
+  return (
+    <GeckoRow
+      gecko={option}
+      subtitle={subtitle}
+      accessibilityState={{ selected: isSelected }}
+      trailing={isSelected && <Icon name="check" color="accent" />}
+      onPress={onPress}
+    />
+  );
+}
+
 type GeckoOptionListProps = {
+  selectedId?: string | null;
   sections: OptionSection[];
   onSelect: (option: PickerOption) => void;
   /** Rows above the options, given the search text. */
@@ -75,28 +103,12 @@ type GeckoOptionListProps = {
 };
 
 /** The searchable body of a gecko picker, for a bottom sheet with `layout="list"`. */
-export function GeckoOptionList({ sections, onSelect, renderActions }: GeckoOptionListProps) {
+export function GeckoOptionList(props: GeckoOptionListProps) {
+  const { sections, selectedId, onSelect, renderActions } = props;
   const { t } = useTranslation();
   const [query, setQuery] = useState("");
   const { options, search } = usePickerOptions(query);
   const rows = listRows(sections, options);
-
-  function renderOption(option: PickerOption) {
-    const { sex, detail, ownerHandle } = option;
-    const subtitle = joinLabels([
-      t(`geckos.sexes.${sex}`),
-      detail,
-      ownerHandle && `@${ownerHandle}`,
-    ]);
-    return (
-      <GeckoRow
-        gecko={option}
-        subtitle={subtitle}
-        aria-label={`${option.name}, ${subtitle}`}
-        onPress={() => onSelect(option)}
-      />
-    );
-  }
 
   return (
     <>
@@ -111,10 +123,25 @@ export function GeckoOptionList({ sections, onSelect, renderActions }: GeckoOpti
         keyExtractor={(row) => ("option" in row ? row.option.id : row.section.key)}
         getItemType={(row) => ("option" in row ? "option" : "section")}
         renderItem={({ item }) =>
-          "option" in item ? renderOption(item.option) : <SectionHeader section={item.section} />
+          "option" in item ? (
+            <OptionRow
+              option={item.option}
+              isSelected={item.option.id === selectedId}
+              onPress={() => onSelect(item.option)}
+            />
+          ) : (
+            <SectionHeader section={item.section} />
+          )
         }
         empty={null}
-        ListHeaderComponent={<>{renderActions?.(query.trim())}</>}
+        ListHeaderComponent={
+          <>
+            <Text variant="caption" color="textSecondary" style={styles.hint}>
+              {t("lineage.picker.hint")}
+            </Text>
+            {renderActions?.(query.trim())}
+          </>
+        }
         ListFooterComponent={
           <View style={styles.status}>
             <SearchStatus search={search} hasNoMatch={rows.length === 0 && query !== ""} />
@@ -127,6 +154,7 @@ export function GeckoOptionList({ sections, onSelect, renderActions }: GeckoOpti
 
 const styles = StyleSheet.create({
   search: { marginHorizontal: screenPadding, marginBottom: spacing.sm },
+  hint: { paddingHorizontal: screenPadding },
   sectionHeader: {
     gap: spacing.xs,
     paddingHorizontal: screenPadding,

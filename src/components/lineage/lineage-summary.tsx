@@ -71,6 +71,7 @@ export function LineageSummary({ lineage, hasLegend = false, style }: LineageSum
       </View>
       <View style={styles.badges}>
         <RatingBadges rating={lineage.rating} isIncomplete={lineage.isIncomplete} />
+        {lineage.hasPendingLinks && <Badge tone="warning" label={t("lineage.pendingLinks")} />}
         {lineage.hasVerifiedBloodline && (
           <Badge icon="verified" label={t("geckos.verifiedBloodline")} />
         )}

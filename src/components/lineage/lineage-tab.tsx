@@ -1,11 +1,10 @@
 import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import type { Schemas } from "@/api/types";
 import { GeckoUnsent } from "@/components/geckos/gecko-unsent";
-import { Button, ButtonRow } from "@/components/ui/button";
 import { Card, Divider } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { QueryState } from "@/components/ui/query-state";
@@ -14,7 +13,9 @@ import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { radii, spacing } from "@/constants/theme";
 import { useLineage } from "@/hooks/lineage/use-lineage-queries";
 import { useLinkActions } from "@/hooks/lineage/use-link-actions";
-import { createStyles, useTheme } from "@/hooks/use-theme";
+import { useUserSession } from "@/hooks/session/use-user-session";
+import { useTheme } from "@/hooks/use-theme";
+import { isInKeepersCare } from "@/utils/geckos/collection-filter";
 import { getSlotGeneration, NEAR_GENERATION_COUNT } from "@/utils/lineage/tree-layout";
 import { getSlotTitle, type Tree, type TreeSlot } from "@/utils/lineage/tree-slots";
 
@@ -27,7 +28,6 @@ type SlotsProps = { tree: Tree; onSlotPress: (slot: TreeSlot) => void };
 
 /** The diagram, shrunk to the card's width. */
 function TreePreview({ tree, onSlotPress }: SlotsProps) {
-  const styles = useStyles();
   const [availableWidth, setAvailableWidth] = useState(tree.width);
   const scale = Math.min(1, availableWidth / tree.width);
 
@@ -69,17 +69,38 @@ function ParentRows({ tree, onSlotPress }: SlotsProps) {
   );
 }
 
-type TabGecko = Pick<Schemas["GeckoSummary"], "id" | "sex">;
+type TabGecko = Pick<Schemas["Gecko"], "id" | "sex" | "status" | "ownerId">;
+
+function PairingRows({ gecko }: { gecko: TabGecko }) {
+  const { t } = useTranslation();
+  const isOwn = useUserSession().userId === gecko.ownerId;
+  if (gecko.sex === "unsexed") return null;
+  return (
+    <ListSection>
+      <ListRow
+        icon="pairing"
+        title={t("pairing.title")}
+        onPress={() => router.push({ pathname: "/pairing", params: { geckoId: gecko.id } })}
+      />
+      {isOwn && isInKeepersCare(gecko) && (
+        <ListRow
+          icon="sparkles"
+          title={t("pairing.matches.title")}
+          onPress={() => router.push(`/geckos/${gecko.id}/matches`)}
+        />
+      )}
+    </ListSection>
+  );
+}
 
 function LineageContent({ gecko, lineage }: { gecko: TabGecko; lineage: Schemas["Lineage"] }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { isLargeText } = useTheme();
   const { tree, handleSlotPress, parentPicker } = useTree(lineage, NEAR_GENERATION_COUNT);
 
   return (
     <View style={styles.tab}>
-      <LineageSummary lineage={lineage} />
+      {lineage.knownSlotCount > 0 && <LineageSummary lineage={lineage} />}
       <Card isPadded={false}>
         {!isLargeText && (
           <>
@@ -96,29 +117,13 @@ function LineageContent({ gecko, lineage }: { gecko: TabGecko; lineage: Schemas[
       {(isLargeText || lineage.nodes.length > 1) && (
         <ParentRows tree={tree} onSlotPress={handleSlotPress} />
       )}
-      {gecko.sex !== "unsexed" && (
-        <ButtonRow>
-          <Button
-            variant="tonal"
-            icon="pairing"
-            label={t("pairing.title")}
-            onPress={() => router.push({ pathname: "/pairing", params: { geckoId: gecko.id } })}
-          />
-          <Button
-            variant="tonal"
-            icon="sparkles"
-            label={t("pairing.matches.title")}
-            onPress={() => router.push(`/geckos/${gecko.id}/matches`)}
-          />
-        </ButtonRow>
-      )}
+      <PairingRows gecko={gecko} />
       {parentPicker}
     </View>
   );
 }
 
 export function LineageTab({ gecko }: { gecko: TabGecko }) {
-  const styles = useStyles();
   const skeleton = (
     <SkeletonGroup style={styles.tab}>
       <Skeleton height={100} radius={radii.card} />
@@ -132,7 +137,7 @@ export function LineageTab({ gecko }: { gecko: TabGecko }) {
   );
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   tab: { gap: spacing.md },
   preview: { alignItems: "center", justifyContent: "center", margin: spacing.md },
-}));
+});

@@ -73,7 +73,7 @@ export function OffspringRow({ offspring: { child, link }, canDecide }: Offsprin
               child.hatchDate &&
                 (child.hatchApprox ? formatMonthYear : formatDate)(child.hatchDate),
               isOwn ? child.idCode : `@${child.owner.handle}`,
-              link.state === "pending" && describeLink(t, link),
+              link.state === "pending" && t("common.pending"),
             ])}
             onPress={() => openRelative(child)}
           />
@@ -81,7 +81,7 @@ export function OffspringRow({ offspring: { child, link }, canDecide }: Offsprin
           <ListRow
             leading={<RelativePhoto relative={child} size={52} />}
             title={name}
-            subtitle={describeLink(t, link)}
+            subtitle={link.state === "pending" ? t("common.pending") : describeLink(t, link)}
             onPress={isNamed ? () => openRelative(child) : undefined}
           />
         )}

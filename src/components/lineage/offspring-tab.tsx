@@ -1,77 +1,35 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import type { Schemas } from "@/api/types";
 import { GeckoUnsent } from "@/components/geckos/gecko-unsent";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
-import { ListRow } from "@/components/ui/list-row";
-import { PageFooter } from "@/components/ui/paged-list";
+import { Notice } from "@/components/ui/notice";
 import { QueryFallback } from "@/components/ui/query-state";
-import { ListSection } from "@/components/ui/section";
+import { SectionTitle } from "@/components/ui/section";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { spacing } from "@/constants/theme";
 import { useOffspring } from "@/hooks/lineage/use-lineage-queries";
 import { useIsReadOnly } from "@/hooks/session/use-is-read-only";
 import { useUserSession } from "@/hooks/session/use-user-session";
-import { createStyles } from "@/hooks/use-theme";
-import { groupOffspringByMate, type OffspringGroup } from "@/utils/lineage/offspring-groups";
-import { isNamedRelative } from "@/utils/lineage/relatives";
-
-import { OffspringRow } from "./offspring-row";
-import { RelativePhoto } from "./relative-photo";
-import { useOpenRelative } from "./use-open-relative";
-
-type MateSectionProps = { group: OffspringGroup; canEdit: boolean; hasFinalCount: boolean };
-
-function MateSection({ group: { mate, items }, canEdit, hasFinalCount }: MateSectionProps) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const { userId } = useUserSession();
-  const openRelative = useOpenRelative();
-  const isMateNamed = mate !== null && isNamedRelative(mate);
-  const [siblingOfId] = items.flatMap(({ child }) =>
-    child.kind === "gecko" && child.owner.id === userId ? [child.id] : [],
-  );
-
-  return (
-    <ListSection>
-      <ListRow
-        style={styles.mate}
-        leading={<RelativePhoto relative={mate} size={32} />}
-        title={
-          isMateNamed
-            ? t("lineage.offspring.withMate", { name: mate.name })
-            : t(`lineage.offspring.mates.${mate?.kind ?? "unknown"}`)
-        }
-        placeholder={hasFinalCount ? t("lineage.offspring.count", { count: items.length }) : ""}
-        onPress={isMateNamed ? () => openRelative(mate) : undefined}
-      />
-      {items.map((item) => (
-        <OffspringRow key={item.link.id} offspring={item} canDecide={canEdit} />
-      ))}
-      {canEdit && siblingOfId !== undefined && (
-        <ListRow
-          icon="add"
-          title={t("geckos.actions.addSibling")}
-          onPress={() => router.push({ pathname: "/gecko-editor", params: { siblingOfId } })}
-        />
-      )}
-    </ListSection>
-  );
-}
 
 type OffspringTabProps = {
   gecko: Pick<Schemas["Gecko"], "id" | "name" | "sex" | "ownerId">;
 };
 
+/** The tab's states and heading. Its rows are `OffspringCell`s of the screen's own list. */
 export function OffspringTab({ gecko }: OffspringTabProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const isOwn = useUserSession().userId === gecko.ownerId;
-  const canEdit = !useIsReadOnly() && isOwn;
+  const canAdd = !useIsReadOnly() && isOwn && gecko.sex !== "unsexed";
   const query = useOffspring(gecko.id);
+  const params = gecko.sex === "male" ? { sireId: gecko.id } : { damId: gecko.id };
+  const addHatchling = {
+    label: t("geckos.actions.addHatchling"),
+    onPress: () => router.push({ pathname: "/gecko-editor", params }),
+  };
 
   if (!query.firstPage) {
     return (
@@ -85,47 +43,49 @@ export function OffspringTab({ gecko }: OffspringTabProps) {
     );
   }
   if (query.items.length === 0) {
-    const messageKey = isOwn ? "ownEmptyMessage" : "emptyMessage";
-    const params = gecko.sex === "male" ? { sireId: gecko.id } : { damId: gecko.id };
-    const addHatchling = {
-      label: t("geckos.actions.addHatchling"),
-      onPress: () => router.push({ pathname: "/gecko-editor", params }),
-    };
+    const ownMessageKey = gecko.sex === "unsexed" ? "unsexedEmptyMessage" : "ownEmptyMessage";
+    const messageKey = isOwn ? ownMessageKey : "emptyMessage";
     return (
       <EmptyState
         icon="lineage"
         title={t("lineage.offspring.emptyTitle")}
         message={t(`lineage.offspring.${messageKey}`, { name: gecko.name })}
-        action={canEdit && gecko.sex !== "unsexed" ? addHatchling : undefined}
+        action={canAdd ? addHatchling : undefined}
         style={styles.empty}
       />
     );
   }
+  const countKey = query.hasNextPage ? "partialCount" : "count";
   return (
-    <View style={styles.tab}>
-      {groupOffspringByMate(query.items).map((group) => (
-        <MateSection
-          key={group.key}
-          group={group}
-          canEdit={canEdit}
-          hasFinalCount={!query.hasNextPage}
-        />
-      ))}
-      {query.isFetchNextPageError && <PageFooter query={query} />}
-      {query.hasNextPage && !query.isFetchNextPageError && (
-        <Button
-          variant="tonal"
-          label={t("lineage.offspring.showMore")}
-          isLoading={query.isFetchingNextPage}
-          onPress={query.loadMore}
+    <>
+      <View style={styles.heading}>
+        <SectionTitle>
+          {t(`lineage.offspring.${countKey}`, { count: query.items.length })}
+        </SectionTitle>
+        {canAdd && <Button {...addHatchling} size="small" variant="tonal" icon="add" />}
+      </View>
+      {query.isFetchNextPageError && (
+        <Notice
+          tone="warning"
+          message={t("ui.nextPageError")}
+          action={{
+            label: t("common.retry"),
+            isLoading: query.isFetchingNextPage,
+            onPress: query.retry,
+          }}
         />
       )}
-    </View>
+    </>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  tab: { gap: spacing.md },
+const styles = StyleSheet.create({
   empty: { paddingVertical: spacing.xl },
-  mate: { backgroundColor: colors.surfaceMuted },
-}));
+  heading: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: spacing.sm,
+  },
+});

@@ -24,7 +24,7 @@ function ParentRow({ role, field, error, onChange }: ParentRowProps) {
   const { t } = useTranslation();
   const { removeLink } = useLinkActions();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const { parent, isPending, hiddenLink, setPickedOption } = field;
+  const { parentId, parent, isPending, hiddenLink, setPickedOption } = field;
   const title = t(`lineage.roles.${role}`);
   const placeholder = t("lineage.choose");
 
@@ -57,6 +57,7 @@ function ParentRow({ role, field, error, onChange }: ParentRowProps) {
       />
       <ParentPicker
         role={role}
+        selectedId={parentId}
         isOpen={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}
         onSelect={(option) => {

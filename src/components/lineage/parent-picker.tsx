@@ -18,6 +18,7 @@ import { GeckoOptionList, type OptionSection } from "./gecko-option-list";
 
 type ParentPickerProps = {
   role: ParentRole;
+  selectedId?: string | null;
   isOpen: boolean;
   onClose: () => void;
   onSelect: (parent: PickerOption) => void;
@@ -79,7 +80,7 @@ function useSections(role: ParentRole): OptionSection[] {
   ];
 }
 
-function PickerBody({ role, onClose, onSelect, onRemove }: ParentPickerProps) {
+function PickerBody({ role, selectedId, onClose, onSelect, onRemove }: ParentPickerProps) {
   const { t } = useTranslation();
   const sections = useSections(role);
   const [newAncestorName, setNewAncestorName] = useState<string | null>(null);
@@ -118,7 +119,12 @@ function PickerBody({ role, onClose, onSelect, onRemove }: ParentPickerProps) {
     </ListSection>
   );
   return (
-    <GeckoOptionList sections={sections} onSelect={selectParent} renderActions={renderActions} />
+    <GeckoOptionList
+      selectedId={selectedId}
+      sections={sections}
+      onSelect={selectParent}
+      renderActions={renderActions}
+    />
   );
 }
 
@@ -138,6 +144,6 @@ export function ParentPicker(props: ParentPickerProps) {
 }
 
 const styles = StyleSheet.create({
-  actions: { marginHorizontal: screenPadding, marginTop: spacing.xs },
+  actions: { marginHorizontal: screenPadding, marginTop: spacing.md },
   form: { gap: spacing.lg, paddingHorizontal: screenPadding, paddingBottom: spacing.xl },
 });

@@ -15,12 +15,12 @@ import { joinLabels } from "@/utils/join-labels";
 
 import { RequestCard } from "./request-card";
 
-/** "Pumpkin · Female · Hatched May 3, 2026". */
-function useGeckoDetails({ name, sex, hatchDate }: Schemas["RequestedGecko"]): string {
+/** "Female · Hatched May 3, 2026". */
+function useGeckoDetails({ sex, hatchDate }: Schemas["RequestedGecko"]): string {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const hatched = hatchDate && t("lineage.requests.hatched", { date: formatDate(hatchDate) });
-  return joinLabels([name, t(`geckos.sexes.${sex}`), hatched]);
+  return joinLabels([t(`geckos.sexes.${sex}`), hatched]);
 }
 
 function LinkRequestCard({ request }: { request: Schemas["LinkRequest"] }) {
@@ -30,7 +30,6 @@ function LinkRequestCard({ request }: { request: Schemas["LinkRequest"] }) {
 
   return (
     <RequestCard
-      kindLabel={t("lineage.requests.parentLink")}
       photos={
         <>
           <Photo photo={parent.coverPhoto} style={styles.photo} />
@@ -44,6 +43,7 @@ function LinkRequestCard({ request }: { request: Schemas["LinkRequest"] }) {
         parentName: parent.name,
         childName: child.name,
       })}
+      geckoName={child.name}
       details={useGeckoDetails(child)}
       approval={{ label: t("lineage.linkActions.verify.label"), send: () => verifyLink(id) }}
       refusal={{
@@ -62,10 +62,10 @@ function TransferRequestCard({ request }: { request: Schemas["TransferRequest"] 
 
   return (
     <RequestCard
-      kindLabel={t("lineage.requests.transfer")}
       photos={<Photo photo={gecko.coverPhoto} style={styles.photo} />}
       sender={sender}
       message={t("lineage.requests.offer", { handle: sender.handle, name: gecko.name })}
+      geckoName={gecko.name}
       details={joinLabels([useGeckoDetails(gecko), idCodeNote], "\n")}
       approval={{
         label: t("lineage.transferActions.accept.label"),
@@ -104,5 +104,5 @@ export function PendingRequests() {
 }
 
 const styles = StyleSheet.create({
-  photo: { width: 52, height: 52, borderRadius: radii.medium },
+  photo: { width: 48, height: 48, borderRadius: radii.medium },
 });

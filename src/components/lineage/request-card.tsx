@@ -1,33 +1,34 @@
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import type { Schemas } from "@/api/types";
 import { Avatar } from "@/components/ui/avatar";
-import { Badge } from "@/components/ui/badge";
 import { Button, ButtonRow } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
-import { minTouchTarget, spacing } from "@/constants/theme";
+import { minTouchTarget, radii, spacing } from "@/constants/theme";
 import { useIsReadOnly } from "@/hooks/session/use-is-read-only";
+import { createStyles } from "@/hooks/use-theme";
 
 type Answer = { label: string; send: () => Promise<boolean> };
 
 type RequestCardProps = {
-  kindLabel: string;
   photos: ReactNode;
   sender: Schemas["UserSummary"];
   message: string;
+  geckoName: string;
   details: string;
   approval: Answer;
   refusal: Answer;
 };
 
 export function RequestCard(props: RequestCardProps) {
-  const { kindLabel, photos, sender, message, details, approval, refusal } = props;
+  const { photos, sender, message, geckoName, details, approval, refusal } = props;
   const { t } = useTranslation();
+  const styles = useStyles();
   const isReadOnly = useIsReadOnly();
   const [activeLabel, setActiveLabel] = useState<string | null>(null);
 
@@ -47,19 +48,20 @@ export function RequestCard(props: RequestCardProps) {
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <View style={styles.photos}>{photos}</View>
-        <Badge label={kindLabel} />
-      </View>
-      <View style={styles.body}>
         <Pressable
           aria-label={t("lineage.requests.openProfile", { handle: sender.handle })}
-          style={styles.sender}
           onPress={() => router.push(`/keepers/${sender.id}`)}
         >
-          <Avatar user={sender} size={36} />
+          <Avatar user={sender} size={minTouchTarget} />
         </Pressable>
-        <View style={styles.lines}>
-          <Text weight="medium">{message}</Text>
+        <Text weight="medium" style={styles.text}>
+          {message}
+        </Text>
+      </View>
+      <View style={styles.subject}>
+        <View style={styles.photos}>{photos}</View>
+        <View accessible style={styles.text}>
+          <Text variant="cardTitle">{geckoName}</Text>
           <Text variant="caption" color="textSecondary">
             {details}
           </Text>
@@ -73,17 +75,19 @@ export function RequestCard(props: RequestCardProps) {
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: spacing.md },
-  header: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
-    gap: spacing.sm,
-  },
-  photos: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  body: { flexDirection: "row", gap: spacing.xs },
-  sender: { width: minTouchTarget, height: minTouchTarget, justifyContent: "center" },
-  lines: { flex: 1, gap: 2 },
+const useStyles = createStyles(({ colors, isLargeText }) => {
+  const stackingRow = isLargeText ? {} : ({ flexDirection: "row", alignItems: "center" } as const);
+  return {
+    card: { gap: spacing.md },
+    header: { alignItems: "flex-start", ...stackingRow, gap: spacing.md },
+    subject: {
+      ...stackingRow,
+      gap: spacing.md,
+      padding: spacing.sm,
+      borderRadius: radii.card,
+      backgroundColor: colors.background,
+    },
+    photos: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+    text: isLargeText ? {} : { flex: 1 },
+  };
 });

@@ -1,10 +1,14 @@
 import { useTranslation } from "react-i18next";
 
 import { ListRow } from "@/components/ui/list-row";
-import { describeSlot, getSlotTitle, type TreeSlot } from "@/utils/lineage/tree-slots";
+import {
+  describeSlot,
+  getSlotTitle,
+  isSlotPressable,
+  type TreeSlot,
+} from "@/utils/lineage/tree-slots";
 
 import { RelativePhoto } from "./relative-photo";
-import { isSlotPressable } from "./tree-diagram";
 
 type SlotRowProps = { slot: TreeSlot; onPress: (slot: TreeSlot) => void };
 

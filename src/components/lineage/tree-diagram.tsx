@@ -4,7 +4,7 @@ import Svg, { Path } from "react-native-svg";
 import type { Schemas } from "@/api/types";
 import type { ColorName } from "@/constants/theme";
 import { useTheme } from "@/hooks/use-theme";
-import type { Tree, TreeSlot } from "@/utils/lineage/tree-slots";
+import { isSlotPressable, type Tree, type TreeSlot } from "@/utils/lineage/tree-slots";
 
 import { TreeNode } from "./tree-node";
 
@@ -18,15 +18,9 @@ const EDGE_STYLES: Record<EdgeKind, { color: ColorName; dashes?: string; width: 
   unknown: { color: "border", width: 2 },
 };
 
-export function TreeEdge({
-  kind,
-  path,
-  testID,
-}: {
-  kind: EdgeKind;
-  path: string;
-  testID?: string;
-}) {
+type TreeEdgeProps = { kind: EdgeKind; path: string; testID?: string };
+
+export function TreeEdge({ kind, path, testID }: TreeEdgeProps) {
   const { colors } = useTheme();
   const { color, dashes, width } = EDGE_STYLES[kind];
   return (
@@ -52,10 +46,6 @@ function SlotEdge({ slot: { slot, node, edge } }: { slot: TreeSlot }) {
       </Svg>
     </View>
   );
-}
-
-export function isSlotPressable({ node, child, editableChild }: TreeSlot): boolean {
-  return child !== undefined && (node !== undefined || editableChild !== undefined);
 }
 
 type TreeDiagramProps = { tree: Tree; onSlotPress: (slot: TreeSlot) => void };

@@ -10,7 +10,7 @@ import { Text } from "@/components/ui/text";
 import { radii, spacing } from "@/constants/theme";
 import { createStyles } from "@/hooks/use-theme";
 import { joinLabels } from "@/utils/join-labels";
-import { isNamedRelative } from "@/utils/lineage/relatives";
+import { getShortAncestorName, isNamedRelative } from "@/utils/lineage/relatives";
 import { TREE_NODE_HEIGHT, TREE_NODE_WIDTH } from "@/utils/lineage/tree-layout";
 import { listSlotDetails, getSlotTitle, type TreeSlot } from "@/utils/lineage/tree-slots";
 
@@ -18,10 +18,8 @@ import { RelativePhoto } from "./relative-photo";
 
 /** A node has a fixed size, so its text does not scale; the tree zooms, and has a list form. */
 const FIXED_TEXT_PROPS = { allowFontScaling: false, numberOfLines: 1 };
-
-function getName(t: TFunction, { relative }: Schemas["LineageNode"]) {
-  return isNamedRelative(relative) ? relative.name : t(`lineage.kinds.${relative.kind}`);
-}
+/** Keeps the touch target at 44 points where a 320-point screen shrinks the tree. */
+const NODE_HIT_SLOP = 5;
 
 function getCaption(t: TFunction, { relative, link, occurrenceCount }: Schemas["LineageNode"]) {
   if (!link) return relative.kind === "gecko" ? relative.idCode : t("lineage.linkStates.stated");
@@ -48,7 +46,7 @@ function NodeContent({ node }: { node: Schemas["LineageNode"] }) {
             variant={isNamed ? "cardTitle" : "headline"}
             style={styles.name}
           >
-            {getName(t, node)}
+            {getShortAncestorName(t, relative)}
           </Text>
           {isNamed && <SexIcon sex={relative.sex} size={13} />}
         </View>
@@ -70,11 +68,11 @@ export function TreeNode({ slot, onPress }: TreeNodeProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { node, editableChild } = slot;
-  const title = getSlotTitle(t, slot);
+  const title = node ? getShortAncestorName(t, node.relative) : getSlotTitle(t, slot);
   // The label starts with the visible text, so that voice control can match it.
   const caption = node && getCaption(t, node);
   const details = listSlotDetails(t, slot).filter((detail) => detail !== caption);
-  const label = joinLabels([node ? getName(t, node) : title, caption, ...details], ", ");
+  const label = joinLabels([title, caption, ...details], ", ");
   const style = [
     styles.node,
     { left: slot.x, top: slot.y },
@@ -106,7 +104,13 @@ export function TreeNode({ slot, onPress }: TreeNodeProps) {
     );
   }
   return (
-    <Pressable feedback="highlight" aria-label={label} style={style} onPress={() => onPress(slot)}>
+    <Pressable
+      feedback="highlight"
+      hitSlop={NODE_HIT_SLOP}
+      aria-label={label}
+      style={style}
+      onPress={() => onPress(slot)}
+    >
       {content}
     </Pressable>
   );

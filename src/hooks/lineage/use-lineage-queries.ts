@@ -5,7 +5,7 @@ import { lineageKeys } from "@/api/query-keys/lineage";
 import { useUserSession } from "@/hooks/session/use-user-session";
 import { usePagedQuery } from "@/hooks/use-paged-query";
 
-const OFFSPRING_PAGE_SIZE = 40;
+const OFFSPRING_PAGE_SIZE = 100;
 
 /** A null `id` turns the query off. */
 export function useLineage(id: string | null) {
@@ -21,7 +21,7 @@ export function useLineage(id: string | null) {
   });
 }
 
-export function useOffspring(id: string) {
+export function useOffspring(id: string, isEnabled = true) {
   const { api } = useUserSession();
   return usePagedQuery({
     queryKey: lineageKeys.offspring(id),
@@ -29,6 +29,7 @@ export function useOffspring(id: string) {
       const params = { path: { id }, query: { cursor, limit: OFFSPRING_PAGE_SIZE } };
       return unwrapResponse(api.GET("/geckos/{id}/offspring", { params, signal }));
     },
+    enabled: isEnabled,
     meta: { persist: true },
   });
 }

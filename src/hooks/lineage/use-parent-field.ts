@@ -39,6 +39,7 @@ export function useParentField(
   const parent = getParent();
   const isForeignGecko = parent?.kind === "gecko" && !ownGecko;
   return {
+    parentId,
     parent,
     isPending: currentNode ? currentNode.link?.state === "pending" : isForeignGecko,
     /** The link to a private or removed parent, which clearing the field cannot remove. */

@@ -9,7 +9,8 @@ import { useCatalog } from "@/hooks/geckos/use-catalog";
 import { useOwnGeckos } from "@/hooks/geckos/use-own-geckos";
 import { useUserSession } from "@/hooks/session/use-user-session";
 import { useDebouncedValue } from "@/hooks/use-debounced-value";
-import { searchGeckos, sortGeckos } from "@/utils/geckos/collection-filter";
+import type { OwnGecko } from "@/state/collection/own-gecko";
+import { isInKeepersCare, searchGeckos, sortGeckos } from "@/utils/geckos/collection-filter";
 import { countCharacters, normalizeSearchText } from "@/utils/text";
 
 import { useExternalAncestors } from "./use-lineage-queries";
@@ -20,9 +21,13 @@ export type PickerOption = {
   name: string;
   sex: Schemas["GeckoSex"];
   coverPhoto: PhotoSource | null;
+  morph?: string;
+  traits?: string[];
   /** The ID code, or an external ancestor's breeder. */
   detail: string | null;
   ownerHandle?: string;
+  /** Set for an own gecko that is sold or deceased. */
+  inactiveStatus?: Schemas["GeckoStatus"];
 };
 
 const HANDLE_PATTERN = /(?:^|\s)@(\w{3,20})(?=\s|$)/;
@@ -53,6 +58,10 @@ function useIdCodeSearch(text: string) {
   };
 }
 
+function toOwnOption(gecko: OwnGecko): PickerOption {
+  return { ...gecko, source: "own", detail: gecko.idCode };
+}
+
 /** Own geckos and external ancestors match by name too; other keepers' only by ID code. */
 export function usePickerOptions(query: string) {
   const text = query.trim();
@@ -61,9 +70,13 @@ export function usePickerOptions(query: string) {
   const externalAncestors = useExternalAncestors().data?.items ?? [];
   const search = useIdCodeSearch(text);
 
-  const ownOptions = searchGeckos(sortedGeckos, text, getTraitSearchText).map(
-    (gecko): PickerOption => ({ ...gecko, source: "own", detail: gecko.idCode }),
-  );
+  const ownGeckos = searchGeckos(sortedGeckos, text, getTraitSearchText);
+  const ownOptions: PickerOption[] = [
+    ...ownGeckos.filter(isInKeepersCare).map(toOwnOption),
+    ...ownGeckos
+      .filter((gecko) => !isInKeepersCare(gecko))
+      .map((gecko) => ({ ...toOwnOption(gecko), inactiveStatus: gecko.status })),
+  ];
   const externalOptions = externalAncestors
     .filter(({ name }) => normalizeSearchText(name).includes(normalizeSearchText(text)))
     .map(toExternalOption);

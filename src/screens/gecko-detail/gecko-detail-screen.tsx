@@ -9,12 +9,14 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { GeckoNotFound } from "@/components/geckos/gecko-not-found";
 import { GeckoUnsent } from "@/components/geckos/gecko-unsent";
 import { LineageTab } from "@/components/lineage/lineage-tab";
+import { OffspringCell } from "@/components/lineage/offspring-cell";
 import { OffspringTab } from "@/components/lineage/offspring-tab";
 import { QueryState } from "@/components/ui/query-state";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { radii, screenPadding, spacing } from "@/constants/theme";
 import { useGecko, type DisplayedGecko } from "@/hooks/geckos/use-gecko";
+import { useOffspringRows } from "@/hooks/lineage/use-offspring-rows";
 import { useIsReadOnly } from "@/hooks/session/use-is-read-only";
 import { useUserSession } from "@/hooks/session/use-user-session";
 import { useTheme } from "@/hooks/use-theme";
@@ -53,21 +55,28 @@ function GeckoDetail({ gecko, initialTab }: { gecko: DisplayedGecko; initialTab?
   const heroHeight = useHeroHeight(hasPhoto);
   const heroScrollDistance = heroHeight - insets.top - HEADER_HEIGHT - spacing.xxl;
   const weightRows = tab === "growth" ? getGrowthPoints(gecko.weights).reverse() : [];
+  const isOffspringShown = tab === "offspring" && !gecko.isUnsent;
+  const offspringRows = useOffspringRows(gecko.id, { isEnabled: isOffspringShown, canEdit });
 
   return (
     <>
-      {/* One list scrolls the whole screen, so that a long weight history stays virtualized. */}
+      {/* One list scrolls the whole screen, so that weights and offspring stay virtualized. */}
       <FlashList
-        data={weightRows}
-        keyExtractor={(entry) => entry.id}
-        renderItem={({ item, index }) => (
-          <WeightRow
-            entry={item}
-            canEdit={canEdit}
-            isFirst={index === 0}
-            isLast={index === weightRows.length - 1}
-          />
-        )}
+        data={[...weightRows, ...offspringRows]}
+        keyExtractor={(row) => row.id}
+        getItemType={(row) => ("type" in row ? row.type : "weight")}
+        renderItem={({ item, index }) =>
+          "type" in item ? (
+            <OffspringCell row={item} canEdit={canEdit} />
+          ) : (
+            <WeightRow
+              entry={item}
+              canEdit={canEdit}
+              isFirst={index === 0}
+              isLast={index === weightRows.length - 1}
+            />
+          )
+        }
         contentInsetAdjustmentBehavior="never"
         contentContainerStyle={{ paddingBottom: insets.bottom + spacing.xl }}
         maintainVisibleContentPosition={{ disabled: true }}

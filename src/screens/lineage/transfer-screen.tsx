@@ -1,3 +1,4 @@
+import { router, type Href } from "expo-router";
 import { Stack } from "expo-router/stack";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -18,6 +19,7 @@ import { FormScreen } from "@/components/ui/screen";
 import { ListSection } from "@/components/ui/section";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { TextField } from "@/components/ui/text-field";
+import { cardPadding, spacing } from "@/constants/theme";
 import { useGecko, type DisplayedGecko } from "@/hooks/geckos/use-gecko";
 import { useKeeperSearch } from "@/hooks/keepers/use-keeper-search";
 import { useOwnership } from "@/hooks/lineage/use-lineage-queries";
@@ -25,16 +27,19 @@ import { useTransferForm } from "@/hooks/lineage/use-transfer-form";
 import { useIsReadOnly } from "@/hooks/session/use-is-read-only";
 import { useUserSession } from "@/hooks/session/use-user-session";
 import { useFormatters } from "@/hooks/use-formatters";
+import { joinLabels } from "@/utils/join-labels";
 
 const MAX_SUGGESTED_KEEPER_COUNT = 3;
 
 function TransferredNotes({ gecko }: { gecko: DisplayedGecko }) {
   const { t } = useTranslation();
   const { formatDate, formatGrams } = useFormatters();
+  const isReadOnly = useIsReadOnly();
   const notedWeights = gecko.weights.flatMap(({ note, ...entry }) =>
     note ? [{ ...entry, note }] : [],
   );
   const hasNotes = gecko.notes !== "" || notedWeights.length > 0;
+  const createOpener = (href: Href) => (isReadOnly ? undefined : () => router.push(href));
 
   return (
     <ListSection
@@ -42,9 +47,16 @@ function TransferredNotes({ gecko }: { gecko: DisplayedGecko }) {
       footer={hasNotes ? t("lineage.transfer.notesFooter") : undefined}
     >
       {!hasNotes && <ListRow title={t("lineage.transfer.noNotes")} />}
-      {gecko.notes !== "" && <ListRow title={gecko.notes} />}
+      {gecko.notes !== "" && (
+        <ListRow title={gecko.notes} onPress={createOpener(`/gecko-editor?id=${gecko.id}`)} />
+      )}
       {notedWeights.map(({ id, note, date, grams }) => (
-        <ListRow key={id} title={note} subtitle={`${formatDate(date)} · ${formatGrams(grams)}`} />
+        <ListRow
+          key={id}
+          title={note}
+          subtitle={joinLabels([formatDate(date), formatGrams(grams)])}
+          onPress={createOpener(`/geckos/${gecko.id}/weight?entryId=${id}`)}
+        />
       ))}
     </ListSection>
   );
@@ -57,6 +69,8 @@ function RecipientFields({ gecko }: { gecko: DisplayedGecko }) {
   const { keepers } = useKeeperSearch(handle === "" ? null : handle);
   const recipient = keepers.find((keeper) => keeper.handle.toLowerCase() === handle.toLowerCase());
   const shownKeepers = recipient ? [recipient] : keepers.slice(0, MAX_SUGGESTED_KEEPER_COUNT);
+  // The server would transfer its own copy, with the notes that a queued edit has removed here.
+  const hasUnsentChanges = gecko.syncStatus !== undefined;
 
   return (
     <>
@@ -66,12 +80,20 @@ function RecipientFields({ gecko }: { gecko: DisplayedGecko }) {
             <HeaderAction
               label={t("common.send")}
               isLoading={isSending}
-              isDisabled={isReadOnly || handle === ""}
+              isDisabled={isReadOnly || hasUnsentChanges || handle === ""}
               onPress={() => void sendTransfer()}
             />
           ),
         }}
       />
+      {hasUnsentChanges && (
+        <Notice
+          tone="warning"
+          icon="outbox"
+          message={t("lineage.transfer.unsentChanges", { name: gecko.name })}
+          action={{ label: t("geckos.detail.openOutbox"), onPress: () => router.push("/outbox") }}
+        />
+      )}
       <TextField
         label={t("lineage.transfer.handle")}
         leading={<Icon name="mention" size={18} color="textSecondary" />}
@@ -133,4 +155,6 @@ export function TransferScreen({ geckoId }: { geckoId: string }) {
   );
 }
 
-const styles = StyleSheet.create({ gecko: { paddingHorizontal: 14, paddingVertical: 12 } });
+const styles = StyleSheet.create({
+  gecko: { paddingHorizontal: cardPadding, paddingVertical: spacing.md },
+});

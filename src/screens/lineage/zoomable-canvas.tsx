@@ -15,22 +15,13 @@ import Animated, {
 } from "react-native-reanimated";
 
 import type { Area } from "@/utils/lineage/tree-layout";
-import {
-  clampViewport,
-  getAreaViewport,
-  getFitViewport,
-  zoomViewport,
-  type Size,
-} from "@/utils/lineage/viewport";
+import { clampViewport, getAreaViewport, zoomViewport, type Size } from "@/utils/lineage/viewport";
 
 /** A fling travels as far as its release velocity would carry it in this time. */
 const FLING_SECONDS = 0.12;
 const PRESS_SUPPRESSION_TIMING = { duration: 150, reduceMotion: ReduceMotion.Never };
 
-export type ZoomableCanvasHandle = {
-  /** Shows the whole content or, when it is already shown, returns to the initial area. */
-  toggleFit: () => void;
-};
+export type ZoomableCanvasHandle = { showArea: (area: Area) => void };
 
 type ZoomableCanvasProps = {
   ref: Ref<ZoomableCanvasHandle>;
@@ -48,8 +39,7 @@ export function ZoomableCanvas({
   initialArea,
   children,
 }: ZoomableCanvasProps) {
-  const initialViewport = getAreaViewport(initialArea, content, frame);
-  const viewport = useSharedValue(initialViewport);
+  const viewport = useSharedValue(getAreaViewport(initialArea, content, frame));
   const pressSuppression = useSharedValue(0);
 
   useEffect(() => {
@@ -90,11 +80,7 @@ export function ZoomableCanvas({
   }
 
   useImperativeHandle(ref, () => ({
-    toggleFit() {
-      const fitViewport = getFitViewport(content, frame);
-      const isFitted = viewport.get().scale <= fitViewport.scale;
-      viewport.set(withTiming(isFitted ? initialViewport : fitViewport));
-    },
+    showArea: (area) => viewport.set(withTiming(getAreaViewport(area, content, frame))),
   }));
 
   return (

@@ -33,11 +33,19 @@ function EmptySlot({ sex, onPress }: SlotProps) {
 }
 
 function ChosenSlot({ geckoId, ...props }: SlotProps & { geckoId: string }) {
+  const styles = useStyles();
   const { data, error, isPaused } = useGecko(geckoId);
   const aspectRatio = getAspectRatio(useTheme().isLargeText);
-  if (data) return <GeckoCard gecko={data} aspectRatio={aspectRatio} onPress={props.onPress} />;
-  if (error || isPaused) return <EmptySlot {...props} />;
-  return <Skeleton aspectRatio={aspectRatio} radius={radii.card} />;
+  if (!data && (error || isPaused)) return <EmptySlot {...props} />;
+  if (!data) return <Skeleton aspectRatio={aspectRatio} radius={radii.card} />;
+  return (
+    <>
+      <GeckoCard gecko={data} aspectRatio={aspectRatio} onPress={props.onPress} />
+      <View style={styles.changeIcon}>
+        <Icon name="edit" size={14} color="onPhoto" />
+      </View>
+    </>
+  );
 }
 
 type PairSlotProps = {
@@ -69,6 +77,7 @@ export function PairSlot({ sex, geckoId, onChange }: PairSlotProps) {
       >
         <GeckoOptionList
           sections={sections}
+          selectedId={geckoId}
           onSelect={({ id }) => {
             playHaptic("selection");
             onChange(id);
@@ -82,6 +91,15 @@ export function PairSlot({ sex, geckoId, onChange }: PairSlotProps) {
 
 const useStyles = createStyles(({ colors, isLargeText }) => ({
   slot: isLargeText ? { width: "100%" } : { flex: 1 },
+  changeIcon: {
+    position: "absolute",
+    top: spacing.sm,
+    right: spacing.sm,
+    padding: 5,
+    borderRadius: radii.pill,
+    backgroundColor: colors.photoOverlay,
+    pointerEvents: "none",
+  },
   empty: {
     alignItems: "center",
     justifyContent: "center",

@@ -19,6 +19,11 @@ export function getAncestorName(t: TFunction, relative: Relative): string {
   return isNamedRelative(relative) ? relative.name : t(`lineage.ancestors.${relative.kind}`);
 }
 
+/** "Private" for "Private ancestor", where a node has no room for more. */
+export function getShortAncestorName(t: TFunction, relative: Relative): string {
+  return isNamedRelative(relative) ? relative.name : t(`lineage.kinds.${relative.kind}`);
+}
+
 /** Says who stands behind a link: "Recorded by owner" or "Confirmed by @handle". */
 export function describeLink(t: TFunction, link: Schemas["ParentLink"]): string {
   if (link.state !== "verified") return t(`lineage.linkStates.${link.state}`);

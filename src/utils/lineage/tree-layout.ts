@@ -122,12 +122,13 @@ function createEdge(slot: number, parent: Point, child: Point): Edge {
   };
 }
 
-function getEnclosingArea(nodes: Point[]): Area {
+export function getEnclosingArea(nodes: Point[]): Area {
+  const x = Math.min(...nodes.map((node) => node.x));
   const y = Math.min(...nodes.map((node) => node.y));
   return {
-    x: 0,
+    x,
     y,
-    width: Math.max(...nodes.map((node) => node.x)) + TREE_NODE_WIDTH,
+    width: Math.max(...nodes.map((node) => node.x)) + TREE_NODE_WIDTH - x,
     height: Math.max(...nodes.map((node) => node.y)) + TREE_NODE_HEIGHT - y,
   };
 }

@@ -12,8 +12,12 @@ import {
 } from "./relatives";
 import {
   getChildSlot,
+  getEnclosingArea,
+  getSlotGeneration,
   getSlotRole,
   layOutTree,
+  NEAR_GENERATION_COUNT,
+  type Area,
   type SlotPosition,
   type TreeLayout,
 } from "./tree-layout";
@@ -63,6 +67,23 @@ export function createTree(
     };
   });
   return { ...dimensions, slots };
+}
+
+/** Counts the known ancestors outside the area that the tree opens on. */
+export function countDistantAncestors({ slots }: Tree): number {
+  return slots.filter(({ slot, node }) => node && getSlotGeneration(slot) > NEAR_GENERATION_COUNT)
+    .length;
+}
+
+/** Encloses the slots that `isIncluded` accepts, and their parents. */
+export function getBranchArea({ slots }: Tree, isIncluded: (slot: number) => boolean): Area {
+  return getEnclosingArea(
+    slots.filter(({ slot }) => isIncluded(slot) || isIncluded(getChildSlot(slot))),
+  );
+}
+
+export function isSlotPressable({ node, child, editableChild }: TreeSlot): boolean {
+  return child !== undefined && (node !== undefined || editableChild !== undefined);
 }
 
 export function getSlotTitle(t: TFunction, { node, role, editableChild }: TreeSlot): string {

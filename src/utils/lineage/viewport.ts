@@ -8,7 +8,7 @@ export type Viewport = { x: number; y: number; scale: number };
 const MARGIN = 16;
 const MAX_SCALE = 2;
 
-export function getFitScale(content: Size, frame: Size): number {
+function getFitScale(content: Size, frame: Size): number {
   "worklet";
   const widthScale = (frame.width - 2 * MARGIN) / content.width;
   return Math.min(1, widthScale, (frame.height - 2 * MARGIN) / content.height);
@@ -45,10 +45,6 @@ export function zoomViewport(
   const x = focus.x - (focus.x - viewport.x) * ratio;
   const y = focus.y - (focus.y - viewport.y) * ratio;
   return clampViewport({ x, y, scale }, content, frame);
-}
-
-export function getFitViewport(content: Size, frame: Size): Viewport {
-  return clampViewport({ x: 0, y: 0, scale: getFitScale(content, frame) }, content, frame);
 }
 
 /** Shows all of `area`, a part of the content, as large as the frame allows. */

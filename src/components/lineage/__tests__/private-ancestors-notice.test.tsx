@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { PrivateAncestorsNotice } from "@/components/lineage/private-ancestors-notice";
 import { createGecko, serveCollection } from "@/testing/gecko-factories";
-import { createLineage, createLineageNode, createRelative } from "@/testing/lineage-factories";
+import { createLineageNode, createRelative, serveLineage } from "@/testing/lineage-factories";
 import { apiServer, http } from "@/testing/mock-api";
 import { renderWithProviders } from "@/testing/render-with-providers";
 
@@ -18,8 +18,8 @@ async function renderNotice() {
   );
   const updates = [];
   serveCollection([...pedigree, createGecko({ name: "Unrelated", visibility: "private" })]);
+  serveLineage(nodes);
   apiServer.use(
-    http.get("/geckos/{id}/lineage", ({ response }) => response(200).json(createLineage(nodes))),
     http.patch("/geckos/{id}", async ({ params, request, response }) => {
       const changes = await request.json();
       updates.push({ id: params.id, ...changes });
@@ -41,11 +41,12 @@ describe("PrivateAncestorsNotice", () => {
   });
 
   it("changes nothing when the keeper keeps them private", async () => {
-    const { services, button } = await renderNotice();
+    const { services, updates, button } = await renderNotice();
     services.showConfirmation.mockResolvedValue(false);
 
     await fireEvent.press(button);
 
     expect(screen.getByText(/instead of Basalt/)).toBeOnTheScreen();
+    expect(updates).toEqual([]);
   });
 });

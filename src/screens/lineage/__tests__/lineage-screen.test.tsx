@@ -1,25 +1,87 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 
-import { LineageScreen } from "@/screens/lineage/lineage-screen";
 import { createFakeServices } from "@/testing/fake-services";
-import { createLineage, createLineageNode, createRelative } from "@/testing/lineage-factories";
-import { apiServer, http } from "@/testing/mock-api";
-import { renderWithProviders } from "@/testing/render-with-providers";
+import { createLineageNode, createRelative, serveLineage } from "@/testing/lineage-factories";
+import { renderApp } from "@/testing/render-app";
 
-jest.mock("expo-router/stack", () => ({ Stack: { Screen: () => null } }));
+const atlas = createRelative("Atlas");
+const NODES = [
+  createLineageNode(1, createRelative("Ember")),
+  createLineageNode(2, createRelative("Basalt")),
+  createLineageNode(3, createRelative("Chili"), { state: "pending" }),
+  { ...createLineageNode(4, atlas), occurrenceCount: 2 },
+  createLineageNode(5, { kind: "private" }),
+  { ...createLineageNode(6, atlas), occurrenceCount: 2 },
+];
 
-it("opens as a list by generation when a screen reader is on", async () => {
-  const nodes = [
-    createLineageNode(1, createRelative("Ember")),
-    createLineageNode(2, createRelative("Basalt")),
-  ];
-  apiServer.use(
-    http.get("/geckos/{id}/lineage", ({ response }) => response(200).json(createLineage(nodes))),
-  );
-  const services = createFakeServices();
-  services.isScreenReaderEnabled.mockResolvedValue(true);
+// Jest's default font scale is 2, at which the screen opens as a list anyway.
+beforeAll(() => Dimensions.set({ window: { width: 393, height: 852, scale: 3, fontScale: 1 } }));
 
-  await renderWithProviders(<LineageScreen geckoId="ember" />, { services });
+describe("with a screen reader", () => {
+  function openLineage() {
+    serveLineage(NODES);
+    const services = createFakeServices();
+    services.isScreenReaderEnabled.mockResolvedValue(true);
+    return renderApp("/geckos/ember/lineage", { services });
+  }
 
-  expect(await screen.findByRole("heading", { name: "Parents" })).toBeOnTheScreen();
+  it("reads each generation's heading, then its ancestors and their links", async () => {
+    await openLineage();
+    await screen.findByRole("heading", { name: "Parents" });
+
+    const texts = screen.getAllByText(/parents$|^(Sire|Dam) of /i);
+
+    expect(texts.map(({ props }) => props.children.props.children)).toEqual([
+      "Parents",
+      "Sire of Ember · Recorded by owner",
+      "Dam of Ember · Pending confirmation",
+      "Grandparents",
+      "Sire of Basalt · Recorded by owner · Appears 2×",
+      "Dam of Basalt · Recorded by owner",
+      "Sire of Chili · Recorded by owner · Appears 2×",
+      "Dam of Chili",
+    ]);
+  });
+
+  it("opens an ancestor from its row", async () => {
+    const app = await openLineage();
+
+    await userEvent.press(await screen.findByText("Dam of Ember · Pending confirmation"));
+
+    expect(app.getPathname()).toBe("/geckos/chili");
+  });
+
+  it("explains a private ancestor, which has no screen", async () => {
+    const { services } = await openLineage();
+
+    await userEvent.press(await screen.findByText("Private ancestor"));
+
+    expect(services.showConfirmation).toHaveBeenCalledWith(
+      expect.objectContaining({ title: "Private ancestor" }),
+    );
+  });
+});
+
+describe("the tree", () => {
+  async function openTree(nodes) {
+    serveLineage(nodes);
+    await renderApp("/geckos/ember/lineage");
+    await fireEvent(await screen.findByTestId("tree-canvas"), "layout", {
+      nativeEvent: { layout: { width: 393, height: 580 } },
+    });
+  }
+
+  it("counts the ancestors that are off the screen", async () => {
+    await openTree([...NODES, createLineageNode(8, createRelative("Titan"))]);
+
+    expect(screen.getByRole("button", { name: "1 more ancestor" })).toBeOnTheScreen();
+  });
+
+  it("announces no more ancestors when all of them are on the screen", async () => {
+    await openTree(NODES);
+
+    expect(screen.getByText("Basalt")).toBeOnTheScreen();
+    expect(screen.queryByText(/more ancestor/)).toBeNull();
+  });
 });

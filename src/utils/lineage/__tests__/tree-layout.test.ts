@@ -22,9 +22,11 @@ describe("layOutTree", () => {
     expect(layout.positions.map(({ slot }) => slot)).toEqual([1, 2, 4, 5, 3]);
   });
 
-  it("stops at the requested generation", () => {
-    expect(layOutTree(FULL_TREE, 2).positions).toHaveLength(7);
-    expect(layOutTree(FULL_TREE, 5).positions).toHaveLength(63);
+  it.each([
+    [2, 7],
+    [5, 63],
+  ])("stops after %d generations, at %d slots", (generationCount, expectedCount) => {
+    expect(layOutTree(FULL_TREE, generationCount).positions).toHaveLength(expectedCount);
   });
 
   it("puts the sire above the gecko and the dam below it", () => {

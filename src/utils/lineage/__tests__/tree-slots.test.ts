@@ -44,7 +44,7 @@ describe("describeSlot", () => {
     [{ isRecordedByOwner: false }, "Confirmed by its keeper"],
     [{ state: "pending" }, "Pending confirmation"],
     [{ state: "stated" }, "Stated by keeper"],
-  ])("words the link %j as %s", (linkFields, expectedText) => {
+  ])("describes the link %j as %s", (linkFields, expectedText) => {
     const nodes = [
       createLineageNode(1, createRelative("Ember")),
       createLineageNode(2, createRelative("Basalt"), linkFields),

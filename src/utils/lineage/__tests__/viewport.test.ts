@@ -1,24 +1,19 @@
-import {
-  clampViewport,
-  getAreaViewport,
-  getFitViewport,
-  zoomViewport,
-} from "@/utils/lineage/viewport";
+import { clampViewport, getAreaViewport, zoomViewport } from "@/utils/lineage/viewport";
 
 const FRAME = { width: 400, height: 632 };
 const LARGE = { width: 700, height: 2000 };
 
 describe("the tree's viewport", () => {
-  it("fits large content inside the margin, centred", () => {
-    expect(getFitViewport(LARGE, FRAME)).toEqual({ x: 95, y: 16, scale: 0.3 });
+  it("centres small content without enlarging it", () => {
+    const content = { x: 0, y: 0, width: 200, height: 232 };
+
+    expect(getAreaViewport(content, content, FRAME)).toEqual({ x: 100, y: 200, scale: 1 });
   });
 
-  it("does not enlarge small content", () => {
-    expect(getFitViewport({ width: 200, height: 232 }, FRAME)).toEqual({
-      x: 100,
-      y: 200,
-      scale: 1,
-    });
+  it("zooms out no further than the whole content", () => {
+    const viewport = zoomViewport({ x: 0, y: 0, scale: 1 }, 0.1, { x: 0, y: 0 }, LARGE, FRAME);
+
+    expect(viewport).toEqual({ x: 95, y: 16, scale: 0.3 });
   });
 
   it("centres an area that fits at full size", () => {

@@ -36,7 +36,7 @@ describe("describeReason", () => {
     ],
     ["female_underweight", { grams: 36.5 }, "She weighs 36.5 g, under 40 g", true],
     ["female_age_unknown", {}, "Her hatch date isn’t recorded", true],
-  ])("words %s with %j", (code, values, text, isWarning) => {
+  ])("describes %s with %j", (code, values, text, isWarning) => {
     expect(describeReason(context, { code, values })).toEqual({ text, isWarning });
   });
 });
@@ -48,7 +48,7 @@ describe("describeRelation", () => {
     [0, 1, "Sire of Mochi"],
     [0, 4, "Ancestor of Mochi"],
     [4, 5, "Ancestor of both"],
-  ])("words generations %d and %d as %s", (maleGeneration, femaleGeneration, expectedText) => {
+  ])("describes generations %d and %d as %s", (maleGeneration, femaleGeneration, expectedText) => {
     const ancestor = { relative: createRelative("Atlas"), maleGeneration, femaleGeneration };
 
     const text = describeRelation(i18n.t, ancestor, { male: "Basalt", female: "Mochi" });
