@@ -1,6 +1,7 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { radii, spacing, toneColors, type Tone } from "@/constants/theme";
+import { textVariants } from "@/constants/typography";
 import { useTheme } from "@/hooks/use-theme";
 
 import { Icon, type IconName } from "./icon";
@@ -32,13 +33,22 @@ export function Badge({ label, tone = "accent", icon, style }: BadgeProps) {
 }
 
 const MAX_SHOWN_COUNT = 99;
+const COUNT_SIZE = 20;
 
 /** An unread count. Its row or button must include the count in its accessibility label. */
 export function CountBadge({ count, style }: { count: number; style?: StyleProp<ViewStyle> }) {
-  const { colors } = useTheme();
+  const { colors, fontScale } = useTheme();
   if (count <= 0) return null;
+  const size = COUNT_SIZE * Math.min(fontScale, textVariants.footnote.maxFontScale);
   return (
-    <View aria-hidden style={[styles.count, { backgroundColor: colors.accent }, style]}>
+    <View
+      aria-hidden
+      style={[
+        styles.count,
+        { minWidth: size, minHeight: size, backgroundColor: colors.accent },
+        style,
+      ]}
+    >
       <Text variant="footnote" weight="semibold" color="onAccent">
         {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
       </Text>
@@ -61,8 +71,6 @@ const styles = StyleSheet.create({
   count: {
     alignItems: "center",
     justifyContent: "center",
-    minWidth: 20,
-    minHeight: 20,
     paddingHorizontal: 6,
     borderRadius: radii.pill,
   },

@@ -1,9 +1,9 @@
-import { StatusBar } from "expo-status-bar";
 import { use, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { getPhotoKey, type PhotoSource } from "@/api/photo-source";
+import { LightStatusBar } from "@/components/light-status-bar";
 import { radii, screenPadding, spacing } from "@/constants/theme";
 import { createStyles } from "@/hooks/use-theme";
 import { usePlatformServices } from "@/platform/platform-context";
@@ -58,7 +58,7 @@ export function PhotoViewer({ photos, initialIndex = 0, onClose }: PhotoViewerPr
 
   return (
     <OverlayModal label={t("ui.photo")} onClose={onClose}>
-      <StatusBar style="light" />
+      <LightStatusBar />
       <View style={styles.backdrop}>
         <Pager
           pageIndex={pageIndex}

@@ -11,7 +11,7 @@ export default {
     explanations: {
       private: "사육자가 비공개로 둔 게코예요. 근친 계수에는 그대로 반영돼요.",
       removed: "기록이 삭제된 게코예요. 자리는 남아 있고 근친 계수에도 반영돼요.",
-      external: "Crestkin에 없는 개체예요. @{{handle}} 님이 기재했고 인증되지 않았어요.",
+      external: "Crestkin에 없는 개체예요. @{{handle}}님이 기재했고 인증되지 않았어요.",
     },
     bredBy: "브리더: {{breederName}}",
     generations: {
@@ -28,7 +28,7 @@ export default {
       stated: "사육자 기재",
     },
     recordedByOwner: "소유자가 기록",
-    confirmedBy: "@{{handle}} 님이 확인",
+    confirmedBy: "@{{handle}}님이 확인",
     confirmed: "사육자가 확인",
     appears: "{{times}}번 등장",
     inbreeding: "근친 계수",
@@ -124,13 +124,13 @@ export default {
     requests: {
       title: "답변이 필요해요",
       claim: {
-        sire: "@{{handle}} 님이 {{childName}}의 부로 내 {{parentName}} 개체를 등록했어요.",
-        dam: "@{{handle}} 님이 {{childName}}의 모로 내 {{parentName}} 개체를 등록했어요.",
+        sire: "@{{handle}}님이 {{childName}}의 부로 내 {{parentName}} 개체를 등록했어요.",
+        dam: "@{{handle}}님이 {{childName}}의 모로 내 {{parentName}} 개체를 등록했어요.",
       },
-      offer: "@{{handle}} 님이 {{name}} 개체를 모든 기록과 함께 양도하려고 해요.",
+      offer: "@{{handle}}님이 {{name}} 개체를 모든 기록과 함께 양도하려고 해요.",
       hatched: "{{date}} 부화",
       newIdCode: "이미 쓰고 있는 개체 번호라서 새 번호를 받아요: {{idCode}}",
-      openProfile: "@{{handle}} 님의 프로필 열기",
+      openProfile: "@{{handle}}님의 프로필 열기",
       loadError: "연결 요청과 양도를 확인하지 못했어요.",
     },
     transfer: {
@@ -143,8 +143,8 @@ export default {
       notesTitle: "함께 넘어가는 메모",
       noNotes: "이 게코와 체중 기록에는 메모가 없어요.",
       notesFooter: "나만 알고 싶은 내용이 있다면 메모를 눌러 먼저 지우세요.",
-      sent: "@{{handle}} 님에게 양도 요청을 보냈어요",
-      pendingTitle: "{{keeper}} 님의 답변을 기다리는 중",
+      sent: "@{{handle}}님에게 양도 요청을 보냈어요",
+      pendingTitle: "{{keeper}}님의 답변을 기다리는 중",
       pendingMessage: "상대가 수락할 때까지 {{name}} 개체는 내 컬렉션에 남아요.",
     },
     transferActions: {

@@ -7,7 +7,7 @@ export default {
     unsexed: "{{name}} 개체는 미구분이에요. 페어링에는 수컷과 암컷이 필요해요.",
     findMatches: "AI 추천 짝 보기",
     openGecko: "{{name}} 보기",
-    messageOwner: "@{{handle}} 님에게 {{name}} 문의하기",
+    messageOwner: "@{{handle}}님에게 {{name}} 문의하기",
     coefficientLabel: "근친 계수 · 5세대",
     knownSlots: "조상 {{total}}자리 중 {{known}}자리가 확인됐어요.",
     incompleteNote: "모르는 조상이 많아 실제 수치는 더 높을 수 있어요.",
