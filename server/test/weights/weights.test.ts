@@ -146,6 +146,18 @@ describe("replays", () => {
     expect(await listGrams()).toEqual([30]);
   });
 
+  it("emits one event for a replayed entry", async () => {
+    const { owner, geckoId } = await createOwnerWithGecko();
+    const device = await owner.connectSocket();
+    const { id } = await createWeight(owner, geckoId);
+
+    await createWeight(owner, geckoId, { id });
+
+    const laterGecko = await createGecko(owner);
+    const events = await device.waitForEvents("gecko:changed", 2);
+    expect(events).toEqual([{ geckoId }, { geckoId: laterGecko.id }]);
+  });
+
   it("does not revive a deleted entry", async () => {
     const { owner, geckoId, listGrams } = await createOwnerWithGecko();
     const { id } = await createWeight(owner, geckoId);

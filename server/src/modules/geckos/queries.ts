@@ -1,4 +1,5 @@
 import { and, eq, ne, sql } from "drizzle-orm";
+import { acquireAdvisoryLock } from "../../db/advisory-lock.ts";
 import type { QueryExecutor, Transaction } from "../../db/database.ts";
 import { geckos, type GeckoRow } from "../../db/schema/geckos.ts";
 import { createNotFoundError } from "../../http/api-error.ts";
@@ -10,8 +11,7 @@ import { createIdCodeAllocator, splitIdCode } from "./id-codes.ts";
  * collection, then the pedigree, then gecko rows.
  */
 export async function lockCollection(transaction: Transaction, ownerId: string): Promise<void> {
-  const lockKey = `collection:${ownerId}`;
-  await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${lockKey}, 0))`);
+  await acquireAdvisoryLock(transaction, `collection:${ownerId}`);
 }
 
 /** Locks and returns a gecko of `ownerId`'s collection. Any other gecko is not found. */

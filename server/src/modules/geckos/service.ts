@@ -30,7 +30,7 @@ export function emitGeckoChanged(context: Context, ownerId: string, geckoId: str
 }
 
 /** Runs `write` in a transaction, and then tells the owner's devices. */
-export async function runGeckoWrite<Result>(
+async function runGeckoWrite<Result>(
   context: Context,
   viewer: Viewer,
   geckoId: string,

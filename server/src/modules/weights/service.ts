@@ -6,10 +6,11 @@ import {
   weightEntryTombstones,
   type WeightEntryRow,
 } from "../../db/schema/weights.ts";
+import { runTransaction } from "../../db/transaction.ts";
 import { ApiError, createIdConflictError, createNotFoundError } from "../../http/api-error.ts";
 import { lockOwnGecko } from "../geckos/queries.ts";
 import { assertNotInFuture } from "../geckos/rules.ts";
-import { runGeckoWrite } from "../geckos/service.ts";
+import { emitGeckoChanged } from "../geckos/service.ts";
 import type { Viewer } from "../visibility/viewer.ts";
 import { deleteWeightEntryRow, refreshLatestWeights, toWeightEntry } from "./queries.ts";
 import { convertGramsToTenths, convertTenthsToGrams } from "./rules.ts";
@@ -24,12 +25,21 @@ function writeWeights<Result>(
   geckoId: string,
   write: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  return runGeckoWrite(context, viewer, geckoId, async (transaction) => {
+  return runTransaction(context.database, async (transaction) => {
     await lockOwnGecko(transaction, viewer.viewerId, geckoId);
-    const result = await write(transaction);
-    await refreshLatestWeights(transaction, [geckoId]);
-    return result;
+    return write(transaction);
   });
+}
+
+/** Updates the gecko's latest weights and tells the owner's devices. A replay skips this. */
+async function publishWeights(
+  context: Context,
+  transaction: Transaction,
+  viewer: Viewer,
+  geckoId: string,
+): Promise<void> {
+  await refreshLatestWeights(transaction, [geckoId]);
+  transaction.afterCommit(() => emitGeckoChanged(context, viewer.viewerId, geckoId));
 }
 
 async function findEntry(transaction: Transaction, { geckoId, entryId }: EntryKey) {
@@ -89,6 +99,7 @@ export function createWeightEntry(
       .values(entry)
       .onConflictDoNothing({ target: weightEntries.id });
     if (rowCount === 0) throw createIdConflictError("Weight entry", id);
+    await publishWeights(context, transaction, viewer, geckoId);
     return toWeightEntry(entry, true);
   });
 }
@@ -111,6 +122,7 @@ export function updateWeightEntry(
     assertNotInFuture(entry.date, "date", viewer.now);
     await reserveDate(transaction, entry, changes.replaceExisting);
     await transaction.update(weightEntries).set(entry).where(eq(weightEntries.id, entry.id));
+    await publishWeights(context, transaction, viewer, key.geckoId);
     return toWeightEntry(entry, true);
   });
 }
@@ -119,6 +131,8 @@ export function updateWeightEntry(
 export function deleteWeightEntry(context: Context, viewer: Viewer, key: EntryKey): Promise<void> {
   return writeWeights(context, viewer, key.geckoId, async (transaction) => {
     const entry = await findEntry(transaction, key);
-    if (entry) await deleteWeightEntryRow(transaction, entry);
+    if (!entry) return;
+    await deleteWeightEntryRow(transaction, entry);
+    await publishWeights(context, transaction, viewer, key.geckoId);
   });
 }
