@@ -52,6 +52,18 @@ test("editor", async ({ openApp, capture }) => {
   await getButton(page, "Add trait").click();
   await expect(page.getByRole("checkbox", { name: "Lilly White" })).toBeInViewport();
   await capture(page, "trait-picker");
+
+  await page.getByRole("searchbox").last().fill("Luwak line");
+  await expect(getButton(page, /^Add “Luwak line”/)).toBeVisible();
+  await capture(page, "trait-custom");
+
+  await page.getByRole("checkbox", { name: "Luwak" }).click();
+  await page.getByRole("searchbox").last().fill("Highway");
+  await page.getByRole("checkbox", { name: "Highway", exact: true }).click();
+  await getButton(page, "Done").click();
+  await expect(page.getByRole("checkbox", { name: "Highway", exact: true })).toBeHidden();
+  await page.getByText("share one gene").scrollIntoViewIfNeeded();
+  await capture(page, "editor-genotype");
 });
 
 test("first gecko", async ({ openApp, capture }) => {
@@ -115,6 +127,21 @@ test("another keeper's gecko", async ({ openApp, capture }) => {
   await capture(page, "not-found");
 });
 
+test("another keeper's gecko, loading and failure", async ({ openApp, capture }) => {
+  const { promise: isReleased, resolve: releaseResponse } = Promise.withResolvers<void>();
+  const geckoId = await findPublicGeckoId(await signIn("nordgeck"));
+  const page = await openApp(await signIn("tom_k"), `/geckos/${geckoId}`, {
+    prepare: (newPage) =>
+      newPage.route(`${apiUrl}/geckos/${geckoId}`, (route) => isReleased.then(() => route.abort())),
+  });
+  await expect(page.getByRole("progressbar").last()).toBeVisible();
+  await capture(page, "detail-loading");
+
+  releaseResponse();
+  await expect(getButton(page, "Retry")).toBeVisible();
+  await capture(page, "detail-error");
+});
+
 test("loading and failure", async ({ openApp, capture }) => {
   const { promise: isReleased, resolve: releaseResponse } = Promise.withResolvers<void>();
   const page = await openApp(await signIn("cheapcrests"), "/geckos", {
@@ -132,4 +159,8 @@ test("loading and failure", async ({ openApp, capture }) => {
   await getButton(page, "Retry").click();
   await expect(page.getByRole("radio", { name: /^All/ })).toBeVisible();
   await capture(page, "read-only");
+
+  await getButton(page, /^Brie/).click();
+  await expect(page.getByText("Hatched")).toBeVisible();
+  await capture(page, "detail-read-only");
 });

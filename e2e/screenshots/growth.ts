@@ -74,3 +74,9 @@ test("weigh all", async ({ openApp, capture }) => {
   await expect(page.getByText("1 gecko weighed")).toBeVisible();
   await capture(page, "weigh-all-done");
 });
+
+test("weigh all without a gecko", async ({ openApp, capture }) => {
+  const page = await openApp(await createUser(), "/weigh-all");
+  await expect(page.getByText("No geckos to weigh")).toBeVisible();
+  await capture(page, "weigh-all-empty");
+});

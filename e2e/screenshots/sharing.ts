@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 import { randomUUID } from "node:crypto";
 
+import { apiUrl } from "../support/addresses";
 import { createUser, PHOTO_PATHS, uploadPhoto, type TestUser } from "../support/api";
 import { createGecko } from "../support/gecko-records";
 import { importGeckos } from "../support/imports";
@@ -35,6 +36,17 @@ async function createFamily(user: TestUser): Promise<string> {
     });
   }
   return id;
+}
+
+async function saveDesktopPage(page: Page, name: string) {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  for (const colorScheme of ["dark", "light"] as const) {
+    await page.emulateMedia({ colorScheme });
+    await page.screenshot({
+      fullPage: true,
+      path: `screenshots/sharing/${name}-${colorScheme}.png`,
+    });
+  }
 }
 
 /** Writes the certificate and the label as PDF files beside the screenshots. */
@@ -75,6 +87,7 @@ test("share screen, page, certificate and label", async ({ openApp, capture, pag
   await webPage.goto(url);
   await webPage.setViewportSize({ width: 393, height: 2100 });
   await capture(webPage, "page");
+  await saveDesktopPage(webPage, "page-desktop");
 
   await saveDocuments(webPage, user, id, { language: "en", paper: "a4" });
 });
@@ -98,7 +111,21 @@ test("share screen states", async ({ openApp, capture }) => {
   await capture(page, "not-found");
 });
 
-test("documents with long text, a full pedigree and no photo", async ({ page }) => {
+test("share screen of an unsent gecko", async ({ openApp, capture }) => {
+  const page = await openApp(await createUser(), "/gecko-editor");
+  await page.getByRole("textbox", { name: "Name" }).fill("Pip");
+  await page.route(`${apiUrl}/geckos`, (route) => route.abort());
+  const request = page.waitForRequest(`${apiUrl}/geckos`);
+  await page.getByRole("button", { name: "Save" }).click();
+  const { id } = (await request).postDataJSON();
+  await expect(page.getByRole("textbox", { name: "Name" })).toBeHidden();
+
+  await page.goto(`/geckos/${id}/share`);
+  await expect(page.getByText("Not sent yet")).toBeVisible();
+  await capture(page, "unsent");
+});
+
+test("page and documents with long Korean text, a full pedigree and no photo", async ({ page }) => {
   const user = await createUser();
   const getName = (slot: number) => `${slot} 달빛 아래 초콜릿 익스트림 할리퀸 Moonlit Cocoa`;
   const traits = Array.from({ length: 20 }, (_, index) => `Custom line ${index}`).join(";");
@@ -116,7 +143,12 @@ test("documents with long text, a full pedigree and no photo", async ({ page }) 
   });
   const csv = ["Name,Sex,DOB,Morph,Traits,Sire,Dam", ...rows].join("\n");
   const id = (await importGeckos(user, csv))(getName(1));
-  await user.api.PUT("/geckos/{id}/share-link", { params: { path: { id } } });
+  const { data } = await user.api.PUT("/geckos/{id}/share-link", { params: { path: { id } } });
+
+  await page.setExtraHTTPHeaders({ "Accept-Language": "ko" });
+  await page.goto(data?.url ?? "");
+  await page.screenshot({ fullPage: true, path: "screenshots/sharing/page-long-korean.png" });
+  await saveDesktopPage(page, "page-long-desktop");
 
   await saveDocuments(page, user, id, { language: "ko", paper: "letter" });
 });

@@ -5,6 +5,7 @@ import type { Schemas } from "@/api/types";
 import type { IconName } from "@/components/ui/icon";
 import type { SyncStatus } from "@/state/collection/own-gecko";
 import type { Formatters } from "@/utils/formatters";
+import { joinLabels } from "@/utils/join-labels";
 
 /** A `GeckoSummary`, or an own gecko whose cover may still be a local file. */
 export type CardGecko = Omit<Schemas["GeckoSummary"], "owner" | "coverPhoto"> & {
@@ -33,18 +34,23 @@ function listBadges(gecko: CardGecko, { t, formatters }: CardContext): CardBadge
 export function createGeckoCardModel(gecko: CardGecko, context: CardContext) {
   const { t, formatters, morphLabel, caption } = context;
   const weight = gecko.latestWeight && formatters.formatGrams(gecko.latestWeight.grams);
-  const details = [morphLabel || gecko.idCode, caption ?? weight].filter(Boolean);
+  const morph = morphLabel || gecko.idCode;
+  const suffix = caption ?? weight;
+  // No-break spaces move the suffix to the next line as a whole.
+  const details = joinLabels([morph, suffix?.replaceAll(" ", "\u00a0")], "\u00a0· ");
   const badges = listBadges(gecko, context);
   // The visible text comes first and in order, so that voice control can match it.
-  const spokenLabel = [
-    gecko.name,
-    ...details,
-    ...badges.map(({ label }) => label),
-    t(`geckos.sexes.${gecko.sex}`),
-    gecko.latestWeight?.dropPercent && t("growth.dropFlag"),
-    gecko.hasVerifiedBloodline && t("geckos.verifiedBloodline"),
-  ]
-    .filter(Boolean)
-    .join(", ");
+  const spokenLabel = joinLabels(
+    [
+      gecko.name,
+      morph,
+      suffix,
+      ...badges.map(({ label }) => label),
+      t(`geckos.sexes.${gecko.sex}`),
+      Boolean(gecko.latestWeight?.dropPercent) && t("growth.dropFlag"),
+      gecko.hasVerifiedBloodline && t("geckos.verifiedBloodline"),
+    ],
+    ", ",
+  );
   return { details, badges, spokenLabel };
 }

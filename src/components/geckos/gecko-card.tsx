@@ -10,6 +10,7 @@ import { Text } from "@/components/ui/text";
 import { radii, spacing } from "@/constants/theme";
 import { useCatalog } from "@/hooks/geckos/use-catalog";
 import { useFormatters } from "@/hooks/use-formatters";
+import { createStyles } from "@/hooks/use-theme";
 
 import { createGeckoCardModel, type CardGecko } from "./gecko-card-model";
 import { SexIcon } from "./sex-icon";
@@ -36,10 +37,10 @@ export function GeckoCard({
   style,
 }: GeckoCardProps) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const formatters = useFormatters();
   const morphLabel = useCatalog().getMorphLabel(gecko);
   const model = createGeckoCardModel(gecko, { t, formatters, morphLabel, caption });
-  const [morph, suffix] = model.details;
   const color = gecko.coverPhoto ? "onPhoto" : "text";
   const openGecko = () => router.push(`/geckos/${gecko.id}`);
 
@@ -50,8 +51,10 @@ export function GeckoCard({
       onPress={onPress ?? openGecko}
       style={style}
     >
-      <Photo photo={gecko.coverPhoto} style={[styles.photo, { aspectRatio }]}>
-        {gecko.coverPhoto && <PhotoScrim />}
+      <View style={[styles.card, { aspectRatio }]}>
+        <Photo photo={gecko.coverPhoto} style={gecko.coverPhoto ? styles.photo : styles.silhouette}>
+          {gecko.coverPhoto && <PhotoScrim />}
+        </Photo>
         <View style={styles.caption}>
           <View style={styles.nameRow}>
             <Text variant="cardTitle" color={color} numberOfLines={1} style={styles.shrinking}>
@@ -60,33 +63,32 @@ export function GeckoCard({
             <SexIcon sex={gecko.sex} color={color} />
             {gecko.hasVerifiedBloodline && <Icon name="verified" size={15} color={color} />}
           </View>
-          <View style={styles.detailRow}>
-            <Text variant="footnote" color={color} numberOfLines={1} style={styles.shrinking}>
-              {morph}
-            </Text>
-            {suffix ? (
-              <Text variant="footnote" color={color} numberOfLines={1} style={styles.suffix}>
-                {`\u00a0· ${suffix}`}
-              </Text>
-            ) : null}
-          </View>
+          <Text variant="footnote" color={color} numberOfLines={2}>
+            {model.details}
+          </Text>
         </View>
         <View style={styles.badges}>
           {model.badges.slice(0, MAX_BADGE_COUNT).map(({ label, icon }) => (
             <Badge key={label} tone="overlay" label={label} icon={icon} />
           ))}
         </View>
-      </Photo>
+      </View>
     </Pressable>
   );
 }
 
-const styles = StyleSheet.create({
-  photo: { borderRadius: radii.card },
+const useStyles = createStyles(({ colors }) => ({
+  card: {
+    overflow: "hidden",
+    borderRadius: radii.card,
+    borderCurve: "continuous",
+    backgroundColor: colors.accentSurface,
+  },
+  photo: StyleSheet.absoluteFill,
+  // Stays clear of the badges and the caption.
+  silhouette: { ...StyleSheet.absoluteFill, top: "12%", bottom: "26%" },
   badges: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xs, padding: 10 },
   caption: { position: "absolute", left: spacing.md, right: 10, bottom: spacing.md, gap: 2 },
   nameRow: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
-  detailRow: { flexDirection: "row" },
   shrinking: { flexShrink: 1 },
-  suffix: { flexShrink: 0, maxWidth: "60%" },
-});
+}));

@@ -9,6 +9,7 @@ import { radii, screenPadding, spacing } from "@/constants/theme";
 import { useCatalog } from "@/hooks/geckos/use-catalog";
 import { joinLabels } from "@/utils/join-labels";
 
+import { DetailLine } from "./detail-line";
 import type { CardGecko } from "./gecko-card-model";
 import { SexIcon } from "./sex-icon";
 
@@ -26,7 +27,7 @@ export function GeckoRow({ gecko, subtitle, trailing, style, ...props }: GeckoRo
   const { t } = useTranslation();
   const { name, sex, idCode, morph = "", traits = [] } = gecko;
   const morphLabel = useCatalog().getMorphLabel({ morph, traits });
-  const details = subtitle ?? joinLabels([morphLabel, idCode]);
+  const details = subtitle === undefined ? [morphLabel, idCode] : [subtitle];
   const content = (
     <>
       <Photo photo={gecko.coverPhoto} style={styles.photo} />
@@ -37,11 +38,7 @@ export function GeckoRow({ gecko, subtitle, trailing, style, ...props }: GeckoRo
           </Text>
           <SexIcon sex={sex} />
         </View>
-        {details ? (
-          <Text variant="caption" color="textSecondary">
-            {details}
-          </Text>
-        ) : null}
+        <DetailLine parts={details.map((text) => ({ text, variant: "caption" }))} />
       </View>
       {trailing}
     </>
@@ -51,7 +48,7 @@ export function GeckoRow({ gecko, subtitle, trailing, style, ...props }: GeckoRo
   return (
     <Pressable
       feedback="highlight"
-      aria-label={[name, details, t(`geckos.sexes.${sex}`)].filter(Boolean).join(", ")}
+      aria-label={joinLabels([name, joinLabels(details), t(`geckos.sexes.${sex}`)], ", ")}
       {...props}
       style={[styles.row, style]}
     >

@@ -20,7 +20,7 @@ import {
 import { playHaptic } from "@/utils/haptics";
 import { countCharacters } from "@/utils/text";
 
-import { SelectionMark } from "./selection-mark";
+import { TraitOptionRow } from "./trait-option-row";
 
 type TraitPickerProps = {
   isOpen: boolean;
@@ -102,15 +102,10 @@ function TraitList(props: TraitPickerProps) {
                   {t(`geckos.picker.groups.${option.group}`)}
                 </SectionTitle>
               )}
-              <ListRow
+              <TraitOptionRow
+                option={option}
                 role={isSingle ? "radio" : "checkbox"}
-                aria-checked={isSelected}
-                aria-label={option.name}
-                accessibilityHint={option.description}
-                title={option.name}
-                subtitle={option.description}
-                accessory={<SelectionMark isSelected={isSelected} />}
-                style={styles.row}
+                isSelected={isSelected}
                 onPress={() => toggleOption(option, isSelected)}
               />
             </>
@@ -140,5 +135,4 @@ export function TraitPicker(props: TraitPickerProps) {
 const styles = StyleSheet.create({
   search: { marginHorizontal: screenPadding, marginBottom: spacing.xs },
   groupTitle: { paddingHorizontal: screenPadding, paddingTop: spacing.lg },
-  row: { paddingHorizontal: screenPadding, paddingVertical: 10 },
 });

@@ -6,7 +6,8 @@ export default {
     edit: "Edit weight",
     delete: "Delete weight",
     dropFlag: "Weight drop",
-    dropNotice:
+    dropNotice: "Down {{percent}} since the previous weighing. Check feeding and ask a vet.",
+    femaleDropNotice:
       "Down {{percent}} since the previous weighing. Females lose weight when they lay; otherwise check feeding and ask a vet.",
     notWeighed: "Not weighed yet",
     emptyTitle: "No weights yet",

@@ -6,7 +6,8 @@ export default {
     edit: "체중 수정",
     delete: "체중 삭제",
     dropFlag: "체중 감소",
-    dropNotice:
+    dropNotice: "지난 측정보다 {{percent}} 줄었어요. 먹이 반응을 살피고 수의사와 상담해 보세요.",
+    femaleDropNotice:
       "지난 측정보다 {{percent}} 줄었어요. 암컷은 산란 후 체중이 줄어요. 그렇지 않다면 먹이 반응을 살피고 수의사와 상담해 보세요.",
     notWeighed: "체중 기록 없음",
     emptyTitle: "아직 체중 기록이 없어요",

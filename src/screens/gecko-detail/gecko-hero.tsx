@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { DetailLine } from "@/components/geckos/detail-line";
 import { SexIcon } from "@/components/geckos/sex-icon";
 import { ModerationBadge } from "@/components/safety/moderation-badge";
 import { Badge } from "@/components/ui/badge";
@@ -34,14 +35,53 @@ function StatusBarScrim() {
   return <LinearGradient colors={SCRIM_COLORS} style={[styles.statusBarScrim, { height }]} />;
 }
 
+function GeckoTitles({ gecko }: { gecko: DisplayedGecko }) {
+  const { t } = useTranslation();
+  const { name, sex, status } = gecko;
+  const morphLabel = useCatalog().getMorphLabel(gecko);
+  const ageLabel = useAgeLabel(gecko);
+
+  return (
+    <View style={styles.titles}>
+      <View style={styles.nameRow}>
+        <Text role="heading" variant="largeTitle" style={styles.name}>
+          {name}
+        </Text>
+        <SexIcon sex={sex} size={22} />
+      </View>
+      <DetailLine
+        parts={[
+          { text: morphLabel, variant: "label", weight: "regular" },
+          { text: gecko.idCode, variant: "numeric" },
+          { text: ageLabel, variant: "label", weight: "regular" },
+        ]}
+      />
+      <View style={styles.badges}>
+        {status !== "active" && (
+          <Badge
+            tone={status === "forBreeding" ? "accent" : "neutral"}
+            label={t(`geckos.statuses.${status}`)}
+            style={styles.badge}
+          />
+        )}
+        {gecko.hasVerifiedBloodline && (
+          <Badge icon="verified" label={t("geckos.verifiedBloodline")} style={styles.badge} />
+        )}
+        {gecko.visibility === "private" && (
+          <Badge tone="neutral" icon="lock" label={t("geckos.private")} style={styles.badge} />
+        )}
+        <ModerationBadge state={gecko} style={styles.badge} />
+      </View>
+    </View>
+  );
+}
+
 export function GeckoHero({ gecko, canEdit }: { gecko: DisplayedGecko; canEdit: boolean }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
-  const { name, sex, status, photos } = gecko;
+  const { photos } = gecko;
   const height = useHeroHeight(photos.length > 0);
-  const morphLabel = useCatalog().getMorphLabel(gecko);
-  const ageLabel = useAgeLabel(gecko);
 
   return (
     <View>
@@ -69,38 +109,7 @@ export function GeckoHero({ gecko, canEdit }: { gecko: DisplayedGecko; canEdit: 
           />
         )}
       </View>
-      <View style={styles.titles}>
-        <View style={styles.titleRow}>
-          <View style={styles.nameRow}>
-            <Text role="heading" variant="largeTitle" style={styles.name}>
-              {name}
-            </Text>
-            <SexIcon sex={sex} size={22} />
-          </View>
-          <View style={styles.badges}>
-            {gecko.visibility === "private" && (
-              <Badge tone="neutral" icon="lock" label={t("geckos.private")} />
-            )}
-            {status !== "active" && (
-              <Badge
-                tone={status === "forBreeding" ? "accent" : "neutral"}
-                label={t(`geckos.statuses.${status}`)}
-              />
-            )}
-          </View>
-        </View>
-        <Text variant="label" weight="regular" color="textSecondary">
-          {morphLabel ? `${morphLabel} · ` : null}
-          <Text variant="numeric">{gecko.idCode}</Text>
-          {ageLabel ? ` · ${ageLabel}` : null}
-        </Text>
-        <View style={styles.badges}>
-          {gecko.hasVerifiedBloodline && (
-            <Badge icon="verified" label={t("geckos.verifiedBloodline")} style={styles.badge} />
-          )}
-          <ModerationBadge state={gecko} style={styles.badge} />
-        </View>
-      </View>
+      <GeckoTitles gecko={gecko} />
     </View>
   );
 }
@@ -113,16 +122,7 @@ const styles = StyleSheet.create({
   addPhotos: { position: "absolute", right: screenPadding, bottom: TITLE_OVERLAP + spacing.lg },
   counter: { top: "52%", right: screenPadding },
   titles: { marginTop: -TITLE_OVERLAP, paddingHorizontal: screenPadding },
-  titleRow: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
-    columnGap: spacing.md,
-    rowGap: spacing.xs,
-    marginBottom: 2,
-  },
-  nameRow: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  nameRow: { flexDirection: "row", alignItems: "center", gap: spacing.sm, marginBottom: 2 },
   name: { flexShrink: 1 },
   badges: { flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
   badge: { marginTop: spacing.sm },

@@ -61,7 +61,9 @@ export function GrowthSummary({ gecko, isOwn, canEdit }: GrowthSummaryProps) {
         <Notice
           tone="warning"
           icon="trendDown"
-          message={t("growth.dropNotice", { percent: formatPercent(dropPercent / 100, 0) })}
+          message={t(gecko.sex === "female" ? "growth.femaleDropNotice" : "growth.dropNotice", {
+            percent: formatPercent(dropPercent / 100, 0),
+          })}
         />
       ) : null}
     </>

@@ -47,36 +47,40 @@ export function CollectionFilters(props: CollectionFiltersProps) {
           style={styles.search}
         />
       )}
-      <ChipScroller>
-        {statusCounts.map(({ status, count }) => (
-          <Chip
-            key={status}
-            role="radio"
-            label={`${t(`geckos.statuses.${status}`)} ${formatNumber(count)}`}
-            isSelected={status === filter.status}
-            onPress={() => onChange({ ...filter, status })}
-          />
-        ))}
-      </ChipScroller>
-      <View style={styles.toolbar}>
-        <Button
-          variant="plain"
-          size="small"
-          icon="sort"
-          label={sortLabel}
-          aria-label={`${t("geckos.list.sortBy")}: ${sortLabel}`}
-          onPress={() => setIsSortMenuOpen(true)}
-        />
-        {canWeigh && (
-          <Button
-            variant="plain"
-            size="small"
-            icon="scale"
-            label={t("growth.weighAll.title")}
-            onPress={() => router.push({ pathname: "/weigh-all", params: filter })}
-          />
-        )}
-      </View>
+      {searchResults.length > 0 && (
+        <>
+          <ChipScroller>
+            {statusCounts.map(({ status, count }) => (
+              <Chip
+                key={status}
+                role="radio"
+                label={`${t(`geckos.statuses.${status}`)} ${formatNumber(count)}`}
+                isSelected={status === filter.status}
+                onPress={() => onChange({ ...filter, status })}
+              />
+            ))}
+          </ChipScroller>
+          <View style={styles.toolbar}>
+            <Button
+              variant="plain"
+              size="small"
+              icon="sort"
+              label={sortLabel}
+              aria-label={`${t("geckos.list.sortBy")}: ${sortLabel}`}
+              onPress={() => setIsSortMenuOpen(true)}
+            />
+            {canWeigh && (
+              <Button
+                variant="plain"
+                size="small"
+                icon="scale"
+                label={t("growth.weighAll.title")}
+                onPress={() => router.push({ pathname: "/weigh-all", params: filter })}
+              />
+            )}
+          </View>
+        </>
+      )}
       <ActionSheet
         title={t("geckos.list.sortBy")}
         isOpen={isSortMenuOpen}

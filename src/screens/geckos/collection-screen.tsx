@@ -32,12 +32,12 @@ const SINGLE_COLUMN_ASPECT_RATIO = 1.1;
 const openEditor = () => router.push("/gecko-editor");
 const openImport = () => router.push("/import");
 
-function GridSkeleton() {
+function GridSkeleton({ columnCount, aspectRatio }: { columnCount: number; aspectRatio: number }) {
   return (
     <SkeletonGroup style={styles.skeleton}>
       {Array.from({ length: 6 }, (_, index) => (
-        <View key={index} style={[styles.cell, styles.skeletonCell]}>
-          <Skeleton aspectRatio={GECKO_CARD_ASPECT_RATIO} radius={radii.card} />
+        <View key={index} style={{ width: `${100 / columnCount}%`, padding: CELL_PADDING }}>
+          <Skeleton aspectRatio={aspectRatio} radius={radii.card} />
         </View>
       ))}
     </SkeletonGroup>
@@ -121,7 +121,7 @@ export function CollectionScreen() {
         )}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.grid}
-        skeleton={<GridSkeleton />}
+        skeleton={<GridSkeleton columnCount={columnCount} aspectRatio={aspectRatio} />}
         empty={emptyState}
         ListHeaderComponent={
           <View style={styles.header}>
@@ -173,5 +173,4 @@ const styles = StyleSheet.create({
   firstGecko: { paddingTop: 96 },
   footer: { alignItems: "center", paddingTop: spacing.lg },
   skeleton: { flexDirection: "row", flexWrap: "wrap" },
-  skeletonCell: { flexGrow: 1, flexBasis: "40%" },
 });

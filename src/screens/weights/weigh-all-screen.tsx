@@ -66,6 +66,11 @@ function WeighingSteps({ geckos }: { geckos: OwnGecko[] }) {
         previous={steps.previousEntry}
         error={steps.errorMessage}
       />
+      {todayEntry && (
+        <Notice
+          message={t("growth.weighAll.weighedToday", { grams: formatGrams(todayEntry.grams) })}
+        />
+      )}
       <Button
         label={t(index === geckoCount - 1 ? "growth.weighAll.finish" : "growth.weighAll.next")}
         isDisabled={isReadOnly}
@@ -84,11 +89,6 @@ function WeighingSteps({ geckos }: { geckos: OwnGecko[] }) {
           onPress={() => steps.goToIndex(index + 1)}
         />
       </ButtonRow>
-      {todayEntry && (
-        <Notice
-          message={t("growth.weighAll.weighedToday", { grams: formatGrams(todayEntry.grams) })}
-        />
-      )}
     </FormScreen>
   );
 }

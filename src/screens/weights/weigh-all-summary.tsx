@@ -1,15 +1,17 @@
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { GeckoRow } from "@/components/geckos/gecko-row";
-import { Badge } from "@/components/ui/badge";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
+import { Icon } from "@/components/ui/icon";
 import { ScrollScreen } from "@/components/ui/screen";
 import { ListSection } from "@/components/ui/section";
 import { spacing } from "@/constants/theme";
 import { useFormatters } from "@/hooks/use-formatters";
 import type { WeighingResult } from "@/hooks/weights/use-weigh-all";
+import { joinLabels } from "@/utils/join-labels";
 
 type WeighAllSummaryProps = { results: WeighingResult[]; geckoCount: number; onDone: () => void };
 
@@ -37,14 +39,9 @@ export function WeighAllSummary({ results, geckoCount, onDone }: WeighAllSummary
             <GeckoRow
               key={gecko.id}
               gecko={gecko}
-              subtitle={formatGrams(grams)}
-              trailing={
-                <Badge
-                  tone="danger"
-                  icon="trendDown"
-                  label={formatPercent(-dropPercent / 100, 0)}
-                />
-              }
+              subtitle={joinLabels([formatGrams(grams), formatPercent(-dropPercent / 100, 0)])}
+              trailing={<Icon name="trendDown" size={20} color="danger" />}
+              onPress={() => router.push(`/geckos/${gecko.id}?tab=growth`)}
             />
           ))}
         </ListSection>

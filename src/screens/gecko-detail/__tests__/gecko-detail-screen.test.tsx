@@ -14,3 +14,14 @@ it("offers a suspended owner no edit", async () => {
   expect(await screen.findByRole("heading", { name: "Ember" })).toBeVisible();
   expect(screen.queryByRole("button", { name: "Edit gecko" })).toBeNull();
 });
+
+it("does not explain a male's weight drop with egg laying", async () => {
+  const latestWeight = { date: "2024-03-01", grams: 24, dropPercent: 20 };
+
+  await openGeckoScreen((id) => `/geckos/${id}?tab=growth`, {
+    geckoFields: { sex: "male", latestWeight },
+    entryFields: [{ grams: 24 }],
+  });
+
+  expect(await screen.findByText(/^Down 20%/)).not.toHaveTextContent(/lay/);
+});

@@ -35,3 +35,13 @@ it("saves each weight of Weigh all and ends with a summary", async () => {
   expect(await screen.findByText("1 gecko weighed")).toBeVisible();
   await waitFor(() => expect(bodies).toMatchObject([{ grams: 12, date: getTodayDate() }]));
 });
+
+it("opens the growth of a gecko that Weigh all flagged", async () => {
+  await openGeckoScreen("/weigh-all", { entryFields: [{ grams: 30 }] });
+  await typeText("Weight in grams", "24");
+  await pressButton("Save and finish");
+
+  await pressButton(/^Ember, 24.0 g · −20%/);
+
+  expect(await screen.findByRole("radio", { name: "Growth" })).toBeChecked();
+});
