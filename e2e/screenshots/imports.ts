@@ -50,7 +50,7 @@ test("import", async ({ openApp, capture }) => {
   await chooseFile(page, "Import another file", "hatchlings.csv", FAULTY_SHEET);
   await expect(page.getByText("3 errors in this file")).toBeVisible();
   await capture(page, "problems");
-  await page.getByRole("checkbox", { name: "Skip the errors" }).click();
+  await page.getByRole("switch", { name: "Skip the errors" }).click();
   await page.getByRole("radio", { name: /^Geckos/ }).click();
   await capture(page, "updates");
   await page.setViewportSize({ width: 393, height: 2000 });
@@ -69,9 +69,9 @@ test("import questions and refusals", async ({ openApp, capture }) => {
   await expect(page.getByText("Djur")).toBeVisible();
   await capture(page, "columns");
   await page.getByRole("button", { name: /^Djur/ }).click();
-  await expect(page.getByRole("checkbox", { name: "Name", exact: true })).toBeInViewport();
+  await expect(page.getByRole("radio", { name: "Name", exact: true })).toBeInViewport();
   await capture(page, "field-picker");
-  await page.getByRole("checkbox", { name: "Name", exact: true }).click();
+  await page.getByRole("radio", { name: "Name", exact: true }).click();
   await expect(page.getByRole("button", { name: "Import 1 gecko" })).toBeEnabled();
 
   await goOffline(page);

@@ -1,6 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
 import { Stack, useIsFocused } from "expo-router";
-import { StatusBar } from "expo-status-bar";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -8,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { GeckoNotFound } from "@/components/geckos/gecko-not-found";
 import { GeckoUnsent } from "@/components/geckos/gecko-unsent";
+import { LightStatusBar } from "@/components/light-status-bar";
 import { LineageTab } from "@/components/lineage/lineage-tab";
 import { OffspringCell } from "@/components/lineage/offspring-cell";
 import { OffspringTab } from "@/components/lineage/offspring-tab";
@@ -99,7 +99,7 @@ function GeckoDetail({ gecko, initialTab }: { gecko: DisplayedGecko; initialTab?
           </>
         }
       />
-      {isPhotoUnderStatusBar && <StatusBar style="light" />}
+      {isPhotoUnderStatusBar && <LightStatusBar />}
       <Stack.Screen
         options={{
           title: isHeroCovered ? gecko.name : "",

@@ -45,6 +45,7 @@ export function FieldPicker({ column, onSelect, ...props }: FieldPickerProps) {
             {group.fields.map((field) => (
               <Chip
                 key={field}
+                role="radio"
                 label={t(`imports.fields.${field}`)}
                 isSelected={column.field === field}
                 onPress={() => onSelect(field)}

@@ -2,9 +2,9 @@ import { useTranslation } from "react-i18next";
 
 import type { Schemas } from "@/api/types";
 import { DateRow } from "@/components/geckos/date-row";
-import { Chip, ChipGroup } from "@/components/ui/chip";
 import { ListRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/section";
+import { SwitchRow } from "@/components/ui/switch-row";
 import type { ImportController } from "@/hooks/imports/use-import";
 import { useFormatters } from "@/hooks/use-formatters";
 
@@ -81,13 +81,13 @@ function ErrorsQuestion({ preview, controller }: QuestionProps) {
       message={t("errorsHint")}
       isAnswered={skipsErrors}
     >
-      <ChipGroup>
-        <Chip
-          label={t("skipErrors", { count })}
-          isSelected={skipsErrors}
-          onPress={() => setSkipsErrors(!skipsErrors)}
+      <ListSection>
+        <SwitchRow
+          title={t("skipErrors", { count })}
+          value={skipsErrors}
+          onValueChange={setSkipsErrors}
         />
-      </ChipGroup>
+      </ListSection>
     </QuestionCard>
   );
 }

@@ -18,6 +18,7 @@ h1.long .name { -webkit-line-clamp: 2; }
 .name { display: -webkit-box; overflow: hidden; -webkit-box-orient: vertical; -webkit-line-clamp: 1; }
 .numeric { color: var(--accent); font-size: 1.1em; }
 .label .secondary { font-size: 0.86em; }
+.pair { display: grid; grid-template-columns: repeat(3, minmax(0, max-content)); gap: 0.3em; }
 .label .brand { gap: 0.4em; margin-top: 0.45em; font-size: 0.9em; }
 .label .brand img { width: 1.4em; border-radius: 0.35em; }
 .qr-code { flex: none; width: 12em; }
@@ -42,7 +43,7 @@ export function renderTubLabel(pedigree: PrintablePedigree, locale: Locale): str
           <p class="numeric single-line">${gecko.idCode}</p>
           <p class="single-line">${getMorphLabel(gecko, locale) || locale.texts.species}</p>
           ${gecko.hatchDate && html`<p class="secondary single-line">${texts.hatched} ${locale.formatHatchDate(gecko)}</p>`}
-          ${(sireName ?? damName) && html`<p class="secondary single-line">${sireName ?? "?"} × ${damName ?? "?"}</p>`}
+          ${(sireName ?? damName) && html`<p class="secondary pair"><span class="single-line">${sireName ?? "?"}</span>×<span class="single-line">${damName ?? "?"}</span></p>`}
           <p class="brand"><img src="${assets.iconUrl}" alt="" />Crestkin</p>
         </div>
         <img class="qr-code" src="${assets.qrCodeUrl}" alt="${texts.qrCode}" />
