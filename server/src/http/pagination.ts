@@ -79,10 +79,19 @@ export function getTimePosition({ createdAt, id }: TimePosition): TimePosition {
   return { createdAt, id };
 }
 
+type PositionColumns = Record<keyof TimePosition, SQLWrapper>;
+type SqlPosition = { createdAt: Date | SQLWrapper; id: string | SQLWrapper };
+
+function toSqlRow({ createdAt, id }: SqlPosition): SQL {
+  return sql`(${createdAt}::timestamptz, ${id}::uuid)`;
+}
+
 /** True for the rows that follow `position` in a newest-first list. */
-export function isOlderThan(
-  row: { createdAt: SQLWrapper; id: SQLWrapper },
-  position: { createdAt: Date | SQLWrapper; id: string | SQLWrapper } = LATEST_POSITION,
-): SQL {
-  return sql`(${row.createdAt}, ${row.id}) < (${position.createdAt}::timestamptz, ${position.id}::uuid)`;
+export function isOlderThan(row: PositionColumns, position: SqlPosition = LATEST_POSITION): SQL {
+  return sql`(${row.createdAt}, ${row.id}) < ${toSqlRow(position)}`;
+}
+
+/** True for the rows that follow `position` in an oldest-first list. */
+export function isNewerThan(row: PositionColumns, position: SqlPosition): SQL {
+  return sql`(${row.createdAt}, ${row.id}) > ${toSqlRow(position)}`;
 }

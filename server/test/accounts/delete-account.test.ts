@@ -1,11 +1,14 @@
-import { randomUUID } from "node:crypto";
 import { sql } from "drizzle-orm";
 import { describe, expect, it, vi } from "vitest";
 import { createGecko } from "../support/geckos.ts";
+import { createTransfer } from "../support/lineage.ts";
 import { sendTestMessage } from "../support/messages.ts";
+import { createPost } from "../support/posts.ts";
+import { createSharedGecko } from "../support/sharing.ts";
 import { signIn, startProvider } from "../support/sign-in.ts";
 import { createTestClient } from "../support/test-client.ts";
 import { startTestServer } from "../support/test-server.ts";
+import { followUser } from "../support/users.ts";
 
 const { identityProviders } = await startProvider();
 const server = await startTestServer({ identityProviders });
@@ -51,22 +54,20 @@ describe("DELETE /me", () => {
 
   it("hides the profile, posts, geckos and share pages before any job runs", async () => {
     const [user, viewer] = [await server.createUser(), await server.createUser()];
-    const postId = randomUUID();
-    await user.post("/posts", { id: postId, photoKeys: [await user.uploadPhoto()] }).expect(201);
-    const gecko = await createGecko(user, { visibility: "public" });
-    const shareLink = (await user.put(`/geckos/${gecko.id}/share-link`)).body;
-    await server.getPublicUrl(shareLink.url).expect(200);
+    const post = await createPost(user);
+    const gecko = await createSharedGecko(user);
+    await server.getPublicUrl(gecko.url).expect(200);
 
     await deleteAccount(user).expect(204);
 
     await viewer.get(`/users/${user.id}`).expect(404);
-    await viewer.get(`/posts/${postId}`).expect(404);
+    await viewer.get(`/posts/${post.id}`).expect(404);
     await viewer.get(`/geckos/${gecko.id}`).expect(404);
-    await server.getPublicUrl(shareLink.url).expect(404);
+    await server.getPublicUrl(gecko.url).expect(404);
   });
 
   it.each([
-    ["a follower", (peer, user) => peer.put(`/users/${user.id}/follow`).expect(204)],
+    ["a follower", followUser],
     ["a conversation's other member", sendTestMessage],
   ])("tells the open app of %s", async (_peerName, arrangeRelation) => {
     const [user, peer] = [await server.createUser(), await server.createUser()];
@@ -82,14 +83,12 @@ describe("DELETE /me", () => {
 
   it("cancels a pending transfer", async () => {
     const [user, recipient] = [await server.createUser(), await server.createUser()];
-    const gecko = await createGecko(user);
-    const transfer = { id: randomUUID(), geckoId: gecko.id, handle: recipient.handle };
-    await user.post("/transfers", transfer).expect(201);
+    const transfer = await createTransfer(user, await createGecko(user), recipient);
 
     await deleteAccount(user).expect(204);
 
-    await recipient.post(`/transfers/${transfer.id}/accept`);
-    expect((await recipient.get("/geckos")).body.items).toEqual([]);
+    const { body } = await recipient.post(`/transfers/${transfer.id}/accept`);
+    expect(body.code).toBe("transfer_closed");
   });
 
   it("gives the same provider identity a new account", async () => {

@@ -7,7 +7,9 @@ import { lockTable, waitUntilBlockedOrSettled } from "../support/locks.ts";
 import { sendTestMessage } from "../support/messages.ts";
 import { createComment, createPost, sendPost } from "../support/posts.ts";
 import { createDecision, postReport } from "../support/safety.ts";
+import { shareGecko } from "../support/sharing.ts";
 import { startTestServer } from "../support/test-server.ts";
+import { blockUser, createModerator, followUser } from "../support/users.ts";
 
 const server = await startTestServer();
 
@@ -23,9 +25,9 @@ async function createCommunityRecords(user, peer) {
   await peer.put(`/comments/${comment.id}/like`).expect(204);
   await user.put(`/posts/${peerPost.id}/like`).expect(204);
   await user.put(`/posts/${peerPost.id}/save`).expect(204);
-  await user.put(`/users/${peer.id}/follow`).expect(204);
+  await followUser(user, peer);
   await user.put(`/stories/${story.id}/view`, { seenPhotoCount: 1 }).expect(204);
-  await peer.put(`/users/${user.id}/follow`).expect(204);
+  await followUser(peer, user);
   await sendTestMessage(user, peer, { text: MARKER, photoKey: await user.uploadPhoto() });
   await postReport(peer, "post", post.id).expect(201);
   await postReport(user, "post", peerPost.id, { detail: MARKER }).expect(201);
@@ -38,7 +40,7 @@ async function createDependentPedigree(user, breeder) {
   const photoKeys = [await user.uploadPhoto()];
   const sire = await createGecko(user, { ...fields, photoKeys, sireId: grandsire.id });
   await createWeight(user, sire.id, { note: MARKER });
-  await user.put(`/geckos/${sire.id}/share-link`);
+  await shareGecko(user, sire.id);
   const dam = await createGecko(breeder, { sex: "female" });
   const parents = { sireId: sire.id, damId: dam.id };
   const male = await createGecko(breeder, { ...parents, sex: "male" });
@@ -53,7 +55,7 @@ describe("the erase job", () => {
     await createCommunityRecords(user, peer);
     await createDependentPedigree(user, peer);
     await createGecko(user, { name: MARKER });
-    await user.put(`/users/${blockedUser.id}/block`);
+    await blockUser(user, blockedUser);
     expect((await listTablesContaining(server, user.id, MARKER)).length).toBeGreaterThan(12);
 
     await eraseUser(server, user);
@@ -103,7 +105,7 @@ describe("the erase job", () => {
 
   it("keeps the moderation log, without the user's id", async () => {
     const [user, reporter] = [await server.createUser(), await server.createUser()];
-    const moderator = await server.createUser({ role: "moderator" });
+    const moderator = await createModerator(server);
     const post = await createPost(user);
     await postReport(reporter, "post", post.id).expect(201);
     await createDecision(moderator, "hide", "post", post.id);
@@ -120,7 +122,7 @@ describe("the erase job", () => {
   it("leaves no id in the log of a decision on the user's profile", async () => {
     const [user, reporter] = [await server.createUser(), await server.createUser()];
     await postReport(reporter, "user", user.id).expect(201);
-    await createDecision(await server.createUser({ role: "moderator" }), "hide", "user", user.id);
+    await createDecision(await createModerator(server), "hide", "user", user.id);
 
     await eraseUser(server, user);
 

@@ -1,7 +1,7 @@
-import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
 import { eraseUser, listTablesContaining } from "../support/accounts.ts";
 import { createGecko } from "../support/geckos.ts";
+import { transferGecko } from "../support/lineage.ts";
 import { sendTestMessage } from "../support/messages.ts";
 import { arrangeDiscussion, createComment, createPost } from "../support/posts.ts";
 import {
@@ -12,13 +12,12 @@ import {
   reportAsNewUsers,
 } from "../support/safety.ts";
 import { startTestServer } from "../support/test-server.ts";
+import { createModerator } from "../support/users.ts";
 
 const server = await startTestServer();
 
 /** Text that the erased user writes. */
 const MARKER = "erasable";
-
-const createModerator = () => server.createUser({ role: "moderator" });
 
 describe("an erased user's mentions", () => {
   async function arrangeErasedMention() {
@@ -76,7 +75,7 @@ describe("an erased user's open report", () => {
 
     await eraseUser(server, user);
 
-    expect((await getQueue(await createModerator())).items).toEqual([]);
+    expect((await getQueue(await createModerator(server))).items).toEqual([]);
   });
 
   it("no longer counts towards the threshold", async () => {
@@ -107,7 +106,7 @@ describe("an erased user's decided report", () => {
     await sendTestMessage(user, sender, { text: MARKER });
     const message = await sendTestMessage(sender, user, { text: "Send a deposit" });
     await postReport(user, "message", message.id, { detail: MARKER }).expect(201);
-    const moderator = await createModerator();
+    const moderator = await createModerator(server);
     await createDecision(moderator, "suspend", "message", message.id);
     await eraseUser(server, user);
     return { user, moderator };
@@ -143,11 +142,8 @@ describe("other users' reports", () => {
   it("do not leave a gecko that the erased user gave away under review", async () => {
     const { author: user, commenter: recipient, reader } = await arrangeDiscussion(server);
     const gecko = await createGecko(user, { visibility: "public" });
-    const transfer = { id: randomUUID(), geckoId: gecko.id, handle: recipient.handle };
-    await user.post("/transfers", transfer).expect(201);
     await reportAsNewUsers(server, 2, "gecko", gecko.id);
-    await recipient.post(`/transfers/${transfer.id}/accept`, {});
-    await recipient.patch(`/geckos/${gecko.id}`, { visibility: "public" }).expect(200);
+    await transferGecko(user, gecko, recipient);
     await reportAsNewUsers(server, 1, "gecko", gecko.id);
 
     await eraseUser(server, user);

@@ -7,6 +7,7 @@ import { verifyLinkRequests } from "../support/lineage.ts";
 import { createComment, createPost } from "../support/posts.ts";
 import { countUnreadActivity, listActivity, listActivityKinds } from "../support/safety.ts";
 import { startTestServer } from "../support/test-server.ts";
+import { blockUser, followUser } from "../support/users.ts";
 
 const server = await startTestServer();
 
@@ -18,7 +19,7 @@ async function likeAsNewUser(postId, fields = {}) {
 
 async function followAsNewUser(followee) {
   const user = await server.createUser();
-  await user.put(`/users/${followee.id}/follow`).expect(204);
+  await followUser(user, followee);
   return user;
 }
 
@@ -63,7 +64,7 @@ describe("the Activity list", () => {
     await likeAsNewUser(post.id, { handle: "mossy" });
     const blocked = await likeAsNewUser(post.id);
 
-    await author.put(`/users/${blocked.id}/block`).expect(204);
+    await blockUser(author, blocked);
 
     expect(await listActivity(author)).toMatchObject([
       { actor: { handle: "mossy" }, otherActorCount: 0 },

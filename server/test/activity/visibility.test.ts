@@ -3,6 +3,7 @@ import { deleteExpiredActivityJob } from "../../src/modules/activity/jobs.ts";
 import { arrangeDiscussion, createComment } from "../support/posts.ts";
 import { countUnreadActivity, listActivityKinds } from "../support/safety.ts";
 import { startTestServer } from "../support/test-server.ts";
+import { blockUser, followUser } from "../support/users.ts";
 
 const server = await startTestServer();
 
@@ -11,7 +12,7 @@ async function listAnnouncedKinds(recipient, action) {
   const socket = await recipient.connectSocket();
   await action();
   const follower = await server.createUser();
-  await follower.put(`/users/${recipient.id}/follow`).expect(204);
+  await followUser(follower, recipient);
   await expect
     .poll(() => socket.getEvents("activity:new").at(-1)?.actorId, { timeout: 15_000 })
     .toBe(follower.id);
@@ -25,7 +26,7 @@ describe("a reply in a thread that a blocked user started", () => {
   async function arrangeReply() {
     const { author, commenter, reader, postId } = await arrangeDiscussion(server);
     const thread = await createComment(commenter, postId);
-    await author.put(`/users/${commenter.id}/block`).expect(204);
+    await blockUser(author, commenter);
     await createComment(reader, postId, { parentId: thread.id });
     return author;
   }
@@ -52,7 +53,7 @@ describe("activity:new for a mention", () => {
 
   it("is not sent on a post whose author blocks the mentioned user", async () => {
     const { author, commenter, reader, postId } = await arrangeDiscussion(server);
-    await author.put(`/users/${reader.id}/block`).expect(204);
+    await blockUser(author, reader);
 
     const kinds = await listAnnouncedKinds(reader, () =>
       createComment(commenter, postId, { text: `@${reader.handle}` }),

@@ -6,7 +6,7 @@ import { startTestServer } from "../support/test-server.ts";
 const server = await startTestServer();
 
 /** Runs `action` after the handshake has read the session and before it has read the follows. */
-async function connectAround(user, action) {
+async function connectWithPausedHandshake(user, action) {
   const unlockTable = await lockTable(server, "follows");
   const pendingConnection = user.connectSocket();
   await waitUntilBlockedOrSettled(server, pendingConnection);
@@ -19,7 +19,9 @@ describe("a socket that is still in its handshake", () => {
   it("is closed by a sign-out", async () => {
     const user = await server.createUser();
 
-    const { socket } = await connectAround(user, () => user.delete("/auth/session").expect(204));
+    const { socket } = await connectWithPausedHandshake(user, () =>
+      user.delete("/auth/session").expect(204),
+    );
 
     await expect.poll(() => socket.connected, { timeout: 15_000 }).toBe(false);
   });
@@ -27,7 +29,7 @@ describe("a socket that is still in its handshake", () => {
   it("gets no event across a block that commits meanwhile", async () => {
     const [user, blocker] = [await server.createUser(), await server.createUser()];
     const block = { blockerId: blocker.id, blockedId: user.id, createdAt: server.clock.now() };
-    const connection = await connectAround(user, () =>
+    const connection = await connectWithPausedHandshake(user, () =>
       server.database.insert(blocks).values(block),
     );
     const { realtime } = server.context;

@@ -1,6 +1,7 @@
 import { describe, expect, it } from "vitest";
 import { arrangeDiscussion, createComment, listAllItems, listTexts } from "../support/posts.ts";
 import { startTestServer } from "../support/test-server.ts";
+import { blockUser } from "../support/users.ts";
 
 const server = await startTestServer();
 
@@ -74,7 +75,7 @@ describe("a block", () => {
     const { author, commenter, reader, postId, postPath } = await arrangeDiscussion(server);
     await createComment(commenter, postId);
 
-    await reader.put(`/users/${commenter.id}/block`);
+    await blockUser(reader, commenter);
 
     expect((await reader.get(postPath)).body).toMatchObject({
       commentCount: 0,
@@ -88,7 +89,7 @@ describe("a block", () => {
     const comment = await createComment(commenter, postId);
     const reply = await createComment(author, postId, { parentId: comment.id });
 
-    await reader.put(`/users/${commenter.id}/block`);
+    await blockUser(reader, commenter);
 
     expect((await reader.get(postPath)).body.commentCount).toBe(0);
     await reader.get(`/comments/${comment.id}/replies`).expect(404);
@@ -99,7 +100,7 @@ describe("a block", () => {
     const { author, commenter, reader, postId, postPath } = await arrangeDiscussion(server);
     const comment = await createComment(commenter, postId);
 
-    await author.put(`/users/${reader.id}/block`);
+    await blockUser(author, reader);
 
     expect((await reader.get(`${postPath}/comments`)).status).toBe(404);
     expect((await reader.get(`/comments/${comment.id}/thread`)).status).toBe(404);
@@ -136,7 +137,7 @@ describe("live events", () => {
 
   it("skip a blocked user's comment", async () => {
     const { author, commenter, reader, postId } = await arrangeDiscussion(server);
-    await reader.put(`/users/${commenter.id}/block`);
+    await blockUser(reader, commenter);
     const socket = await reader.connectSocket();
     await socket.sendEvent("post:subscribe", { postId });
 
@@ -148,7 +149,7 @@ describe("live events", () => {
 
   it("cannot be subscribed to for a post that the user cannot see", async () => {
     const { author, reader, postId } = await arrangeDiscussion(server);
-    await author.put(`/users/${reader.id}/block`);
+    await blockUser(author, reader);
     const socket = await reader.connectSocket();
 
     const { error } = await socket.sendEvent("post:subscribe", { postId });

@@ -8,6 +8,7 @@ import {
   sendComment,
 } from "../support/posts.ts";
 import { startTestServer } from "../support/test-server.ts";
+import { blockUser } from "../support/users.ts";
 
 const server = await startTestServer();
 
@@ -24,7 +25,7 @@ describe("a comment", () => {
 
   it("is refused when the post's author has blocked the commenter", async () => {
     const { author, commenter, postId } = await arrangeDiscussion(server);
-    await author.put(`/users/${commenter.id}/block`);
+    await blockUser(author, commenter);
 
     expect((await sendComment(commenter, postId)).status).toBe(404);
   });

@@ -11,6 +11,7 @@ import {
 } from "../support/discover.ts";
 import { createPost } from "../support/posts.ts";
 import { startTestServer } from "../support/test-server.ts";
+import { followUser } from "../support/users.ts";
 
 const server = await startTestServer();
 let viewer;
@@ -93,7 +94,7 @@ describe("suggested keepers", () => {
 
   it("omit keepers who are already followed", async () => {
     const followed = await server.createUser({ geoCell: UTRECHT });
-    await viewer.put(`/users/${followed.id}/follow`).expect(204);
+    await followUser(viewer, followed);
 
     expect(await findHandles(viewer, {}, "suggested-keepers")).toEqual([]);
   });

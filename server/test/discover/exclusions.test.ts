@@ -6,6 +6,7 @@ import { users } from "../../src/db/schema/users.ts";
 import { AMSTERDAM, createPublicGecko, getDiscover, UTRECHT } from "../support/discover.ts";
 import { createPost } from "../support/posts.ts";
 import { startTestServer } from "../support/test-server.ts";
+import { blockUser } from "../support/users.ts";
 
 const server = await startTestServer();
 let viewer, owner, gecko, post;
@@ -68,8 +69,8 @@ it.each([
   ["is suspended", () => updateOwner({ status: "suspended" })],
   ["is hidden", () => updateOwner({ hidden: true })],
   ["is deleted", () => updateOwner({ status: "deleted" })],
-  ["is blocked by the viewer", () => viewer.put(`/users/${owner.id}/block`).expect(204)],
-  ["has blocked the viewer", () => owner.put(`/users/${viewer.id}/block`).expect(204)],
+  ["is blocked by the viewer", () => blockUser(viewer, owner)],
+  ["has blocked the viewer", () => blockUser(owner, viewer)],
 ])("a keeper who %s is in no view", async (_, excludeOwner) => {
   await excludeOwner();
 
@@ -98,7 +99,7 @@ it.each([
 
 it.each([
   ["suspended", () => updateOwner({ status: "suspended" })],
-  ["blocked", () => viewer.put(`/users/${owner.id}/block`).expect(204)],
+  ["blocked", () => blockUser(viewer, owner)],
 ])("a %s keeper is not found by exact @handle", async (_, excludeOwner) => {
   await excludeOwner();
 

@@ -11,6 +11,7 @@ import {
 } from "../support/discover.ts";
 import { createGecko } from "../support/geckos.ts";
 import { startTestServer } from "../support/test-server.ts";
+import { followUser } from "../support/users.ts";
 
 const server = await startTestServer();
 let viewer;
@@ -108,7 +109,7 @@ describe("lookup", () => {
     const followed = await server.createUser({ handle: "sea_moss", discoverable: false });
     await server.createUser({ handle: "moss", discoverable: false });
     await server.createUser({ handle: "moss_hidden", discoverable: false });
-    await viewer.put(`/users/${followed.id}/follow`).expect(204);
+    await followUser(viewer, followed);
 
     expect(await lookUpHandles("@Moss")).toEqual(["moss", "sea_moss", "mossbank"]);
   });
@@ -116,7 +117,7 @@ describe("lookup", () => {
   it("lists followed keepers for an empty query", async () => {
     const followed = await server.createUser({ handle: "followed" });
     await server.createUser();
-    await viewer.put(`/users/${followed.id}/follow`).expect(204);
+    await followUser(viewer, followed);
 
     expect(await lookUpHandles("")).toEqual(["followed"]);
   });

@@ -5,10 +5,11 @@ import {
   createMale,
   getNode,
   getRequests,
-  listActivityKinds,
   verifyLinkRequests,
 } from "../support/lineage.ts";
+import { listActivityKinds } from "../support/safety.ts";
 import { startTestServer } from "../support/test-server.ts";
+import { blockUser } from "../support/users.ts";
 
 const server = await startTestServer();
 let breeder, buyer, sire, child, linkId;
@@ -37,15 +38,28 @@ describe("a link request", () => {
     });
   });
 
-  it("names who confirmed it, and tells the requester live", async () => {
+  it("names who confirmed it", async () => {
+    await verifyLinkRequests(breeder);
+
+    expect(await getSireLink()).toMatchObject({ state: "verified", confirmedByHandle: "breeder" });
+  });
+
+  it("leaves the pending requests once verified", async () => {
+    await verifyLinkRequests(breeder);
+
+    expect((await getRequests(breeder)).parentLinks).toEqual([]);
+  });
+
+  it.each([
+    ["verify", "linkVerified"],
+    ["reject", "linkRejected"],
+  ])("tells the requester live after %s", async (decision, expectedKind) => {
     const socket = await buyer.connectSocket();
 
-    await breeder.post(`/parent-links/${linkId}/verify`).expect(204);
+    await breeder.post(`/parent-links/${linkId}/${decision}`).expect(204);
 
     await socket.waitForEvents("lineage:changed");
-    expect(await getSireLink()).toMatchObject({ state: "verified", confirmedByHandle: "breeder" });
-    expect(await listActivityKinds(buyer)).toEqual(["linkVerified"]);
-    expect((await getRequests(breeder)).parentLinks).toEqual([]);
+    expect(await listActivityKinds(buyer)).toEqual([expectedKind]);
   });
 
   it("gives a verified bloodline only once both links are verified", async () => {
@@ -58,19 +72,27 @@ describe("a link request", () => {
     expect((await buyer.get(`/geckos/${child.id}`)).body.hasVerifiedBloodline).toBe(true);
   });
 
-  it("cannot be verified by the requester, or cancelled by the parent's owner", async () => {
-    await buyer.post(`/parent-links/${linkId}/verify`).expect(404);
-    await breeder.delete(`/parent-links/${linkId}`).expect(404);
+  it.each([
+    ["verified by the requester", () => buyer.post(`/parent-links/${linkId}/verify`)],
+    ["cancelled by the parent's owner", () => breeder.delete(`/parent-links/${linkId}`)],
+  ])("cannot be %s", async (_name, sendRequest) => {
+    await sendRequest().expect(404);
 
     expect((await getSireLink()).state).toBe("pending");
   });
 
-  it("leaves the tree when rejected, and cannot then be verified", async () => {
+  it("leaves the tree when rejected", async () => {
     await breeder.post(`/parent-links/${linkId}/reject`).expect(204);
 
-    await breeder.post(`/parent-links/${linkId}/verify`).expect(409);
     expect(await getSireLink()).toBeUndefined();
-    expect(await listActivityKinds(buyer)).toEqual(["linkRejected"]);
+  });
+
+  it("cannot be verified after a rejection", async () => {
+    await breeder.post(`/parent-links/${linkId}/reject`).expect(204);
+
+    const { body } = await breeder.post(`/parent-links/${linkId}/verify`);
+
+    expect(body.code).toBe("parent_link_decided");
   });
 
   it("can be made again after a rejection", async () => {
@@ -96,15 +118,23 @@ describe("a link request", () => {
     expect(await getSireLink()).toMatchObject({ id: linkId, state: "verified" });
   });
 
+  it("tells the requester when its verification is withdrawn", async () => {
+    await verifyLinkRequests(breeder);
+
+    await breeder.post(`/parent-links/${linkId}/reject`).expect(204);
+
+    expect(await listActivityKinds(buyer)).toEqual(["linkWithdrawn", "linkVerified"]);
+  });
+
   it("is cancelled by a block", async () => {
-    await breeder.put(`/users/${buyer.id}/block`).expect(204);
+    await blockUser(breeder, buyer);
 
     expect(await getSireLink()).toBeUndefined();
   });
 });
 
 describe("an edit that contradicts a link", () => {
-  it("goes through and rejects a pending link", async () => {
+  it("is accepted and rejects a pending link", async () => {
     await breeder.patch(`/geckos/${sire.id}`, { sex: "female" }).expect(200);
 
     expect(await getSireLink()).toBeUndefined();
@@ -130,13 +160,13 @@ describe("an edit that contradicts a link", () => {
     expect(body.values).toEqual({ linkId, relation: "offspring", kind: "private", name: "" });
   });
 
-  it("goes through after the verification is withdrawn, and the other keeper is told", async () => {
+  it("is accepted after the verification is withdrawn", async () => {
     await verifyLinkRequests(breeder);
-
     await breeder.post(`/parent-links/${linkId}/reject`).expect(204);
 
-    await breeder.patch(`/geckos/${sire.id}`, { sex: "female" }).expect(200);
-    expect(await listActivityKinds(buyer)).toContain("linkWithdrawn");
+    const response = await breeder.patch(`/geckos/${sire.id}`, { sex: "female" });
+
+    expect(response.status).toBe(200);
   });
 });
 
@@ -187,7 +217,7 @@ describe("offspring", () => {
     expect(await listOffspring(breeder)).toMatchObject([{ isMatePending: false }]);
   });
 
-  it("come in pages", async () => {
+  it("are paginated", async () => {
     await createGecko(breeder, { name: "Pebble", sireId: sire.id });
     const path = `/geckos/${sire.id}/offspring`;
 
@@ -207,6 +237,9 @@ describe("the search by ID code", () => {
     await createMale(breeder, { idCode: "BR-21-002", visibility: "private" });
 
     expect(await searchIds({ idCode: "br-21" })).toEqual([sire.id]);
+  });
+
+  it("has no wildcard", async () => {
     expect(await searchIds({ idCode: "%" })).toEqual([]);
   });
 

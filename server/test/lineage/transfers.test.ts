@@ -6,12 +6,13 @@ import {
   createTransfer,
   getNode,
   getRequests,
-  listActivityKinds,
   transferGecko,
 } from "../support/lineage.ts";
 import { lockTable, waitUntilBlockedOrSettled } from "../support/locks.ts";
 import { createPost } from "../support/posts.ts";
+import { listActivityKinds } from "../support/safety.ts";
 import { startTestServer } from "../support/test-server.ts";
+import { blockUser } from "../support/users.ts";
 
 const server = await startTestServer();
 let seller, buyer, gecko;
@@ -42,14 +43,20 @@ describe("offering a gecko", () => {
     await buyer.get(`/geckos/${gecko.id}`).expect(404);
   });
 
-  it("allows one pending transfer, and a replay of it", async () => {
+  it("returns the same transfer for a replay", async () => {
     const { id } = await createTransfer(seller, gecko, buyer);
 
-    const replay = await postTransfer(seller, { id }).expect(201);
-    const second = await postTransfer(seller).expect(409);
+    const { body } = await postTransfer(seller, { id }).expect(201);
 
-    expect(replay.body).toEqual({ id, geckoId: gecko.id, state: "pending" });
-    expect(second.body.code).toBe("transfer_pending");
+    expect(body).toEqual({ id, geckoId: gecko.id, state: "pending" });
+  });
+
+  it("refuses a second pending transfer", async () => {
+    await createTransfer(seller, gecko, buyer);
+
+    const { body } = await postTransfer(seller).expect(409);
+
+    expect(body.code).toBe("transfer_pending");
   });
 
   it.each([
@@ -79,7 +86,7 @@ describe("ending a transfer without a move", () => {
   it.each([
     ["the sender cancels", (id) => seller.post(`/transfers/${id}/cancel`)],
     ["the recipient declines", (id) => buyer.post(`/transfers/${id}/decline`)],
-    ["the recipient blocks the sender", () => buyer.put(`/users/${seller.id}/block`)],
+    ["the recipient blocks the sender", () => blockUser(buyer, seller)],
     ["the gecko is deleted", () => seller.delete(`/geckos/${gecko.id}`)],
   ])("refuses acceptance after %s", async (_name, endTransfer) => {
     const { id } = await createTransfer(seller, gecko, buyer);
@@ -134,7 +141,17 @@ describe("accepting a transfer", () => {
       notes: "Shy",
       weights: [{ grams: 31.5 }],
     });
-    await seller.get(`/geckos/${gecko.id}`).expect(404);
+  });
+
+  it("ends the sender's access to a private gecko", async () => {
+    await transferGecko(seller, gecko, buyer);
+
+    expect((await seller.get(`/geckos/${gecko.id}`)).status).toBe(404);
+  });
+
+  it("tells the sender", async () => {
+    await transferGecko(seller, gecko, buyer);
+
     expect(await listActivityKinds(seller)).toEqual(["transferAccepted"]);
   });
 
@@ -150,7 +167,7 @@ describe("accepting a transfer", () => {
   it("hides a blocked former owner in the history", async () => {
     await transferGecko(seller, gecko, buyer);
 
-    await buyer.put(`/users/${seller.id}/block`);
+    await blockUser(buyer, seller);
 
     expect((await getOwnership(buyer)).periods[0].owner).toBeNull();
   });
@@ -228,7 +245,7 @@ describe("accepting a transfer", () => {
   it("cancels a pending link to a keeper whom the new owner blocks", async () => {
     const breeder = await server.createUser();
     await seller.patch(`/geckos/${gecko.id}`, { sireId: (await createMale(breeder)).id });
-    await buyer.put(`/users/${breeder.id}/block`);
+    await blockUser(buyer, breeder);
 
     await transferGecko(seller, gecko, buyer);
 

@@ -11,6 +11,7 @@ import {
   verifyLinkRequests,
 } from "../support/lineage.ts";
 import { startTestServer } from "../support/test-server.ts";
+import { blockUser } from "../support/users.ts";
 
 const server = await startTestServer();
 let keeper, stranger;
@@ -56,20 +57,25 @@ describe("the lineage tree", () => {
     expect(lineage).toMatchObject({ coefficient: 0.125, rating: "caution", knownSlotCount: 6 });
   });
 
-  it("stops at five generations, in one statement more than a bare request", async () => {
+  it("stops at five generations", async () => {
     const ids = await insertPedigree(server, keeper, listSiblingLine(8));
-    const baselineCount = await server.countStatements(() => keeper.get("/geckos/invalid/lineage"));
-
-    const statementCount = await server.countStatements(() => getLineage(keeper, ids["male-7"]));
 
     const lineage = await getLineage(keeper, ids["male-7"]);
+
     expect(lineage.nodes).toHaveLength(63);
     expect(lineage).toMatchObject({
       knownSlotCount: 62,
       isIncomplete: false,
       coefficient: 0.59375,
     });
-    expect(statementCount - baselineCount).toBe(1);
+  });
+
+  it("takes one statement after the session check", async () => {
+    const ids = await insertPedigree(server, keeper, listSiblingLine(8));
+
+    const statementCount = await server.countStatements(() => getLineage(keeper, ids["male-7"]));
+
+    expect(statementCount).toBe(2);
   });
 
   it("is not found for another keeper's private gecko", async () => {
@@ -145,7 +151,7 @@ describe("a private ancestor", () => {
   it("is what a blocked keeper's gecko becomes, with the link kept", async () => {
     const { child } = await createHalfSiblingMating(stranger);
 
-    await stranger.put(`/users/${keeper.id}/block`).expect(204);
+    await blockUser(stranger, keeper);
 
     const lineage = await getLineage(keeper, child.id);
     expect(lineage.nodes[3].relative).toEqual({ kind: "private" });

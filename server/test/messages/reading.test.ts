@@ -8,6 +8,7 @@ import {
   sendTestMessage,
 } from "../support/messages.ts";
 import { startTestServer } from "../support/test-server.ts";
+import { blockUser, createModerator, unblockUser } from "../support/users.ts";
 
 const server = await startTestServer();
 let viewer, peer;
@@ -59,7 +60,7 @@ describe("GET /users/:id/messages", () => {
   it("shows a third user nothing of the conversation", async () => {
     await receiveMessages(1);
 
-    expect((await getChat(await server.createUser({ role: "moderator" }), peer)).items).toEqual([]);
+    expect((await getChat(await createModerator(server), peer)).items).toEqual([]);
   });
 });
 
@@ -144,7 +145,7 @@ describe("visibility", () => {
   it("hides the conversation from both members of a block", async () => {
     await receiveMessages(1);
 
-    await peer.put(`/users/${viewer.id}/block`).expect(204);
+    await blockUser(peer, viewer);
 
     expect((await listConversations(viewer)).items).toEqual([]);
     expect((await listConversations(peer)).items).toEqual([]);
@@ -155,9 +156,9 @@ describe("visibility", () => {
 
   it("restores the conversation after an unblock", async () => {
     await receiveMessages(1);
-    await peer.put(`/users/${viewer.id}/block`).expect(204);
+    await blockUser(peer, viewer);
 
-    await peer.delete(`/users/${viewer.id}/block`).expect(204);
+    await unblockUser(peer, viewer);
 
     expect((await getChat(viewer, peer)).items).toHaveLength(1);
   });

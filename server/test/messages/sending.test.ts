@@ -9,6 +9,7 @@ import {
   sendTestMessage,
 } from "../support/messages.ts";
 import { startTestServer } from "../support/test-server.ts";
+import { blockUser } from "../support/users.ts";
 
 const server = await startTestServer();
 let sender, recipient;
@@ -71,7 +72,7 @@ describe("message:send", () => {
   it.each(["sender", "recipient"])("stops on an open socket once the %s blocks", async (role) => {
     const socket = await sender.connectSocket();
     const [blocker, blocked] = role === "sender" ? [sender, recipient] : [recipient, sender];
-    await blocker.put(`/users/${blocked.id}/block`).expect(204);
+    await blockUser(blocker, blocked);
 
     const { error } = await socket.sendEvent("message:send", createMessageInput(recipient));
 
@@ -124,7 +125,7 @@ describe("POST /messages", () => {
   it("answers a replay after a block with the stored message and no peer", async () => {
     const input = createMessageInput(recipient);
     await sender.post("/messages", input).expect(201);
-    await recipient.put(`/users/${sender.id}/block`).expect(204);
+    await blockUser(recipient, sender);
 
     const { body } = await sender.post("/messages", input).expect(201);
 

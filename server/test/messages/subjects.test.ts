@@ -1,6 +1,7 @@
-import { randomUUID } from "node:crypto";
 import { beforeEach, expect, it } from "vitest";
+import { createGecko } from "../support/geckos.ts";
 import { getChat, sendTestMessage } from "../support/messages.ts";
+import { createPost } from "../support/posts.ts";
 import { startTestServer } from "../support/test-server.ts";
 
 const server = await startTestServer();
@@ -10,20 +11,10 @@ beforeEach(async () => {
   [sender, recipient] = [await server.createUser(), await server.createUser()];
 });
 
-async function createGecko(owner, visibility) {
-  const id = randomUUID();
-  await owner.post("/geckos", { id, name: "Iris", sex: "female", visibility }).expect(201);
-  return id;
-}
-
-async function createStory(author) {
-  const story = { id: randomUUID(), kind: "story", text: "Fired up" };
-  await author.post("/posts", { ...story, photoKeys: [await author.uploadPhoto()] }).expect(201);
-  return story.id;
-}
+const createStory = (author) => createPost(author, { kind: "story" });
 
 it.each(["gecko", "pairing"])("quotes a public gecko as a %s subject", async (type) => {
-  const id = await createGecko(recipient, "public");
+  const { id } = await createGecko(recipient, { name: "Iris", visibility: "public" });
 
   const message = await sendTestMessage(sender, recipient, { subject: { type, id } });
 
@@ -31,7 +22,7 @@ it.each(["gecko", "pairing"])("quotes a public gecko as a %s subject", async (ty
 });
 
 it("reveals nothing of a private gecko to the other member", async () => {
-  const id = await createGecko(sender, "private");
+  const { id } = await createGecko(sender, { visibility: "private" });
   const socket = await recipient.connectSocket();
 
   await sendTestMessage(sender, recipient, { subject: { type: "gecko", id } });
@@ -43,7 +34,7 @@ it("reveals nothing of a private gecko to the other member", async () => {
 });
 
 it("quotes a story with its first photo", async () => {
-  const id = await createStory(recipient);
+  const { id } = await createStory(recipient);
 
   const message = await sendTestMessage(sender, recipient, { subject: { type: "story", id } });
 
@@ -51,7 +42,7 @@ it("quotes a story with its first photo", async () => {
 });
 
 it("delivers a reply to an expired story, without the preview", async () => {
-  const id = await createStory(recipient);
+  const { id } = await createStory(recipient);
   server.clock.advance({ hours: 25 });
 
   const message = await sendTestMessage(sender, recipient, { subject: { type: "story", id } });

@@ -11,6 +11,7 @@ import {
   reportAsNewUsers,
 } from "../support/safety.ts";
 import { startTestServer } from "../support/test-server.ts";
+import { createModerator } from "../support/users.ts";
 
 const server = await startTestServer();
 
@@ -92,15 +93,29 @@ describe("dismiss", () => {
 });
 
 describe("suspend", () => {
-  it("hides the target and makes the author read-only at once", async () => {
-    const { author, post, reader, decideOnPost } = await createReportedPost();
+  it("hides the target", async () => {
+    const { post, reader, decideOnPost } = await createReportedPost();
+
+    await decideOnPost("suspend");
+
+    expect((await reader.get(`/posts/${post.id}`)).status).toBe(404);
+  });
+
+  it("makes the author read-only at once", async () => {
+    const { author, reader, decideOnPost } = await createReportedPost();
+
+    await decideOnPost("suspend");
+
+    expect((await author.put(`/users/${reader.id}/follow`)).body.code).toBe("account_suspended");
+  });
+
+  it("tells the author live", async () => {
+    const { author, decideOnPost } = await createReportedPost();
     const socket = await author.connectSocket();
 
     await decideOnPost("suspend");
 
     await socket.waitForEvents("account:changed");
-    await reader.get(`/posts/${post.id}`).expect(404);
-    await author.put(`/users/${reader.id}/follow`).expect(403);
     expect(await listActivityKinds(author)).toEqual(["accountSuspended"]);
   });
 });
@@ -119,7 +134,7 @@ describe("a decision", () => {
 
   it("succeeds for one of two concurrent moderators", async () => {
     const { post, moderator } = await createReportedPost();
-    const otherModerator = await server.createUser({ role: "moderator" });
+    const otherModerator = await createModerator(server);
 
     const responses = await Promise.all([
       postDecision(moderator, "hide", "post", post.id),
@@ -130,7 +145,7 @@ describe("a decision", () => {
   });
 
   it("is refused on the moderator's own content", async () => {
-    const moderator = await server.createUser({ role: "moderator" });
+    const moderator = await createModerator(server);
     await reportAsNewUsers(server, 1, "user", moderator.id);
 
     const { body } = await postDecision(moderator, "dismiss", "user", moderator.id).expect(403);
@@ -156,15 +171,28 @@ describe("a decision", () => {
 });
 
 describe("undo", () => {
-  it("restores a hidden target, reopens its reports and is logged", async () => {
+  it("restores a hidden target", async () => {
     const { post, reader, moderator, decideOnPost } = await createReportedPost();
-    const action = await decideOnPost("hide");
 
-    const { body } = await postUndo(moderator, action).expect(200);
+    await postUndo(moderator, await decideOnPost("hide")).expect(200);
+
+    expect((await reader.get(`/posts/${post.id}`)).status).toBe(200);
+  });
+
+  it("reopens the reports", async () => {
+    const { post, moderator, decideOnPost } = await createReportedPost();
+
+    await postUndo(moderator, await decideOnPost("hide")).expect(200);
+
+    expect((await getQueue(moderator)).items).toMatchObject([{ targetId: post.id }]);
+  });
+
+  it("is logged with its moderator", async () => {
+    const { moderator, decideOnPost } = await createReportedPost();
+
+    const { body } = await postUndo(moderator, await decideOnPost("hide")).expect(200);
 
     expect(body.undoneByHandle).toBe("mod_ines");
-    await reader.get(`/posts/${post.id}`).expect(200);
-    expect((await getQueue(moderator)).items).toMatchObject([{ targetId: post.id }]);
   });
 
   it("puts a dismissed target with three reports back under review", async () => {

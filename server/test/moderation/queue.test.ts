@@ -3,10 +3,9 @@ import { setUserRole } from "../../src/modules/moderation/roles.ts";
 import { createPost } from "../support/posts.ts";
 import { createDecision, getQueue, postReport, reportAsNewUsers } from "../support/safety.ts";
 import { startTestServer } from "../support/test-server.ts";
+import { blockUser, createModerator, followUser } from "../support/users.ts";
 
 const server = await startTestServer();
-
-const createModerator = () => server.createUser({ role: "moderator" });
 
 async function createReportedUser(reportCount = 1) {
   const user = await server.createUser();
@@ -25,7 +24,7 @@ describe("the moderation queue", () => {
       await postReport(await server.createUser(), "post", post.id, fields).expect(201);
     }
 
-    expect(await getQueue(await createModerator())).toMatchObject({
+    expect(await getQueue(await createModerator(server))).toMatchObject({
       openCount: 1,
       items: [
         {
@@ -46,7 +45,7 @@ describe("the moderation queue", () => {
   it("pages targets by their oldest report", async () => {
     const [first, second] = [await createReportedUser(), await createReportedUser()];
     await reportAsNewUsers(server, 1, "user", first.id);
-    const moderator = await createModerator();
+    const moderator = await createModerator(server);
 
     const firstPage = await getQueue(moderator, { limit: 1 });
     const secondPage = await getQueue(moderator, { limit: 1, cursor: firstPage.nextCursor });
@@ -56,7 +55,7 @@ describe("the moderation queue", () => {
   });
 
   it("counts the author's earlier actions, dismissals aside", async () => {
-    const [author, moderator] = [await server.createUser(), await createModerator()];
+    const [author, moderator] = [await server.createUser(), await createModerator(server)];
     for (const type of ["hide", "dismiss"]) {
       const post = await createPost(author);
       await reportAsNewUsers(server, 1, "post", post.id);
@@ -69,15 +68,15 @@ describe("the moderation queue", () => {
   });
 
   it("shows an author who has blocked the moderator", async () => {
-    const [author, moderator] = [await createReportedUser(), await createModerator()];
+    const [author, moderator] = [await createReportedUser(), await createModerator(server)];
 
-    await author.put(`/users/${moderator.id}/block`).expect(204);
+    await blockUser(author, moderator);
 
     expect((await getQueue(moderator)).items).toMatchObject([{ targetId: author.id }]);
   });
 
   it("leaves out reports on the moderator's own content", async () => {
-    const moderator = await createModerator();
+    const moderator = await createModerator(server);
 
     await reportAsNewUsers(server, 1, "user", moderator.id);
 
@@ -85,12 +84,12 @@ describe("the moderation queue", () => {
   });
 
   it("tells moderators, and nobody else, of a new report", async () => {
-    const [moderator, keeper] = [await createModerator(), await server.createUser()];
+    const [moderator, keeper] = [await createModerator(server), await server.createUser()];
     const moderatorSocket = await moderator.connectSocket();
     const keeperSocket = await keeper.connectSocket();
 
     await createReportedUser();
-    await moderator.put(`/users/${keeper.id}/follow`).expect(204);
+    await followUser(moderator, keeper);
 
     expect(await moderatorSocket.waitForEvents("moderation:changed")).toHaveLength(1);
     await keeperSocket.waitForEvents("activity:new");

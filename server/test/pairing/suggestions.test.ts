@@ -5,6 +5,7 @@ import { createPedigreeArbitrary } from "../lineage/pedigree-arbitrary.ts";
 import { createGecko } from "../support/geckos.ts";
 import { createFemale, createMale, insertPedigree } from "../support/lineage.ts";
 import { startTestServer } from "../support/test-server.ts";
+import { blockUser } from "../support/users.ts";
 
 const server = await startTestServer();
 const LISTED = { status: "forBreeding" };
@@ -59,21 +60,27 @@ describe("candidates", () => {
     const owner = await server.createUser();
     await createMale(owner, LISTED);
 
-    await owner.put(`/users/${keeper.id}/block`).expect(204);
+    await blockUser(owner, keeper);
 
     expect(await listSuggestions(keeper, (await createFemale(keeper)).id)).toEqual([]);
   });
 
-  it("exclude lethal and harmful pairs, and warn of an unconfirmed risk", async () => {
+  it("exclude lethal and harmful pairs", async () => {
     const female = await createFemale(keeper, { morph: "Frappuccino" });
     await createMale(keeper, { name: "Lilly", morph: "lilly-white" });
     await createMale(keeper, { name: "Super Capp", traits: ["super-cappuccino"] });
     await createMale(keeper, { name: "Sable", morph: "sable" });
 
-    const items = await listSuggestions(keeper, female.id);
+    expect(listNames(await listSuggestions(keeper, female.id))).toEqual(["Sable"]);
+  });
 
-    expect(listNames(items)).toEqual(["Sable"]);
-    expect(items[0].reasons).toContainEqual({
+  it("warn of an unconfirmed risk", async () => {
+    const female = await createFemale(keeper, { morph: "cappuccino" });
+    await createMale(keeper, { morph: "sable" });
+
+    const [suggestion] = await listSuggestions(keeper, female.id);
+
+    expect(suggestion.reasons).toContainEqual({
       code: "gene_risk",
       values: { alleles: ["cappuccino", "sable"], probability: 0.25, risk: "unconfirmed" },
     });

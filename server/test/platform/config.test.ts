@@ -23,7 +23,7 @@ describe("the configuration", () => {
     expect(() => parseConfig({ ...REQUIRED_SETTINGS, PORT: "http" })).toThrow(/^PORT is invalid/);
   });
 
-  it("needs a place for media", () => {
+  it("needs a media storage setting", () => {
     expect(() => createMediaStorage(parseConfig(REQUIRED_SETTINGS))).toThrow("MEDIA_DIRECTORY");
   });
 

@@ -7,6 +7,7 @@ import { createDatabaseIfMissing, dropDatabase, generateDatabaseUrl } from "../.
 import { migrateDatabase } from "../../src/db/migrate.ts";
 import { createTestClient } from "../support/test-client.ts";
 import { startTestServer } from "../support/test-server.ts";
+import { followUser } from "../support/users.ts";
 
 const server = await startTestServer();
 const secondProcess = fork(
@@ -28,7 +29,7 @@ const connectToSecondProcess = (user) => createTestClient(secondUrl, user.token)
 describe("two server processes", () => {
   it("deliver a post to a follower's socket on the other process", async () => {
     const [author, follower] = [await server.createUser(), await server.createUser()];
-    await follower.put(`/users/${author.id}/follow`).expect(204);
+    await followUser(follower, author);
     const socket = await connectToSecondProcess(follower).connectSocket();
     const post = { id: randomUUID(), photoKeys: [await author.uploadPhoto()] };
 

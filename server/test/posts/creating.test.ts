@@ -3,6 +3,7 @@ import { describe, expect, it } from "vitest";
 import { createGecko } from "../support/geckos.ts";
 import { createPost, listTexts, sendPost } from "../support/posts.ts";
 import { startTestServer } from "../support/test-server.ts";
+import { blockUser } from "../support/users.ts";
 
 const server = await startTestServer();
 
@@ -68,7 +69,7 @@ describe("text", () => {
 
   it("does not mention a user across a block", async () => {
     const [author, blocker] = [await server.createUser(), await server.createUser()];
-    await blocker.put(`/users/${author.id}/block`);
+    await blockUser(blocker, author);
 
     const post = await createPost(author, { text: `@${blocker.handle}` });
 

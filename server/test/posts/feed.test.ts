@@ -13,6 +13,7 @@ import {
   listTexts,
 } from "../support/posts.ts";
 import { startTestServer } from "../support/test-server.ts";
+import { blockUser, createFollowedUser } from "../support/users.ts";
 
 const server = await startTestServer();
 
@@ -20,17 +21,13 @@ const UTRECHT = "1420:1851";
 const AMSTERDAM = "1423:1849";
 const BERLIN = "1425:1934";
 
-async function createFollowedUser(follower, fields = {}) {
-  const user = await server.createUser(fields);
-  await follower.put(`/users/${user.id}/follow`).expect(204);
-  return user;
-}
-
 describe("contents", () => {
   it("are own, followed and nearby posts, newest first, with the nearby ones marked", async () => {
     const reader = await server.createUser({ geoCell: UTRECHT });
     await createPost(reader, { text: "Own" });
-    await createPost(await createFollowedUser(reader, { geoCell: BERLIN }), { text: "Followed" });
+    await createPost(await createFollowedUser(server, reader, { geoCell: BERLIN }), {
+      text: "Followed",
+    });
     await createPost(await server.createUser({ geoCell: AMSTERDAM }), { text: "Nearby" });
     await createPost(await server.createUser({ geoCell: BERLIN }), { text: "Distant" });
 
@@ -63,7 +60,7 @@ describe("contents", () => {
 
   it("include a hidden post only for its author", async () => {
     const reader = await server.createUser();
-    const author = await createFollowedUser(reader);
+    const author = await createFollowedUser(server, reader);
 
     await insertPosts(server, [{ authorId: author.id, text: "Hidden", hidden: true }]);
 
@@ -91,7 +88,7 @@ describe("live events", () => {
 
   it("give one row and one event for an author who is both followed and nearby", async () => {
     const reader = await server.createUser({ geoCell: UTRECHT });
-    const author = await createFollowedUser(reader, { geoCell: AMSTERDAM });
+    const author = await createFollowedUser(server, reader, { geoCell: AMSTERDAM });
     const socket = await reader.connectSocket();
 
     const post = await createPost(author, { text: "Once" });
@@ -106,7 +103,7 @@ describe("live events", () => {
     const reader = await server.createUser({ geoCell: UTRECHT });
     const blocker = await server.createUser({ geoCell: AMSTERDAM });
     const neighbour = await server.createUser({ geoCell: AMSTERDAM });
-    await blocker.put(`/users/${reader.id}/block`);
+    await blockUser(blocker, reader);
     const socket = await reader.connectSocket();
 
     await createPost(blocker, { text: "Blocked" });
@@ -151,10 +148,14 @@ describe("paging", () => {
   it("lists every visible post once and in order, for any posts and page size", async () => {
     const reader = await server.createUser({ geoCell: UTRECHT });
     const blocked = await server.createUser({ geoCell: AMSTERDAM });
-    await reader.put(`/users/${blocked.id}/block`);
+    await blockUser(reader, blocked);
     const sources = [
-      { authorId: (await createFollowedUser(reader)).id, geoCell: null, isInFeed: true },
-      { authorId: (await createFollowedUser(reader)).id, geoCell: AMSTERDAM, isInFeed: true },
+      { authorId: (await createFollowedUser(server, reader)).id, geoCell: null, isInFeed: true },
+      {
+        authorId: (await createFollowedUser(server, reader)).id,
+        geoCell: AMSTERDAM,
+        isInFeed: true,
+      },
       { authorId: (await server.createUser()).id, geoCell: AMSTERDAM, isInFeed: true },
       { authorId: (await server.createUser()).id, geoCell: BERLIN, isInFeed: false },
       { authorId: blocked.id, geoCell: AMSTERDAM, isInFeed: false },
@@ -218,7 +219,7 @@ it("answers 404 for a keeper's posts across a block", async () => {
   await createPost(author, { text: "Visible" });
   expect(await listTexts(reader, `/users/${author.id}/posts`)).toEqual(["Visible"]);
 
-  await author.put(`/users/${reader.id}/block`);
+  await blockUser(author, reader);
 
   await reader.get(`/users/${author.id}/posts`).expect(404);
 });

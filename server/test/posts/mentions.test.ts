@@ -1,6 +1,7 @@
 import { describe, expect, it } from "vitest";
 import { arrangeDiscussion, createComment, createPost } from "../support/posts.ts";
 import { startTestServer } from "../support/test-server.ts";
+import { blockUser } from "../support/users.ts";
 
 const server = await startTestServer();
 
@@ -24,7 +25,7 @@ describe("a mention in a third user's post or comment", () => {
   it("is plain text for a reader who blocks the mentioned user", async () => {
     const { reader, mentioned, postId } = await arrangeMentions();
 
-    await reader.put(`/users/${mentioned.id}/block`).expect(204);
+    await blockUser(reader, mentioned);
 
     expect(await listMentionedIds(reader, postId)).toEqual([]);
   });
@@ -32,7 +33,7 @@ describe("a mention in a third user's post or comment", () => {
   it("is plain text for a reader whom the mentioned user blocks", async () => {
     const { reader, mentioned, postId } = await arrangeMentions();
 
-    await mentioned.put(`/users/${reader.id}/block`).expect(204);
+    await blockUser(mentioned, reader);
 
     expect(await listMentionedIds(reader, postId)).toEqual([]);
   });
@@ -40,7 +41,7 @@ describe("a mention in a third user's post or comment", () => {
   it("stays a link for readers outside the block", async () => {
     const { author, reader, mentioned, postId } = await arrangeMentions();
 
-    await mentioned.put(`/users/${reader.id}/block`).expect(204);
+    await blockUser(mentioned, reader);
 
     expect(await listMentionedIds(author, postId)).toEqual([mentioned.id, mentioned.id]);
   });

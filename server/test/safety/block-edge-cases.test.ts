@@ -4,15 +4,14 @@ import { createMessageInput, sendTestMessage } from "../support/messages.ts";
 import { arrangeDiscussion, createComment } from "../support/posts.ts";
 import { postReport, reportAsNewUsers } from "../support/safety.ts";
 import { startTestServer } from "../support/test-server.ts";
+import { blockUser } from "../support/users.ts";
 
 const server = await startTestServer();
-
-const blockUser = (blocker, blocked) => blocker.put(`/users/${blocked.id}/block`).expect(204);
 
 describe("a request that arrives while a block is uncommitted", () => {
   async function sendDuringBlock(blocker, blocked, request) {
     const unlockTable = await lockTable(server, "transfers");
-    const pendingBlock = Promise.resolve(blockUser(blocker, blocked));
+    const pendingBlock = blockUser(blocker, blocked);
     await waitUntilBlockedOrSettled(server, pendingBlock);
     const pendingResponse = Promise.resolve(request);
     await waitUntilBlockedOrSettled(server, pendingResponse, 2);
@@ -49,7 +48,7 @@ describe("a socket that had a post open before its author's block", () => {
     return socket.getEvents(eventName);
   }
 
-  it("hears of no like of a third user's comment", async () => {
+  it("receives no event for a like of a third user's comment", async () => {
     const events = await listEventsAfterBlock("comment:changed", (commenter, commentId) =>
       commenter.put(`/comments/${commentId}/like`).expect(204),
     );
@@ -57,7 +56,7 @@ describe("a socket that had a post open before its author's block", () => {
     expect(events).toEqual([]);
   });
 
-  it("hears of no third user's comment being hidden", async () => {
+  it("receives no event when a third user's comment is hidden", async () => {
     const events = await listEventsAfterBlock("content:visibility", (_commenter, commentId) =>
       reportAsNewUsers(server, 3, "comment", commentId),
     );

@@ -5,18 +5,16 @@ import { createMessageInput } from "../support/messages.ts";
 import { createComment, createPost } from "../support/posts.ts";
 import { countUnreadActivity, listActivity } from "../support/safety.ts";
 import { startTestServer } from "../support/test-server.ts";
+import { blockUser, followUser, unblockUser } from "../support/users.ts";
 
 const server = await startTestServer();
 
 async function createMutualFollowers() {
   const [alice, bob] = [await server.createUser(), await server.createUser()];
-  await alice.put(`/users/${bob.id}/follow`).expect(204);
-  await bob.put(`/users/${alice.id}/follow`).expect(204);
+  await followUser(alice, bob);
+  await followUser(bob, alice);
   return { alice, bob };
 }
-
-const blockUser = (blocker, blocked) => blocker.put(`/users/${blocked.id}/block`).expect(204);
-const unblockUser = (blocker, blocked) => blocker.delete(`/users/${blocked.id}/block`).expect(204);
 
 describe.each([
   ["the blocker", (alice, bob) => blockUser(alice, bob)],
@@ -72,7 +70,7 @@ describe("blocking", () => {
     expect((await carol.get(`/users/${carol.id}/posts`)).body.items[0].commentCount).toBe(1);
   });
 
-  it("ends both follows for good", async () => {
+  it("ends both follows permanently", async () => {
     const { alice, bob } = await createMutualFollowers();
 
     await blockUser(alice, bob);
@@ -83,7 +81,7 @@ describe("blocking", () => {
     expect(await listActivity(alice)).toEqual([]);
   });
 
-  it("cancels a pending link request for good", async () => {
+  it("cancels a pending link request permanently", async () => {
     const [breeder, keeper] = [await server.createUser(), await server.createUser()];
     const sire = await createGecko(breeder, { sex: "male", visibility: "public" });
     const child = await createGecko(keeper, { sireId: sire.id });

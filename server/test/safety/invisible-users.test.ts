@@ -4,6 +4,7 @@ import { getUnreadCount, sendTestMessage } from "../support/messages.ts";
 import { createComment, createPost } from "../support/posts.ts";
 import { countUnreadActivity, reportAsNewUsers } from "../support/safety.ts";
 import { startTestServer } from "../support/test-server.ts";
+import { blockUser, followUser } from "../support/users.ts";
 
 const server = await startTestServer();
 
@@ -21,9 +22,9 @@ async function arrangeActiveSubject() {
   await createComment(subject, hostPost.id);
   await sendTestMessage(subject, reader);
   await subject.put(`/posts/${hostPost.id}/like`).expect(204);
-  await subject.put(`/users/${host.id}/follow`).expect(204);
-  await host.put(`/users/${subject.id}/follow`).expect(204);
-  await reader.put(`/users/${subject.id}/follow`).expect(204);
+  await followUser(subject, host);
+  await followUser(host, subject);
+  await followUser(reader, subject);
   await reader.put(`/posts/${post.id}/save`).expect(204);
   const listPaths = [
     "/feed",
@@ -71,8 +72,8 @@ describe("a visible user", () => {
 });
 
 describe.each([
-  ["whom the reader blocks", ({ reader, subject }) => reader.put(`/users/${subject.id}/block`)],
-  ["who blocks the reader", ({ reader, subject }) => subject.put(`/users/${reader.id}/block`)],
+  ["whom the reader blocks", ({ reader, subject }) => blockUser(reader, subject)],
+  ["who blocks the reader", ({ reader, subject }) => blockUser(subject, reader)],
   ["whom three reports hid", ({ subject }) => reportAsNewUsers(server, 3, "user", subject.id)],
   ["deleted but not yet erased", ({ subject }) => subject.delete(`/me?handle=${subject.handle}`)],
 ])("a user %s", (_cause, hideSubject) => {

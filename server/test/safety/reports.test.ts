@@ -4,6 +4,7 @@ import { sendTestMessage } from "../support/messages.ts";
 import { createComment, createPost } from "../support/posts.ts";
 import { getQueue, postReport, reportAsNewUsers } from "../support/safety.ts";
 import { startTestServer } from "../support/test-server.ts";
+import { createModerator, followUser } from "../support/users.ts";
 
 const server = await startTestServer();
 
@@ -11,8 +12,6 @@ async function createAuthorWithPost(fields = {}) {
   const author = await server.createUser();
   return { author, post: await createPost(author, fields), reader: await server.createUser() };
 }
-
-const createModerator = () => server.createUser({ role: "moderator" });
 
 describe("the report threshold", () => {
   it("leaves a post visible after two reports", async () => {
@@ -29,7 +28,7 @@ describe("the report threshold", () => {
     await reportAsNewUsers(server, 3, "post", post.id);
 
     await reader.get(`/posts/${post.id}`).expect(404);
-    await (await createModerator()).get(`/posts/${post.id}`).expect(200);
+    await (await createModerator(server)).get(`/posts/${post.id}`).expect(200);
     expect((await author.get("/feed")).body.items).toMatchObject([
       { hidden: true, underReview: true },
     ]);
@@ -82,7 +81,7 @@ describe("the report threshold", () => {
 
   it("takes a user out of feeds and Discover", async () => {
     const { author, reader } = await createAuthorWithPost();
-    await reader.put(`/users/${author.id}/follow`).expect(204);
+    await followUser(reader, author);
 
     await reportAsNewUsers(server, 3, "user", author.id);
 
@@ -92,7 +91,7 @@ describe("the report threshold", () => {
 
   it("tells a follower's open app", async () => {
     const { author, post, reader } = await createAuthorWithPost();
-    await reader.put(`/users/${author.id}/follow`).expect(204);
+    await followUser(reader, author);
     const socket = await reader.connectSocket();
 
     await reportAsNewUsers(server, 3, "post", post.id);
@@ -111,7 +110,7 @@ describe("a report's snapshot", () => {
     await author.delete(`/posts/${post.id}`).expect(204);
     await server.runJobs();
 
-    const [{ evidence }] = (await getQueue(await createModerator())).items;
+    const [{ evidence }] = (await getQueue(await createModerator(server))).items;
     expect(evidence.text).toBe("Ten adults in one tub");
     await server.getPublicUrl(evidence.photos[0].urls.large).expect(200);
   });
@@ -123,7 +122,7 @@ describe("a report's snapshot", () => {
 
     await reportAsNewUsers(server, 2, "post", post.id);
 
-    expect((await getQueue(await createModerator())).items).toMatchObject([
+    expect((await getQueue(await createModerator(server))).items).toMatchObject([
       { evidence: { text: "Before" }, laterEvidence: [{ text: "After" }] },
     ]);
   });
@@ -136,7 +135,7 @@ describe("a report's snapshot", () => {
 
     await reportAsNewUsers(server, 1, "post", post.id);
 
-    const [{ evidence }] = (await getQueue(await createModerator())).items;
+    const [{ evidence }] = (await getQueue(await createModerator(server))).items;
     expect(evidence.text).toBe("For sale\n\nCall me");
   });
 
@@ -146,7 +145,7 @@ describe("a report's snapshot", () => {
 
     await user.patch("/me", { handle: "sam" }).expect(200);
 
-    const [{ evidence }] = (await getQueue(await createModerator())).items;
+    const [{ evidence }] = (await getQueue(await createModerator(server))).items;
     expect(evidence.title).toBe("Sam · @fake_vet");
   });
 
@@ -158,7 +157,7 @@ describe("a report's snapshot", () => {
 
     await postReport(recipient, "message", message.id).expect(201);
 
-    expect((await getQueue(await createModerator())).items[0].evidence).toEqual({
+    expect((await getQueue(await createModerator(server))).items[0].evidence).toEqual({
       text: "Pay by gift card",
       context: [{ isByAuthor: false, text: "Is she available?" }],
       photos: [],
@@ -171,7 +170,7 @@ describe("a report's snapshot", () => {
 
     await reportAsNewUsers(server, 1, "gecko", gecko.id);
 
-    expect(JSON.stringify(await getQueue(await createModerator()))).not.toContain("Paid 400");
+    expect(JSON.stringify(await getQueue(await createModerator(server)))).not.toContain("Paid 400");
   });
 });
 

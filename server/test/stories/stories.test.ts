@@ -4,6 +4,7 @@ import { deleteOldStoriesJob } from "../../src/modules/stories/jobs.ts";
 import { listTablesContaining } from "../support/accounts.ts";
 import { createPost } from "../support/posts.ts";
 import { startTestServer } from "../support/test-server.ts";
+import { blockUser, createFollowedUser } from "../support/users.ts";
 
 const server = await startTestServer();
 
@@ -12,11 +13,8 @@ async function createStory(author, photoCount = 1) {
   return createPost(author, { kind: "story", photoKeys });
 }
 
-async function createFollowedAuthor(viewer, handle = "author") {
-  const author = await server.createUser({ handle });
-  await viewer.put(`/users/${author.id}/follow`).expect(204);
-  return author;
-}
+const createFollowedAuthor = (viewer, handle = "author") =>
+  createFollowedUser(server, viewer, { handle });
 
 async function listGroups(viewer) {
   return (await viewer.get("/stories").expect(200)).body.items;
@@ -98,7 +96,7 @@ describe("GET /stories", () => {
     const author = await createFollowedAuthor(viewer);
     await createStory(author);
 
-    await author.put(`/users/${viewer.id}/block`).expect(204);
+    await blockUser(author, viewer);
 
     expect(await listHandles(viewer)).toEqual([]);
   });

@@ -5,6 +5,7 @@ import { createExternalAncestor, createFemale, createMale, createTransfer } from
 import { sendTestMessage } from "./messages.ts";
 import { createComment, createPost } from "./posts.ts";
 import { shareGecko } from "./sharing.ts";
+import { createModerator } from "./users.ts";
 
 /** In every text that only its owner may read. */
 const PRIVATE_TEXT = "zqprivate";
@@ -82,7 +83,7 @@ export async function createBadInputFixture(server) {
   return {
     own,
     other,
-    moderator: await server.createUser({ role: "moderator" }),
+    moderator: await createModerator(server),
     knownValues: {
       createIdArbitrary,
       handles: [own.user.handle, other.user.handle, "free_handle"],

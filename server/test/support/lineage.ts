@@ -51,10 +51,6 @@ export async function transferGecko(sender, gecko, recipient) {
   await recipient.post(`/transfers/${id}/accept`).expect(200);
 }
 
-export async function listActivityKinds(user) {
-  return (await user.get("/activity").expect(200)).body.items.map(({ kind }) => kind);
-}
-
 /**
  * Stores a large pedigree in one transaction. Each animal has `id`, `sex`, `sireId` and `damId`,
  * with any text as ids, and optional columns of `geckos`. Resolves to the stored ids by those ids.

@@ -10,11 +10,15 @@ import { generateToken, hashToken } from "./tokens.ts";
 
 export const SESSION_IDLE_DAYS = 90;
 
-/** What a signed-in handler receives about its caller. */
-export interface Session {
-  sessionId: string;
+/** The acting user, as the row and as a viewer. */
+export interface Caller {
   user: UserRow;
   viewer: Viewer;
+}
+
+/** What a signed-in handler receives about its caller. */
+export interface Session extends Caller {
+  sessionId: string;
 }
 
 const getSessionQuery = definePreparedQuery((database) =>

@@ -82,7 +82,7 @@ export const ENGLISH_CONTENT: LegalContent = {
         ],
         [
           "Other services",
-          "Apple or Google signs you in, and draws the map. If the app crashes, a report with your phone’s model and system version may be sent to Sentry.",
+          "Apple or Google signs you in, and draws the map. If the app crashes, a report may be sent to Sentry with your phone’s model, its system version and the addresses of the app’s last requests, without search terms.",
         ],
         [
           "Your choices",

@@ -3,7 +3,7 @@ import { z } from "zod";
 import type { Context } from "../../context.ts";
 import { insertRows } from "../../db/batches.ts";
 import { getFirstRow, type QueryExecutor, type Transaction } from "../../db/database.ts";
-import { geckos } from "../../db/schema/geckos.ts";
+import { GECKO_SEXES, geckos } from "../../db/schema/geckos.ts";
 import { createIdConflictError, createNotFoundError } from "../../http/api-error.ts";
 import { createTextSchema, idSchema } from "../../http/schemas.ts";
 import { LIMITS } from "../../limits.ts";
@@ -18,7 +18,7 @@ export const externalAncestorSchema = z
   .object({
     id: z.uuid(),
     name: z.string(),
-    sex: z.enum(["male", "female", "unsexed"]),
+    sex: z.enum(GECKO_SEXES),
     breederName: z.string().nullable(),
     sireId: z.uuid().nullable().meta({ description: "Null too when it is private or removed." }),
     damId: z.uuid().nullable(),

@@ -25,17 +25,21 @@ export async function removeLinkRequests({ context, transaction }: PedigreeWrite
   }
 }
 
-/** Ends every change to `parent_links`: updates the children's rows and tells both owners. */
-export async function publishLinkChanges(write: PedigreeWrite, links: LinkEnds[]): Promise<void> {
-  const childIds = links.map(({ child }) => child.id);
-  await syncParentColumns(write.transaction, childIds, write.viewer.now);
+export function emitToLinkOwners(write: PedigreeWrite, links: LinkEnds[]): void {
   emitLineageChanged(
     write,
     links.flatMap(({ child, parent }) => [child.ownerId, parent.ownerId]),
   );
 }
 
-function isOneOf(links: Link[]) {
+/** Ends every change to `parent_links`: updates the children's rows and tells both owners. */
+export async function publishLinkChanges(write: PedigreeWrite, links: LinkEnds[]): Promise<void> {
+  const childIds = links.map(({ child }) => child.id);
+  await syncParentColumns(write.transaction, childIds, write.viewer.now);
+  emitToLinkOwners(write, links);
+}
+
+function hasLinkIdIn(links: Link[]) {
   return equalsAny(
     parentLinks.id,
     links.map(({ id }) => id),
@@ -44,7 +48,7 @@ function isOneOf(links: Link[]) {
 
 export async function deleteLinks(write: PedigreeWrite, links: Link[]): Promise<void> {
   if (links.length === 0) return;
-  await write.transaction.delete(parentLinks).where(isOneOf(links));
+  await write.transaction.delete(parentLinks).where(hasLinkIdIn(links));
   await removeLinkRequests(write, links);
   await publishLinkChanges(write, links);
 }
@@ -61,7 +65,7 @@ export async function decideLinks(
   await transaction
     .update(parentLinks)
     .set({ state, isRecordedByOwner, decidedBy: viewer.viewerId, decidedAt: viewer.now })
-    .where(isOneOf(links));
+    .where(hasLinkIdIn(links));
   await removeLinkRequests(write, links);
 
   for (const { child, parent, state: previousState } of links) {

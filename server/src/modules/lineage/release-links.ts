@@ -6,8 +6,8 @@ import { parentLinks, transfers } from "../../db/schema/lineage.ts";
 import { cancelPendingTransfers } from "../transfers/close-transfers.ts";
 import type { Viewer } from "../visibility/viewer.ts";
 import { childGeckos, listGeckoLinks, listLinks, parentGeckos } from "./link-queries.ts";
-import { deleteLinks, removeLinkRequests } from "./link-writes.ts";
-import { beginPedigreeWrite, emitLineageChanged, type PedigreeWrite } from "./pedigree-write.ts";
+import { deleteLinks, emitToLinkOwners, removeLinkRequests } from "./link-writes.ts";
+import { beginPedigreeWrite, type PedigreeWrite } from "./pedigree-write.ts";
 
 /**
  * Call it before emptying the row of a deleted gecko. A gecko with offspring keeps its links, so
@@ -25,10 +25,7 @@ export async function releaseGeckoLinks(
   const links = await listGeckoLinks(transaction, [geckoId]);
   if (links.every(({ childId }) => childId === geckoId)) return deleteLinks(write, links);
   await removeLinkRequests(write, links);
-  emitLineageChanged(
-    write,
-    links.flatMap(({ child, parent }) => [child.ownerId, parent.ownerId]),
-  );
+  emitToLinkOwners(write, links);
 }
 
 /** Cancels the pending link requests and transfers between the viewer and `otherUserId`. */

@@ -57,10 +57,10 @@ async function assertCanSeeParents(write: PedigreeWrite, changes: ParentChange[]
       ),
     );
   const visibleIds = new Set(rows.map(({ id }) => id));
-  const hidden = changes.find(({ parentId }) => parentId !== null && !visibleIds.has(parentId));
-  if (!hidden) return;
-  const field = PARENT_ID_FIELDS[hidden.role];
-  throw new ApiError("parent_not_found", `${field} ${hidden.parentId} was not found`, { field });
+  const change = changes.find(({ parentId }) => parentId !== null && !visibleIds.has(parentId));
+  if (!change) return;
+  const field = PARENT_ID_FIELDS[change.role];
+  throw new ApiError("parent_not_found", `${field} ${change.parentId} was not found`, { field });
 }
 
 async function deleteReplacedLinks(write: PedigreeWrite, changes: ParentChange[]): Promise<void> {
@@ -132,8 +132,10 @@ export async function setParents(
   const changes = listParentChanges(pedigree, assignments);
   if (changes.length === 0) return;
 
-  const foreign = changes.find(({ geckoId }) => pedigree.get(geckoId)?.ownerId !== viewer.viewerId);
-  if (foreign) throw createNotFoundError("Gecko", foreign.geckoId);
+  const foreignChange = changes.find(
+    ({ geckoId }) => pedigree.get(geckoId)?.ownerId !== viewer.viewerId,
+  );
+  if (foreignChange) throw createNotFoundError("Gecko", foreignChange.geckoId);
   await assertCanSeeParents(write, changes);
   const [refusal] = findParentRefusals(pedigree, assignments);
   if (refusal) throw createRefusalError(pedigree, refusal);

@@ -14,7 +14,8 @@ import { getUserRoom } from "../../realtime/rooms.ts";
 import { recordActivity } from "../activity/record-activity.ts";
 import type { Target } from "../safety/schemas.ts";
 import type { NewModerationAction } from "./schemas.ts";
-import { findEffectiveAction, hasTarget, lockTarget, refreshTargetState } from "./target-state.ts";
+import { findEffectiveAction, refreshTargetState } from "./target-state.ts";
+import { hasTarget, lockTarget } from "./targets.ts";
 
 async function findAction(transaction: Transaction, id: string) {
   const [action] = await transaction

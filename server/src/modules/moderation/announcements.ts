@@ -1,4 +1,4 @@
-import { and, eq } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import type { Context } from "../../context.ts";
 import type { Transaction } from "../../db/database.ts";
 import { reports } from "../../db/schema/moderation.ts";
@@ -7,6 +7,7 @@ import { getAuthorRoom, getPostRoom, getUserRoom } from "../../realtime/rooms.ts
 import { emitPostEvent, listPostRooms } from "../posts/audience.ts";
 import type { PostReference } from "../posts/queries.ts";
 import type { Target } from "../safety/schemas.ts";
+import { hasTarget } from "./targets.ts";
 
 async function findPost(transaction: Transaction, postId: string | undefined) {
   if (!postId) return undefined;
@@ -44,7 +45,7 @@ export async function announceTargetVisibility(
       snapshot: reports.snapshot,
     })
     .from(reports)
-    .where(and(eq(reports.targetId, targetId), eq(reports.targetType, targetType)));
+    .where(hasTarget(reports, target));
   const [firstReport] = targetReports;
   if (!firstReport) return;
 

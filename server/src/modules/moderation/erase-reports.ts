@@ -8,7 +8,8 @@ import { posts } from "../../db/schema/posts.ts";
 import { runTransaction } from "../../db/transaction.ts";
 import { releaseMedia } from "../media/jobs.ts";
 import type { Target } from "../safety/schemas.ts";
-import { hasTarget, lockTarget, refreshTargetState } from "./target-state.ts";
+import { refreshTargetState } from "./target-state.ts";
+import { hasTarget, lockTarget } from "./targets.ts";
 
 const snapshotWithoutContext = sql`${reports.snapshot} - 'context'`;
 

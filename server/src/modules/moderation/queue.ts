@@ -7,6 +7,7 @@ import { users } from "../../db/schema/users.ts";
 import { selectSubquery } from "../../db/sql.ts";
 import {
   getTimePosition,
+  isNewerThan,
   isOlderThan,
   toPage,
   type Page,
@@ -15,7 +16,7 @@ import {
 import { selectUserSummary, toUserSummary } from "../users/summary.ts";
 import { selectEvidence, toEvidence, type EvidenceRow } from "./evidence.ts";
 import type { ModerationCase } from "./schemas.ts";
-import { hasTarget, TARGET_TABLES } from "./target-state.ts";
+import { hasTarget, TARGET_TABLES } from "./targets.ts";
 
 const MAX_DETAIL_COUNT = 10;
 const MAX_LATER_EVIDENCE_COUNT = 5;
@@ -78,9 +79,7 @@ export async function listOpenCases(
     ne(reports.authorId, moderatorId),
     ne(users.status, "deleted"),
   );
-  const isAfterCursor =
-    cursor &&
-    sql`(${reports.createdAt}, ${reports.id}) > (${cursor.createdAt}::timestamptz, ${cursor.id}::uuid)`;
+  const isAfterCursor = cursor && isNewerThan(reports, cursor);
   const isAuthor = eq(users.id, reports.authorId);
 
   const [rows, counts] = await Promise.all([

@@ -19,7 +19,9 @@ function calculateOutcomes(male: TraitSelection, female: TraitSelection, locus: 
       outcomes.set(alleles.join(), { alleles, probability, risk });
     }
   }
-  return [...outcomes.values()].sort((a, b) => b.alleles.length - a.alleles.length);
+  return [...outcomes.values()].sort(
+    (first, second) => second.alleles.length - first.alleles.length,
+  );
 }
 
 /** Returns a Punnett square for each catalog locus at which either parent carries an allele. */

@@ -12,7 +12,7 @@ type Share = Pick<SharedAncestor, "contribution" | "hasPendingLink">;
 /** Rounding error in a contribution stays far below this. */
 const CONTRIBUTION_TOLERANCE = 1e-15;
 
-function mergeAnonymously(ancestors: Share[]): SharedAncestor {
+function mergeAnonymousShares(ancestors: Share[]): SharedAncestor {
   return {
     relative: { kind: "private" },
     contribution: ancestors.reduce((sum, { contribution }) => sum + contribution, 0),
@@ -35,12 +35,12 @@ export function listSharedAncestors(
   const visiblePedigree = new Map([...window].filter(([, { relative }]) => relative.isExpandable));
   const maleGenerations = findGenerations(visiblePedigree, [pair.sireId]);
   const femaleGenerations = findGenerations(visiblePedigree, [pair.damId]);
-  const settledContributions = calculateContributions(removePendingLinks(window), pair);
+  const contributionsWithoutPending = calculateContributions(removePendingLinks(window), pair);
 
   const named: SharedAncestor[] = [];
   const anonymous: Share[] = [];
   for (const [id, contribution] of calculateContributions(window, pair)) {
-    const pendingContribution = contribution - (settledContributions.get(id) ?? 0);
+    const pendingContribution = contribution - (contributionsWithoutPending.get(id) ?? 0);
     const share = { contribution, hasPendingLink: pendingContribution > CONTRIBUTION_TOLERANCE };
     const maleGeneration = maleGenerations.get(id);
     const femaleGeneration = femaleGenerations.get(id);
@@ -56,5 +56,5 @@ export function listSharedAncestors(
     }
   }
   named.sort((first, second) => second.contribution - first.contribution);
-  return anonymous.length > 0 ? [...named, mergeAnonymously(anonymous)] : named;
+  return anonymous.length > 0 ? [...named, mergeAnonymousShares(anonymous)] : named;
 }

@@ -1,11 +1,10 @@
 import type { Context } from "../../context.ts";
-import type { UserRow } from "../../db/schema/users.ts";
+import type { Caller } from "../auth/sessions.ts";
 import { findTraitIds } from "../catalog/match-traits.ts";
 import { toGeckoSummary } from "../geckos/summary.ts";
 import { calculateRoundedDistanceKm } from "../geo/geo-cell.ts";
 import { loadDetailedGenerations } from "../lineage/pedigree-queries.ts";
 import { WINDOW_GENERATION_COUNT } from "../lineage/pedigree.ts";
-import type { Viewer } from "../visibility/viewer.ts";
 import { assessPair } from "./assess-pair.ts";
 import { createGoalCriteria } from "./goals.ts";
 import { getGeckoById, listVisibleGeckos } from "./queries.ts";
@@ -24,7 +23,7 @@ function resolveGoalTraits(goalTraits: string[]): string[] {
 /** An unsexed gecko has no possible mate, and gets an empty list. */
 export async function listSuggestions(
   context: Context,
-  { user, viewer }: { user: UserRow; viewer: Viewer },
+  { user, viewer }: Caller,
   geckoId: string,
   goalTraits: string[],
 ): Promise<SuggestionList> {

@@ -60,7 +60,7 @@ async function movePhotos(write: PedigreeWrite, geckoId: string, keys: string[])
   await transaction.update(geckos).set({ photoKeys }).where(eq(geckos.id, geckoId));
 }
 
-/** A request is settled when the new owner holds both geckos, and cancelled across a block. */
+/** A request is verified when the new owner holds both geckos, and cancelled across a block. */
 async function moveLinkRequests(write: PedigreeWrite, geckoId: string): Promise<void> {
   const { transaction, viewer } = write;
   await transaction

@@ -2,10 +2,11 @@ import { and, eq, type SQL } from "drizzle-orm";
 import type { Context } from "../../context.ts";
 import type { Transaction } from "../../db/database.ts";
 import { transfers, type TransferRow } from "../../db/schema/lineage.ts";
-import { users, type UserRow } from "../../db/schema/users.ts";
+import { users } from "../../db/schema/users.ts";
 import { runTransaction } from "../../db/transaction.ts";
 import { ApiError, createIdConflictError, createNotFoundError } from "../../http/api-error.ts";
 import { recordActivity } from "../activity/record-activity.ts";
+import type { Caller } from "../auth/sessions.ts";
 import { lockCollection, lockOwnGecko } from "../geckos/queries.ts";
 import {
   beginPedigreeWrite,
@@ -80,7 +81,7 @@ async function lockBothCollections(transaction: Transaction, condition: SQL | un
 /** The recipient accepts or declines, and the sender cancels. Repeating the same answer succeeds. */
 export function closeTransfer(
   context: Context,
-  { user, viewer }: { user: UserRow; viewer: Viewer },
+  { user, viewer }: Caller,
   id: string,
   state: "accepted" | "declined" | "cancelled",
 ): Promise<Transfer> {
