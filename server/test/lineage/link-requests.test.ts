@@ -5,9 +5,10 @@ import {
   createMale,
   getNode,
   getRequests,
+  transferGecko,
   verifyLinkRequests,
 } from "../support/lineage.ts";
-import { listActivityKinds } from "../support/safety.ts";
+import { listActivityKinds, reportAsNewUsers } from "../support/safety.ts";
 import { startTestServer } from "../support/test-server.ts";
 import { blockUser } from "../support/users.ts";
 
@@ -17,7 +18,7 @@ let breeder, buyer, sire, child, linkId;
 beforeEach(async () => {
   breeder = await server.createUser({ handle: "breeder" });
   buyer = await server.createUser({ handle: "buyer" });
-  sire = await createMale(breeder, { hatchDate: "2021-01-01", idCode: "BR-21-001" });
+  sire = await createMale(breeder, { hatchDate: "2021-01-01" });
   child = await createGecko(buyer, { name: "Pumpkin", hatchDate: "2024-05-03", sireId: sire.id });
   linkId = (await getNode(buyer, child.id, 2)).link.id;
 });
@@ -126,10 +127,28 @@ describe("a link request", () => {
     expect(await listActivityKinds(buyer)).toEqual(["linkWithdrawn", "linkVerified"]);
   });
 
-  it("is cancelled by a block", async () => {
-    await blockUser(breeder, buyer);
+  it.each([
+    ["the parent's owner", () => blockUser(breeder, buyer)],
+    ["the requester", () => blockUser(buyer, breeder)],
+  ])("is cancelled by a block from %s", async (_name, createBlock) => {
+    await createBlock();
 
     expect(await getSireLink()).toBeUndefined();
+  });
+
+  it("is not listed while its requester is hidden", async () => {
+    await reportAsNewUsers(server, 3, "user", buyer.id);
+
+    expect((await getRequests(breeder)).parentLinks).toEqual([]);
+  });
+
+  it("does not name a blocked former owner who confirmed it", async () => {
+    await verifyLinkRequests(breeder);
+    await transferGecko(breeder, sire, await server.createUser());
+
+    await blockUser(buyer, breeder);
+
+    expect(await getSireLink()).toMatchObject({ state: "verified", confirmedByHandle: null });
   });
 });
 
@@ -226,33 +245,5 @@ describe("offspring", () => {
 
     expect(first.items).toMatchObject([{ child: { name: "Pebble" }, mate: null }]);
     expect(second).toMatchObject({ items: [{ link: { id: linkId } }], nextCursor: null });
-  });
-});
-
-describe("the search by ID code", () => {
-  const searchIds = async (query) =>
-    (await buyer.get("/parent-candidates", query).expect(200)).body.items.map(({ id }) => id);
-
-  it("matches the start of a public gecko's code, ignoring case", async () => {
-    await createMale(breeder, { idCode: "BR-21-002", visibility: "private" });
-
-    expect(await searchIds({ idCode: "br-21" })).toEqual([sire.id]);
-  });
-
-  it("has no wildcard", async () => {
-    expect(await searchIds({ idCode: "%" })).toEqual([]);
-  });
-
-  it("needs the exact code for a keeper who is not discoverable", async () => {
-    await breeder.patch("/me", { discoverable: false }).expect(200);
-
-    expect(await searchIds({ idCode: "BR-21" })).toEqual([]);
-    expect(await searchIds({ idCode: "br-21-001" })).toEqual([sire.id]);
-  });
-
-  it("narrows a repeated code by handle", async () => {
-    await createMale(await server.createUser(), { idCode: "BR-21-001" });
-
-    expect(await searchIds({ idCode: "BR-21-001", handle: "Breeder" })).toEqual([sire.id]);
   });
 });

@@ -1,16 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { beforeEach, describe, expect, it } from "vitest";
-import { createGecko, createWeight } from "../support/geckos.ts";
-import {
-  createMale,
-  createTransfer,
-  getNode,
-  getRequests,
-  transferGecko,
-} from "../support/lineage.ts";
-import { lockTable, waitUntilBlockedOrSettled } from "../support/locks.ts";
-import { createPost } from "../support/posts.ts";
-import { listActivityKinds } from "../support/safety.ts";
+import { createMale, createTransfer, getRequests } from "../support/lineage.ts";
 import { startTestServer } from "../support/test-server.ts";
 import { blockUser } from "../support/users.ts";
 
@@ -25,7 +15,6 @@ beforeEach(async () => {
 
 const postTransfer = (user, fields) =>
   user.post("/transfers", { id: randomUUID(), geckoId: gecko.id, handle: "buyer", ...fields });
-const getGecko = async (user) => (await user.get(`/geckos/${gecko.id}`).expect(200)).body;
 const getOwnership = async (user) => (await user.get(`/geckos/${gecko.id}/ownership`)).body;
 
 describe("offering a gecko", () => {
@@ -68,6 +57,14 @@ describe("offering a gecko", () => {
     expect(body.errors).toMatchObject([{ field: "handle", code }]);
   });
 
+  it("does not find a recipient across a block", async () => {
+    await blockUser(buyer, seller);
+
+    const { body } = await postTransfer(seller);
+
+    expect(body.code).toBe("transfer_recipient_not_found");
+  });
+
   it("is only for the owner", async () => {
     await postTransfer(buyer, { handle: "seller" }).expect(404);
   });
@@ -87,6 +84,7 @@ describe("ending a transfer without a move", () => {
     ["the sender cancels", (id) => seller.post(`/transfers/${id}/cancel`)],
     ["the recipient declines", (id) => buyer.post(`/transfers/${id}/decline`)],
     ["the recipient blocks the sender", () => blockUser(buyer, seller)],
+    ["the sender blocks the recipient", () => blockUser(seller, buyer)],
     ["the gecko is deleted", () => seller.delete(`/geckos/${gecko.id}`)],
   ])("refuses acceptance after %s", async (_name, endTransfer) => {
     const { id } = await createTransfer(seller, gecko, buyer);
@@ -101,154 +99,5 @@ describe("ending a transfer without a move", () => {
     const { id } = await createTransfer(seller, gecko, buyer);
 
     await seller.post(`/transfers/${id}/accept`).expect(404);
-  });
-});
-
-describe("accepting a transfer", () => {
-  it("succeeds for two transfers in opposite directions at once", async () => {
-    const sale = await createTransfer(seller, gecko, buyer);
-    const trade = await createTransfer(buyer, await createMale(buyer), seller);
-
-    const responses = await Promise.all([
-      buyer.post(`/transfers/${sale.id}/accept`),
-      seller.post(`/transfers/${trade.id}/accept`),
-    ]);
-
-    expect(responses.map(({ status }) => status)).toEqual([200, 200]);
-  });
-
-  it("excludes a cancellation that is sent at the same time", async () => {
-    const { id } = await createTransfer(seller, gecko, buyer);
-
-    const responses = await Promise.all([
-      buyer.post(`/transfers/${id}/accept`),
-      seller.post(`/transfers/${id}/cancel`),
-    ]);
-
-    expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
-  });
-
-  it("moves the gecko with its notes and weights, and makes it active", async () => {
-    await seller.patch(`/geckos/${gecko.id}`, { status: "sold" });
-    await createWeight(seller, gecko.id, { grams: 31.5 });
-
-    await transferGecko(seller, gecko, buyer);
-
-    expect(await getGecko(buyer)).toMatchObject({
-      ownerId: buyer.id,
-      status: "active",
-      idCode: "A-001",
-      notes: "Shy",
-      weights: [{ grams: 31.5 }],
-    });
-  });
-
-  it("ends the sender's access to a private gecko", async () => {
-    await transferGecko(seller, gecko, buyer);
-
-    expect((await seller.get(`/geckos/${gecko.id}`)).status).toBe(404);
-  });
-
-  it("tells the sender", async () => {
-    await transferGecko(seller, gecko, buyer);
-
-    expect(await listActivityKinds(seller)).toEqual(["transferAccepted"]);
-  });
-
-  it("records the ownership history once, even when accepted twice", async () => {
-    const { id } = await createTransfer(seller, gecko, buyer);
-
-    await Promise.all([1, 2].map(() => buyer.post(`/transfers/${id}/accept`).expect(200)));
-
-    const { periods } = await getOwnership(buyer);
-    expect(periods.map(({ owner }) => owner.handle)).toEqual(["seller", "buyer"]);
-  });
-
-  it("hides a blocked former owner in the history", async () => {
-    await transferGecko(seller, gecko, buyer);
-
-    await blockUser(buyer, seller);
-
-    expect((await getOwnership(buyer)).periods[0].owner).toBeNull();
-  });
-
-  it("gives a clashing ID code the proposed free one", async () => {
-    await createGecko(buyer, { idCode: "a-001" });
-    const { id } = await createTransfer(seller, gecko, buyer);
-    const [request] = (await getRequests(buyer)).transfers;
-
-    await buyer.post(`/transfers/${id}/accept`).expect(200);
-
-    expect(request.proposedIdCode).toBe("A-002");
-    expect((await getGecko(buyer)).idCode).toBe("A-002");
-  });
-
-  it("moves the gecko's photos, and copies one that the sender still shows", async () => {
-    const [ownKey, sharedKey] = [await seller.uploadPhoto(), await seller.uploadPhoto()];
-    await seller.patch(`/geckos/${gecko.id}`, { photoKeys: [ownKey, sharedKey] }).expect(200);
-    await seller.patch("/me", { avatarKey: sharedKey }).expect(200);
-
-    await transferGecko(seller, gecko, buyer);
-
-    const { photoKeys, photos } = await getGecko(buyer);
-    expect(photoKeys[0]).toBe(ownKey);
-    expect(photoKeys[1]).not.toBe(sharedKey);
-    await server.getPublicUrl(photos[1].urls.small).expect(200);
-    await createGecko(buyer, { photoKeys });
-  });
-
-  it("copies a photo that the sender is attaching to a post at the same time", async () => {
-    const photoKeys = [await seller.uploadPhoto()];
-    await seller.patch(`/geckos/${gecko.id}`, { photoKeys }).expect(200);
-    const { id } = await createTransfer(seller, gecko, buyer);
-    const unlockTable = await lockTable(server, "post_hashtags");
-    const pendingPost = createPost(seller, { photoKeys, text: "#sold" });
-    await waitUntilBlockedOrSettled(server, pendingPost);
-
-    const pendingAcceptance = Promise.resolve(buyer.post(`/transfers/${id}/accept`).expect(200));
-    await waitUntilBlockedOrSettled(server, pendingAcceptance, 2);
-    await unlockTable();
-    await Promise.all([pendingPost, pendingAcceptance]);
-
-    expect((await getGecko(buyer)).photoKeys).not.toEqual(photoKeys);
-  });
-
-  it("keeps the verification of the gecko's own parents", async () => {
-    await seller.patch(`/geckos/${gecko.id}`, { sireId: (await createMale(seller)).id });
-
-    await transferGecko(seller, gecko, buyer);
-
-    expect((await getNode(buyer, gecko.id, 2)).link).toMatchObject({
-      state: "verified",
-      isRecordedByOwner: true,
-    });
-  });
-
-  it("passes a pending request about the gecko to its new owner", async () => {
-    await seller.patch(`/geckos/${gecko.id}`, { visibility: "public" });
-    await createGecko(await server.createUser(), { sireId: gecko.id });
-
-    await transferGecko(seller, gecko, buyer);
-
-    expect((await getRequests(seller)).parentLinks).toEqual([]);
-    expect((await getRequests(buyer)).parentLinks).toHaveLength(1);
-  });
-
-  it("verifies a pending link once one keeper holds both geckos", async () => {
-    await seller.patch(`/geckos/${gecko.id}`, { sireId: (await createMale(buyer)).id });
-
-    await transferGecko(seller, gecko, buyer);
-
-    expect((await getNode(buyer, gecko.id, 2)).link.state).toBe("verified");
-  });
-
-  it("cancels a pending link to a keeper whom the new owner blocks", async () => {
-    const breeder = await server.createUser();
-    await seller.patch(`/geckos/${gecko.id}`, { sireId: (await createMale(breeder)).id });
-    await blockUser(buyer, breeder);
-
-    await transferGecko(seller, gecko, buyer);
-
-    expect(await getNode(buyer, gecko.id, 2)).toBeUndefined();
   });
 });

@@ -195,6 +195,16 @@ describe("undo", () => {
     expect(body.undoneByHandle).toBe("mod_ines");
   });
 
+  it("is refused on the moderator's own content", async () => {
+    const [author, moderator] = [await createModerator(server), await createModerator(server)];
+    await reportAsNewUsers(server, 1, "user", author.id);
+    const action = await createDecision(moderator, "hide", "user", author.id);
+
+    const { body } = await postUndo(author, action);
+
+    expect(body.code).toBe("cannot_moderate_own_content");
+  });
+
   it("puts a dismissed target with three reports back under review", async () => {
     const { post, reader, moderator, decideOnPost } = await createReportedPost(3);
     const action = await decideOnPost("dismiss");

@@ -101,6 +101,17 @@ describe("the moderation queue", () => {
   });
 });
 
+describe("the moderation log", () => {
+  it("leaves out decisions on the moderator's own content", async () => {
+    const [author, moderator] = [await createModerator(server), await createModerator(server)];
+    await reportAsNewUsers(server, 1, "user", author.id);
+
+    await createDecision(moderator, "dismiss", "user", author.id);
+
+    expect((await author.get("/moderation/actions").expect(200)).body.items).toEqual([]);
+  });
+});
+
 describe("appointing a moderator", () => {
   it("finds the handle in any case and applies to an existing session", async () => {
     const user = await server.createUser({ handle: "ines" });

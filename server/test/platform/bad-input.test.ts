@@ -91,6 +91,8 @@ describe.each(METHODS)("every %s operation", (method) => {
     }
 
     expect(failures).toEqual([]);
+    // A foreign key violation answers 404, but only a race with an erasure may cause one.
+    expect(server.logLines.filter((line) => line.includes("Referenced row"))).toEqual([]);
   });
 });
 

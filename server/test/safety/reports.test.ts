@@ -89,6 +89,18 @@ describe("the report threshold", () => {
     expect((await reader.get("/discover/keepers").expect(200)).text).not.toContain(author.id);
   });
 
+  it("announces no new post of a hidden user to a follower", async () => {
+    const { author, reader } = await createAuthorWithPost();
+    await followUser(reader, author);
+    await reportAsNewUsers(server, 3, "user", author.id);
+    const socket = await reader.connectSocket();
+
+    await createPost(author);
+    const ownPost = await createPost(reader);
+
+    expect(await socket.waitForEvents("feed:new")).toMatchObject([{ postId: ownPost.id }]);
+  });
+
   it("tells a follower's open app", async () => {
     const { author, post, reader } = await createAuthorWithPost();
     await followUser(reader, author);
