@@ -132,22 +132,30 @@ test("posts loaded at launch appear at the top, above the cached ones", async ({
   await expect(page.getByText("Your story")).toBeInViewport();
 });
 
-test("dragging a photo changes its position", async ({ openApp }) => {
-  const page = await openApp(await createUser(), "/compose");
-  await pickGalleryPhotos(page, PHOTO_PATHS.slice(0, 2));
-  const getTile = (position: number) =>
-    page.getByRole("button", { name: `Options for photo ${position} of 2` });
-  const draggedSource = await getTile(1).locator("img").getAttribute("src");
-  const restingBox = await getTile(1).boundingBox();
+test("a like, a save and an edit made offline survive a restart and reach the server", async ({
+  openApp,
+}) => {
+  const author = await createUser();
+  const params = { path: { id: await createPost(author, "Fresh shed") } };
+  const page = await openApp(author);
+  await waitForStoredText(page, "Fresh shed");
+  await goOffline(page);
 
-  await getTile(1).hover();
-  await page.mouse.down();
-  await expect.poll(() => getTile(1).boundingBox()).not.toEqual(restingBox);
-  await page.mouse.move(250, 260, { steps: 8 });
-  await page.mouse.up();
+  await page.getByRole("button", { name: "Like", exact: true }).click();
+  await page.getByRole("button", { name: "Save post" }).click();
+  await page.getByRole("button", { name: /^Options for/ }).click();
+  await page.getByRole("button", { name: "Edit post" }).click();
+  await page.getByRole("textbox", { name: "Caption" }).fill("Clean shed");
+  await page.getByRole("button", { name: "Save", exact: true }).click();
+  await expect(page.getByRole("textbox")).toBeHidden();
+  await page.reload();
+  await expect(page.getByText("Clean shed")).toBeVisible();
+  await expect(page.getByRole("button", { name: "1 like" })).toBeVisible();
+  await goOnline(page);
 
-  await expect(getTile(2).locator("img")).toHaveAttribute("src", draggedSource ?? "");
-  await expect(page.getByText("Move later")).toBeHidden();
+  await expect
+    .poll(async () => (await author.api.GET("/posts/{id}", { params })).data)
+    .toMatchObject({ text: "Clean shed", likeCount: 1, isSaved: true });
 });
 
 test("a replaced avatar shows on the keeper's cached posts and comments", async ({ openApp }) => {

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { StyleSheet, Text, TextInput, View } from "react-native";
 
 import type { HighlightedTextInputProps } from "@/platform/view-types";
@@ -9,11 +10,22 @@ export function HighlightedTextInput({
   style,
   ...props
 }: HighlightedTextInputProps) {
-  const inputStyle = { color: "transparent", caretColor: props.cursorColor };
+  const [isOverflowing, setIsOverflowing] = useState(false);
+  const { maxHeight } = StyleSheet.flatten(style) ?? {};
+  // The copy cannot follow a textarea that scrolls, which then shows its own, plain text.
+  const overlayStyle = !isOverflowing && {
+    color: "transparent",
+    backgroundColor: "transparent",
+    caretColor: props.cursorColor,
+  };
 
   return (
     <View style={styles.container}>
-      <Text aria-hidden style={style}>
+      <Text
+        aria-hidden
+        style={[style, styles.copy]}
+        onLayout={({ nativeEvent }) => setIsOverflowing(nativeEvent.layout.height === maxHeight)}
+      >
         {segments.map(({ text, isHighlighted }, index) => (
           <Text key={index} style={isHighlighted && highlightStyle}>
             {text}
@@ -22,9 +34,12 @@ export function HighlightedTextInput({
         {/* A zero-width space gives a final empty line its height. */}
         {"\u200B"}
       </Text>
-      <TextInput {...props} style={[style, StyleSheet.absoluteFill, inputStyle]} />
+      <TextInput {...props} style={[style, StyleSheet.absoluteFill, overlayStyle]} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ container: { flex: 1, flexDirection: "row" } });
+const styles = StyleSheet.create({
+  container: { flex: 1, flexDirection: "row" },
+  copy: { overflow: "hidden" },
+});

@@ -31,6 +31,15 @@ export const V1_PAYLOADS: { [Type in OperationType]: Operation<Type>["payload"] 
     geckoIds: ["gecko"],
   },
   createComment: { id: "comment", postId: "post", text: "Lovely", replyTarget },
+  updatePost: { postId: "post", changes: { text: "Clean shed", photoDescriptions: ["On cork"] } },
+  updateComment: { commentId: "comment", postId: "post", text: "Lovely" },
+  setPostLike: { postId: "post", authorHandle: "nordgeck", isLiked: true },
+  setPostSave: { postId: "post", authorHandle: "nordgeck", isSaved: true },
+  setCommentLike: {
+    comment: { id: "reply", postId: "post", parentId: "thread" },
+    authorHandle: "nordgeck",
+    isLiked: true,
+  },
   createGecko: {
     geckoId: "gecko",
     isIdCodeGenerated: true,

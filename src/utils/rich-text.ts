@@ -65,6 +65,12 @@ export function tokenizeText(text: string): TextToken[] {
   return tokens;
 }
 
+export function containsHashtag(text: string, tag: string) {
+  return tokenizeText(text).some(
+    (token) => token.type === "hashtag" && token.tag === normalizeHashtag(tag),
+  );
+}
+
 export type PartialEntity = {
   type: "mention" | "hashtag";
   query: string;

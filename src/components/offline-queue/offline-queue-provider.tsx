@@ -5,7 +5,8 @@ import { useTranslation } from "react-i18next";
 import { useUserSession } from "@/hooks/session/use-user-session";
 import { useErrorMessage } from "@/hooks/use-error-message";
 import { usePlatformServices } from "@/platform/platform-context";
-import type { RejectionReason } from "@/state/offline-queue/queue-item";
+import { isToggleOperation, type Operation } from "@/state/offline-queue/operation";
+import type { Rejection } from "@/state/offline-queue/queue-item";
 import { createSessionQueue, SessionQueueContext } from "@/state/offline-queue/session-queue";
 import { showToast } from "@/state/toast";
 
@@ -17,13 +18,17 @@ export function OfflineQueueProvider({ children }: { children: ReactNode }) {
   const services = usePlatformServices();
   const [queue] = useState(() => createSessionQueue(session, services));
 
-  const showRejection = useEffectEvent((reason: RejectionReason) =>
-    showToast(t("queue.rejected", { reason: getErrorMessage(reason) }), {
+  const showRejection = useEffectEvent(({ operation, reason }: Rejection<Operation>) => {
+    const reasonText = getErrorMessage(reason);
+    if (isToggleOperation(operation)) {
+      return showToast(t("queue.undone", { reason: reasonText }), { tone: "error" });
+    }
+    showToast(t("queue.rejected", { reason: reasonText }), {
       tone: "error",
       action: { label: t("queue.viewOutbox"), onPress: () => router.navigate("/outbox") },
-    }),
-  );
-  useEffect(() => queue.startSending((reason) => showRejection(reason)), [queue]);
+    });
+  });
+  useEffect(() => queue.startSending((rejection) => showRejection(rejection)), [queue]);
 
   return <SessionQueueContext value={queue}>{children}</SessionQueueContext>;
 }

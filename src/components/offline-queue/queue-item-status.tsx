@@ -19,10 +19,17 @@ type QueueItemStatusProps = {
   draftActions?: ReactNode;
   /** Offers Discard while the item is still pending too. */
   canDiscardPending?: boolean;
+  /** Names the edit, so that the post or comment above does not read as unsent. */
+  isEdit?: boolean;
 };
 
 /** Says why an item has not reached the server, with the actions that apply. */
-export function QueueItemStatus({ item, draftActions, canDiscardPending }: QueueItemStatusProps) {
+export function QueueItemStatus({
+  item,
+  draftActions,
+  canDiscardPending,
+  isEdit,
+}: QueueItemStatusProps) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
@@ -36,6 +43,7 @@ export function QueueItemStatus({ item, draftActions, canDiscardPending }: Queue
     failed: t("common.notSent"),
     rejected: t("queue.rejected", { reason: getErrorMessage(item.rejectionReason) }),
   };
+  const message = messages[item.status];
 
   return (
     <View style={styles.row}>
@@ -47,7 +55,7 @@ export function QueueItemStatus({ item, draftActions, canDiscardPending }: Queue
           color={color}
           style={styles.text}
         >
-          {messages[item.status]}
+          {isEdit ? t("queue.editStatus", { status: message }) : message}
         </Text>
       </View>
       <View style={styles.actions}>

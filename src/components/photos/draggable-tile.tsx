@@ -1,27 +1,22 @@
 import type { ReactNode } from "react";
 import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
-import Animated, {
-  clamp,
-  useAnimatedStyle,
-  withTiming,
-  type SharedValue,
-} from "react-native-reanimated";
+import Animated, { useAnimatedStyle, withTiming, type SharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
 import { playHaptic } from "@/utils/haptics";
+import { getDropIndex, type TileDrag } from "@/utils/tile-drag";
 
 export const DRAG_DELAY_MS = 300;
-
-/** The drag in progress, shared by a row's tiles so that the others can make room. */
-export type TileDrag = { fromIndex: number; toIndex: number; translationX: number } | null;
 
 type DraggableTileProps = {
   index: number;
   tileCount: number;
   /** A tile's width and the gap after it. */
   stride: number;
-  drag: SharedValue<TileDrag>;
-  onMove: (fromIndex: number, toIndex: number) => void;
+  /** Shared by the row's tiles, so that the others can make room. */
+  drag: SharedValue<TileDrag | null>;
+  onLift: () => void;
+  onDrop: (fromIndex: number, toIndex: number) => void;
   children: ReactNode;
 };
 
@@ -31,32 +26,38 @@ export function DraggableTile({
   tileCount,
   stride,
   drag,
-  onMove,
+  onLift,
+  onDrop,
   children,
 }: DraggableTileProps) {
   const pan = usePanGesture({
     enabled: tileCount > 1,
     activateAfterLongPress: DRAG_DELAY_MS,
-    onActivate: () => {
-      drag.set({ fromIndex: index, toIndex: index, translationX: 0 });
+    onActivate: ({ absoluteX }) => {
+      drag.set({ fromIndex: index, translationX: 0, pointerX: absoluteX, scrollDistance: 0 });
       scheduleOnRN(playHaptic, "selection");
+      scheduleOnRN(onLift);
     },
-    onUpdate: ({ translationX }) => {
-      const toIndex = clamp(index + Math.round(translationX / stride), 0, tileCount - 1);
-      drag.set({ fromIndex: index, toIndex, translationX });
+    onUpdate: ({ translationX, absoluteX }) => {
+      const current = drag.get();
+      if (current) drag.set({ ...current, translationX, pointerX: absoluteX });
     },
     onDeactivate: ({ canceled }) => {
-      scheduleOnRN(onMove, index, canceled ? index : (drag.get()?.toIndex ?? index));
+      const current = drag.get();
+      const toIndex = current && !canceled ? getDropIndex(current, stride, tileCount) : index;
+      scheduleOnRN(onDrop, index, toIndex);
     },
   });
 
   const style = useAnimatedStyle(() => {
     const current = drag.get();
     if (!current) return { zIndex: 0, transform: [{ translateX: 0 }, { scale: 1 }] };
-    const { fromIndex, toIndex, translationX } = current;
+    const { fromIndex, translationX, scrollDistance } = current;
     if (index === fromIndex) {
-      return { zIndex: 1, transform: [{ translateX: translationX }, { scale: 0.94 }] };
+      const translateX = translationX + scrollDistance;
+      return { zIndex: 1, transform: [{ translateX }, { scale: 0.94 }] };
     }
+    const toIndex = getDropIndex(current, stride, tileCount);
     const isPassed = index >= Math.min(fromIndex, toIndex) && index <= Math.max(fromIndex, toIndex);
     const offset = isPassed ? Math.sign(fromIndex - toIndex) * stride : 0;
     return {

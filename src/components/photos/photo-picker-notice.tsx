@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 
 import { LIMITS } from "@/api/limits";
-import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import type { PhotoPicker } from "@/hooks/photos/use-photo-picker";
 import { usePlatformServices } from "@/platform/platform-context";
@@ -16,20 +15,13 @@ export function PhotoPickerNotice({ picker: { problem, pickPhotos } }: { picker:
 
   if (problem.type === "cameraDenied") {
     return (
-      <Notice tone="warning" icon="camera" message={t("photoPicker.cameraDenied")}>
-        <Button
-          size="small"
-          variant="secondary"
-          label={t("photoPicker.useGallery")}
-          onPress={() => pickPhotos("gallery")}
-        />
-        <Button
-          size="small"
-          variant="secondary"
-          label={t("common.openSettings")}
-          onPress={() => openSystemSettings()}
-        />
-      </Notice>
+      <Notice
+        tone="warning"
+        icon="camera"
+        message={t("photoPicker.cameraDenied")}
+        action={{ label: t("photoPicker.useGallery"), onPress: () => pickPhotos("gallery") }}
+        secondaryAction={{ label: t("common.openSettings"), onPress: () => openSystemSettings() }}
+      />
     );
   }
   if (problem.type === "unavailable") {

@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
-import { useSharedValue } from "react-native-reanimated";
+import { View } from "react-native";
 
 import { LIMITS } from "@/api/limits";
 import { ActionSheet, type ActionSheetItem } from "@/components/ui/action-sheet";
@@ -11,18 +10,17 @@ import { Icon } from "@/components/ui/icon";
 import { Pressable } from "@/components/ui/pressable";
 import { Spinner } from "@/components/ui/spinner";
 import { Text } from "@/components/ui/text";
-import { radii, screenPadding, spacing } from "@/constants/theme";
+import { radii, spacing } from "@/constants/theme";
 import { usePhotoPicker } from "@/hooks/photos/use-photo-picker";
 import { createStyles, useTheme } from "@/hooks/use-theme";
 import type { LocalPhoto } from "@/state/photos/local-photo";
 
-import { DraggableTile, type TileDrag } from "./draggable-tile";
+import { DraggableRow } from "./draggable-row";
 import { PhotoPickerNotice } from "./photo-picker-notice";
 import { getPickerPhotoId, PickerPhotoTile, type PickerPhoto } from "./picker-photo-tile";
 
 export type { PickerPhoto };
 
-const TILE_GAP = 10;
 const TILE_SIZES = { regular: { width: 150, height: 188 }, compact: { width: 104, height: 104 } };
 
 type PhotoPickerStripProps<Item> = {
@@ -30,6 +28,8 @@ type PhotoPickerStripProps<Item> = {
   onChange: (photos: (Item | { local: LocalPhoto })[]) => void;
   /** True while picked photos are being resized. */
   onImportingChange?: (isImporting: boolean) => void;
+  /** The key of the form's draft. See `usePhotoPicker`. */
+  draftKey?: string;
   maxCount?: number;
   size?: keyof typeof TILE_SIZES;
   /** Marks the first photo as the cover. */
@@ -44,6 +44,7 @@ export function PhotoPickerStrip<Item extends PickerPhoto>({
   photos,
   onChange,
   onImportingChange,
+  draftKey,
   maxCount = LIMITS.photoMaxCount,
   size = "regular",
   hasCover = false,
@@ -54,11 +55,11 @@ export function PhotoPickerStrip<Item extends PickerPhoto>({
   const styles = useStyles();
   const [menu, setMenu] = useState({ isOpen: false, index: 0 });
   const picker = usePhotoPicker({
+    draftKey,
     maxCount: maxCount - photos.length,
     onPick: (pickedPhotos) => onChange([...photos, ...pickedPhotos.map((local) => ({ local }))]),
     onImportingChange,
   });
-  const drag = useSharedValue<TileDrag>(null);
   const { width, height } = TILE_SIZES[size];
   // A wider tile has room for its footer's text.
   const tileSize = { width: useTheme().isLargeText ? width * 1.4 : width, height };
@@ -67,7 +68,6 @@ export function PhotoPickerStrip<Item extends PickerPhoto>({
   const removePhoto = (index: number) => onChange(photos.filter((_, other) => other !== index));
 
   function movePhoto(fromIndex: number, toIndex: number) {
-    drag.set(null);
     const reorderedPhotos = [...photos];
     reorderedPhotos.splice(toIndex, 0, ...reorderedPhotos.splice(fromIndex, 1));
     onChange(reorderedPhotos);
@@ -111,40 +111,28 @@ export function PhotoPickerStrip<Item extends PickerPhoto>({
           </Text>
         </Pressable>
       ) : (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          style={styles.scroller}
-          contentContainerStyle={styles.tiles}
-        >
-          {photos.map((photo, index) => (
-            <DraggableTile
+        <DraggableRow
+          tileWidth={tileSize.width}
+          tiles={photos.map((photo, index) => (
+            <PickerPhotoTile
               key={getPickerPhotoId(photo)}
-              index={index}
-              tileCount={photos.length}
-              stride={tileSize.width + TILE_GAP}
-              drag={drag}
-              onMove={movePhoto}
-            >
-              <PickerPhotoTile
-                photo={photo}
-                position={index + 1}
-                total={photos.length}
-                isCover={hasCover && index === 0}
-                size={tileSize}
-                footer={renderFooter?.(photo, index)}
-                onOpenMenu={() => setMenu({ isOpen: true, index })}
-                onRemove={() => removePhoto(index)}
-              />
-            </DraggableTile>
+              photo={photo}
+              position={index + 1}
+              total={photos.length}
+              isCover={hasCover && index === 0}
+              size={tileSize}
+              footer={renderFooter?.(photo, index)}
+              onOpenMenu={() => setMenu({ isOpen: true, index })}
+              onRemove={() => removePhoto(index)}
+            />
           ))}
-          {Array.from({ length: picker.importingCount }, (_, index) => (
+          trailing={Array.from({ length: picker.importingCount }, (_, index) => (
             <View key={index} style={[styles.importingTile, tileSize]}>
               <Spinner />
             </View>
           ))}
-        </ScrollView>
+          onMove={movePhoto}
+        />
       )}
       <ChipGroup style={styles.controls}>
         {(["camera", "gallery"] as const).map((origin) => (
@@ -174,8 +162,6 @@ export function PhotoPickerStrip<Item extends PickerPhoto>({
 
 const useStyles = createStyles(({ colors }) => ({
   container: { gap: spacing.md },
-  scroller: { flexGrow: 0, marginHorizontal: -screenPadding },
-  tiles: { gap: TILE_GAP, paddingHorizontal: screenPadding },
   emptyTile: {
     alignItems: "center",
     justifyContent: "center",

@@ -18,7 +18,7 @@ export function PostActionBar({ post, onComment }: PostActionBarProps) {
   const { t } = useTranslation();
   const { formatCount } = useFormatters();
   const isReadOnly = useIsReadOnly();
-  const { setLiked, setSaved, sharePost } = usePostActions(post.id);
+  const { setLiked, setSaved, sharePost } = usePostActions(post);
   const { isLiked, isSaved, likeCount, commentCount } = post;
 
   return (

@@ -9,10 +9,12 @@ import { Card } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { radii, spacing } from "@/constants/theme";
+import { usePostWithChanges } from "@/hooks/posts/use-pending-changes";
 import { useRelativeTime } from "@/hooks/use-relative-time";
 
 import { PostActionBar } from "./post-action-bar";
 import { PostAuthor } from "./post-author";
+import { PostEditStatus } from "./post-edit-status";
 import { PostMenu } from "./post-menu";
 import { PostPhotos } from "./post-photos";
 import { PostTags } from "./post-tags";
@@ -20,9 +22,10 @@ import { RichText } from "./rich-text";
 
 type PostCardProps = { post: Schemas["Post"] & { isNearby?: boolean } };
 
-/** A list row with its own outer margins. It renders again only when its `post` object changes. */
-export const PostCard = memo(function PostCard({ post }: PostCardProps) {
+/** A list row with its own outer margins. It renders again only when its own post changes. */
+export const PostCard = memo(function PostCard({ post: cachedPost }: PostCardProps) {
   const { t } = useTranslation();
+  const post = usePostWithChanges(cachedPost);
   const time = useRelativeTime(post.createdAt);
   // Undefined until the first opening, so that rows in a long list mount no menu.
   const [isMenuOpen, setIsMenuOpen] = useState<boolean>();
@@ -68,6 +71,7 @@ export const PostCard = memo(function PostCard({ post }: PostCardProps) {
           <PostTags geckos={post.geckos} />
         </View>
       )}
+      <PostEditStatus postId={post.id} style={postCardStyles.caption} />
       {isMenuOpen !== undefined && (
         <PostMenu post={post} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
       )}

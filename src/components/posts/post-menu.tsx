@@ -19,18 +19,14 @@ type PostMenuProps = {
   onRemoved?: () => void;
 };
 
-export function PostMenu({
-  post: { id, author, text },
-  isOpen,
-  onClose,
-  onRemoved,
-}: PostMenuProps) {
+export function PostMenu({ post, isOpen, onClose, onRemoved }: PostMenuProps) {
   const { t } = useTranslation();
+  const { id, author, text } = post;
   const isOwn = useUserSession().userId === author.id;
   const canWrite = !useIsReadOnly();
   const changeFollow = useFollowToggle();
   const copyText = useCopyText();
-  const { deletePost } = usePostActions(id);
+  const { deletePost } = usePostActions(post);
   const safetyItems = useSafetyActions({
     targetType: "post",
     targetId: id,

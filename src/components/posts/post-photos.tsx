@@ -19,7 +19,7 @@ type PostPhotosProps = { post: Schemas["Post"]; style?: StyleProp<ViewStyle> };
 /** A tap opens the viewer and a double tap likes the post. */
 export function PostPhotos({ post, style }: PostPhotosProps) {
   const isReadOnly = useIsReadOnly();
-  const { setLiked } = usePostActions(post.id);
+  const { setLiked } = usePostActions(post);
   const heartScale = useSharedValue(0);
   const heartStyle = useAnimatedStyle(() => ({
     opacity: Math.min(heartScale.get(), 1),

@@ -3,19 +3,15 @@ import { useTranslation } from "react-i18next";
 
 import { unwrapResponse } from "@/api/client";
 import type { Schemas } from "@/api/types";
-import { useOptimisticToggle } from "@/hooks/posts/use-optimistic-toggle";
+import { useOfflineQueue } from "@/hooks/offline-queue/use-offline-queue";
 import { useUserSession } from "@/hooks/session/use-user-session";
 import { useConfirm } from "@/hooks/use-confirm";
 import { useErrorMessage } from "@/hooks/use-error-message";
-import {
-  removeCachedComment,
-  storeReplyPage,
-  updateCachedComment,
-} from "@/state/posts/comment-cache";
+import { removeCachedComment, storeReplyPage } from "@/state/posts/comment-cache";
 import { fetchNextReplies } from "@/state/posts/expanded-replies";
 import { refreshCachedPosts } from "@/state/posts/post-cache";
 import { showToast } from "@/state/toast";
-import { applyLike } from "@/utils/posts/like-state";
+import { playHaptic } from "@/utils/haptics";
 
 export function useCommentActions(comment: Schemas["Comment"]) {
   const { t } = useTranslation();
@@ -23,37 +19,30 @@ export function useCommentActions(comment: Schemas["Comment"]) {
   const { api, queryClient } = session;
   const confirm = useConfirm();
   const getErrorMessage = useErrorMessage();
-  const applyToggle = useOptimisticToggle();
-  const request = { params: { path: { id: comment.id } } };
+  const { enqueueOperation } = useOfflineQueue();
+  const { id, postId, parentId, author } = comment;
 
-  function setLiked(isOn: boolean) {
-    applyToggle({
-      id: `like:${comment.id}`,
-      isOn,
-      writeState: (isLiked) =>
-        updateCachedComment(queryClient, comment, (cached) => applyLike(cached, isLiked)),
-      sendState: (isLiked) =>
-        unwrapResponse(
-          isLiked
-            ? api.PUT("/comments/{id}/like", request)
-            : api.DELETE("/comments/{id}/like", request),
-        ),
+  function setLiked(isLiked: boolean) {
+    if (isLiked) playHaptic("light");
+    enqueueOperation({
+      type: "setCommentLike",
+      payload: { comment: { id, postId, parentId }, authorHandle: author.handle, isLiked },
     });
   }
 
   async function deleteComment() {
     const isConfirmed = await confirm({
       title: t("comments.deleteTitle"),
-      message: t(comment.parentId ? "comments.deleteMessage" : "comments.deleteThreadMessage"),
+      message: t(parentId ? "comments.deleteMessage" : "comments.deleteThreadMessage"),
       confirmLabel: t("common.delete"),
       isDestructive: true,
     });
     if (!isConfirmed) return;
 
-    await unwrapResponse(api.DELETE("/comments/{id}", request)).then(
+    await unwrapResponse(api.DELETE("/comments/{id}", { params: { path: { id } } })).then(
       () => {
         removeCachedComment(queryClient, comment);
-        void refreshCachedPosts(session, [comment.postId]);
+        void refreshCachedPosts(session, [postId]);
       },
       (error: unknown) => showToast(getErrorMessage(error), { tone: "error" }),
     );

@@ -1,16 +1,15 @@
-import { useMutation } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
+import { useTranslation } from "react-i18next";
 
-import { unwrapResponse } from "@/api/client";
 import type { Schemas } from "@/api/types";
 import { useOfflineQueue } from "@/hooks/offline-queue/use-offline-queue";
 import { useUserSession } from "@/hooks/session/use-user-session";
+import { useConfirm } from "@/hooks/use-confirm";
 import { useDiscardConfirmation } from "@/hooks/use-discard-confirmation";
 import { useDraft } from "@/hooks/use-draft";
 import type { OperationItem } from "@/state/offline-queue/operation";
 import type { ReplyTarget } from "@/state/offline-queue/operations/comments";
-import { updateCachedComment } from "@/state/posts/comment-cache";
 import { playHaptic } from "@/utils/haptics";
 
 type Comment = Schemas["Comment"];
@@ -20,27 +19,34 @@ type CommentEdit = { comment: Comment; text: string };
 const EMPTY_DRAFT: CommentDraft = { text: "", replyTarget: null };
 
 function useCommentEdit() {
-  const { api, queryClient } = useUserSession();
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const { enqueueOperation } = useOfflineQueue();
   const [edit, setEdit] = useState<CommentEdit | null>(null);
-  useDiscardConfirmation(edit !== null && edit.text !== edit.comment.text);
+  const hasChanges = edit !== null && edit.text.trim() !== edit.comment.text;
+  useDiscardConfirmation(hasChanges);
 
-  const { mutate, reset, isPending, error } = useMutation({
-    mutationFn: ({ comment, text }: CommentEdit) =>
-      unwrapResponse(
-        api.PATCH("/comments/{id}", { params: { path: { id: comment.id } }, body: { text } }),
-      ),
-    onSuccess(comment) {
-      updateCachedComment(queryClient, comment, () => comment);
-      setEdit(null);
-    },
-  });
-
-  function changeEdit(nextEdit: CommentEdit | null) {
-    if (error) reset();
-    setEdit(nextEdit);
+  /** Ends the edit and runs `action`. It asks first if that would lose a change. */
+  async function leaveEdit(action: () => void) {
+    const isConfirmed =
+      !hasChanges ||
+      (await confirm({
+        title: t("comments.discardEditTitle"),
+        confirmLabel: t("common.discard"),
+        isDestructive: true,
+      }));
+    if (!isConfirmed) return;
+    setEdit(null);
+    action();
   }
 
-  return { edit, changeEdit, saveEdit: mutate, isSaving: isPending, editError: error };
+  function saveEdit({ comment: { id, postId }, text }: CommentEdit) {
+    const payload = { commentId: id, postId, text: text.trim() };
+    if (hasChanges) enqueueOperation({ type: "updateComment", payload });
+    setEdit(null);
+  }
+
+  return { edit, setEdit, leaveEdit, saveEdit };
 }
 
 /** The input under a post: a new comment, a reply or an edit. An edit leaves the draft alone. */
@@ -48,7 +54,7 @@ export function useCommentForm(postId: string) {
   const { userId } = useUserSession();
   const { enqueueOperation, discardItem } = useOfflineQueue();
   const { draft, setDraft, clearDraft } = useDraft(`comment.${postId}`, EMPTY_DRAFT);
-  const { edit, changeEdit, saveEdit, isSaving, editError } = useCommentEdit();
+  const { edit, setEdit, leaveEdit, saveEdit } = useCommentEdit();
   // Two taps on Send within one render share this id, and so make one comment.
   const [commentId, setCommentId] = useState(() => randomUUID());
 
@@ -58,7 +64,7 @@ export function useCommentForm(postId: string) {
   }
 
   function setText(text: string) {
-    if (edit) changeEdit({ ...edit, text });
+    if (edit) setEdit({ ...edit, text });
     else changeDraft({ ...draft, text });
   }
 
@@ -69,7 +75,6 @@ export function useCommentForm(postId: string) {
 
   function startReply({ id, parentId, author }: Comment) {
     const mention = author.id === userId ? "" : `@${author.handle} `;
-    changeEdit(null);
     setDraft({
       text: mention + getTextWithoutMention(),
       replyTarget: { commentId: id, threadId: parentId ?? id, handle: author.handle },
@@ -77,7 +82,7 @@ export function useCommentForm(postId: string) {
   }
 
   function cancelReplyOrEdit() {
-    if (edit) changeEdit(null);
+    if (edit) setEdit(null);
     else changeDraft({ text: getTextWithoutMention(), replyTarget: null });
   }
 
@@ -85,7 +90,6 @@ export function useCommentForm(postId: string) {
   function restoreComment({ id, operation, rejectionReason }: OperationItem<"createComment">) {
     const { text, replyTarget } = operation.payload;
     const isTargetGone = rejectionReason?.code === "parent_comment_not_found";
-    changeEdit(null);
     setDraft({
       text: `${draft.text}\n${text}`.trim(),
       replyTarget: isTargetGone ? null : replyTarget,
@@ -96,7 +100,7 @@ export function useCommentForm(postId: string) {
   /** Returns the id of the comment that it queued or edited. */
   function submitText() {
     if (edit) {
-      if (!isSaving) saveEdit(edit);
+      saveEdit(edit);
       return edit.comment.id;
     }
     enqueueOperation({
@@ -113,12 +117,12 @@ export function useCommentForm(postId: string) {
     text: (edit ?? draft).text,
     replyTarget: edit ? null : draft.replyTarget,
     isEditing: edit !== null,
-    editError,
     setText,
-    startReply,
-    startEdit: (comment: Comment) => changeEdit({ comment, text: comment.text }),
+    startReply: (comment: Comment) => void leaveEdit(() => startReply(comment)),
+    startEdit: (comment: Comment, text: string) => void leaveEdit(() => setEdit({ comment, text })),
     cancelReplyOrEdit,
-    restoreComment,
+    restoreComment: (item: OperationItem<"createComment">) =>
+      void leaveEdit(() => restoreComment(item)),
     submitText,
   };
 }

@@ -10,6 +10,7 @@ import { useDraft } from "@/hooks/use-draft";
 import type { PostContent } from "@/state/offline-queue/operations/posts";
 import { playHaptic } from "@/utils/haptics";
 import { isTooLong } from "@/utils/posts/text-limit";
+import { containsHashtag } from "@/utils/rich-text";
 
 export type ComposerParams = {
   kind?: PostContent["kind"];
@@ -26,7 +27,7 @@ function applyParams(
   content: PostContent,
   { kind, geckoId, hashtag }: ComposerParams,
 ): PostContent {
-  const needsHashtag = hashtag && !content.text.includes(`#${hashtag}`);
+  const needsHashtag = hashtag && !containsHashtag(content.text, hashtag);
   return {
     ...content,
     kind: kind ?? content.kind,
@@ -49,10 +50,8 @@ export function useComposer(params: ComposerParams) {
   const { enqueueOperation, discardItem, photoUploader } = useOfflineQueue();
   const collection = useOwnGeckos();
   const rejectedItem = useRejectedOperation(params.draftId, "createPost");
-  const { draft, setDraft, clearDraft } = useDraft<PostContent | null>(
-    params.draftId ?? "post",
-    null,
-  );
+  const draftKey = params.draftId ?? "post";
+  const { draft, setDraft, clearDraft } = useDraft<PostContent | null>(draftKey, null);
   const [content, setContent] = useState(() =>
     applyParams(draft ?? rejectedItem?.operation.payload ?? EMPTY_CONTENT, params),
   );
@@ -100,6 +99,7 @@ export function useComposer(params: ComposerParams) {
   }
 
   return {
+    draftKey,
     content,
     updateContent,
     discardContent,

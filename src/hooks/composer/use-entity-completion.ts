@@ -1,9 +1,9 @@
 import { useState } from "react";
-import type { TextInputProps } from "react-native";
+import type { TextInputSelectionChangeEvent } from "react-native";
 
-import { completeEntity, findPartialEntity } from "@/utils/rich-text";
+import { completeEntity, findPartialEntity, tokenizeText } from "@/utils/rich-text";
 
-/** Tracks the mention or hashtag being typed at the caret of a text input, and completes it. */
+/** Highlights the mentions, hashtags and URLs of a text input, and completes the one at its caret. */
 export function useEntityCompletion(text: string, onChangeText: (text: string) => void) {
   const [caretIndex, setCaretIndex] = useState(Infinity);
   // A text that was loaded rather than typed gets no suggestions.
@@ -13,14 +13,18 @@ export function useEntityCompletion(text: string, onChangeText: (text: string) =
 
   const inputProps = {
     value: text,
-    onChangeText(nextText) {
+    segments: tokenizeText(text).map((token) => ({
+      text: token.text,
+      isHighlighted: token.type !== "text",
+    })),
+    onChangeText(nextText: string) {
       setTypedText(nextText);
       onChangeText(nextText);
     },
-    onSelectionChange({ nativeEvent: { selection } }) {
+    onSelectionChange({ nativeEvent: { selection } }: TextInputSelectionChangeEvent) {
       setCaretIndex(selection.end);
     },
-  } satisfies TextInputProps;
+  };
 
   function completeWith(value: string) {
     if (entity) onChangeText(completeEntity(text, entity, value));

@@ -1,46 +1,45 @@
-import { useMutation } from "@tanstack/react-query";
+import { useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 
-import { unwrapResponse } from "@/api/client";
 import { LIMITS } from "@/api/limits";
 import type { Schemas } from "@/api/types";
-import { useUserSession } from "@/hooks/session/use-user-session";
+import { useOfflineQueue } from "@/hooks/offline-queue/use-offline-queue";
+import { useRejectedOperation } from "@/hooks/offline-queue/use-queue-items";
 import { useDiscardConfirmation } from "@/hooks/use-discard-confirmation";
-import { storePost } from "@/state/posts/post-cache";
+import { useSingleFlight } from "@/hooks/use-single-flight";
 import { playHaptic } from "@/utils/haptics";
+import { pickChangedFields } from "@/utils/pick-changed-fields";
 import { isTooLong } from "@/utils/posts/text-limit";
 
-export function usePostEditForm(post: Schemas["Post"]) {
-  const { api, queryClient } = useUserSession();
+/** `draftId` names the queue item of a refused edit to correct. */
+export function usePostEditForm(post: Schemas["Post"], draftId: string | undefined) {
+  const { enqueueAndWait, discardItem } = useOfflineQueue();
+  const rejectedItem = useRejectedOperation(draftId, "updatePost");
+  const [savedValues] = useState({
+    text: post.text,
+    photoDescriptions: post.photos.map(({ description }) => description),
+  });
   const { control, setValue, formState } = useForm({
-    defaultValues: {
-      text: post.text,
-      photoDescriptions: post.photos.map(({ description }) => description),
-    },
+    defaultValues: { ...savedValues, ...rejectedItem?.operation.payload.changes },
   });
   const [text, photoDescriptions] = useWatch({ control, name: ["text", "photoDescriptions"] });
   const { closeScreen } = useDiscardConfirmation(formState.isDirty);
+  const [isSaving, setIsSaving] = useState(false);
+  const [rejectionReason, setRejectionReason] = useState(rejectedItem?.rejectionReason);
 
-  const mutation = useMutation({
-    mutationFn: (body: Schemas["UpdatePost"]) =>
-      unwrapResponse(api.PATCH("/posts/{id}", { params: { path: { id: post.id } }, body })),
-    onSuccess: (updatedPost) => storePost(queryClient, updatedPost),
+  const savePost = useSingleFlight(async () => {
+    const changes = pickChangedFields(savedValues, { text: text.trim(), photoDescriptions });
+    if (Object.keys(changes).length > 0) {
+      setIsSaving(true);
+      const payload = { postId: post.id, changes };
+      const outcome = await enqueueAndWait({ type: "updatePost", payload });
+      setIsSaving(false);
+      if (outcome.status === "rejected") return setRejectionReason(outcome.error);
+      playHaptic("success");
+    }
+    if (rejectedItem) discardItem(rejectedItem.id);
+    closeScreen();
   });
-
-  function savePost() {
-    if (!formState.isDirty) return closeScreen();
-    const { dirtyFields } = formState;
-    const changes = {
-      text: dirtyFields.text ? text : undefined,
-      photoDescriptions: dirtyFields.photoDescriptions ? photoDescriptions : undefined,
-    };
-    mutation.mutate(changes, {
-      onSuccess() {
-        playHaptic("success");
-        closeScreen();
-      },
-    });
-  }
 
   return {
     text,
@@ -53,8 +52,8 @@ export function usePostEditForm(post: Schemas["Post"]) {
       !photoDescriptions.some((description) =>
         isTooLong(description, LIMITS.photoDescriptionMaxLength),
       ),
-    isSaving: mutation.isPending,
-    saveError: mutation.error,
+    isSaving,
+    rejectionReason,
     savePost,
   };
 }

@@ -39,6 +39,21 @@ export function usePendingOperations<Type extends OperationType>(
   );
 }
 
+/** The items of `types` that require one record, oldest first. Other records cause no render. */
+export function useRecordItems<Type extends OperationType>(
+  recordId: string,
+  ...types: Type[]
+): OperationItem<Type>[] {
+  return useStore(
+    useOfflineQueue().store,
+    useShallow(({ items }) =>
+      items
+        .filter((item) => getOperationDependencies(item.operation).requiredIds?.includes(recordId))
+        .filter((item) => hasOperationType(item, types)),
+    ),
+  );
+}
+
 /** The refused item that an editor's `draftId` parameter names. */
 export function useRejectedOperation<Type extends OperationType>(
   draftId: string | undefined,
@@ -54,6 +69,14 @@ export function useRejectedOperation<Type extends OperationType>(
 /** Counts everything that has not reached the server, refused drafts included. */
 export function useUnsentItemCount() {
   return useStore(useOfflineQueue().store, ({ items }) => items.length);
+}
+
+/** Counts the items that will be sent without any action by the user. */
+export function usePendingItemCount() {
+  return useStore(
+    useOfflineQueue().store,
+    ({ items }) => items.filter(({ status }) => status === "pending").length,
+  );
 }
 
 /** Counts the failed and rejected items, which stay unsent until the user acts. */

@@ -1,5 +1,10 @@
-import { launchCameraAsync, launchImageLibraryAsync } from "expo-image-picker";
-import { useEffect, useRef, useState } from "react";
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  type ImagePickerAsset,
+} from "expo-image-picker";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 
 import { useUserSession } from "@/hooks/session/use-user-session";
 import { usePlatformServices } from "@/platform/platform-context";
@@ -13,7 +18,15 @@ export type PhotoPickerProblem =
   | { type: "unavailable" }
   | { type: "skipped"; tooLargeCount: number; unreadableCount: number };
 
+/** Holds the `draftKey` of the form whose system picker is open. */
+const OPEN_PICKER_KEY = "open-photo-picker";
+
 type PhotoPickerOptions = {
+  /**
+   * Android can end the app while the camera is open. The form with this key then receives the
+   * photo when it next opens.
+   */
+  draftKey?: string;
   /** How many more photos the caller can take. */
   maxCount?: number;
   onPick: (photos: LocalPhoto[]) => void;
@@ -35,7 +48,12 @@ function launchPicker(origin: PhotoOrigin, maxCount: number) {
  * Picks, resizes and stores photos. Render `PhotoPickerNotice` to show `problem`. Callers never
  * delete the files: those that no draft or queued operation mentions are removed automatically.
  */
-export function usePhotoPicker({ maxCount = 1, onPick, onImportingChange }: PhotoPickerOptions) {
+export function usePhotoPicker({
+  draftKey,
+  maxCount = 1,
+  onPick,
+  onImportingChange,
+}: PhotoPickerOptions) {
   const session = useUserSession();
   const { camera, photoFiles } = usePlatformServices();
   const [importingCount, setImportingCount] = useState(0);
@@ -47,18 +65,9 @@ export function usePhotoPicker({ maxCount = 1, onPick, onImportingChange }: Phot
     onPickRef.current = onPick;
   });
 
-  async function pickPhotos(origin: PhotoOrigin) {
-    if (maxCount < 1 || importingCount > 0) return;
-    setProblem(null);
-    if (origin === "camera" && (await camera.requestPermission()) !== "granted") {
-      return setProblem({ type: "cameraDenied" });
-    }
-    const result = await launchPicker(origin, maxCount).catch(() => null);
-    if (!result) return setProblem({ type: "unavailable" });
-    if (result.canceled) return;
-
+  async function importAssets(pickedAssets: ImagePickerAsset[]) {
     // Some Android pickers ignore selectionLimit.
-    const assets = result.assets.slice(0, maxCount);
+    const assets = pickedAssets.slice(0, maxCount);
     setImportingCount(assets.length);
     onImportingChange?.(true);
     const { photos, ...skippedCounts } = await importPhotos(assets, session, photoFiles);
@@ -67,6 +76,29 @@ export function usePhotoPicker({ maxCount = 1, onPick, onImportingChange }: Phot
     if (photos.length < assets.length) setProblem({ type: "skipped", ...skippedCounts });
     if (photos.length > 0) onPickRef.current(photos);
   }
+
+  async function pickPhotos(origin: PhotoOrigin) {
+    if (maxCount < 1 || importingCount > 0) return;
+    setProblem(null);
+    if (origin === "camera" && (await camera.requestPermission()) !== "granted") {
+      return setProblem({ type: "cameraDenied" });
+    }
+    session.storage.set(OPEN_PICKER_KEY, draftKey ?? "");
+    const result = await launchPicker(origin, maxCount).catch(() => null);
+    session.storage.remove(OPEN_PICKER_KEY);
+    if (!result) return setProblem({ type: "unavailable" });
+    if (!result.canceled) await importAssets(result.assets);
+  }
+
+  const recoverPick = useEffectEvent(async () => {
+    const result = await getPendingResultAsync();
+    if (result && "assets" in result && result.assets) await importAssets(result.assets);
+  });
+  useEffect(() => {
+    if (!draftKey || session.storage.getString(OPEN_PICKER_KEY) !== draftKey) return;
+    session.storage.remove(OPEN_PICKER_KEY);
+    recoverPick().catch(() => setProblem({ type: "unavailable" }));
+  }, [draftKey, session.storage]);
 
   return { pickPhotos, importingCount, problem, dismissProblem: () => setProblem(null) };
 }

@@ -3,50 +3,34 @@ import { useTranslation } from "react-i18next";
 import { unwrapResponse } from "@/api/client";
 import { keeperKeys } from "@/api/query-keys/keepers";
 import { createShareUrl } from "@/api/share-url";
+import type { Schemas } from "@/api/types";
+import { useOfflineQueue } from "@/hooks/offline-queue/use-offline-queue";
 import { useUserSession } from "@/hooks/session/use-user-session";
 import { useConfirm } from "@/hooks/use-confirm";
 import { useErrorMessage } from "@/hooks/use-error-message";
 import { usePlatformServices } from "@/platform/platform-context";
-import { removeCachedPost, updateCachedPost } from "@/state/posts/post-cache";
+import { removeCachedPost } from "@/state/posts/post-cache";
 import { showToast } from "@/state/toast";
-import { applyLike } from "@/utils/posts/like-state";
+import { playHaptic } from "@/utils/haptics";
 
-import { useOptimisticToggle } from "./use-optimistic-toggle";
-
-export function usePostActions(postId: string) {
+export function usePostActions({ id: postId, author }: Schemas["Post"]) {
   const { t } = useTranslation();
   const { api, queryClient } = useUserSession();
   const { sharing } = usePlatformServices();
   const confirm = useConfirm();
   const getErrorMessage = useErrorMessage();
-  const applyToggle = useOptimisticToggle();
-  const request = { params: { path: { id: postId } } };
+  const { enqueueOperation } = useOfflineQueue();
+  const authorHandle = author.handle;
   const showError = (error: unknown) => showToast(getErrorMessage(error), { tone: "error" });
 
-  function setLiked(isOn: boolean) {
-    applyToggle({
-      id: `like:${postId}`,
-      isOn,
-      writeState: (isLiked) =>
-        updateCachedPost(queryClient, postId, (post) => applyLike(post, isLiked)),
-      sendState: (isLiked) =>
-        unwrapResponse(
-          isLiked ? api.PUT("/posts/{id}/like", request) : api.DELETE("/posts/{id}/like", request),
-        ),
-    });
+  function setLiked(isLiked: boolean) {
+    if (isLiked) playHaptic("light");
+    enqueueOperation({ type: "setPostLike", payload: { postId, authorHandle, isLiked } });
   }
 
-  function setSaved(isOn: boolean) {
-    applyToggle({
-      id: `save:${postId}`,
-      isOn,
-      writeState: (isSaved) =>
-        updateCachedPost(queryClient, postId, (post) => ({ ...post, isSaved })),
-      sendState: (isSaved) =>
-        unwrapResponse(
-          isSaved ? api.PUT("/posts/{id}/save", request) : api.DELETE("/posts/{id}/save", request),
-        ),
-    });
+  function setSaved(isSaved: boolean) {
+    if (isSaved) playHaptic("light");
+    enqueueOperation({ type: "setPostSave", payload: { postId, authorHandle, isSaved } });
   }
 
   function sharePost() {
@@ -62,6 +46,7 @@ export function usePostActions(postId: string) {
     });
     if (!isConfirmed) return;
 
+    const request = { params: { path: { id: postId } } };
     await unwrapResponse(api.DELETE("/posts/{id}", request)).then(() => {
       onDeleted?.();
       removeCachedPost(queryClient, postId);

@@ -1,7 +1,9 @@
 import { unwrapResponse } from "@/api/client";
 import { postKeys } from "@/api/query-keys/posts";
+import { usePendingOperations } from "@/hooks/offline-queue/use-queue-items";
 import { useUserSession } from "@/hooks/session/use-user-session";
 import { usePagedQuery } from "@/hooks/use-paged-query";
+import { findCachedPost } from "@/state/posts/post-cache";
 
 /** Fills whole rows of a three-column grid. */
 const GRID_PAGE_SIZE = 24;
@@ -42,15 +44,22 @@ export function useHashtagPosts(tag: string) {
   });
 }
 
+/** The saved posts, after those whose save has not been sent yet. */
 export function useSavedPosts() {
-  const { api } = useUserSession();
-  return usePagedQuery({
+  const { api, queryClient } = useUserSession();
+  const query = usePagedQuery({
     queryKey: postKeys.saved,
     staleTime: 0,
     meta: { persist: true },
     fetchPage: ({ cursor, signal }) =>
       unwrapResponse(api.GET("/me/saved-posts", { params: { query: { cursor } }, signal })),
   });
+  const pendingPosts = usePendingOperations("setPostSave")
+    .map(({ operation }) => operation.payload)
+    .filter(({ postId, isSaved }) => isSaved && !query.items.some(({ id }) => id === postId))
+    .flatMap(({ postId }) => findCachedPost(queryClient, postId) ?? [])
+    .reverse();
+  return { ...query, items: [...pendingPosts, ...query.items] };
 }
 
 export function usePostLikers(postId: string) {

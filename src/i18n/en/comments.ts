@@ -9,6 +9,7 @@ export default {
     cancelReply: "Cancel reply",
     editing: "Editing your comment",
     cancelEdit: "Cancel editing",
+    discardEditTitle: "Discard your edit?",
     author: "Author",
     like: "Like {{handle}}’s comment",
     unlike: "Unlike {{handle}}’s comment",
@@ -23,7 +24,13 @@ export default {
     emptyTitle: "No comments yet",
     emptyMessage: "Ask a question or share what works for you.",
     linkedCommentMissing: "That comment is no longer available.",
-    summary: { comment: "Comment", reply: "Reply to @{{handle}}" },
+    summary: {
+      comment: "Comment",
+      reply: "Reply to @{{handle}}",
+      edit: "Edit to your comment",
+      like: "Like @{{handle}}’s comment",
+      unlike: "Unlike @{{handle}}’s comment",
+    },
   },
   errors: {
     parent_comment_not_found: "The comment you answered is no longer there.",

@@ -43,6 +43,13 @@ export default {
     deleted: "Post deleted",
     notFoundTitle: "This post isn’t available",
     notFoundMessage: "It may have been deleted or hidden.",
+    summary: {
+      edit: "Edit to your post",
+      like: "Like @{{handle}}’s post",
+      unlike: "Unlike @{{handle}}’s post",
+      save: "Save @{{handle}}’s post",
+      unsave: "Remove @{{handle}}’s post from saved",
+    },
     likers: {
       title: "Likes",
       emptyTitle: "No likes yet",

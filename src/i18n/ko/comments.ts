@@ -9,6 +9,7 @@ export default {
     cancelReply: "답글 취소",
     editing: "댓글 수정 중",
     cancelEdit: "수정 취소",
+    discardEditTitle: "수정한 내용을 삭제할까요?",
     author: "작성자",
     like: "{{handle}}님의 댓글 좋아요",
     unlike: "{{handle}}님의 댓글 좋아요 취소",
@@ -22,7 +23,13 @@ export default {
     emptyTitle: "아직 댓글이 없어요",
     emptyMessage: "궁금한 점을 묻거나 나만의 노하우를 나눠 보세요.",
     linkedCommentMissing: "그 댓글은 더 이상 볼 수 없어요.",
-    summary: { comment: "댓글", reply: "@{{handle}}님에게 답글" },
+    summary: {
+      comment: "댓글",
+      reply: "@{{handle}}님에게 답글",
+      edit: "댓글 수정",
+      like: "@{{handle}}님의 댓글 좋아요",
+      unlike: "@{{handle}}님의 댓글 좋아요 취소",
+    },
   },
   errors: {
     parent_comment_not_found: "답글을 단 댓글이 더 이상 없어요.",

@@ -38,6 +38,13 @@ export default {
     deleted: "게시물을 삭제했어요",
     notFoundTitle: "볼 수 없는 게시물이에요",
     notFoundMessage: "삭제되었거나 숨겨졌을 수 있어요.",
+    summary: {
+      edit: "게시물 수정",
+      like: "@{{handle}}님의 게시물 좋아요",
+      unlike: "@{{handle}}님의 게시물 좋아요 취소",
+      save: "@{{handle}}님의 게시물 저장",
+      unsave: "@{{handle}}님의 게시물 저장 취소",
+    },
     likers: {
       title: "좋아요",
       emptyTitle: "아직 좋아요가 없어요",

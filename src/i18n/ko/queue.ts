@@ -1,6 +1,6 @@
 export default {
   queue: {
-    title: "보낼 편지함",
+    title: "보낼 항목",
     sections: {
       failed: "전송 안 됨",
       rejected: "임시 저장으로 돌아옴",
@@ -14,9 +14,12 @@ export default {
     copyText: "텍스트 복사",
     retryAll: "모두 다시 시도",
     rejected: "전송 안 됨: {{reason}}",
+    undone: "처리하지 못해 되돌렸어요. {{reason}}",
+    editStatus: "수정 내용 · {{status}}",
+    offlineBar_other: "오프라인이에요. 연결되면 변경 사항 {{count}}개를 보낼게요.",
     viewOutbox: "보기",
     emptyTitle: "모두 전송했어요",
-    emptyMessage: "연결이 없을 때 작성한 게시물, 체중, 메시지가 여기에서 기다려요.",
+    emptyMessage: "연결이 없을 때는 게시물, 좋아요, 체중, 메시지가 여기에서 기다려요.",
     discardTitle: "삭제할까요?",
     discardMessage: "아직 전송되지 않아 글과 사진이 사라져요.",
     attentionCount_other: "{{count}}개 항목이 전송되지 않았어요",

@@ -12,7 +12,6 @@ import { spacing } from "@/constants/theme";
 import { useEntityCompletion } from "@/hooks/composer/use-entity-completion";
 import { createStyles } from "@/hooks/use-theme";
 import { isTooLong } from "@/utils/posts/text-limit";
-import { tokenizeText } from "@/utils/rich-text";
 
 type CaptionFormProps = {
   text: string;
@@ -38,10 +37,6 @@ export function CaptionForm({
   const inputRef = useRef<TextInputHandle>(null);
   const { entity, completeWith, inputProps } = useEntityCompletion(text, onChangeText);
   const limit = LIMITS.postTextMaxLength;
-  const segments = tokenizeText(text).map((token) => ({
-    text: token.text,
-    isHighlighted: token.type !== "text",
-  }));
 
   return (
     <>
@@ -51,7 +46,6 @@ export function CaptionForm({
           {...inputProps}
           ref={inputRef}
           multiline
-          segments={segments}
           isLabelHidden
           label={t("composer.text")}
           placeholder={placeholder}

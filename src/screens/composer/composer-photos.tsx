@@ -15,18 +15,15 @@ import type { PostContent } from "@/state/offline-queue/operations/posts";
 import { DescriptionField } from "./description-field";
 
 type ComposerPhotosProps = {
+  draftKey: string;
   photos: PostContent["photos"];
   error: string | null;
   onChange: (photos: PostContent["photos"]) => void;
   onImportingChange: (isImporting: boolean) => void;
 };
 
-export function ComposerPhotos({
-  photos,
-  error,
-  onChange,
-  onImportingChange,
-}: ComposerPhotosProps) {
+export function ComposerPhotos(props: ComposerPhotosProps) {
+  const { photos, onChange } = props;
   const { t } = useTranslation();
   const { photoFiles } = usePlatformServices();
   const [sheet, setSheet] = useState({ isOpen: false, index: 0 });
@@ -40,10 +37,7 @@ export function ComposerPhotos({
   return (
     <>
       <PhotoPickerStrip
-        photos={photos}
-        error={error}
-        onChange={onChange}
-        onImportingChange={onImportingChange}
+        {...props}
         renderFooter={({ description }, index) => (
           <Pressable
             aria-label={t(`composer.description.${description ? "editLabel" : "addLabel"}`, {

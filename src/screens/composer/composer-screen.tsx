@@ -82,6 +82,7 @@ export function ComposerScreen(params: ComposerParams) {
               onChange={(kind) => updateContent({ kind })}
             />
             <ComposerPhotos
+              draftKey={composer.draftKey}
               photos={content.photos}
               error={photoProblem && t(`composer.${photoProblem}`)}
               onChange={(photos) => updateContent({ photos })}

@@ -13,6 +13,7 @@ import { Section } from "@/components/ui/section";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { radii, spacing } from "@/constants/theme";
 import { usePostEditForm } from "@/hooks/composer/use-post-edit-form";
+import { usePostWithChanges } from "@/hooks/posts/use-pending-changes";
 import { usePostDetail } from "@/hooks/posts/use-post-detail";
 import { useIsReadOnly } from "@/hooks/session/use-is-read-only";
 import { useUserSession } from "@/hooks/session/use-user-session";
@@ -22,12 +23,15 @@ import { createStyles } from "@/hooks/use-theme";
 import { CaptionForm } from "./caption-form";
 import { DescriptionField } from "./description-field";
 
-function EditPostForm({ post }: { post: Schemas["Post"] }) {
+type EditPostFormProps = { cachedPost: Schemas["Post"]; draftId?: string };
+
+function EditPostForm({ cachedPost, draftId }: EditPostFormProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const getErrorMessage = useErrorMessage();
   const isReadOnly = useIsReadOnly();
-  const form = usePostEditForm(post);
+  const post = usePostWithChanges(cachedPost);
+  const form = usePostEditForm(post, draftId);
 
   return (
     <CaptionForm
@@ -37,7 +41,13 @@ function EditPostForm({ post }: { post: Schemas["Post"] }) {
       header={
         <>
           <ReadOnlyNotice />
-          {form.saveError && <Notice tone="danger" message={getErrorMessage(form.saveError)} />}
+          {form.rejectionReason && (
+            <Notice
+              tone="danger"
+              title={t("common.notSent")}
+              message={getErrorMessage(form.rejectionReason)}
+            />
+          )}
         </>
       }
     >
@@ -71,14 +81,14 @@ function EditPostForm({ post }: { post: Schemas["Post"] }) {
   );
 }
 
-export function EditPostScreen({ postId }: { postId: string }) {
+export function EditPostScreen({ postId, draftId }: { postId: string; draftId?: string }) {
   const { t } = useTranslation();
   const { userId } = useUserSession();
   const { post, query } = usePostDetail(postId);
 
   return (
     <>
-      {post?.authorId === userId && <EditPostForm post={post} />}
+      {post?.authorId === userId && <EditPostForm cachedPost={post} draftId={draftId} />}
       {post && post.authorId !== userId && <NotFoundState />}
       {!post && (
         <QueryFallback

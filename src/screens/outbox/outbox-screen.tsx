@@ -13,7 +13,7 @@ import { useOfflineQueue } from "@/hooks/offline-queue/use-offline-queue";
 import { useAllQueueItems } from "@/hooks/offline-queue/use-queue-items";
 import { hideToast } from "@/state/toast";
 
-import { OutboxRow } from "./outbox-row";
+import { OutboxItemCard } from "./outbox-item-card";
 
 const SECTIONS = ["failed", "rejected", "pending"] as const;
 const LOCAL_QUERY = { isPending: false, error: null, retry: () => undefined };
@@ -45,7 +45,7 @@ export function OutboxScreen() {
           typeof row === "string" ? (
             <SectionTitle style={styles.sectionTitle}>{t(`queue.sections.${row}`)}</SectionTitle>
           ) : (
-            <OutboxRow item={row} />
+            <OutboxItemCard item={row} />
           )
         }
         maintainVisibleContentPosition={{ disabled: true }}

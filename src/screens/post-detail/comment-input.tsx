@@ -6,7 +6,6 @@ import { LIMITS } from "@/api/limits";
 import type { Schemas } from "@/api/types";
 import { EntitySuggestions } from "@/components/posts/entity-suggestions";
 import { Avatar } from "@/components/ui/avatar";
-import { FieldError } from "@/components/ui/field-error";
 import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { InputBar } from "@/components/ui/input-bar";
@@ -16,7 +15,6 @@ import { spacing } from "@/constants/theme";
 import { useCommentForm } from "@/hooks/comments/use-comment-form";
 import { useEntityCompletion } from "@/hooks/composer/use-entity-completion";
 import { useCurrentUser } from "@/hooks/session/use-current-user";
-import { useErrorMessage } from "@/hooks/use-error-message";
 
 export type CommentInputHandle = Pick<
   ReturnType<typeof useCommentForm>,
@@ -26,15 +24,21 @@ export type CommentInputHandle = Pick<
 type CommentInputProps = {
   ref: Ref<CommentInputHandle>;
   postId: string;
+  autoFocus: boolean;
   /** The post's author and its commenters, offered first as mentions. */
   participants: readonly Schemas["UserSummary"][];
   onSubmit: (commentId: string) => void;
 };
 
 /** Owns the typed text, so that a keystroke renders nothing in the list above it. */
-export function CommentInput({ ref, postId, participants, onSubmit }: CommentInputProps) {
+export function CommentInput({
+  ref,
+  postId,
+  autoFocus,
+  participants,
+  onSubmit,
+}: CommentInputProps) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const user = useCurrentUser();
   const form = useCommentForm(postId);
   const { isEditing, replyTarget } = form;
@@ -55,6 +59,7 @@ export function CommentInput({ ref, postId, participants, onSubmit }: CommentInp
     <InputBar
       {...inputProps}
       ref={inputRef}
+      autoFocus={autoFocus}
       placeholder={t(replyTarget ? "comments.replyPlaceholder" : "comments.placeholder")}
       sendLabel={t(isEditing ? "common.save" : "comments.send")}
       maxCharacters={LIMITS.commentTextMaxLength}
@@ -81,7 +86,6 @@ export function CommentInput({ ref, postId, participants, onSubmit }: CommentInp
               />
             </View>
           )}
-          <FieldError message={form.editError && getErrorMessage(form.editError)} />
           <EntitySuggestions
             entity={entity}
             style={styles.suggestions}

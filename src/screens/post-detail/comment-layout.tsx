@@ -14,6 +14,7 @@ import { createStyles } from "@/hooks/use-theme";
 const AVATAR_SIZE = 34;
 const REPLY_AVATAR_SIZE = 26;
 const AVATAR_GAP = 10;
+const BYLINE_HEIGHT = 18;
 
 /** Where a reply's text starts. */
 export const REPLY_TEXT_INSET = screenPadding + AVATAR_SIZE + REPLY_AVATAR_SIZE + 2 * AVATAR_GAP;
@@ -53,7 +54,7 @@ export function CommentLayout(props: CommentLayoutProps) {
       <View style={styles.body}>
         <Pressable
           accessibilityHint={t("keepers.openProfile")}
-          hitSlop={spacing.sm}
+          hitSlop={(minTouchTarget - BYLINE_HEIGHT) / 2}
           style={styles.byline}
           onPress={openProfile}
         >
@@ -89,6 +90,7 @@ const useStyles = createStyles(({ colors, isLargeText }) => ({
     flexWrap: "wrap",
     alignItems: "center",
     columnGap: 6,
+    minHeight: BYLINE_HEIGHT,
   },
   handle: { flexShrink: 1 },
 }));

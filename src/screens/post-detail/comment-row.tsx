@@ -3,14 +3,18 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { Schemas } from "@/api/types";
+import { QueueItemStatus } from "@/components/offline-queue/queue-item-status";
 import { RichText } from "@/components/posts/rich-text";
 import { ModerationBadge } from "@/components/safety/moderation-badge";
+import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
 import { minTouchTarget, spacing } from "@/constants/theme";
 import { useCommentActions } from "@/hooks/comments/use-comment-actions";
+import { useRecordItems } from "@/hooks/offline-queue/use-queue-items";
+import { useCommentWithChanges } from "@/hooks/posts/use-pending-changes";
 import { useIsReadOnly } from "@/hooks/session/use-is-read-only";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useRelativeTime } from "@/hooks/use-relative-time";
@@ -55,17 +59,21 @@ type CommentRowProps = {
   isByPostAuthor: boolean;
   isHighlighted: boolean;
   onReply: (comment: Comment) => void;
+  onEdit: (comment: Comment, text: string) => void;
   onOpenMenu: (comment: Comment) => void;
 };
 
 export const CommentRow = memo(function CommentRow({
-  comment,
+  comment: cachedComment,
   onReply,
+  onEdit,
   onOpenMenu,
   ...layoutProps
 }: CommentRowProps) {
   const { t } = useTranslation();
   const isReadOnly = useIsReadOnly();
+  const comment = useCommentWithChanges(cachedComment);
+  const [editItem] = useRecordItems(comment.id, "updateComment");
   const { handle } = comment.author;
   const time = useRelativeTime(comment.createdAt);
 
@@ -79,6 +87,22 @@ export const CommentRow = memo(function CommentRow({
     >
       <ModerationBadge state={comment} />
       <RichText text={comment.text} mentions={comment.mentions} />
+      {editItem && (
+        <View style={styles.editStatus}>
+          <QueueItemStatus
+            isEdit
+            item={editItem}
+            draftActions={
+              <Button
+                size="small"
+                variant="tonal"
+                label={t("queue.editDraft")}
+                onPress={() => onEdit(comment, editItem.operation.payload.text)}
+              />
+            }
+          />
+        </View>
+      )}
       <View style={styles.actions}>
         {!isReadOnly && (
           <Pressable
@@ -112,6 +136,7 @@ const styles = StyleSheet.create({
     minHeight: minTouchTarget,
     paddingTop: 2,
   },
+  editStatus: { paddingVertical: spacing.xs },
   actions: { flexDirection: "row", alignItems: "center", gap: spacing.lg, marginTop: -spacing.xs },
   replyButton: { justifyContent: "center", minWidth: ACTION_HEIGHT, minHeight: ACTION_HEIGHT },
 });

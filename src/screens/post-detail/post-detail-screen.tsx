@@ -3,17 +3,46 @@ import { Stack } from "expo-router/stack";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import type { Schemas } from "@/api/types";
 import { PostCardSkeleton } from "@/components/posts/post-card";
 import { PostMenu } from "@/components/posts/post-menu";
 import { NotFoundState } from "@/components/ui/error-state";
 import { HeaderButton, HeaderButtons } from "@/components/ui/header-buttons";
 import { QueryFallback } from "@/components/ui/query-state";
 import { ScrollScreen } from "@/components/ui/screen";
+import { usePostWithChanges } from "@/hooks/posts/use-pending-changes";
 import { usePostDetail } from "@/hooks/posts/use-post-detail";
 
 import { PostDiscussion } from "./post-discussion";
 
 type PostDetailScreenProps = { postId: string; linkedCommentId?: string; opensAtComments: boolean };
+
+function PostHeaderMenu({ cachedPost }: { cachedPost: Schemas["Post"] }) {
+  const { t } = useTranslation();
+  const post = usePostWithChanges(cachedPost);
+  const [isOpen, setIsOpen] = useState(false);
+
+  return (
+    <>
+      <PostMenu
+        post={post}
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        onRemoved={() => router.back()}
+      />
+      <Stack.Screen
+        options={{
+          title: t("posts.title"),
+          headerRight: () => (
+            <HeaderButtons>
+              <HeaderButton icon="more" label={t("common.more")} onPress={() => setIsOpen(true)} />
+            </HeaderButtons>
+          ),
+        }}
+      />
+    </>
+  );
+}
 
 export function PostDetailScreen({
   postId,
@@ -22,36 +51,10 @@ export function PostDetailScreen({
 }: PostDetailScreenProps) {
   const { t } = useTranslation();
   const { post, query } = usePostDetail(postId, linkedCommentId);
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
-  if (post?.kind === "story") return <Redirect href={`/stories/${post.authorId}`} />;
 
-  const renderMenuButton = () => (
-    <HeaderButtons>
-      <HeaderButton icon="more" label={t("common.more")} onPress={() => setIsMenuOpen(true)} />
-    </HeaderButtons>
-  );
-
-  return (
-    <>
-      {post ? (
-        <>
-          <PostDiscussion
-            post={post}
-            query={query}
-            linkedCommentId={linkedCommentId}
-            opensAtComments={opensAtComments}
-            isLinkedCommentMissing={
-              linkedCommentId !== undefined && query.firstPage?.missingCommentId === linkedCommentId
-            }
-          />
-          <PostMenu
-            post={post}
-            isOpen={isMenuOpen}
-            onClose={() => setIsMenuOpen(false)}
-            onRemoved={() => router.back()}
-          />
-        </>
-      ) : (
+  if (!post) {
+    return (
+      <>
         <ScrollScreen isPadded={false}>
           <QueryFallback
             error={query.error}
@@ -66,10 +69,24 @@ export function PostDetailScreen({
             onRetry={query.retry}
           />
         </ScrollScreen>
-      )}
-      <Stack.Screen
-        options={{ title: t("posts.title"), headerRight: post ? renderMenuButton : () => null }}
+        <Stack.Screen options={{ title: t("posts.title"), headerRight: () => null }} />
+      </>
+    );
+  }
+  if (post.kind === "story") return <Redirect href={`/stories/${post.authorId}`} />;
+
+  return (
+    <>
+      <PostDiscussion
+        post={post}
+        query={query}
+        linkedCommentId={linkedCommentId}
+        opensAtComments={opensAtComments}
+        isLinkedCommentMissing={
+          linkedCommentId !== undefined && query.firstPage?.missingCommentId === linkedCommentId
+        }
       />
+      <PostHeaderMenu cachedPost={post} />
     </>
   );
 }

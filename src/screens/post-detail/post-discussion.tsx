@@ -50,6 +50,7 @@ export function PostDiscussion({
   const rows = buildCommentRows(query.items, unsentItems, linkedCommentId);
   // The first comment to arrive live on an empty post must not scroll the screen.
   const [opensAtFirstRow] = useState(opensAtComments && post.commentCount > 0);
+  const [opensAtInput] = useState(opensAtComments && post.commentCount === 0);
   const { listRef, onLoad, revealRow, revealRowAboveKeyboard } = useRowReveal(
     rows,
     opensAtFirstRow ? rows[0]?.key : linkedCommentId,
@@ -67,8 +68,8 @@ export function PostDiscussion({
     revealRowAboveKeyboard(comment.id);
   }
 
-  function startEdit(comment: Comment) {
-    inputRef.current?.startEdit(comment);
+  function startEdit(comment: Comment, text = comment.text) {
+    inputRef.current?.startEdit(comment, text);
     focusInput();
     revealRowAboveKeyboard(comment.id);
   }
@@ -96,6 +97,7 @@ export function PostDiscussion({
         isByPostAuthor={row.comment.authorId === postAuthorId}
         isHighlighted={row.key === linkedCommentId}
         onReply={startReply}
+        onEdit={startEdit}
         onOpenMenu={openMenu}
       />
     );
@@ -135,6 +137,7 @@ export function PostDiscussion({
       <CommentInput
         ref={inputRef}
         postId={postId}
+        autoFocus={opensAtInput}
         participants={[
           post.author,
           ...rows.flatMap((row) => (row.type === "comment" ? row.comment.author : [])),

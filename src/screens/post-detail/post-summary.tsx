@@ -6,11 +6,13 @@ import type { Schemas } from "@/api/types";
 import { FollowButton } from "@/components/keepers/follow-button";
 import { PostActionBar } from "@/components/posts/post-action-bar";
 import { PostAuthor } from "@/components/posts/post-author";
+import { PostEditStatus } from "@/components/posts/post-edit-status";
 import { PostPhotos } from "@/components/posts/post-photos";
 import { PostTags } from "@/components/posts/post-tags";
 import { RichText } from "@/components/posts/rich-text";
 import { ModerationBadge } from "@/components/safety/moderation-badge";
 import { radii, screenPadding, spacing } from "@/constants/theme";
+import { usePostWithChanges } from "@/hooks/posts/use-pending-changes";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useRelativeTime } from "@/hooks/use-relative-time";
 import { createStyles } from "@/hooks/use-theme";
@@ -18,9 +20,10 @@ import { createStyles } from "@/hooks/use-theme";
 type PostSummaryProps = { post: Schemas["Post"]; onComment: () => void };
 
 /** The post above its comments. */
-export function PostSummary({ post, onComment }: PostSummaryProps) {
+export function PostSummary({ post: cachedPost, onComment }: PostSummaryProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const post = usePostWithChanges(cachedPost);
   const { formatCountry } = useFormatters();
   const time = useRelativeTime(post.createdAt);
   const { author } = post;
@@ -42,6 +45,7 @@ export function PostSummary({ post, onComment }: PostSummaryProps) {
       <ModerationBadge state={post} />
       {post.text !== "" && <RichText text={post.text} mentions={post.mentions} />}
       <PostTags geckos={post.geckos} />
+      <PostEditStatus postId={post.id} />
       <View style={styles.actions}>
         <PostActionBar post={post} onComment={onComment} />
       </View>

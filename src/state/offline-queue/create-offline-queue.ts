@@ -3,8 +3,13 @@ import type { MMKV } from "react-native-mmkv";
 
 import { ApiError } from "@/api/api-error";
 
-import { findDependantItems, findNextSendableItem } from "./queue-dependencies";
-import type { OperationDependencies, QueueItem, RejectionReason } from "./queue-item";
+import {
+  findDependantItems,
+  findDuplicateItem,
+  findNextSendableItem,
+  findReplacedItems,
+} from "./queue-dependencies";
+import type { OperationDependencies, QueueItem, Rejection, RejectionReason } from "./queue-item";
 import { createQueueStore } from "./queue-store";
 import { decideOnFailure } from "./retry-policy";
 
@@ -16,6 +21,8 @@ export type OperationOutcome =
 export type OfflineQueueOptions<TOperation> = {
   storage: MMKV;
   getDependencies: (operation: TOperation) => OperationDependencies;
+  /** False for an operation that is dropped after a refusal instead of becoming a draft. */
+  canBecomeDraft: (operation: TOperation) => boolean;
   /** Throws an ApiError on failure. `signal` aborts when the item is discarded or the queue stops. */
   sendOperation: (operation: TOperation, signal: AbortSignal) => Promise<void>;
   /** False while the device has a network that does not reach the server. */
@@ -34,7 +41,7 @@ export function createOfflineQueue<TOperation>(options: OfflineQueueOptions<TOpe
 
   const retryCounts = new Map<string, number>();
   const waiters = new Map<string, ((outcome: OperationOutcome) => void)[]>();
-  let onReject: ((reason: RejectionReason) => void) | undefined;
+  let onReject: ((rejection: Rejection<TOperation>) => void) | undefined;
   let isRunning = false;
   let isWaitingForConnection = false;
   let activeAttempt: { itemId: string; controller: AbortController } | undefined;
@@ -67,10 +74,19 @@ export function createOfflineQueue<TOperation>(options: OfflineQueueOptions<TOpe
     void sendNextItem();
   }
 
-  function completeItem(item: Item) {
+  function releaseItem(item: Item) {
     retryCounts.delete(item.id);
     removeItem(item.id);
     options.onRelease(item);
+  }
+
+  function cancelItem(item: Item) {
+    if (activeAttempt?.itemId === item.id) activeAttempt.controller.abort();
+    releaseItem(item);
+  }
+
+  function completeItem(item: Item) {
+    releaseItem(item);
     resolveWaiters(item.id, { status: "sent" });
   }
 
@@ -117,8 +133,10 @@ export function createOfflineQueue<TOperation>(options: OfflineQueueOptions<TOpe
       return;
     }
     const { code, values } = error.fieldErrors[0] ?? error;
-    keepAsDraft(item, { code, values });
-    onReject?.({ code, values });
+    const reason = { code, values };
+    if (options.canBecomeDraft(item.operation)) keepAsDraft(item, reason);
+    else releaseItem(item);
+    onReject?.({ operation: item.operation, reason });
   }
 
   function rejectDependants(parent: Item) {
@@ -136,16 +154,12 @@ export function createOfflineQueue<TOperation>(options: OfflineQueueOptions<TOpe
     waiters.delete(itemId);
   }
 
-  /** A second operation that creates the same record, as from a double tap, joins the first. */
   function enqueueOperation(operation: TOperation) {
-    const { createdId } = getDependencies(operation);
-    const duplicate = getItems().find(
-      (item) =>
-        createdId !== undefined &&
-        item.status !== "rejected" &&
-        getDependencies(item.operation).createdId === createdId,
-    );
-    const item = duplicate ?? appendItem(operation);
+    const item = findDuplicateItem(getItems(), operation, getDependencies) ?? appendItem(operation);
+    // An attempt in flight still ends before the next one starts, so the server sees `item` last.
+    for (const replacedItem of findReplacedItems(getItems(), item, getDependencies)) {
+      cancelItem(replacedItem);
+    }
     resumeSending();
     return item.id;
   }
@@ -179,16 +193,13 @@ export function createOfflineQueue<TOperation>(options: OfflineQueueOptions<TOpe
   function discardItem(itemId: string) {
     const item = findItem(itemId);
     if (!item) return;
-    if (activeAttempt?.itemId === itemId) activeAttempt.controller.abort();
     if (item.status !== "rejected") rejectDependants(item);
-    retryCounts.delete(itemId);
-    removeItem(itemId);
-    options.onRelease(item);
+    cancelItem(item);
     void sendNextItem();
   }
 
   /** `rejectionListener` receives each refusal that no `enqueueAndWait` caller receives. */
-  function startSending(rejectionListener: (reason: RejectionReason) => void) {
+  function startSending(rejectionListener: (rejection: Rejection<TOperation>) => void) {
     onReject = rejectionListener;
     isRunning = true;
     const unsubscribe = onlineManager.subscribe(resumeSending);

@@ -25,6 +25,8 @@ export type OperationSummary = {
 
 export type OperationHandler<TPayload> = {
   getDependencies: (payload: TPayload) => OperationDependencies;
+  /** A like or a save holds nothing that the user wrote, so a refusal drops it without a draft. */
+  isToggle?: boolean;
   getPhotos?: (payload: TPayload) => readonly LocalPhoto[];
   /**
    * Makes the idempotent request and throws an ApiError on failure. It writes the response to the

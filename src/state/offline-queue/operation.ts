@@ -7,11 +7,13 @@ import { messageHandlers, type MessagePayloads } from "./operations/messages";
 import { postHandlers, type PostPayloads } from "./operations/posts";
 import { profileHandlers, type ProfilePayloads } from "./operations/profile";
 import { safetyHandlers, type SafetyPayloads } from "./operations/safety";
+import { toggleHandlers, type TogglePayloads } from "./operations/toggles";
 import { weightHandlers, type WeightPayloads } from "./operations/weights";
 import type { QueueItem } from "./queue-item";
 
 type Payloads = PostPayloads &
   CommentPayloads &
+  TogglePayloads &
   GeckoPayloads &
   WeightPayloads &
   MessagePayloads &
@@ -31,6 +33,7 @@ export type OperationItem<TType extends OperationType = OperationType> = QueueIt
 const handlers: OperationHandlers<Payloads> = {
   ...postHandlers,
   ...commentHandlers,
+  ...toggleHandlers,
   ...geckoHandlers,
   ...weightHandlers,
   ...messageHandlers,
@@ -40,6 +43,10 @@ const handlers: OperationHandlers<Payloads> = {
 
 export function getOperationDependencies<Type extends OperationType>(operation: Operation<Type>) {
   return handlers[operation.type].getDependencies(operation.payload);
+}
+
+export function isToggleOperation({ type }: Operation) {
+  return handlers[type].isToggle ?? false;
 }
 
 export function getOperationPhotos<Type extends OperationType>(operation: Operation<Type>) {

@@ -50,3 +50,29 @@ export function findDependantItems<TOperation>(
   }
   return dependants;
 }
+
+/** Returns the unsent item that creates the same record as `operation`, as after a double tap. */
+export function findDuplicateItem<TOperation>(
+  items: readonly QueueItem<TOperation>[],
+  operation: TOperation,
+  getDependencies: GetDependencies<TOperation>,
+) {
+  const { createdId } = getDependencies(operation);
+  if (!createdId) return undefined;
+  return items.find(
+    (item) => item.status !== "rejected" && getDependencies(item.operation).createdId === createdId,
+  );
+}
+
+/** Returns the items whose value `newItem` overwrites. */
+export function findReplacedItems<TOperation>(
+  items: readonly QueueItem<TOperation>[],
+  newItem: QueueItem<TOperation>,
+  getDependencies: GetDependencies<TOperation>,
+) {
+  const { orderingKey, replacesEarlier } = getDependencies(newItem.operation);
+  if (!replacesEarlier) return [];
+  return items.filter(
+    (item) => item !== newItem && getDependencies(item.operation).orderingKey === orderingKey,
+  );
+}

@@ -8,6 +8,8 @@ export type OperationDependencies = {
   createdId?: string;
   /** Records that must exist first. If their creation is refused, this operation is dropped too. */
   requiredIds?: readonly (string | null | undefined)[];
+  /** It overwrites a whole value, so it replaces the unsent operations with its `orderingKey`. */
+  replacesEarlier?: boolean;
 };
 
 /** The server's reason for a refusal, in a form that can be stored and translated later. */
@@ -22,6 +24,8 @@ export type RejectionReason = {
  * - `rejected`: refused by the server. It is never sent again and remains only as a draft.
  */
 export type QueueItemStatus = "pending" | "failed" | "rejected";
+
+export type Rejection<TOperation> = { operation: TOperation; reason: RejectionReason };
 
 export type QueueItem<TOperation> = {
   id: string;

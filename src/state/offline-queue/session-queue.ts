@@ -1,3 +1,4 @@
+import { notifyManager } from "@tanstack/react-query";
 import { createContext } from "react";
 
 import type { PlatformServices } from "@/platform/platform-services";
@@ -11,11 +12,12 @@ import { createOfflineQueue } from "./create-offline-queue";
 import {
   getOperationDependencies,
   getOperationPhotos,
+  isToggleOperation,
   sendOperation,
   type Operation,
   type OperationItem,
 } from "./operation";
-import type { RejectionReason } from "./queue-item";
+import type { Rejection } from "./queue-item";
 
 /** The queue and the uploader of one signed-in user. */
 export function createSessionQueue(
@@ -37,6 +39,8 @@ export function createSessionQueue(
       return photoKey;
     }
     await sendOperation(operation, { ...session, getPhotoKey });
+    // Observers learn of a cache write one tick later. Until then a row needs the pending item.
+    await new Promise<void>((resolve) => notifyManager.schedule(resolve));
   }
 
   function releaseItem({ id, operation }: OperationItem) {
@@ -49,13 +53,14 @@ export function createSessionQueue(
   const queue = createOfflineQueue<Operation>({
     storage,
     getDependencies: getOperationDependencies,
+    canBecomeDraft: (operation) => !isToggleOperation(operation),
     sendOperation: uploadAndSend,
     isServerReachable: () => !session.store.getState().isServerUnreachable,
     onRelease: releaseItem,
     reportError,
   });
 
-  function startSending(onReject: (reason: RejectionReason) => void) {
+  function startSending(onReject: (rejection: Rejection<Operation>) => void) {
     // No form is open yet, so a file outside the drafts and the queue has been abandoned.
     deleteUnusedPhotoFiles(storage, photoFiles, getRegisteredFileNames(storage));
     const stopQueue = queue.startSending(onReject);

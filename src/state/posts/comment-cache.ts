@@ -9,7 +9,7 @@ import type { PostDetailPage } from "./post-cache";
 
 type Comment = Schemas["Comment"];
 type Thread = Schemas["CommentThread"];
-type CommentAddress = Pick<Comment, "id" | "postId" | "parentId">;
+export type CommentAddress = Pick<Comment, "id" | "postId" | "parentId">;
 
 function updateThread(
   queryClient: QueryClient,

@@ -67,10 +67,26 @@ export function removeCachedPost(queryClient: QueryClient, postId: string) {
   void queryClient.resetQueries({ queryKey: postKeys.detail(postId) });
 }
 
+function containsPost(pages: Page<Post>[], postId: string) {
+  return pages.some(({ items }) => items.some(({ id }) => id === postId));
+}
+
+/** Puts a cached post at the top of the saved list, once. */
+export function insertSavedPost(queryClient: QueryClient, postId: string) {
+  const post = findCachedPost(queryClient, postId);
+  if (!post) return;
+  updateCachedPages<Page<Post>>(queryClient, postKeys.saved, (pages) => {
+    if (containsPost(pages, postId)) return pages;
+    return pages.map((page, pageIndex) =>
+      pageIndex === 0 ? { ...page, items: [post, ...page.items] } : page,
+    );
+  });
+}
+
 /** Puts the user's new post at the top of their feed and profile, once. */
 export function insertOwnPost(queryClient: QueryClient, post: Post) {
   function insertIntoPages(pages: Page<Post>[]) {
-    if (pages.some(({ items }) => items.some(({ id }) => id === post.id))) return pages;
+    if (containsPost(pages, post.id)) return pages;
     return pages.map((page, pageIndex) => {
       if (pageIndex > 0) return page;
       return { ...page, items: [post, ...page.items].sort(compareByCreation).reverse() };

@@ -1,6 +1,10 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { ImageManipulator } from "expo-image-manipulator";
-import { launchImageLibraryAsync } from "expo-image-picker";
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+} from "expo-image-picker";
 import { router } from "expo-router";
 
 import { createCurrentUser } from "@/testing/factories";
@@ -10,7 +14,11 @@ import { createPost } from "@/testing/post-factories";
 import { renderApp } from "@/testing/render-app";
 import { setOnline } from "@/testing/test-session";
 
-jest.mock("expo-image-picker", () => ({ launchImageLibraryAsync: jest.fn() }));
+jest.mock("expo-image-picker", () => ({
+  getPendingResultAsync: jest.fn(),
+  launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+}));
 jest.mock("expo-image-manipulator", () => ({
   SaveFormat: { JPEG: "jpeg" },
   ImageManipulator: {
@@ -95,6 +103,20 @@ describe("photos", () => {
     expect(uploads).toHaveLength(3);
   });
 
+  it("are recovered when Android ended the app behind the camera", async () => {
+    const user = createCurrentUser();
+    const { unmount } = await renderApp("/compose", { user });
+    launchCameraAsync.mockReturnValueOnce(new Promise(() => undefined));
+    await pressButton("Camera");
+    await unmount();
+    const assets = [{ uri: "file:///cache/camera.jpg", fileSize: 1 }];
+    getPendingResultAsync.mockResolvedValueOnce({ canceled: false, assets });
+
+    await renderApp("/compose", { user });
+
+    expect(await screen.findByText("1 of 10")).toBeOnTheScreen();
+  });
+
   it("offer the gallery and Settings when the camera is denied", async () => {
     const services = createFakeServices();
     services.camera.requestPermission.mockResolvedValue("blocked");
@@ -172,6 +194,17 @@ describe("sharing", () => {
 });
 
 describe("the draft", () => {
+  it("gains the hashtag of the opening screen, although it holds a longer one", async () => {
+    await openComposer();
+    await typeCaption("#lillywhite");
+    await act(async () => router.back());
+    await pressButton("Keep draft");
+
+    await act(async () => router.push("/compose?hashtag=lilly"));
+
+    expect(await screen.findByLabelText("Caption")).toHaveDisplayValue("#lillywhite #lilly ");
+  });
+
   it("returns after a restart, with its tag", async () => {
     const user = createCurrentUser();
     const { unmount } = await renderApp("/compose?geckoId=ember", { user });

@@ -5,6 +5,7 @@ import { createCurrentUser } from "@/testing/factories";
 import { apiServer, createProblemResponse, http } from "@/testing/mock-api";
 import { createPost } from "@/testing/post-factories";
 import { renderApp } from "@/testing/render-app";
+import { setOnline } from "@/testing/test-session";
 
 const pressButton = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
 const typeInto = async (label, text) =>
@@ -71,6 +72,38 @@ it("a failed save says why and keeps the text", async () => {
 
   expect(await screen.findByText("That’s no longer available.")).toBeOnTheScreen();
   expect(screen.getByLabelText("Caption")).toHaveDisplayValue("Clean shed");
+});
+
+describe("offline", () => {
+  async function saveOffline(caption) {
+    const app = await openEditor();
+    await setOnline(false);
+    await typeInto("Caption", caption);
+    await pressButton("Save");
+    await screen.findByText("Your edit · Sends when you’re back online");
+    return app;
+  }
+
+  it("an edit shows at once and is sent on reconnect", async () => {
+    const { requestBodies } = await saveOffline("Clean shed");
+    expect(screen.getByText("Clean shed")).toBeOnTheScreen();
+
+    await setOnline(true);
+
+    await waitFor(() => expect(screen.queryByText(/Your edit/)).toBeNull());
+    expect(requestBodies).toEqual([{ text: "Clean shed" }]);
+  });
+
+  it("an edit that is refused later restores the post and returns as a draft", async () => {
+    await saveOffline("Clean shed");
+    apiServer.use(http.patch("/posts/{id}", () => createProblemResponse(404, "not_found")));
+
+    await setOnline(true);
+    await screen.findByText("Fresh shed");
+    await pressButton("Edit draft");
+
+    expect(await screen.findByLabelText("Caption")).toHaveDisplayValue("Clean shed");
+  });
 });
 
 it("an overlong caption cannot be saved", async () => {

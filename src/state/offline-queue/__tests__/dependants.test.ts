@@ -69,7 +69,10 @@ describe("a refused item", () => {
 
     expect(queue.attemptedNames).toEqual(["weight", "message"]);
     expect(queue.getStatuses()).toEqual(["weight: rejected"]);
-    expect(queue.onReject).toHaveBeenCalledWith({ code: "not_found", values: {} });
+    expect(queue.onReject).toHaveBeenCalledWith({
+      operation: weight,
+      reason: { code: "not_found", values: {} },
+    });
   });
 
   it("becomes a draft together with its dependants, which are never attempted", async () => {
@@ -85,6 +88,18 @@ describe("a refused item", () => {
       "dependency_not_sent",
     ]);
     expect(onRelease).not.toHaveBeenCalled();
+  });
+
+  it("is dropped when it cannot become a draft", async () => {
+    const queue = startTestQueue({
+      errorsByName: { message: [notFoundError] },
+      canBecomeDraft: () => false,
+    });
+
+    await enqueueAll(queue, [message]);
+
+    expect(queue.getItems()).toEqual([]);
+    expect(queue.onReject).toHaveBeenCalledTimes(1);
   });
 
   it("stays a draft after a restart", async () => {

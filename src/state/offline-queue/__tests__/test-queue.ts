@@ -28,6 +28,7 @@ export function startTestQueue({
       const error = errorsByName[name]?.shift();
       if (error) throw error;
     },
+    canBecomeDraft: () => true,
     isServerReachable: () => true,
     onRelease: jest.fn(),
     reportError: jest.fn(),

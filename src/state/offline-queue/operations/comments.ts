@@ -1,5 +1,5 @@
 import { unwrapResponse } from "@/api/client";
-import { storeNewComment } from "@/state/posts/comment-cache";
+import { storeNewComment, updateCachedComment } from "@/state/posts/comment-cache";
 import { refreshCachedPosts } from "@/state/posts/post-cache";
 
 import type { OperationHandlers } from "../operation-handler";
@@ -9,6 +9,7 @@ export type ReplyTarget = { commentId: string; threadId: string; handle: string 
 
 export type CommentPayloads = {
   createComment: { id: string; postId: string; text: string; replyTarget: ReplyTarget | null };
+  updateComment: { commentId: string; postId: string; text: string };
 };
 
 export const commentHandlers: OperationHandlers<CommentPayloads> = {
@@ -33,6 +34,26 @@ export const commentHandlers: OperationHandlers<CommentPayloads> = {
         : t("comments.summary.comment"),
       text,
       draftHref: `/posts/${postId}`,
+    }),
+  },
+
+  updateComment: {
+    getDependencies: ({ commentId }) => ({
+      orderingKey: commentId,
+      requiredIds: [commentId],
+      replacesEarlier: true,
+    }),
+
+    async send({ commentId, text }, { api, queryClient }) {
+      const request = { params: { path: { id: commentId } }, body: { text } };
+      const comment = await unwrapResponse(api.PATCH("/comments/{id}", request));
+      updateCachedComment(queryClient, comment, () => comment);
+    },
+
+    summarize: ({ commentId, postId, text }, { t }) => ({
+      title: t("comments.summary.edit"),
+      text,
+      draftHref: { pathname: "/posts/[id]", params: { id: postId, commentId } },
     }),
   },
 };

@@ -1,7 +1,7 @@
 import { unwrapResponse } from "@/api/client";
 import type { Schemas } from "@/api/types";
 import type { LocalPhoto } from "@/state/photos/local-photo";
-import { insertOwnPost } from "@/state/posts/post-cache";
+import { insertOwnPost, storePost } from "@/state/posts/post-cache";
 import { insertOwnStory } from "@/state/posts/story-cache";
 
 import type { OperationHandlers } from "../operation-handler";
@@ -14,7 +14,10 @@ export type PostContent = {
   geckoIds: string[];
 };
 
-export type PostPayloads = { createPost: PostContent & { id: string } };
+export type PostPayloads = {
+  createPost: PostContent & { id: string };
+  updatePost: { postId: string; changes: Schemas["UpdatePost"] };
+};
 
 export const postHandlers: OperationHandlers<PostPayloads> = {
   createPost: {
@@ -41,6 +44,21 @@ export const postHandlers: OperationHandlers<PostPayloads> = {
       title: t(`composer.summary.${kind}`, { count: photos.length }),
       text,
       draftHref: { pathname: "/compose", params: { draftId: itemId } },
+    }),
+  },
+
+  updatePost: {
+    getDependencies: ({ postId }) => ({ orderingKey: postId, requiredIds: [postId] }),
+
+    async send({ postId, changes }, { api, queryClient }) {
+      const request = { params: { path: { id: postId } }, body: changes };
+      storePost(queryClient, await unwrapResponse(api.PATCH("/posts/{id}", request)));
+    },
+
+    summarize: ({ postId, changes: { text, photoDescriptions = [] } }, { t, itemId }) => ({
+      title: t("posts.summary.edit"),
+      text: [text, ...photoDescriptions].filter(Boolean).join("\n"),
+      draftHref: { pathname: "/posts/[id]/edit", params: { id: postId, draftId: itemId } },
     }),
   },
 };

@@ -20,7 +20,7 @@ import {
   type OperationItem,
 } from "@/state/offline-queue/operation";
 
-export const OutboxRow = memo(function OutboxRow({ item }: { item: OperationItem }) {
+export const OutboxItemCard = memo(function OutboxItemCard({ item }: { item: OperationItem }) {
   const { t } = useTranslation();
   const time = useRelativeTime(item.createdAt);
   const { photoFiles } = usePlatformServices();
