@@ -6,8 +6,6 @@ import { LIMITS } from "@/api/limits";
 import { ActionSheet, type ActionSheetItem } from "@/components/ui/action-sheet";
 import { Chip, ChipGroup } from "@/components/ui/chip";
 import { FieldError } from "@/components/ui/field-error";
-import { Icon } from "@/components/ui/icon";
-import { Pressable } from "@/components/ui/pressable";
 import { Spinner } from "@/components/ui/spinner";
 import { Text } from "@/components/ui/text";
 import { radii, spacing } from "@/constants/theme";
@@ -15,6 +13,7 @@ import { usePhotoPicker } from "@/hooks/photos/use-photo-picker";
 import { createStyles, useTheme } from "@/hooks/use-theme";
 import type { LocalPhoto } from "@/state/photos/local-photo";
 
+import { AddPhotosTile } from "./add-photos-tile";
 import { DraggableRow } from "./draggable-row";
 import { PhotoPickerNotice } from "./photo-picker-notice";
 import { getPickerPhotoId, PickerPhotoTile, type PickerPhoto } from "./picker-photo-tile";
@@ -65,6 +64,7 @@ export function PhotoPickerStrip<Item extends PickerPhoto>({
   const tileSize = { width: useTheme().isLargeText ? width * 1.4 : width, height };
   const canAdd = photos.length < maxCount && picker.importingCount === 0;
 
+  const openGallery = () => void picker.pickPhotos("gallery");
   const removePhoto = (index: number) => onChange(photos.filter((_, other) => other !== index));
 
   function movePhoto(fromIndex: number, toIndex: number) {
@@ -100,16 +100,11 @@ export function PhotoPickerStrip<Item extends PickerPhoto>({
   return (
     <View style={styles.container}>
       {photos.length + picker.importingCount === 0 ? (
-        <Pressable
-          aria-label={t("photoPicker.addPhotos")}
-          style={[styles.emptyTile, { minHeight: tileSize.height }]}
-          onPress={() => picker.pickPhotos("gallery")}
-        >
-          <Icon name="addPhoto" size={28} color="accent" />
-          <Text variant="headline" color="accent" align="center">
-            {t("photoPicker.addPhotos")}
-          </Text>
-        </Pressable>
+        <AddPhotosTile
+          label={t("photoPicker.addPhotos")}
+          style={{ minHeight: height }}
+          onPress={openGallery}
+        />
       ) : (
         <DraggableRow
           tileWidth={tileSize.width}
@@ -126,11 +121,21 @@ export function PhotoPickerStrip<Item extends PickerPhoto>({
               onRemove={() => removePhoto(index)}
             />
           ))}
-          trailing={Array.from({ length: picker.importingCount }, (_, index) => (
-            <View key={index} style={[styles.importingTile, tileSize]}>
-              <Spinner />
-            </View>
-          ))}
+          trailing={
+            canAdd ? (
+              <AddPhotosTile
+                label={t("photoPicker.addMore")}
+                style={tileSize}
+                onPress={openGallery}
+              />
+            ) : (
+              Array.from({ length: picker.importingCount }, (_, index) => (
+                <View key={index} style={[styles.importingTile, tileSize]}>
+                  <Spinner />
+                </View>
+              ))
+            )
+          }
           onMove={movePhoto}
         />
       )}
@@ -162,17 +167,6 @@ export function PhotoPickerStrip<Item extends PickerPhoto>({
 
 const useStyles = createStyles(({ colors }) => ({
   container: { gap: spacing.md },
-  emptyTile: {
-    alignItems: "center",
-    justifyContent: "center",
-    gap: spacing.xs,
-    padding: spacing.md,
-    borderRadius: radii.medium,
-    borderWidth: 1.5,
-    borderStyle: "dashed",
-    borderColor: colors.accent,
-    backgroundColor: colors.accentSurface,
-  },
   importingTile: {
     alignItems: "center",
     justifyContent: "center",

@@ -78,6 +78,7 @@ const styles = StyleSheet.create({
     minWidth: 34,
     minHeight: minTouchTarget,
     marginLeft: -spacing.xs,
+    paddingRight: spacing.sm,
   },
   commentButton: {
     flexDirection: "row",

@@ -10,7 +10,7 @@ import { foldText, tokenizeText, type TextToken } from "@/utils/rich-text";
 
 type RichTextProps = TextProps & {
   text: string;
-  /** The server's resolution of the handles. Without it, a mention links by its handle. */
+  /** The server's resolution of the handles. Any other handle is plain text. */
   mentions?: readonly Schemas["Mention"][];
   /** Folds a long text behind "more". */
   isFoldable?: boolean;
@@ -21,7 +21,7 @@ type RichTextProps = TextProps & {
 /** A user's text with tappable mentions, hashtags and web addresses. */
 export function RichText({
   text,
-  mentions,
+  mentions = [],
   isFoldable = false,
   linkProps,
   ...props
@@ -41,10 +41,8 @@ export function RichText({
     if (token.type === "hashtag") {
       return () => router.push({ pathname: "/hashtags/[tag]", params: { tag: token.tag } });
     }
-    const id = mentions
-      ? mentions.find(({ handle }) => handle === token.handle.toLowerCase())?.userId
-      : `@${token.handle}`;
-    return id ? () => router.push(`/keepers/${id}`) : undefined;
+    const mention = mentions.find(({ handle }) => handle === token.handle.toLowerCase());
+    return mention && (() => router.push(`/keepers/${mention.userId}`));
   }
 
   return (

@@ -10,6 +10,8 @@ export default {
     editing: "Editing your comment",
     cancelEdit: "Cancel editing",
     discardEditTitle: "Discard your edit?",
+    title: "{{handle}}’s comment",
+    ownTitle: "Your comment",
     author: "Author",
     like: "Like {{handle}}’s comment",
     unlike: "Unlike {{handle}}’s comment",

@@ -84,7 +84,7 @@ export default {
     description: {
       addLabel: "Add a description to photo {{position}}",
       editLabel: "Edit the description of photo {{position}}",
-      title: "Describe this photo",
+      title: "Describe photo",
       label: "Description",
       placeholder: "A red harlequin asleep on a cork branch",
       section: "Photo descriptions",

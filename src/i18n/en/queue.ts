@@ -30,6 +30,7 @@ export default {
     camera: "Camera",
     gallery: "Gallery",
     addPhotos: "Add photos",
+    addMore: "Add more",
     count: "{{count}} of {{limit}}",
     cover: "Cover",
     uploading: "Uploading",

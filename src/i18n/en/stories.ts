@@ -10,6 +10,7 @@ export default {
     pause: "Pause",
     play: "Play",
     photoError: "Couldn’t load this photo.",
+    reply: "Reply…",
     replyTo: "Reply to {{handle}}…",
     replyQueued: "Your reply is on its way to {{handle}}.",
     delete: "Delete story",

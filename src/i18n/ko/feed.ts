@@ -51,7 +51,7 @@ export default {
       emptyMessage: "이 게시물을 좋아한 사육자가 여기에 표시돼요.",
     },
     saved: {
-      title: "저장됨",
+      title: "저장한 게시물",
       emptyTitle: "아직 저장한 게시물이 없어요",
       emptyMessage: "게시물의 책갈피를 누르면 여기에 모여요. 저장한 내용은 나만 볼 수 있어요.",
       emptyAction: "피드로 가기",

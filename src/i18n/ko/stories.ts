@@ -10,6 +10,7 @@ export default {
     pause: "일시 정지",
     play: "재생",
     photoError: "사진을 불러오지 못했어요.",
+    reply: "답장…",
     replyTo: "{{handle}}님에게 답장…",
     replyQueued: "{{handle}}님에게 답장을 보내고 있어요.",
     delete: "스토리 삭제",

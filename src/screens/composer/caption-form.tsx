@@ -69,9 +69,9 @@ export function CaptionForm({
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, fontScale }) => ({
   form: { gap: 14 },
-  input: { minHeight: 120 },
+  input: { minHeight: 120 * Math.max(1, fontScale) },
   keyboardBar: { position: "absolute", left: 0, right: 0, bottom: 0 },
   suggestions: {
     paddingTop: spacing.xs,

@@ -65,8 +65,10 @@ export function ComposerPhotos(props: ComposerPhotosProps) {
           <>
             <Photo
               photo={{ uri: photoFiles.getFileUri(describedPhoto.local.fileName) }}
-              contentFit="contain"
-              style={styles.preview}
+              style={[
+                styles.preview,
+                { aspectRatio: describedPhoto.local.width / describedPhoto.local.height },
+              ]}
             />
             <DescriptionField
               isLabelHidden
@@ -89,5 +91,5 @@ const styles = StyleSheet.create({
     maxWidth: "100%",
     minHeight: 24,
   },
-  preview: { height: 140, borderRadius: radii.medium },
+  preview: { alignSelf: "center", maxWidth: "100%", height: 140, borderRadius: radii.medium },
 });

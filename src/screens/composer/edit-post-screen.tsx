@@ -105,6 +105,6 @@ export function EditPostScreen({ postId, draftId }: { postId: string; draftId?: 
 
 const useStyles = createStyles(({ isLargeText }) => ({
   photoRow: { flexDirection: isLargeText ? "column" : "row", gap: spacing.md },
-  photo: { width: 88, height: 110, borderRadius: radii.medium },
+  photo: { width: 100, height: 126, borderRadius: radii.medium },
   description: { flexGrow: 1, flexShrink: 1 },
 }));

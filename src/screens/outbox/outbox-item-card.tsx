@@ -36,15 +36,10 @@ export const OutboxItemCard = memo(function OutboxItemCard({ item }: { item: Ope
           <Photo photo={{ uri: photoFiles.getFileUri(photo.fileName) }} style={styles.photo} />
         )}
         <View accessible style={styles.lines}>
-          <Text variant="headline">
-            {title}
-            <Text variant="caption" color="textSecondary">{`  ${time}`}</Text>
+          <Text variant="headline">{title}</Text>
+          <Text variant="caption" color="textSecondary">
+            {time}
           </Text>
-          {text ? (
-            <Text color="textSecondary" numberOfLines={3}>
-              {text}
-            </Text>
-          ) : null}
         </View>
         {text && item.status === "rejected" ? (
           <IconButton
@@ -56,6 +51,11 @@ export const OutboxItemCard = memo(function OutboxItemCard({ item }: { item: Ope
           />
         ) : null}
       </View>
+      {text ? (
+        <Text color="textSecondary" numberOfLines={3}>
+          {text}
+        </Text>
+      ) : null}
       <QueueItemStatus
         item={item}
         canDiscardPending
@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
     marginBottom: spacing.sm,
     paddingBottom: spacing.md,
   },
-  summary: { flexDirection: "row", gap: spacing.md },
-  photo: { width: 56, height: 56, borderRadius: radii.small },
+  summary: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  photo: { width: 44, height: 44, borderRadius: radii.small },
   lines: { flex: 1, gap: 2 },
 });

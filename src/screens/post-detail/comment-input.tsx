@@ -15,6 +15,7 @@ import { spacing } from "@/constants/theme";
 import { useCommentForm } from "@/hooks/comments/use-comment-form";
 import { useEntityCompletion } from "@/hooks/composer/use-entity-completion";
 import { useCurrentUser } from "@/hooks/session/use-current-user";
+import { useTheme } from "@/hooks/use-theme";
 
 export type CommentInputHandle = Pick<
   ReturnType<typeof useCommentForm>,
@@ -39,6 +40,7 @@ export function CommentInput({
   onSubmit,
 }: CommentInputProps) {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const user = useCurrentUser();
   const form = useCommentForm(postId);
   const { isEditing, replyTarget } = form;
@@ -63,7 +65,7 @@ export function CommentInput({
       placeholder={t(replyTarget ? "comments.replyPlaceholder" : "comments.placeholder")}
       sendLabel={t(isEditing ? "common.save" : "comments.send")}
       maxCharacters={LIMITS.commentTextMaxLength}
-      leading={<Avatar user={user} size={34} />}
+      leading={!isLargeText && <Avatar user={user} size={34} />}
       header={
         <>
           {contextText && (

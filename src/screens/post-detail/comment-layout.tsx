@@ -78,10 +78,10 @@ const useStyles = createStyles(({ colors, isLargeText }) => ({
     flexDirection: "row",
     alignItems: "flex-start",
     paddingLeft: screenPadding,
-    paddingRight: spacing.xs,
+    paddingRight: isLargeText ? spacing.md : spacing.xs,
     paddingTop: spacing.sm,
   },
-  reply: { paddingLeft: screenPadding + (isLargeText ? spacing.md : AVATAR_SIZE + AVATAR_GAP) },
+  reply: { paddingLeft: screenPadding + (isLargeText ? AVATAR_SIZE : AVATAR_SIZE + AVATAR_GAP) },
   highlighted: { backgroundColor: colors.highlightSurface },
   body: { flex: 1, gap: 2, marginLeft: AVATAR_GAP },
   byline: {

@@ -44,6 +44,13 @@ export function CommentMenu({ comment, postAuthorId, isOpen, onClose, onEdit }: 
   ];
 
   return (
-    <ActionSheet isOpen={isOpen} items={items.filter((item) => item !== false)} onClose={onClose} />
+    <ActionSheet
+      title={
+        isOwn ? t("comments.ownTitle") : t("comments.title", { handle: comment.author.handle })
+      }
+      isOpen={isOpen}
+      items={items.filter((item) => item !== false)}
+      onClose={onClose}
+    />
   );
 }

@@ -7,52 +7,22 @@ import { QueueItemStatus } from "@/components/offline-queue/queue-item-status";
 import { RichText } from "@/components/posts/rich-text";
 import { ModerationBadge } from "@/components/safety/moderation-badge";
 import { Button } from "@/components/ui/button";
-import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
 import { minTouchTarget, spacing } from "@/constants/theme";
-import { useCommentActions } from "@/hooks/comments/use-comment-actions";
 import { useRecordItems } from "@/hooks/offline-queue/use-queue-items";
 import { useCommentWithChanges } from "@/hooks/posts/use-pending-changes";
 import { useIsReadOnly } from "@/hooks/session/use-is-read-only";
-import { useFormatters } from "@/hooks/use-formatters";
 import { useRelativeTime } from "@/hooks/use-relative-time";
+import { useTheme } from "@/hooks/use-theme";
 
 import { CommentLayout } from "./comment-layout";
+import { CommentLikeButton } from "./comment-like-button";
 
 type Comment = Schemas["Comment"];
 
 const ACTION_HEIGHT = 28;
-
-function CommentLikeButton({ comment }: { comment: Comment }) {
-  const { t } = useTranslation();
-  const { formatCount } = useFormatters();
-  const isReadOnly = useIsReadOnly();
-  const { setLiked } = useCommentActions(comment);
-  const { isLiked, likeCount, author } = comment;
-  const action = t(isLiked ? "comments.unlike" : "comments.like", { handle: author.handle });
-
-  return (
-    <Pressable
-      aria-label={`${action}, ${t("posts.likeCount", { count: likeCount })}`}
-      disabled={isReadOnly}
-      style={styles.likeButton}
-      onPress={() => setLiked(!isLiked)}
-    >
-      <Icon
-        name={isLiked ? "heartFilled" : "heart"}
-        size={17}
-        color={isLiked ? "highlight" : "textSecondary"}
-      />
-      {likeCount > 0 && (
-        <Text variant="footnote" color={isLiked ? "highlightText" : "textSecondary"}>
-          {formatCount(likeCount)}
-        </Text>
-      )}
-    </Pressable>
-  );
-}
 
 type CommentRowProps = {
   comment: Comment;
@@ -71,11 +41,13 @@ export const CommentRow = memo(function CommentRow({
   ...layoutProps
 }: CommentRowProps) {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const isReadOnly = useIsReadOnly();
   const comment = useCommentWithChanges(cachedComment);
   const [editItem] = useRecordItems(comment.id, "updateComment");
   const { handle } = comment.author;
   const time = useRelativeTime(comment.createdAt);
+  const likeButton = <CommentLikeButton comment={comment} />;
 
   return (
     <CommentLayout
@@ -83,7 +55,7 @@ export const CommentRow = memo(function CommentRow({
       author={comment.author}
       isReply={comment.parentId !== null}
       detail={comment.editedAt ? `${time} · ${t("posts.edited")}` : time}
-      trailing={<CommentLikeButton comment={comment} />}
+      trailing={!isLargeText && likeButton}
     >
       <ModerationBadge state={comment} />
       <RichText text={comment.text} mentions={comment.mentions} />
@@ -116,6 +88,7 @@ export const CommentRow = memo(function CommentRow({
             </Text>
           </Pressable>
         )}
+        {isLargeText && likeButton}
         <IconButton
           icon="more"
           size={ACTION_HEIGHT}
@@ -129,14 +102,13 @@ export const CommentRow = memo(function CommentRow({
 });
 
 const styles = StyleSheet.create({
-  likeButton: {
-    alignItems: "center",
-    gap: 2,
-    minWidth: minTouchTarget,
-    minHeight: minTouchTarget,
-    paddingTop: 2,
-  },
   editStatus: { paddingVertical: spacing.xs },
-  actions: { flexDirection: "row", alignItems: "center", gap: spacing.lg, marginTop: -spacing.xs },
+  actions: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.lg,
+    marginTop: -spacing.xs,
+  },
   replyButton: { justifyContent: "center", minWidth: ACTION_HEIGHT, minHeight: ACTION_HEIGHT },
 });

@@ -57,6 +57,7 @@ const useStyles = createStyles(({ colors }) => ({
   summary: {
     gap: 10,
     marginBottom: spacing.xs,
+    paddingTop: spacing.xs,
     paddingHorizontal: screenPadding,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,

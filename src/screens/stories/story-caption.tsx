@@ -33,7 +33,13 @@ export function StoryCaption({ story, onScroll }: StoryCaptionProps) {
     >
       <ModerationBadge state={story} />
       {story.text !== "" && (
-        <RichText variant={variant} color="onPhoto" text={story.text} linkProps={LINK_PROPS} />
+        <RichText
+          variant={variant}
+          color="onPhoto"
+          text={story.text}
+          mentions={story.mentions}
+          linkProps={LINK_PROPS}
+        />
       )}
       <PostTags geckos={story.geckos} />
     </ScrollView>

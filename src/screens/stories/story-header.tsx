@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import type { Schemas } from "@/api/types";
 import { useSafetyActions } from "@/components/safety/use-safety-actions";
@@ -15,6 +15,7 @@ import { useIsReadOnly } from "@/hooks/session/use-is-read-only";
 import { useUserSession } from "@/hooks/session/use-user-session";
 import { useDeleteStory } from "@/hooks/stories/use-story-actions";
 import { useFormatters } from "@/hooks/use-formatters";
+import { createStyles } from "@/hooks/use-theme";
 
 type StoryHeaderProps = {
   author: Schemas["UserSummary"];
@@ -35,6 +36,7 @@ export function StoryHeader({
   onClose,
 }: StoryHeaderProps) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { formatRelativeTime } = useFormatters();
   const { userId } = useUserSession();
   const isReadOnly = useIsReadOnly();
@@ -106,15 +108,19 @@ export function StoryHeader({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ isLargeText }) => ({
   row: {
     flexDirection: "row",
+    // With large text the author takes a line of its own, below the buttons.
+    flexWrap: "wrap-reverse",
+    justifyContent: "flex-end",
     alignItems: "center",
     paddingLeft: spacing.md,
     paddingRight: spacing.xs,
   },
   author: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: isLargeText ? "100%" : 0,
     flexDirection: "row",
     alignItems: "center",
     gap: 10,
@@ -127,4 +133,4 @@ const styles = StyleSheet.create({
     alignItems: "baseline",
     columnGap: spacing.sm,
   },
-});
+}));

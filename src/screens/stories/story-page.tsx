@@ -42,7 +42,10 @@ export function StoryPage({ onClose, ...options }: StoryPlaybackOptions & { onCl
   return (
     <InputBarScreen>
       <View
-        style={[styles.frame, { marginTop: insets.top, marginBottom: isOwn ? insets.bottom : 0 }]}
+        style={[
+          styles.frame,
+          { marginTop: insets.top, marginBottom: isOwn ? insets.bottom : spacing.sm },
+        ]}
       >
         <View style={styles.tapAreas}>
           <Pressable

@@ -6,6 +6,7 @@ import type { Schemas } from "@/api/types";
 import { InputBar } from "@/components/ui/input-bar";
 import { useSendMessage } from "@/hooks/messages/use-send-message";
 import { useDraft } from "@/hooks/use-draft";
+import { useTheme } from "@/hooks/use-theme";
 import type { StoryFrame } from "@/state/story-groups";
 import { showToast } from "@/state/toast";
 
@@ -18,6 +19,7 @@ type StoryReplyProps = {
 
 export function StoryReply({ author, frame: { story, photo }, onReplyingChange }: StoryReplyProps) {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const sendMessage = useSendMessage();
   // The viewer moves on and closes by itself, so unsent text is kept as a draft.
   const { draft: text, setDraft, clearDraft } = useDraft(`story-reply.${author.id}`, "");
@@ -40,7 +42,9 @@ export function StoryReply({ author, frame: { story, photo }, onReplyingChange }
       onChangeText={(nextText) => (nextText ? setDraft(nextText) : clearDraft())}
       onFocus={() => onReplyingChange(true)}
       onBlur={() => onReplyingChange(false)}
-      placeholder={t("stories.replyTo", { handle: author.handle })}
+      placeholder={
+        isLargeText ? t("stories.reply") : t("stories.replyTo", { handle: author.handle })
+      }
       maxCharacters={LIMITS.messageTextMaxLength}
       onSend={sendReply}
     />

@@ -103,6 +103,18 @@ describe("photos", () => {
     expect(uploads).toHaveLength(3);
   });
 
+  it("can be added from the end of the row until there are ten", async () => {
+    await openComposer();
+    await pickPhotos(Array(9).fill(1));
+    const assets = [{ uri: "file:///cache/tenth.jpg", fileSize: 1 }];
+    launchImageLibraryAsync.mockResolvedValueOnce({ canceled: false, assets });
+
+    await pressButton("Add more");
+
+    expect(await screen.findByText("10 of 10")).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Add more" })).toBeNull();
+  });
+
   it("are recovered when Android ended the app behind the camera", async () => {
     const user = createCurrentUser();
     const { unmount } = await renderApp("/compose", { user });
