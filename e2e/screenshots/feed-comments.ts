@@ -1,7 +1,10 @@
 import { randomUUID } from "node:crypto";
 
-import { signIn, type TestUser } from "../support/api";
-import { expect, goOffline, test } from "../support/screenshot-test";
+import { apiUrl } from "../support/addresses";
+import { createUser, signIn, type TestUser } from "../support/api";
+import { captureListStates } from "../support/list-states";
+import { createComment, createPost } from "../support/posts";
+import { expect, goOffline, goOnline, test } from "../support/screenshot-test";
 
 async function findShedPost(user: TestUser) {
   const params = { path: { tag: "shedding" } };
@@ -58,4 +61,64 @@ test("linked comment, editing and saved posts", async ({ openApp, capture }) => 
   await page.goto(`/posts/${randomUUID()}`);
   await expect(page.getByText("This post isn’t available")).toBeVisible();
   await capture(page, "post-not-found");
+});
+
+test("a post while it loads, has failed and is offline", async ({ openApp, capture }) => {
+  const user = await signIn("hudson_herps");
+  const { id } = await findShedPost(user);
+  await captureListStates({
+    urlPattern: `${apiUrl}/posts/${id}`,
+    openList: (prepare) => openApp(user, `/posts/${id}`, { prepare }),
+    capture: (page, state) => capture(page, `post-${state}`),
+  });
+});
+
+test("a suspended keeper reads a post", async ({ openApp, capture }) => {
+  const user = await signIn("cheapcrests");
+  const page = await openApp(user, `/posts/${(await findShedPost(user)).id}`);
+  await expect(page.getByText(/Ten minutes in a tub/)).toBeAttached();
+  await capture(page, "post-read-only");
+});
+
+test("unsent and refused edits", async ({ openApp, capture }) => {
+  test.slow();
+  const user = await createUser("juniper");
+  const postId = await createPost(user, "First shed in the new vivarium.");
+  const page = await openApp(user, `/posts/${postId}`);
+  const getButton = (name: string | RegExp) => page.getByRole("button", { name, exact: true });
+  await expect(page.getByText("No comments yet")).toBeVisible();
+  await capture(page, "post-no-comments");
+
+  await createComment(user, postId, "All toes are claer.");
+  await getButton(/^Options for .* comment$/).click();
+  await getButton("Edit comment").click();
+  await expect(page.getByRole("textbox")).toHaveValue("All toes are claer.");
+  await page.getByRole("textbox").fill("All toes are clear. #shedding ");
+  await capture(page, "comment-editing");
+
+  await goOffline(page);
+  await getButton("Save").click();
+  await getButton("Like").click();
+  await getButton("More options").click();
+  await getButton("Edit post").click();
+  await page.getByRole("textbox", { name: "Caption" }).fill("A clean first shed.");
+  await getButton("Save").click();
+  await expect(page.getByText(/^Your edit/)).toHaveCount(2);
+  await capture(page, "edits-pending");
+
+  await page.goto("/outbox");
+  await expect(page.getByText("Edit to your post")).toBeVisible();
+  await capture(page, "outbox-waiting");
+
+  await page.goto(`/posts/${postId}`);
+  await page.route(`${apiUrl}/comments/*`, (route) =>
+    route.fulfill({
+      status: 404,
+      headers: { "Access-Control-Allow-Origin": "*" },
+      json: { code: "not_found" },
+    }),
+  );
+  await goOnline(page);
+  await getButton("Edit draft").scrollIntoViewIfNeeded();
+  await capture(page, "comment-edit-refused");
 });

@@ -49,6 +49,10 @@ test("empty feed", async ({ openApp, capture }) => {
   await page.goto("/saved");
   await expect(page.getByText("Nothing saved yet")).toBeVisible();
   await capture(page, "saved-empty");
+
+  await page.goto("/hashtags/newmorph");
+  await expect(page.getByText("Be the first to use it.")).toBeVisible();
+  await capture(page, "hashtag-empty");
 });
 
 test("loading and error", async ({ openApp, capture }) => {
@@ -91,12 +95,19 @@ test("composer and outbox", async ({ openApp, capture }) => {
   await capture(page, "composer");
   await page.getByRole("button", { name: /^@mossy/ }).click();
 
+  await getButton(page, "Options for photo 2 of 3").click();
+  await expect(page.getByText("Move later")).toBeInViewport();
+  await capture(page, "composer-photo-menu");
+  await getButton(page, "Cancel").click();
+
   await getButton(page, "Close").click();
   await expect(page.getByText("Keep draft", { exact: true })).toBeInViewport();
   await capture(page, "composer-leave");
   await getButton(page, "Cancel").click();
 
   await goOffline(page);
+  await expect(page.getByText(/Share now/)).toBeVisible();
+  await capture(page, "composer-offline");
   await getButton(page, "Share").click();
   await expect(page.getByText("Sends when you’re back online")).toBeVisible();
   await capture(page, "feed-offline-pending");
@@ -124,6 +135,11 @@ test("composer and outbox", async ({ openApp, capture }) => {
   await getButton(page, "Retry").click();
   await expect(getButton(page, "Edit draft")).toBeVisible();
   await capture(page, "outbox-draft");
+
+  await getButton(page, "Edit draft").click();
+  await expect(page.getByText("3 of 10")).toBeVisible();
+  await capture(page, "composer-refused");
+  await getButton(page, "Close").click();
 
   await getButton(page, "Discard").click();
   await page.getByRole("alertdialog").getByRole("button", { name: "Discard" }).click();

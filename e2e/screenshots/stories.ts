@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { apiUrl } from "../support/addresses";
 import { createUser, PHOTO_PATHS, signIn } from "../support/api";
+import { captureListStates } from "../support/list-states";
 import { createAuthorAndFollower, createStory, pickGalleryPhotos } from "../support/posts";
 import { expect, goOffline, goOnline, test } from "../support/screenshot-test";
 
@@ -29,6 +30,19 @@ test("an ended story", async ({ openApp, capture }) => {
   const page = await openApp(await signIn("tom_k"), `/stories/${randomUUID()}`);
   await expect(page.getByText("This story has ended")).toBeVisible();
   await capture(page, "ended");
+});
+
+test("the viewer while it loads, has failed and is offline", async ({ openApp, capture }) => {
+  const user = await signIn("tom_k");
+  await captureListStates({
+    urlPattern: `${apiUrl}/stories`,
+    openList: (prepare) => openApp(user, `/stories/${user.id}`, { prepare }),
+    capture,
+  });
+});
+
+test("a suspended keeper", async ({ openApp, capture }) => {
+  await capture(await openStory(openApp, "cheapcrests", "tom_k"), "read-only");
 });
 
 test("a failed photo and a long caption", async ({ openApp, capture }) => {

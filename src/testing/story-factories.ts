@@ -16,6 +16,7 @@ export function createStoryGroup({
     id: randomUUID(),
     text,
     photos: Array.from({ length: photoCount }, () => ({ ...createPhoto(), description: "" })),
+    mentions: [],
     geckos: [],
     hidden: false,
     underReview: false,

@@ -13,7 +13,7 @@ type CommentMenuProps = {
   postAuthorId: string;
   isOpen: boolean;
   onClose: () => void;
-  onEdit: (comment: Schemas["Comment"]) => void;
+  onEdit: (comment: Schemas["Comment"], text: string) => void;
 };
 
 export function CommentMenu({ comment, postAuthorId, isOpen, onClose, onEdit }: CommentMenuProps) {
@@ -31,7 +31,11 @@ export function CommentMenu({ comment, postAuthorId, isOpen, onClose, onEdit }: 
 
   const items: (ActionSheetItem | false)[] = [
     canWrite &&
-      isOwn && { label: t("comments.edit"), icon: "edit", onPress: () => onEdit(comment) },
+      isOwn && {
+        label: t("comments.edit"),
+        icon: "edit",
+        onPress: () => onEdit(comment, comment.text),
+      },
     { label: t("queue.copyText"), icon: "copy", onPress: () => copyText(comment.text) },
     canWrite &&
       (isOwn || postAuthorId === userId) && {

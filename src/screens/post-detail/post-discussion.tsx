@@ -68,7 +68,7 @@ export function PostDiscussion({
     revealRowAboveKeyboard(comment.id);
   }
 
-  function startEdit(comment: Comment, text = comment.text) {
+  function startEdit(comment: Comment, text: string) {
     inputRef.current?.startEdit(comment, text);
     focusInput();
     revealRowAboveKeyboard(comment.id);

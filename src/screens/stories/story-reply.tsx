@@ -23,6 +23,7 @@ export function StoryReply({ author, frame: { story, photo }, onReplyingChange }
   const sendMessage = useSendMessage();
   // The viewer moves on and closes by itself, so unsent text is kept as a draft.
   const { draft: text, setDraft, clearDraft } = useDraft(`story-reply.${author.id}`, "");
+  const label = t("stories.replyTo", { handle: author.handle });
 
   function sendReply() {
     sendMessage({
@@ -42,9 +43,8 @@ export function StoryReply({ author, frame: { story, photo }, onReplyingChange }
       onChangeText={(nextText) => (nextText ? setDraft(nextText) : clearDraft())}
       onFocus={() => onReplyingChange(true)}
       onBlur={() => onReplyingChange(false)}
-      placeholder={
-        isLargeText ? t("stories.reply") : t("stories.replyTo", { handle: author.handle })
-      }
+      placeholder={isLargeText ? t("stories.reply") : label}
+      aria-label={label}
       maxCharacters={LIMITS.messageTextMaxLength}
       onSend={sendReply}
     />

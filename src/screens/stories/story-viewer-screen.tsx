@@ -1,7 +1,7 @@
 import { router, useIsFocused } from "expo-router";
-import { StatusBar } from "expo-status-bar";
 import { Keyboard, StyleSheet, View } from "react-native";
 
+import { LightStatusBar } from "@/components/light-status-bar";
 import { QueryFallback } from "@/components/ui/query-state";
 import { Skeleton } from "@/components/ui/skeleton";
 import { colorsByScheme, radii } from "@/constants/theme";
@@ -65,7 +65,7 @@ export function StoryViewerScreen({ authorId }: { authorId: string }) {
 
   return (
     <ThemeContext value={theme}>
-      {isFocused && <StatusBar style="light" />}
+      {isFocused && <LightStatusBar />}
       <View style={styles.screen} onAccessibilityEscape={closeViewer}>
         <SwipeToClose onClose={closeViewer}>
           {query.data && !isAuthorLoading ? (

@@ -50,6 +50,9 @@ export async function importPhotos(
       photos.push({ id: randomUUID(), fileName, width, height });
     } catch {
       unreadableCount += 1;
+    } finally {
+      // The picker's copy still has its GPS tags, and would outlive sign-out.
+      photoFiles.deletePickedFile(asset.uri);
     }
   }
   return { photos, tooLargeCount, unreadableCount };

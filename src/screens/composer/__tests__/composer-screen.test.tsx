@@ -78,6 +78,17 @@ describe("photos", () => {
     });
   });
 
+  it("leave no copy in the picker’s cache, even when refused", async () => {
+    const { services } = await openComposer();
+
+    await pickPhotos([1, 15 * 1024 * 1024 + 1]);
+
+    expect(services.photoFiles.deletePickedFile.mock.calls.flat()).toEqual([
+      "file:///cache/0.heic",
+      "file:///cache/1.heic",
+    ]);
+  });
+
   it("are posted in the chosen order, whichever upload finishes first", async () => {
     const services = createFakeServices();
     const uploads = [];

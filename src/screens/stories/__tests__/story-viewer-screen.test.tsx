@@ -10,7 +10,7 @@ const pressButton = async (name) => fireEvent.press(await screen.findByRole("but
 const getNextArea = () => screen.getByRole("button", { name: "Next photo" });
 const findFrame = (name) => screen.findByRole("progressbar", { name });
 const advanceTime = (durationMs) => act(async () => jest.advanceTimersByTime(durationMs));
-const getReplyInput = () => screen.getByPlaceholderText(/^Reply to/);
+const getReplyInput = () => screen.getByLabelText(/^Reply to/);
 const emitPhotoEvent = (name) =>
   fireEvent(screen.getByLabelText("Photo"), name, { nativeEvent: {} });
 
