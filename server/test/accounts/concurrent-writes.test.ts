@@ -2,7 +2,7 @@ import { eq } from "drizzle-orm";
 import { describe, expect, it } from "vitest";
 import { users } from "../../src/db/schema/users.ts";
 import { postGecko } from "../support/geckos.ts";
-import { runWhileLocked, waitUntilBlockedOrSettled } from "../support/locks.ts";
+import { sendBeforeCommit } from "../support/locks.ts";
 import { createMessageInput } from "../support/messages.ts";
 import { arrangeDiscussion, sendComment } from "../support/posts.ts";
 import { startTestServer } from "../support/test-server.ts";
@@ -10,17 +10,9 @@ import { startTestServer } from "../support/test-server.ts";
 const server = await startTestServer();
 
 /** Sends the request while the erase job's last statement is uncommitted. */
-async function sendDuringErasure(userId, sendRequest) {
-  const { pendingResponse } = await runWhileLocked(
-    server,
-    (transaction) => transaction.delete(users).where(eq(users.id, userId)),
-    async () => {
-      const pendingResponse = Promise.resolve(sendRequest());
-      await waitUntilBlockedOrSettled(server, pendingResponse);
-      return { pendingResponse };
-    },
-  );
-  return pendingResponse;
+function sendDuringErasure(userId, sendRequest) {
+  const deleteUser = (transaction) => transaction.delete(users).where(eq(users.id, userId));
+  return sendBeforeCommit(server, deleteUser, sendRequest);
 }
 
 describe("a write in flight while its caller is erased", () => {

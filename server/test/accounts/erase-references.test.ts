@@ -25,11 +25,12 @@ describe("an erased user's mentions", () => {
     const text = `@${user.handle} and @${reader.handle}`;
     const post = await createPost(author, { text });
     await createComment(author, post.id, { text });
+    await sendTestMessage(author, reader, { text });
     await eraseUser(server, user);
     return { user, reader, text, postId: post.id };
   }
 
-  it("leave no id in other users' posts and comments", async () => {
+  it("leave no id in other users' posts, comments and messages", async () => {
     const { user } = await arrangeErasedMention();
 
     expect(await listTablesContaining(server, user.id)).toEqual([]);
@@ -44,14 +45,20 @@ describe("an erased user's mentions", () => {
   });
 });
 
-describe("the next holder of an erased user's handle", () => {
+describe.each([
+  ["posts", (author, text) => createPost(author, { text })],
+  [
+    "comments",
+    async (author, text) => createComment(author, (await createPost(author)).id, { text }),
+  ],
+])("the next holder of an erased user's handle in %s", (resource, createRecord) => {
   async function arrangeEdit() {
     const [author, user] = [await server.createUser(), await server.createUser()];
     const text = `Thanks @${user.handle}`;
-    const post = await createPost(author, { text });
+    const { id } = await createRecord(author, text);
     await eraseUser(server, user);
     const nextHolder = await server.createUser({ handle: user.handle });
-    const response = await author.patch(`/posts/${post.id}`, { text: `${text}!` }).expect(200);
+    const response = await author.patch(`/${resource}/${id}`, { text: `${text}!` }).expect(200);
     return { nextHolder, edited: response.body };
   }
 

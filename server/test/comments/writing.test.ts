@@ -120,6 +120,19 @@ describe("editing", () => {
     expect(body).toMatchObject({ text: "Better", editedAt: expect.any(String) });
   });
 
+  it("emits no event for an unchanged text", async () => {
+    const { commenter, postId } = await arrangeDiscussion(server);
+    const { id } = await createComment(commenter, postId, { text: "Same" });
+    const socket = await commenter.connectSocket();
+    await socket.sendEvent("post:subscribe", { postId });
+
+    await commenter.patch(`/comments/${id}`, { text: "Same" }).expect(200);
+    await createComment(commenter, postId);
+
+    await socket.waitForEvents("comment:new");
+    expect(socket.getEvents("comment:changed")).toEqual([]);
+  });
+
   it("is not open to the post's author", async () => {
     const { author, commenter, postId } = await arrangeDiscussion(server);
     const { id } = await createComment(commenter, postId);

@@ -4,7 +4,7 @@ import { describe, expect, it } from "vitest";
 import { posts } from "../../src/db/schema/posts.ts";
 import { users } from "../../src/db/schema/users.ts";
 import { createGecko } from "../support/geckos.ts";
-import { runWhileLocked, waitUntilBlockedOrSettled } from "../support/locks.ts";
+import { runWhileLocked, sendBeforeCommit, waitUntilBlockedOrSettled } from "../support/locks.ts";
 import {
   createComment,
   createPost,
@@ -46,6 +46,21 @@ describe("contents", () => {
     await createPost(neighbour);
 
     await neighbour.patch("/me", { discoverable: false }).expect(200);
+
+    expect(await listTexts(reader, "/feed")).toEqual([]);
+  });
+
+  it("leave out a post written while its author's location is being cleared", async () => {
+    const reader = await server.createUser({ geoCell: UTRECHT });
+    const neighbour = await server.createUser({ geoCell: UTRECHT });
+    const photoKeys = [await neighbour.uploadPhoto()];
+
+    await sendBeforeCommit(
+      server,
+      (transaction) =>
+        transaction.update(users).set({ geoCell: null }).where(eq(users.id, neighbour.id)),
+      () => createPost(neighbour, { photoKeys }),
+    );
 
     expect(await listTexts(reader, "/feed")).toEqual([]);
   });

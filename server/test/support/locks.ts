@@ -35,3 +35,13 @@ export function runWhileLocked(server, takeLocks, action) {
     return action(transaction);
   });
 }
+
+/** Commits `write` once the request waits for it or has settled, and resolves to the response. */
+export async function sendBeforeCommit(server, write, sendRequest) {
+  const { pendingResponse } = await runWhileLocked(server, write, async () => {
+    const pendingResponse = Promise.resolve(sendRequest());
+    await waitUntilBlockedOrSettled(server, pendingResponse);
+    return { pendingResponse };
+  });
+  return pendingResponse;
+}

@@ -86,6 +86,7 @@ const getCommentReferenceQuery = definePreparedQuery((database) =>
       id: comments.id,
       parentId: comments.parentId,
       authorId: comments.authorId,
+      text: comments.text,
       mentions: comments.mentions,
       post: postReferenceFields,
     })

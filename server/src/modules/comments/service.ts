@@ -9,7 +9,7 @@ import { ApiError, createIdConflictError, createNotFoundError } from "../../http
 import { getPostRoom } from "../../realtime/rooms.ts";
 import { recordActivity } from "../activity/record-activity.ts";
 import type { Mention } from "../mentions/schemas.ts";
-import { recordMentions, resolveMentions } from "../mentions/service.ts";
+import { recordMentions, resolveEditedMentions, resolveMentions } from "../mentions/service.ts";
 import { listPostRooms } from "../posts/audience.ts";
 import { getPostReference, postReferenceFields, type PostReference } from "../posts/queries.ts";
 import type { Viewer } from "../visibility/viewer.ts";
@@ -142,17 +142,20 @@ export async function updateComment(
   const comment = await getCommentReference(context, viewer, commentId);
   if (comment.authorId !== viewer.viewerId) throw createNotFoundError("Comment", commentId);
 
-  const mentions = await resolveMentions(context.database, viewer, text, comment.mentions);
+  const mentions = await resolveEditedMentions(context.database, viewer, comment, text);
   await runTransaction(context.database, async (transaction) => {
-    await transaction
+    const { rowCount } = await transaction
       .update(comments)
       .set({ text, mentions, editedAt: viewer.now })
       .where(and(eq(comments.id, commentId), ne(comments.text, text), isNull(comments.deletedAt)));
+    if (!rowCount) return;
     const source = { actorId: comment.authorId, postId: comment.post.id, commentId };
     const notifiedUserIds = comment.mentions.map(({ userId }) => userId);
     await recordMentions(context, transaction, source, mentions, notifiedUserIds);
+    transaction.afterCommit(() =>
+      emitCommentEvent(context, "comment:changed", comment, comment.post),
+    );
   });
-  emitCommentEvent(context, "comment:changed", comment, comment.post);
 
   const row = await findCommentRow(context, viewer, commentId);
   if (!row) throw createNotFoundError("Comment", commentId);

@@ -7,6 +7,7 @@ import { users } from "../../db/schema/users.ts";
 import { createNotFoundError } from "../../http/api-error.ts";
 import {
   getTimePosition,
+  isNewerThan,
   toPage,
   type Page,
   type TimePageQuery,
@@ -37,10 +38,9 @@ const EARLIEST_POSITION: TimePosition = {
 const isVisible = canSeeComment(VIEWER_PLACEHOLDERS);
 
 function selectCommentPage(executor: QueryExecutor, condition: SQL | undefined) {
-  const isAfterCursor = sql`(${comments.createdAt}, ${comments.id})
-    > (${sql.placeholder("createdAt")}::timestamptz, ${sql.placeholder("id")}::uuid)`;
+  const cursor = { createdAt: sql.placeholder("createdAt"), id: sql.placeholder("id") };
   return selectComments(executor)
-    .where(and(condition, isAfterCursor, isVisible))
+    .where(and(condition, isNewerThan(comments, cursor), isVisible))
     .orderBy(asc(comments.createdAt), asc(comments.id))
     .limit(sql.placeholder("rowLimit"));
 }

@@ -1,6 +1,7 @@
 import { sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import type { QueryExecutor } from "../../db/database.ts";
 import { comments } from "../../db/schema/comments.ts";
+import { messages } from "../../db/schema/messages.ts";
 import { posts } from "../../db/schema/posts.ts";
 import { selectSubquery } from "../../db/sql.ts";
 import type { SqlViewer } from "../visibility/viewer.ts";
@@ -20,9 +21,9 @@ export function selectVisibleMentions(viewer: SqlViewer, mentions: SQLWrapper): 
   return filterMentions(mentions, canSeeUserId(viewer, mentionedUserId));
 }
 
-/** Unbinds `userId` from every post and comment. Their text belongs to its author and stays. */
+/** Unbinds `userId` from every post, comment and message. The text is its author's and stays. */
 export async function deleteMentionsOfUser(executor: QueryExecutor, userId: string): Promise<void> {
-  for (const table of [posts, comments]) {
+  for (const table of [posts, comments, messages]) {
     await executor
       .update(table)
       .set({ mentions: filterMentions(table.mentions, sql`${mentionedUserId} <> ${userId}`) })

@@ -30,10 +30,8 @@ export function resolveMentions(
   executor: QueryExecutor,
   author: Viewer,
   text: string,
-  mentions: Mention[] = [],
 ): Promise<Mention[]> {
-  const previous = { mentions, text: mentions.map(({ handle }) => `@${handle}`).join(" ") };
-  return resolveEditedMentions(executor, author, previous, text);
+  return bindHandles(executor, author, listMentionedHandles(text));
 }
 
 /**

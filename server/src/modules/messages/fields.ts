@@ -9,6 +9,7 @@ import { selectSubquery } from "../../db/sql.ts";
 import { selectPhoto } from "../media/queries.ts";
 import type { UploadedMedia } from "../media/schemas.ts";
 import { toOptionalPhoto } from "../media/signed-urls.ts";
+import { selectVisibleMentions } from "../mentions/queries.ts";
 import type { SqlViewer } from "../visibility/viewer.ts";
 import { canSeeGecko, canSeePost } from "../visibility/visibility.ts";
 import type { Message } from "./schemas.ts";
@@ -47,6 +48,7 @@ function selectSubjectPreview(viewer: SqlViewer): SQL<SubjectPreviewRow | null> 
 export function selectMessageFields(viewer: SqlViewer) {
   return {
     ...getTableColumns(messages),
+    mentions: selectVisibleMentions(viewer, messages.mentions),
     photo: selectPhoto(messages.photoKey),
     subjectPreview: selectSubjectPreview(viewer),
   };
@@ -65,6 +67,7 @@ export function toMessage(context: Context, row: MessageRow): Message {
     senderId: row.senderId,
     recipientId: row.recipientId,
     text: row.text,
+    mentions: row.mentions,
     photoKey: row.photoKey,
     photo: toOptionalPhoto(context, row.photo),
     subject: subjectType && { type: subjectType, preview },

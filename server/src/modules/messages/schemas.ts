@@ -8,6 +8,7 @@ import {
 import { createTextSchema, idSchema, timestampSchema } from "../../http/schemas.ts";
 import { LIMITS } from "../../limits.ts";
 import { photoSchema } from "../media/schemas.ts";
+import { mentionSchema } from "../mentions/schemas.ts";
 import { userSummarySchema } from "../users/schemas.ts";
 
 const subjectTypeSchema = z.enum(MESSAGE_SUBJECT_TYPES);
@@ -31,6 +32,7 @@ export const messageSchema = z
     senderId: z.uuid(),
     recipientId: z.uuid(),
     text: z.string(),
+    mentions: z.array(mentionSchema),
     photoKey: z.uuid().nullable(),
     photo: z.union([photoSchema, z.null()]),
     subject: z.union([messageSubjectSchema, z.null()]),

@@ -8,6 +8,7 @@ import { runTransaction } from "../../db/transaction.ts";
 import { ApiError, createIdConflictError, createNotFoundError } from "../../http/api-error.ts";
 import { getUserRoom } from "../../realtime/rooms.ts";
 import { assertOwnsMedia } from "../media/queries.ts";
+import { resolveMentions } from "../mentions/service.ts";
 import { lockUserPair } from "../users/pair-lock.ts";
 import { selectUserSummary, toUserSummary } from "../users/summary.ts";
 import { createViewer, VIEWER_PLACEHOLDERS, type Viewer } from "../visibility/viewer.ts";
@@ -105,6 +106,7 @@ function storeMessage(context: Context, sender: Viewer, input: SendMessage) {
     if (await isReplay(transaction, senderId, input)) return undefined;
     const recipient = await getRecipient(transaction, sender, recipientId);
     await assertOwnsMedia(transaction, senderId, photoKey ? [photoKey] : [], "photoKey");
+    const mentions = await resolveMentions(transaction, sender, text);
 
     const position = await allocateSequenceNumber(transaction, [senderId, recipientId], sender.now);
     const { rowCount } = await transaction
@@ -115,6 +117,7 @@ function storeMessage(context: Context, sender: Viewer, input: SendMessage) {
         senderId,
         recipientId,
         text,
+        mentions,
         photoKey,
         subjectType: subject?.type,
         subjectId: subject?.id,

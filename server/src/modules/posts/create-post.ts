@@ -11,7 +11,7 @@ import { runTransaction } from "../../db/transaction.ts";
 import { ApiError, createIdConflictError } from "../../http/api-error.ts";
 import { getUserRoom } from "../../realtime/rooms.ts";
 import { normalizeSearchText } from "../../text/search-text.ts";
-import type { Session } from "../auth/sessions.ts";
+import type { Caller } from "../auth/sessions.ts";
 import { insertHashtags } from "../hashtags/service.ts";
 import { assertOwnsMedia } from "../media/queries.ts";
 import { recordMentions, resolveMentions } from "../mentions/service.ts";
@@ -23,8 +23,6 @@ import { postReferenceFields, selectPostFields, toPost } from "./queries.ts";
 import type { CreatedPost, CreatePost } from "./schemas.ts";
 
 export const STORY_LIFETIME_HOURS = 24;
-
-export type Author = Pick<Session, "user" | "viewer">;
 
 // No visibility condition: a replay also returns a post that has since expired or been deleted.
 const getCreatedPostQuery = definePreparedQuery((database) =>
@@ -91,7 +89,7 @@ const getInsertPostQuery = definePreparedQuery((database) =>
 );
 
 /** Inserts and announces the post, unless a post with its id exists already. */
-async function publishPost(context: Context, { user, viewer }: Author, input: CreatePost) {
+async function publishPost(context: Context, { user, viewer }: Caller, input: CreatePost) {
   const { kind = "post", text = "", photoDescriptions = [], geckoIds = [] } = input;
   const isStory = kind === "story";
   const post = {
@@ -131,7 +129,7 @@ async function publishPost(context: Context, { user, viewer }: Author, input: Cr
 
 export async function createPost(
   context: Context,
-  author: Author,
+  author: Caller,
   input: CreatePost,
 ): Promise<CreatedPost> {
   await publishPost(context, author, input);

@@ -3,7 +3,6 @@ import { and, eq, getTableColumns, sql } from "drizzle-orm";
 import { geckos } from "../../db/schema/geckos.ts";
 import { parentLinks } from "../../db/schema/lineage.ts";
 import { media } from "../../db/schema/media.ts";
-import type { UserRow } from "../../db/schema/users.ts";
 import { equalsAny } from "../../db/sql.ts";
 import { findFreeIdCode, lockOwnGecko } from "../geckos/queries.ts";
 import { buildGeckoSearchText } from "../geckos/rules.ts";
@@ -83,22 +82,25 @@ async function moveLinkRequests(write: PedigreeWrite, geckoId: string): Promise<
   await publishLinkChanges(write, links);
 }
 
-/** Needs both users' collection locks. Weights and links refer to the gecko, so they follow it. */
+/**
+ * Moves the gecko to the acting user. Needs both users' collection locks. Weights and links refer
+ * to the gecko, so they follow it.
+ */
 export async function moveGecko(
   write: PedigreeWrite,
   geckoId: string,
   senderId: string,
-  recipient: UserRow,
 ): Promise<void> {
   const { context, transaction, viewer } = write;
+  const recipientId = viewer.viewerId;
   const gecko = await lockOwnGecko(transaction, senderId, geckoId);
   await removeLinkRequests(write, await listGeckoLinks(transaction, [geckoId]));
 
-  const idCode = await findFreeIdCode(transaction, recipient.id, gecko.idCode);
+  const idCode = await findFreeIdCode(transaction, recipientId, gecko.idCode);
   await transaction
     .update(geckos)
     .set({
-      ownerId: recipient.id,
+      ownerId: recipientId,
       idCode,
       searchText: buildGeckoSearchText({ ...gecko, idCode }),
       status: "active",
@@ -111,6 +113,6 @@ export async function moveGecko(
   await movePhotos(write, geckoId, gecko.photoKeys);
   transaction.afterCommit(() => {
     emitGeckoChanged(context, senderId, geckoId);
-    emitGeckoChanged(context, recipient.id, geckoId);
+    emitGeckoChanged(context, recipientId, geckoId);
   });
 }

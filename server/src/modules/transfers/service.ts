@@ -100,7 +100,7 @@ export function closeTransfer(
 
     const { geckoId, senderId } = transfer;
     await closePendingTransfers(write, eq(transfers.id, id), state);
-    if (state === "accepted") await moveGecko(write, geckoId, senderId, user);
+    if (state === "accepted") await moveGecko(write, geckoId, senderId);
     if (state !== "cancelled") {
       const kind = state === "accepted" ? "transferAccepted" : "transferDeclined";
       const activity = { kind, actorId: user.id, recipientId: senderId, geckoId } as const;
