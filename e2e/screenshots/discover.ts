@@ -50,6 +50,23 @@ test("browsing and searching", async ({ openApp, capture }) => {
   await capture(page, "posts");
 });
 
+test("sorting, a misspelling and recent searches", async ({ openApp, capture }) => {
+  const page = await openApp(await createUser(), "/discover");
+  await page.getByRole("searchbox").fill("harlekwin");
+  await page.getByRole("searchbox").press("Enter");
+  await expect(page.getByText("No geckos found")).toBeVisible();
+  await capture(page, "no-match");
+
+  await page.getByRole("button", { name: "Search keepers instead" }).click();
+  await page.getByRole("button", { name: "Clear search" }).click();
+  await expect(page.getByText(/^\d+ keepers$/)).toBeVisible();
+  await capture(page, "recent-searches");
+
+  await page.getByRole("button", { name: /^Sort by/ }).click();
+  await expect(page.getByText("Needs your location")).toBeVisible();
+  await capture(page, "sort");
+});
+
 test("the map", async ({ openApp, capture }) => {
   const page = await openApp(await signIn("mossy"), "/discover");
   await openSegment(page, "Map");

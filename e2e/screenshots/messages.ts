@@ -39,6 +39,8 @@ test("photos and offline", async ({ openApp, capture }) => {
   await capture(page, "photo-viewer");
   await page.mouse.dblclick(200, 400, { delay: 30 });
   await expect(page.locator('img[src*="/large"]')).toBeVisible();
+  // A browser's double click also selects the image.
+  await page.evaluate(() => getSelection()?.removeAllRanges());
   await capture(page, "photo-viewer-zoomed");
   await page.mouse.dblclick(200, 400, { delay: 30 });
   await expect(page.locator('img[src*="/large"]')).toBeHidden();
@@ -66,6 +68,9 @@ test("a first message", async ({ openApp, capture }) => {
   await capture(page, "list-empty");
 
   await page.getByRole("button", { name: "New message" }).first().click();
+  await expect(page.getByText("Find a keeper")).toBeVisible();
+  await capture(page, "new-message-empty");
+
   await page.getByRole("searchbox").fill("gecko");
   await expect(page.getByText("Fernhouse Geckos")).toBeVisible();
   await capture(page, "new-message");
@@ -80,6 +85,10 @@ test("a first message", async ({ openApp, capture }) => {
   await page.getByRole("button", { name: "Send", exact: true }).click();
   await expect(page.getByText("Not sent")).toBeVisible({ timeout: 30_000 });
   await capture(page, "chat-not-sent");
+
+  await page.goto("/messages");
+  await expect(page.getByText("Not sent")).toBeVisible();
+  await capture(page, "list-not-sent");
 });
 
 test("loading, error and unavailable", async ({ openApp, capture }) => {
@@ -95,9 +104,22 @@ test("loading, error and unavailable", async ({ openApp, capture }) => {
   await capture(page, "chat-unavailable");
 });
 
+test("a chat loading, failing and offline", async ({ openApp, capture }) => {
+  const [user, peer] = await Promise.all([createUser(), createUser()]);
+  await captureListStates({
+    urlPattern: `${apiUrl}/users/${peer.id}/messages*`,
+    openList: (prepare) => openApp(user, `/chat/${peer.id}`, { prepare }),
+    capture: (page, state) => capture(page, `history-${state}`),
+  });
+});
+
 test("suspended", async ({ openApp, capture }) => {
   const peer = await signIn("marco_viv");
   const page = await openApp(await signIn("cheapcrests"), `/chat/${peer.id}`);
   await expect(page.getByText("I don’t keep track of that.")).toBeVisible();
   await capture(page, "chat-read-only");
+
+  await page.goto("/messages");
+  await expect(page.getByText("I don’t keep track of that.")).toBeVisible();
+  await capture(page, "list-read-only");
 });

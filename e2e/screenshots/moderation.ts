@@ -40,6 +40,11 @@ test("an empty queue", async ({ openApp, capture }) => {
   });
   await expect(page.getByText("No open reports")).toBeVisible();
   await capture(page, "queue-empty");
+
+  await page.route("**/moderation/actions", (route) => route.fulfill({ json }));
+  await page.getByRole("radio", { name: "Resolved" }).click();
+  await expect(page.getByText("No decisions yet")).toBeVisible();
+  await capture(page, "resolved-empty");
 });
 
 test("the queue loading, failing and offline", async ({ openApp, capture }) => {

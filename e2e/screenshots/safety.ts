@@ -1,7 +1,7 @@
 import { apiUrl } from "../support/addresses";
 import { createUser, signIn } from "../support/api";
 import { captureListStates } from "../support/list-states";
-import { expect, goOffline, goOnline, test } from "../support/screenshot-test";
+import { expect, goOffline, test } from "../support/screenshot-test";
 
 test("report and block", async ({ openApp, capture }) => {
   const target = await signIn("rare_morphs");
@@ -19,12 +19,11 @@ test("report and block", async ({ openApp, capture }) => {
   await page.getByLabel("Details (optional)").fill("These photos are from another breeder.");
   await capture(page, "report");
 
-  await goOffline(page);
+  await page.route(`${apiUrl}/reports`, (route) => route.fulfill({ status: 404 }), { times: 1 });
   await page.getByRole("button", { name: "Send" }).click();
   await expect(page.getByRole("alert").first()).toBeVisible();
-  await capture(page, "report-not-sent");
+  await capture(page, "report-refused");
 
-  await goOnline(page);
   await page.getByRole("button", { name: "Send" }).click();
   await expect(page.getByText("Report sent")).toBeVisible();
   await capture(page, "report-sent");
@@ -32,6 +31,24 @@ test("report and block", async ({ openApp, capture }) => {
   await page.getByRole("button", { name: "Block @rare_morphs" }).click();
   await expect(page.getByRole("alertdialog")).toBeVisible();
   await capture(page, "block-confirmation");
+});
+
+test("report and block offline", async ({ openApp, capture }) => {
+  const page = await openApp(await createUser(), "/keepers/@rare_morphs");
+  await page.getByRole("button", { name: "More options" }).click();
+  await page.getByRole("button", { name: "Report" }).click();
+  await page.getByRole("radio", { name: "Spam" }).click();
+  await goOffline(page);
+  await page.getByRole("button", { name: "Send" }).click();
+  await expect(page.getByText("Report saved")).toBeVisible();
+  await capture(page, "report-pending");
+
+  await page.getByRole("button", { name: "Block @rare_morphs" }).click();
+  await page.getByRole("alertdialog").getByRole("button", { name: "Block" }).click();
+  await expect(page.getByText("isn’t blocked yet")).toBeVisible();
+  await page.goto("/outbox");
+  await expect(page.getByText("Report about @rare_morphs")).toBeVisible();
+  await capture(page, "outbox");
 });
 
 test("blocked keepers", async ({ openApp, capture }) => {

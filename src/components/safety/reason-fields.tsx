@@ -23,6 +23,8 @@ export function ReasonFields({ form, reasonLabel, textLabel, hasDescriptions }: 
   return (
     <>
       <View role="radiogroup" aria-label={reasonLabel} style={styles.reasons}>
+        {/* Above the list, which can be taller than the screen. */}
+        <FieldError message={reason.fieldState.error?.message} />
         <ListSection title={reasonLabel}>
           {reportReasons.map((option) => (
             <ListRow
@@ -34,7 +36,6 @@ export function ReasonFields({ form, reasonLabel, textLabel, hasDescriptions }: 
             />
           ))}
         </ListSection>
-        <FieldError message={reason.fieldState.error?.message} />
       </View>
       <TextField
         multiline

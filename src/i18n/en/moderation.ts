@@ -3,6 +3,8 @@ export default {
     title: "Reports",
     open: "Open",
     openWithCount: "Open {{count}}",
+    openCount: "{{count}} open",
+    offline: "You’re offline. Decisions need a connection.",
     resolved: "Resolved",
     hidden: "Hidden",
     authorSuspended: "already suspended",

@@ -3,6 +3,8 @@ export default {
     title: "신고",
     open: "대기 중",
     openWithCount: "대기 중 {{count}}",
+    openCount: "대기 중 {{count}}건",
+    offline: "오프라인이에요. 연결된 상태에서만 조치할 수 있어요.",
     resolved: "처리됨",
     hidden: "숨김",
     authorSuspended: "이미 정지됨",

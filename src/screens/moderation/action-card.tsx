@@ -23,7 +23,6 @@ export function ActionCard({ action }: { action: Schemas["ModerationAction"] }) 
   const subject = formatSubject(action, action.authorHandle, t);
 
   const historyLines = [
-    note && t("activity.note", { note }),
     t("moderation.decidedBy", {
       moderator: formatHandle(action.moderatorHandle, t),
       age: formatRelativeTime(action.createdAt),
@@ -43,26 +42,26 @@ export function ActionCard({ action }: { action: Schemas["ModerationAction"] }) 
           label={t(`moderation.outcomes.${type}`)}
         />
         {reason && <Badge tone="neutral" label={t(`safety.reasons.${reason}`)} />}
-        <View style={cardStyles.trailing}>
-          {undoneAt ? (
-            <Badge tone="neutral" icon="undo" label={t("moderation.undone")} />
-          ) : (
-            <Button
-              size="small"
-              variant="secondary"
-              icon="undo"
-              label={t("common.undo")}
-              aria-label={t("moderation.undoAction", { subject })}
-              isLoading={undo.isPending && undo.variables === id}
-              onPress={() => undo.mutate(id)}
-            />
-          )}
-        </View>
+        {undoneAt && <Badge tone="neutral" icon="undo" label={t("moderation.undone")} />}
       </View>
       <EvidenceSummary subject={subject} evidence={action.evidence} />
-      <Text variant="caption" color="textSecondary">
-        {historyLines.filter(Boolean).join("\n")}
-      </Text>
+      {note ? <Text variant="caption">{t("activity.note", { note })}</Text> : null}
+      <View style={cardStyles.row}>
+        <Text variant="caption" color="textSecondary" style={cardStyles.rowBody}>
+          {historyLines.filter(Boolean).join("\n")}
+        </Text>
+        {!undoneAt && (
+          <Button
+            size="small"
+            variant="secondary"
+            icon="undo"
+            label={t("common.undo")}
+            aria-label={t("moderation.undoAction", { subject })}
+            isLoading={undo.isPending && undo.variables === id}
+            onPress={() => undo.mutate(id)}
+          />
+        )}
+      </View>
     </Card>
   );
 }

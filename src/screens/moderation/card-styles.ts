@@ -6,5 +6,6 @@ export const cardStyles = StyleSheet.create({
   card: { gap: spacing.md, marginHorizontal: screenPadding, marginBottom: spacing.md },
   content: { gap: spacing.md },
   badges: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.sm },
-  trailing: { marginLeft: "auto" },
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  rowBody: { flex: 1 },
 });

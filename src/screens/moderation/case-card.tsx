@@ -2,15 +2,15 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { Schemas } from "@/api/types";
-import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
+import { Icon } from "@/components/ui/icon";
 import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
 import { useFormatters } from "@/hooks/use-formatters";
-import { joinLabels } from "@/utils/join-labels";
 import { formatCaseSummary, formatSubject } from "@/utils/moderation-labels";
 
 import { cardStyles } from "./card-styles";
+import { CaseBadges } from "./case-badges";
 import { DecisionButtons, type DecisionType } from "./decision-buttons";
 import { EvidenceSummary } from "./evidence-summary";
 
@@ -22,29 +22,6 @@ type CaseCardProps = {
   onReview: (moderationCase: ModerationCase) => void;
   onDecide: (type: DecisionType, moderationCase: ModerationCase) => void;
 };
-
-function CaseBadges({ reasonCounts, isHidden }: ModerationCase) {
-  const { t } = useTranslation();
-  return (
-    <View style={cardStyles.badges}>
-      {reasonCounts.map(({ reason, count }) => (
-        <Badge
-          key={reason}
-          tone={reason === "animalWelfare" || reason === "abuse" ? "danger" : "warning"}
-          label={`${t(`safety.reasons.${reason}`)} ${count}`}
-        />
-      ))}
-      {isHidden && (
-        <Badge
-          tone="neutral"
-          icon="eyeOff"
-          label={t("moderation.hidden")}
-          style={cardStyles.trailing}
-        />
-      )}
-    </View>
-  );
-}
 
 export function CaseCard({ moderationCase, isDismissing, onReview, onDecide }: CaseCardProps) {
   const { t } = useTranslation();
@@ -60,14 +37,23 @@ export function CaseCard({ moderationCase, isDismissing, onReview, onDecide }: C
         style={cardStyles.content}
         onPress={() => onReview(moderationCase)}
       >
-        <CaseBadges {...moderationCase} />
+        <View style={cardStyles.row}>
+          <View style={cardStyles.rowBody}>
+            <CaseBadges {...moderationCase} />
+          </View>
+          <Icon name="chevronRight" size={18} color="textSecondary" />
+        </View>
         <EvidenceSummary subject={subject} evidence={evidence} />
-        <Text variant="caption" color="textSecondary" numberOfLines={3}>
-          {joinLabels([
-            formatCaseSummary(moderationCase, formatRelativeTime(createdAt), t),
-            details[0] && `“${details[0]}”`,
-          ])}
-        </Text>
+        <View>
+          <Text variant="caption" color="textSecondary">
+            {formatCaseSummary(moderationCase, formatRelativeTime(createdAt), t)}
+          </Text>
+          {details.length > 0 && (
+            <Text variant="caption" color="textSecondary" numberOfLines={2}>
+              “{details[0]}”
+            </Text>
+          )}
+        </View>
       </Pressable>
       <DecisionButtons
         subject={subject}

@@ -1,7 +1,10 @@
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import type { Schemas } from "@/api/types";
-import { Button, ButtonRow } from "@/components/ui/button";
+import { Button } from "@/components/ui/button";
+import { spacing } from "@/constants/theme";
+import { createStyles } from "@/hooks/use-theme";
 
 export type DecisionType = Schemas["ModerationAction"]["type"];
 
@@ -14,17 +17,25 @@ type DecisionButtonsProps = {
 
 export function DecisionButtons({ subject, isDismissing, onSelect }: DecisionButtonsProps) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const getButtonProps = (type: DecisionType) => ({
     label: t(`moderation.actions.${type}`),
     "aria-label": `${t(`moderation.actions.${type}`)}: ${subject}`,
+    style: styles.button,
     onPress: () => onSelect(type),
   });
 
   return (
-    <ButtonRow>
+    <View style={styles.row}>
       <Button {...getButtonProps("dismiss")} variant="secondary" isLoading={isDismissing} />
       <Button {...getButtonProps("hide")} />
       <Button {...getButtonProps("suspend")} variant="danger" />
-    </ButtonRow>
+    </View>
   );
 }
+
+// At width 320, `ButtonRow` would wrap Suspend onto its own line and make it the largest button.
+const useStyles = createStyles(({ isLargeText }) => ({
+  row: { flexDirection: isLargeText ? "column" : "row", gap: spacing.sm },
+  button: isLargeText ? {} : { flexGrow: 1, paddingHorizontal: spacing.sm },
+}));

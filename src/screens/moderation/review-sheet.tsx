@@ -17,6 +17,7 @@ import { getTargetHref } from "@/utils/activity/activity-row-model";
 import { formatSubject } from "@/utils/moderation-labels";
 
 import { AuthorHistory } from "./author-history";
+import { CaseBadges } from "./case-badges";
 import { DecisionButtons, type DecisionType } from "./decision-buttons";
 import { EvidenceText } from "./evidence-summary";
 
@@ -36,9 +37,10 @@ function EvidenceSection({ title, evidence }: EvidenceSectionProps) {
               <Pressable
                 key={photo.key}
                 aria-label={t("moderation.review.openPhoto", { position: index + 1 })}
+                style={photos.length === 1 ? styles.singlePhoto : styles.gridPhoto}
                 onPress={() => setOpenPhotoIndex(index)}
               >
-                <Photo photo={photo} style={styles.photo} />
+                <Photo photo={photo} size="medium" style={styles.photo} />
               </Pressable>
             ))}
           </View>
@@ -91,6 +93,7 @@ export function ReviewSheet({ moderationCase, isOpen, onClose, onDecide }: Revie
       title={subject}
       footer={<DecisionButtons subject={subject} onSelect={selectDecision} />}
     >
+      <CaseBadges {...moderationCase} />
       {contextLines.length > 0 && (
         <ListSection title={t("moderation.review.context")}>
           {contextLines.map(({ text, isByAuthor }, index) => (
@@ -134,5 +137,7 @@ export function ReviewSheet({ moderationCase, isOpen, onClose, onDecide }: Revie
 
 const styles = StyleSheet.create({
   photos: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-  photo: { width: 104, height: 104, borderRadius: radii.medium },
+  singlePhoto: { width: "100%", aspectRatio: 16 / 10 },
+  gridPhoto: { width: "48%", aspectRatio: 1 },
+  photo: { flex: 1, borderRadius: radii.medium },
 });

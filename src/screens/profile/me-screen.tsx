@@ -9,6 +9,7 @@ import { ListRow } from "@/components/ui/list-row";
 import { Notice } from "@/components/ui/notice";
 import { ReadOnlyNotice } from "@/components/ui/read-only-notice";
 import { ListSection } from "@/components/ui/section";
+import { useModerationQueue } from "@/hooks/moderation/use-moderation-lists";
 import { useUnsentItemCount } from "@/hooks/offline-queue/use-queue-items";
 import { useCurrentUser } from "@/hooks/session/use-current-user";
 import { useUserSession } from "@/hooks/session/use-user-session";
@@ -31,6 +32,19 @@ function MeHeaderButtons() {
   );
 }
 
+function ModerationRow() {
+  const { t } = useTranslation();
+  const count = useModerationQueue().firstPage?.openCount;
+  return (
+    <ListRow
+      icon="shield"
+      title={t("settings.moderation")}
+      value={count ? t("moderation.openCount", { count }) : null}
+      onPress={() => router.push("/moderation")}
+    />
+  );
+}
+
 function AccountStatus() {
   const { t } = useTranslation();
   const user = useCurrentUser();
@@ -43,13 +57,7 @@ function AccountStatus() {
       {user.hidden && <Notice tone="warning" icon="eyeOff" message={t("settings.profileHidden")} />}
       {(canModerate || hasUnsentItems) && (
         <ListSection>
-          {canModerate && (
-            <ListRow
-              icon="shield"
-              title={t("settings.moderation")}
-              onPress={() => router.push("/moderation")}
-            />
-          )}
+          {canModerate && <ModerationRow />}
           {hasUnsentItems && <OutboxRow />}
         </ListSection>
       )}

@@ -3,11 +3,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import type { Schemas } from "@/api/types";
-import { Avatar } from "@/components/ui/avatar";
+import { KeeperRow } from "@/components/keepers/keeper-row";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
-import { ListRow } from "@/components/ui/list-row";
-import { OfflineBar } from "@/components/ui/offline-bar";
 import { PagedList } from "@/components/ui/paged-list";
 import { Text } from "@/components/ui/text";
 import { screenPadding, spacing } from "@/constants/theme";
@@ -17,11 +15,10 @@ function BlockedUserRow({ user }: { user: Schemas["UserSummary"] }) {
   const { t } = useTranslation();
   const { unblockUser, isUnblocking } = useUnblockUser(user);
   return (
-    <ListRow
-      title={user.displayName}
+    <KeeperRow
+      keeper={user}
       subtitle={`@${user.handle}`}
-      leading={<Avatar user={user} size={46} />}
-      style={styles.row}
+      onPress={unblockUser}
       trailing={
         <Button
           size="small"
@@ -49,7 +46,6 @@ export function BlockedUsersScreen() {
   return (
     <>
       <Stack.Screen options={{ title: t("safety.blockedList.title") }} />
-      <OfflineBar />
       <PagedList
         query={query}
         data={query.items}
@@ -69,6 +65,5 @@ export function BlockedUsersScreen() {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: screenPadding },
   explanation: { paddingHorizontal: screenPadding, paddingVertical: spacing.sm },
 });

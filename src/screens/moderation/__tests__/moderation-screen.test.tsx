@@ -1,15 +1,16 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { createCurrentUser } from "@/testing/factories";
 import { apiServer, http } from "@/testing/mock-api";
 import { renderApp } from "@/testing/render-app";
 import { createModerationAction, createModerationCase } from "@/testing/safety-factories";
+import { setOnline } from "@/testing/test-session";
 
 const pressButton = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
 const moderationCase = createModerationCase();
 
 /** Resolves to the bodies of the decisions that the app sends. */
-async function openQueue() {
+async function openQueue(url = "/moderation") {
   const bodies = [];
   apiServer.use(
     http.get("/moderation/queue", ({ response }) =>
@@ -20,7 +21,7 @@ async function openQueue() {
       return response(201).json(createModerationAction());
     }),
   );
-  await renderApp("/moderation", { user: createCurrentUser({ role: "moderator" }) });
+  await renderApp(url, { user: createCurrentUser({ role: "moderator" }) });
   return bodies;
 }
 
@@ -42,4 +43,18 @@ it("hides a target with the most reported reason and a note", async () => {
   expect(bodies).toMatchObject([
     { type: "hide", targetId, reason: "animalWelfare", note: "Too crowded" },
   ]);
+});
+
+it("is counted on Me", async () => {
+  await openQueue("/me");
+
+  expect(await screen.findByText("1 open")).toBeOnTheScreen();
+});
+
+it("says offline that decisions are not queued", async () => {
+  await openQueue();
+
+  await act(() => setOnline(false));
+
+  expect(await screen.findByText(/Decisions need a connection/)).toBeOnTheScreen();
 });
