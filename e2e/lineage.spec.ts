@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { createUser } from "./support/api";
+import { createUser, type TestUser } from "./support/api";
 import { createGecko } from "./support/gecko-records";
 import { expect, test } from "./support/test";
 
@@ -77,6 +77,36 @@ test("check 5: a dashed link turns solid when the sire's keeper verifies it", as
   const verifiedName = `Basalt, Verified, Sire of Pumpkin, Confirmed by @${breeder.handle}`;
   await expect(buyerPage.getByRole("button", { name: verifiedName })).toContainText("Verified");
   await expect(sireEdge).not.toHaveAttribute("stroke-dasharray");
+});
+
+/** Returns the id of a gecko whose sire line runs from "Sire 1" back to "Sire 5". */
+async function createSireLine(user: TestUser): Promise<string> {
+  let sireId: string | undefined;
+  for (const generation of [5, 4, 3, 2, 1]) {
+    sireId = await createGecko(user, { name: `Sire ${generation}`, sex: "male", sireId });
+  }
+  return createGecko(user, { sireId });
+}
+
+test("the tree pans to the older ancestors that it announces", async ({ openApp }) => {
+  const user = await createUser();
+  const page = await openApp(user, `/geckos/${await createSireLine(user)}/lineage`);
+
+  await page.getByRole("button", { name: "3 more ancestors" }).click();
+
+  await expect(page.getByRole("button", { name: /^Sire 3, / })).toBeInViewport({ ratio: 1 });
+});
+
+test("the chart shows the fifth generation and opens its branch in the tree", async ({
+  openApp,
+}) => {
+  const user = await createUser();
+  const page = await openApp(user, `/geckos/${await createSireLine(user)}/lineage`);
+
+  await page.getByRole("button", { name: "Show all generations" }).click();
+  await page.getByText("Sire 5", { exact: true }).click();
+
+  await expect(page.getByRole("button", { name: /^Sire 4, / })).toBeInViewport({ ratio: 1 });
 });
 
 test("a breeder transfers a gecko, and the buyer sees its history", async ({ openApp }) => {

@@ -31,7 +31,6 @@ export const symbols = {
   download: ["square.and.arrow.down", "download"],
   edit: ["pencil", "edit"],
   error: ["exclamationmark.circle", "error"],
-  expand: ["arrow.up.left.and.arrow.down.right", "fullscreen"],
   externalLink: ["arrow.up.right", "open_in_new"],
   eye: ["eye", "visibility"],
   eyeOff: ["eye.slash", "visibility_off"],

@@ -77,9 +77,9 @@ function OptionRow({ option, isSelected, onPress }: OptionRowProps) {
   const { getMorphLabel } = useCatalog();
   const { sex, morph = "", traits = [], detail, ownerHandle, inactiveStatus } = option;
   const subtitle = joinLabels([
+    detail,
     sex === "unsexed" && t("geckos.sexes.unsexed"),
     getMorphLabel({ morph, traits }),
-    detail,
     ownerHandle && `@${ownerHandle}`,
     inactiveStatus && t(`geckos.statuses.${inactiveStatus}`),
   ]);

@@ -71,7 +71,9 @@ export function LineageSummary({ lineage, hasLegend = false, style }: LineageSum
       </View>
       <View style={styles.badges}>
         <RatingBadges rating={lineage.rating} isIncomplete={lineage.isIncomplete} />
-        {lineage.hasPendingLinks && <Badge tone="warning" label={t("lineage.pendingLinks")} />}
+        {lineage.hasPendingLinks && !hasLegend && (
+          <Badge tone="warning" label={t("lineage.pendingLinks")} />
+        )}
         {lineage.hasVerifiedBloodline && (
           <Badge icon="verified" label={t("geckos.verifiedBloodline")} />
         )}

@@ -15,12 +15,11 @@ import { joinLabels } from "@/utils/join-labels";
 
 import { RequestCard } from "./request-card";
 
-/** "Female · Hatched May 3, 2026". */
 function useGeckoDetails({ sex, hatchDate }: Schemas["RequestedGecko"]): string {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const hatched = hatchDate && t("lineage.requests.hatched", { date: formatDate(hatchDate) });
-  return joinLabels([t(`geckos.sexes.${sex}`), hatched]);
+  return joinLabels([t(`geckos.sexes.${sex}`), hatched], "\n");
 }
 
 function LinkRequestCard({ request }: { request: Schemas["LinkRequest"] }) {

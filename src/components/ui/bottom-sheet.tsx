@@ -3,7 +3,7 @@ import GorhomBottomSheet, {
   useBottomSheetScrollableCreator,
   type BottomSheetBackgroundProps,
 } from "@gorhom/bottom-sheet";
-import { useEffect, useEffectEvent, useRef, type ReactNode } from "react";
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
@@ -26,14 +26,14 @@ export type BottomSheetProps = {
   /** The sheet has left the screen, so another modal can be presented. */
   onDismiss?: () => void;
   title?: string;
-  /** A button opposite the title. A `list` sheet has Close there by default. */
+  /** A button opposite the title. A `list` sheet has Cancel there by default. */
   headerAction?: ReactNode;
   /**
    * `content` fits the sheet to its children, pads them and scrolls them when they overflow.
    * `list` fills the screen and leaves padding and scrolling to a `BottomSheetList` child.
    */
   layout?: "content" | "list";
-  /** The primary action, below the children. */
+  /** The primary action of a `content` sheet. It stays in view while the children scroll. */
   footer?: ReactNode;
   children: ReactNode;
 };
@@ -59,33 +59,50 @@ function SheetHeader({ title, headerAction }: Pick<BottomSheetProps, "title" | "
   );
 }
 
-function SheetBody({ layout = "content", footer, children, ...header }: BottomSheetProps) {
+function ListBody({ title, headerAction, onClose, children }: BottomSheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const bottomPadding = { paddingBottom: useSafeAreaInsets().bottom + spacing.lg };
-
-  if (layout === "list") {
-    const closeButton = (
-      <IconButton icon="close" label={t("common.close")} onPress={() => header.onClose()} />
-    );
-    return (
-      <View style={styles.fill}>
-        <View style={styles.listHeader}>
-          <SheetHeader title={header.title} headerAction={header.headerAction ?? closeButton} />
-        </View>
-        {children}
-        {footer ? <View style={[styles.listFooter, bottomPadding]}>{footer}</View> : null}
-      </View>
-    );
-  }
+  const cancelButton = (
+    <IconButton icon="close" label={t("common.cancel")} onPress={() => onClose()} />
+  );
   return (
-    <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-      <View style={[styles.content, bottomPadding]}>
-        <SheetHeader {...header} />
-        {children}
-        {footer}
+    <View style={styles.fill}>
+      <View style={styles.listHeader}>
+        <SheetHeader title={title} headerAction={headerAction ?? cancelButton} />
       </View>
-    </BottomSheetScrollView>
+      {children}
+    </View>
+  );
+}
+
+function ContentBody({ title, headerAction, footer, children }: BottomSheetProps) {
+  const styles = useStyles();
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
+  // The sheet takes its height from the scroll content, which therefore reserves the footer's.
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <View style={styles.fill}>
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          style={[
+            styles.content,
+            { paddingBottom: footer ? footerHeight + spacing.sm : paddingBottom },
+          ]}
+        >
+          <SheetHeader title={title} headerAction={headerAction} />
+          {children}
+        </View>
+      </BottomSheetScrollView>
+      {footer ? (
+        <View
+          style={[styles.footer, { paddingBottom }]}
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+        >
+          {footer}
+        </View>
+      ) : null}
+    </View>
   );
 }
 
@@ -107,16 +124,12 @@ function Sheet(props: BottomSheetProps) {
 
   return (
     <>
-      {layout === "list" ? (
-        <View style={styles.backdrop} />
-      ) : (
-        <Pressable
-          role="button"
-          aria-label={t("common.close")}
-          style={styles.backdrop}
-          onPress={() => onClose()}
-        />
-      )}
+      <Pressable
+        role="button"
+        aria-label={t("common.close")}
+        style={styles.backdrop}
+        onPress={() => onClose()}
+      />
       <KeyboardAvoidingView behavior="padding" style={styles.passThrough}>
         <View style={styles.passThrough}>
           <GorhomBottomSheet
@@ -132,7 +145,7 @@ function Sheet(props: BottomSheetProps) {
             handleComponent={SheetHandle}
             onClose={isOpen ? onClose : undefined}
           >
-            <SheetBody {...props} />
+            {layout === "list" ? <ListBody {...props} /> : <ContentBody {...props} />}
           </GorhomBottomSheet>
         </View>
       </KeyboardAvoidingView>
@@ -204,5 +217,13 @@ const useStyles = createStyles(({ colors, colorScheme }) => ({
   title: { flex: 1 },
   content: { gap: spacing.lg, paddingHorizontal: screenPadding, paddingTop: spacing.xs },
   listHeader: { paddingHorizontal: screenPadding, paddingBottom: spacing.md },
-  listFooter: { paddingHorizontal: screenPadding, paddingTop: spacing.sm },
+  footer: {
+    position: "absolute",
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: screenPadding,
+    paddingTop: spacing.sm,
+    backgroundColor: colors.background,
+  },
 }));

@@ -83,14 +83,14 @@ export function EmptyState({
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, isLargeText }) => ({
   container: {
     flexGrow: 1,
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.sm,
-    paddingHorizontal: spacing.xl,
-    paddingVertical: spacing.xxxl,
+    paddingHorizontal: isLargeText ? spacing.lg : spacing.xl,
+    paddingVertical: isLargeText ? spacing.xl : spacing.xxxl,
   },
   iconCircle: {
     alignItems: "center",

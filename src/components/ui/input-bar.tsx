@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { minTouchTarget, spacing } from "@/constants/theme";
+import { textVariants } from "@/constants/typography";
 import { useIsReadOnly } from "@/hooks/session/use-is-read-only";
 import { createStyles } from "@/hooks/use-theme";
 import { countCharacters } from "@/utils/text";
@@ -16,6 +17,15 @@ import { TextInput, type TextInputProps } from "./text-input";
 
 /** The counter appears from this fraction of `maxCharacters`. */
 const COUNTER_THRESHOLD = 0.9;
+const MAX_TEXT_HEIGHT = 126;
+const INPUT_PADDING = 11;
+
+/** A whole number of lines, so that none is cut in half. */
+function getMaxInputHeight(fontScale: number): number {
+  const { lineHeight, maxFontScale } = textVariants.body;
+  const scaledLineHeight = lineHeight * Math.min(fontScale, maxFontScale);
+  return Math.floor(MAX_TEXT_HEIGHT / scaledLineHeight) * scaledLineHeight + 2 * INPUT_PADDING;
+}
 
 type InputBarProps = TextInputProps & {
   value: string;
@@ -79,7 +89,7 @@ export function InputBar({
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, fontScale }) => ({
   bar: {
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
@@ -93,10 +103,10 @@ const useStyles = createStyles(({ colors }) => ({
   input: {
     flex: 1,
     minHeight: minTouchTarget,
-    maxHeight: 132,
+    maxHeight: getMaxInputHeight(fontScale),
     paddingHorizontal: spacing.lg,
-    paddingTop: 11,
-    paddingBottom: 11,
+    paddingTop: INPUT_PADDING,
+    paddingBottom: INPUT_PADDING,
     borderRadius: minTouchTarget / 2,
     backgroundColor: colors.surfaceMuted,
   },

@@ -1,4 +1,3 @@
-import type { ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { radii, spacing, toneColors, type Tone } from "@/constants/theme";
@@ -17,22 +16,12 @@ type NoticeProps = {
   icon?: IconName;
   action?: NoticeAction;
   secondaryAction?: NoticeAction;
-  children?: ReactNode;
   style?: StyleProp<ViewStyle>;
 };
 
 /** An inline explanation, warning or form-level error. */
 export function Notice(props: NoticeProps) {
-  const {
-    message,
-    title,
-    tone = "neutral",
-    icon,
-    action,
-    secondaryAction,
-    children,
-    style,
-  } = props;
+  const { message, title, tone = "neutral", icon, action, secondaryAction, style } = props;
   const { colors } = useTheme();
   const { background, foreground } = toneColors[tone];
   const isProblem = tone === "danger" || tone === "warning";
@@ -61,7 +50,6 @@ export function Notice(props: NoticeProps) {
             )}
           </View>
         )}
-        {children ? <View style={styles.actions}>{children}</View> : null}
       </View>
     </View>
   );

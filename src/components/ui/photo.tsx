@@ -1,6 +1,7 @@
+import { onlineManager } from "@tanstack/react-query";
 import { Image, type ImageProps } from "expo-image";
 import { LinearGradient } from "expo-linear-gradient";
-import type { ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { getPhotoKey, toImageSource, type PhotoSize, type PhotoSource } from "@/api/photo-source";
@@ -20,13 +21,30 @@ type PhotoProps = Pick<ImageProps, "contentFit" | "priority" | "onLoad" | "onErr
   children?: ReactNode;
 };
 
+/** expo-image does not repeat a failed request, so `imageKey` changes when the network returns. */
+function useReloadOnReconnect() {
+  const [imageKey, setImageKey] = useState(0);
+  const [failedKey, setFailedKey] = useState<number>();
+
+  useEffect(() => {
+    if (failedKey !== imageKey) return;
+    return onlineManager.subscribe((isOnline) => {
+      if (isOnline) setImageKey(imageKey + 1);
+    });
+  }, [failedKey, imageKey]);
+
+  return { imageKey, recordFailure: () => setFailedKey(imageKey) };
+}
+
 export function Photo({ photo, size = "small", label, style, children, ...props }: PhotoProps) {
   const styles = useStyles();
+  const { imageKey, recordFailure } = useReloadOnReconnect();
 
   return (
     <View style={[styles.frame, style]}>
       {photo ? (
         <Image
+          key={imageKey}
           source={toImageSource(photo, size)}
           placeholder={"thumbhash" in photo ? { thumbhash: photo.thumbhash } : undefined}
           placeholderContentFit={props.contentFit ?? "cover"}
@@ -37,6 +55,10 @@ export function Photo({ photo, size = "small", label, style, children, ...props 
           accessibilityLabel={label ?? ""}
           style={StyleSheet.absoluteFill}
           {...props}
+          onError={(event) => {
+            recordFailure();
+            props.onError?.(event);
+          }}
         />
       ) : (
         <GeckoSilhouette style={StyleSheet.absoluteFill} />

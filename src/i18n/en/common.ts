@@ -36,7 +36,6 @@ export default {
     nextPageError: "Couldn’t load more.",
     notFoundTitle: "Nothing here",
     notFoundMessage: "It may have been removed, or you may not have access to it.",
-    offlineBar: "You’re offline. Changes send when you’re back.",
     offlineTitle: "You’re offline",
     offlineMessage: "This loads as soon as you’re connected again.",
     readOnly: "Your account is suspended. You can read, but not post or make changes.",

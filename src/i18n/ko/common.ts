@@ -36,7 +36,6 @@ export default {
     nextPageError: "더 불러오지 못했어요.",
     notFoundTitle: "찾을 수 없어요",
     notFoundMessage: "삭제되었거나 볼 수 있는 권한이 없어요.",
-    offlineBar: "오프라인이에요. 연결되면 변경 사항을 보낼게요.",
     offlineTitle: "오프라인이에요",
     offlineMessage: "다시 연결되면 바로 불러올게요.",
     readOnly: "계정이 정지되었어요. 읽을 수는 있지만 글을 올리거나 수정할 수 없어요.",

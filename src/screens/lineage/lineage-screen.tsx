@@ -31,7 +31,7 @@ import { PedigreeChart } from "./pedigree-chart";
 import { TreeView } from "./tree-view";
 
 const SKELETON_LAYOUT = layOutTree(new Set([1, 2, 3]), NEAR_GENERATION_COUNT);
-const VIEW_ICONS = { tree: "lineage", chart: "expand", list: "list" } as const;
+const VIEW_ICONS = { tree: "lineage", chart: "table", list: "list" } as const;
 
 type ViewName = keyof typeof VIEW_ICONS;
 type ViewButtonsProps = { view: ViewName; hasChart: boolean; onChange: (view: ViewName) => void };

@@ -70,6 +70,7 @@ type TreeViewProps = {
 
 export function TreeView({ lineage, tree, initialArea, onSlotPress }: TreeViewProps) {
   const { bottom } = useSafeAreaInsets();
+  const { isLargeText } = useTheme();
   const [frame, setFrame] = useState<Size>();
   const canvasRef = useRef<ZoomableCanvasHandle>(null);
 
@@ -96,21 +97,31 @@ export function TreeView({ lineage, tree, initialArea, onSlotPress }: TreeViewPr
           >
             {(isPanning) => (
               <>
-                <TreeDiagram tree={tree} onSlotPress={(slot) => isPanning() || onSlotPress(slot)} />
+                <TreeDiagram
+                  tree={tree}
+                  onSlotPress={(slot) => {
+                    if (!isPanning()) onSlotPress(slot);
+                  }}
+                />
                 <MoreAncestorsButton
                   tree={tree}
-                  onPress={() => isPanning() || showNextGeneration()}
+                  onPress={() => {
+                    if (!isPanning()) showNextGeneration();
+                  }}
                 />
               </>
             )}
           </ZoomableCanvas>
         )}
       </View>
-      <LineageSummary
-        hasLegend
-        lineage={lineage}
-        style={[styles.summary, { marginBottom: bottom + spacing.sm }]}
-      />
+      {/* At large text sizes the summary would cover half of the tree; the list shows it. */}
+      {!isLargeText && (
+        <LineageSummary
+          hasLegend
+          lineage={lineage}
+          style={[styles.summary, { marginBottom: bottom + spacing.sm }]}
+        />
+      )}
     </View>
   );
 }

@@ -42,7 +42,7 @@ function ChosenSlot({ geckoId, ...props }: SlotProps & { geckoId: string }) {
     <>
       <GeckoCard gecko={data} aspectRatio={aspectRatio} onPress={props.onPress} />
       <View style={styles.changeIcon}>
-        <Icon name="edit" size={14} color="onPhoto" />
+        <Icon name="transfer" size={14} color="onPhoto" />
       </View>
     </>
   );

@@ -7,6 +7,7 @@ export type Viewport = { x: number; y: number; scale: number };
 
 const MARGIN = 16;
 const MAX_SCALE = 2;
+const MIN_LEGIBLE_SCALE = 0.8;
 
 function getFitScale(content: Size, frame: Size): number {
   "worklet";
@@ -47,9 +48,9 @@ export function zoomViewport(
   return clampViewport({ x, y, scale }, content, frame);
 }
 
-/** Shows all of `area`, a part of the content, as large as the frame allows. */
+/** Fits `area`, a part of the content, to the frame, unless that would make its text illegible. */
 export function getAreaViewport(area: Area, content: Size, frame: Size): Viewport {
-  const scale = getFitScale(area, frame);
+  const scale = Math.max(MIN_LEGIBLE_SCALE, getFitScale(area, frame));
   const x = MARGIN - area.x * scale;
   const y = frame.height / 2 - (area.y + area.height / 2) * scale;
   return clampViewport({ x, y, scale }, content, frame);

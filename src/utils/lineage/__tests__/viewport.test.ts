@@ -28,6 +28,12 @@ describe("the tree's viewport", () => {
     expect(getAreaViewport(area, LARGE, FRAME)).toEqual({ x: 16, y: -484, scale: 0.8 });
   });
 
+  it("stays legible in a frame that is too short for the area", () => {
+    const area = { x: 0, y: 750, width: 356, height: 500 };
+
+    expect(getAreaViewport(area, LARGE, { width: 400, height: 300 }).scale).toBe(0.8);
+  });
+
   it("cannot be dragged away from the content", () => {
     const viewport = clampViewport({ x: 900, y: -9000, scale: 1 }, LARGE, FRAME);
 
