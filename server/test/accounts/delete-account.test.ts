@@ -5,7 +5,7 @@ import { createTransfer } from "../support/lineage.ts";
 import { sendTestMessage } from "../support/messages.ts";
 import { createPost } from "../support/posts.ts";
 import { createSharedGecko } from "../support/sharing.ts";
-import { signIn, startProvider } from "../support/sign-in.ts";
+import { CODE_VERIFIER, getSignInCode, signIn, startProvider } from "../support/sign-in.ts";
 import { createTestClient } from "../support/test-client.ts";
 import { startTestServer } from "../support/test-server.ts";
 import { followUser } from "../support/users.ts";
@@ -89,6 +89,19 @@ describe("DELETE /me", () => {
 
     const { body } = await recipient.post(`/transfers/${transfer.id}/accept`);
     expect(body.code).toBe("transfer_closed");
+  });
+
+  it("invalidates an unused sign-in code", async () => {
+    const user = await signInWith("google");
+    const code = await getSignInCode(server, "google", "subject-1");
+
+    await deleteAccount(user).expect(204);
+
+    const { body } = await server.anonymous.post("/auth/session", {
+      code,
+      codeVerifier: CODE_VERIFIER,
+    });
+    expect(body.code).toBe("sign_in_code_invalid");
   });
 
   it("gives the same provider identity a new account", async () => {

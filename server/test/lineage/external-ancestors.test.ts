@@ -67,6 +67,12 @@ describe("external ancestors", () => {
     expect(body.name).toBe("Titan");
   });
 
+  it("cannot be deleted by another keeper", async () => {
+    const { id } = await createExternalAncestor(await server.createUser());
+
+    expect((await keeper.delete(`/external-ancestors/${id}`)).status).toBe(404);
+  });
+
   it("keep their sex while they have offspring", async () => {
     const { id } = await createExternalAncestor(keeper);
     await createGecko(keeper, { sireId: id });

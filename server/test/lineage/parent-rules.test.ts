@@ -10,6 +10,7 @@ import {
   listSiblingLine,
 } from "../support/lineage.ts";
 import { startTestServer } from "../support/test-server.ts";
+import { blockUser } from "../support/users.ts";
 
 const server = await startTestServer();
 let keeper;
@@ -73,6 +74,16 @@ describe("setting parents", () => {
       expect(response.status).toBe(status);
     },
   );
+
+  it("does not find a public gecko across a block", async () => {
+    const breeder = await server.createUser();
+    const sire = await createMale(breeder);
+    await blockUser(breeder, keeper);
+
+    const { body } = await postGecko(keeper, { sireId: sire.id });
+
+    expect(body.code).toBe("parent_not_found");
+  });
 
   it("does not find another keeper's private gecko, or an unknown id", async () => {
     const sire = await createMale(await server.createUser(), { visibility: "private" });

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { beforeEach, describe, expect, it } from "vitest";
 import { createMale, createTransfer, getRequests } from "../support/lineage.ts";
+import { reportAsNewUsers } from "../support/safety.ts";
 import { startTestServer } from "../support/test-server.ts";
 import { blockUser } from "../support/users.ts";
 
@@ -63,6 +64,14 @@ describe("offering a gecko", () => {
     const { body } = await postTransfer(seller);
 
     expect(body.code).toBe("transfer_recipient_not_found");
+  });
+
+  it("is not listed while its sender is hidden", async () => {
+    await createTransfer(seller, gecko, buyer);
+
+    await reportAsNewUsers(server, 3, "user", seller.id);
+
+    expect((await getRequests(buyer)).transfers).toEqual([]);
   });
 
   it("is only for the owner", async () => {

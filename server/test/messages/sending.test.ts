@@ -51,6 +51,16 @@ describe("message:send", () => {
     ]);
   });
 
+  it("emits nothing to the recipient of a hidden user", async () => {
+    const hiddenUser = await server.createUser({ hidden: true });
+    const socket = await recipient.connectSocket();
+
+    await sendTestMessage(hiddenUser, recipient);
+    await sendTestMessage(sender, recipient);
+
+    expect(await socket.waitForEvents("message:new")).toMatchObject([{ peer: { id: sender.id } }]);
+  });
+
   it("stores and emits a replayed message once", async () => {
     const [socket, recipientSocket] = [
       await sender.connectSocket(),

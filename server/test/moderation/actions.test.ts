@@ -65,6 +65,14 @@ describe("dismiss", () => {
     expect(await listActivityKinds(author)).toEqual(["contentRestored"]);
   });
 
+  it("keeps the moderator's note from the author", async () => {
+    const { author, decideOnPost } = await createReportedPost(3);
+
+    await decideOnPost("dismiss", { note: "The reporters are rivals" });
+
+    expect(await listActivity(author)).toMatchObject([{ decision: { note: null } }]);
+  });
+
   it("stays silent when the target was never hidden", async () => {
     const { author, decideOnPost } = await createReportedPost();
 

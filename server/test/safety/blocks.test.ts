@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
 import { createGecko } from "../support/geckos.ts";
-import { createMessageInput } from "../support/messages.ts";
+import { createMessageInput, sendTestMessage } from "../support/messages.ts";
 import { createComment, createPost } from "../support/posts.ts";
 import { countUnreadActivity, listActivity } from "../support/safety.ts";
 import { startTestServer } from "../support/test-server.ts";
@@ -91,6 +91,19 @@ describe("blocking", () => {
 
     expect((await keeper.get(`/geckos/${child.id}`)).body.sireId).toBeNull();
     expect(await countUnreadActivity(breeder)).toBe(0);
+  });
+
+  it("delivers events again after an unblock, on an open socket", async () => {
+    const { alice, bob } = await createMutualFollowers();
+    const socket = await alice.connectSocket();
+    await blockUser(alice, bob);
+    await unblockUser(alice, bob);
+
+    const message = await sendTestMessage(bob, alice);
+
+    expect(await socket.waitForEvents("message:new")).toMatchObject([
+      { message: { id: message.id } },
+    ]);
   });
 
   it("stays in force while the other user's own block remains", async () => {

@@ -10,7 +10,7 @@ import { createModerator } from "./users.ts";
 /** In every text that only its owner may read. */
 const PRIVATE_TEXT = "zqprivate";
 
-async function createKeeperWithRecords(server, privateText) {
+export async function createKeeperWithRecords(server, privateText) {
   const user = await server.createUser({ geoCell: "1415:1798", country: "GB" });
   const recipient = await server.createUser();
   const [photoKey, privatePhotoKey] = [await user.uploadPhoto(), await user.uploadPhoto()];
