@@ -1,4 +1,4 @@
-import { readFile } from "node:fs/promises";
+import path from "node:path";
 import { processImage, type ProcessedImage } from "../../src/modules/media/image-processing.ts";
 
 export const ILLUSTRATED_MORPHS = [
@@ -27,7 +27,7 @@ const processedImages = new Map<Illustration, Promise<ProcessedImage>>();
 export function loadIllustration(illustration: Illustration): Promise<ProcessedImage> {
   const image =
     processedImages.get(illustration) ??
-    readFile(new URL(`illustrations/${illustration}.jpg`, import.meta.url)).then(processImage);
+    processImage(path.join(import.meta.dirname, "illustrations", `${illustration}.jpg`));
   processedImages.set(illustration, image);
   return image;
 }

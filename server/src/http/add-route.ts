@@ -8,9 +8,6 @@ import { createBodyParser, type BodyFormat } from "./body-parser.ts";
 import { ValidationError } from "./problem.ts";
 import { consumeRateLimit, type RateLimitName } from "./rate-limits.ts";
 
-/** The body schema that goes with `bodyFormat: { type: "binary" }`. */
-export const binaryBodySchema = z.instanceof(Buffer, { error: "Request body is empty" });
-
 type RequestShape = { params?: z.ZodObject; query?: z.ZodObject; body?: z.ZodType };
 
 interface RouteDescription<Shape extends RequestShape, ResponseSchema extends z.ZodType> {
@@ -69,7 +66,7 @@ export function addRoute<Shape extends RequestShape, ResponseSchema extends z.Zo
   route: RouteDeclaration<Shape, ResponseSchema>,
 ): void {
   const requestSchema = z.object(route.request);
-  const parseBody = createBodyParser(route.bodyFormat ?? { type: "json" });
+  const parseBody = createBodyParser(route.bodyFormat);
 
   async function readCall(context: Context, httpRequest: Request, httpResponse: Response) {
     if (route.request.body) await parseBody(httpRequest, httpResponse);

@@ -13,13 +13,12 @@ import { noContentSchema } from "./schemas.ts";
 const BINARY_SCHEMA = { type: "string", format: "binary" } as const;
 
 function describeBody({ request, bodyFormat }: Route) {
-  if (!request.body) return undefined;
-  const type = bodyFormat?.type ?? "json";
-  const [contentType, schema] =
-    type === "binary"
-      ? ["application/octet-stream", BINARY_SCHEMA]
-      : [type === "form" ? "application/x-www-form-urlencoded" : "application/json", request.body];
-  return { required: true, content: { [contentType]: { schema } } };
+  if (bodyFormat === "binary") {
+    return { required: true, content: { "application/octet-stream": { schema: BINARY_SCHEMA } } };
+  }
+  const contentType =
+    bodyFormat === "form" ? "application/x-www-form-urlencoded" : "application/json";
+  return request.body && { required: true, content: { [contentType]: { schema: request.body } } };
 }
 
 function describeSuccess({ status, contentType, response }: Route): RouteConfig["responses"] {

@@ -17,7 +17,7 @@ export function createS3Storage(s3Url: string, region: string): MediaStorage {
   });
 
   /** Resolves to the response body, or to undefined when a GET or DELETE finds no object. */
-  async function sendRequest(method: "GET" | "PUT" | "DELETE", name: string, body?: Buffer) {
+  async function sendRequest(method: "GET" | "PUT" | "DELETE", name: string, body?: Uint8Array) {
     const response = await client.fetch(`${bucketUrl}/${name}`, {
       method,
       body,

@@ -51,7 +51,7 @@ export function addAuthRoutes(api: Api): void {
     summary: "The same callback as a form POST, which is how Apple answers",
     access: "anonymous",
     rateLimit: "signIn",
-    bodyFormat: { type: "form" },
+    bodyFormat: "form",
     request: { params: providerParamsSchema, body: callbackParametersSchema },
     status: 303,
     response: noContentSchema,

@@ -1,4 +1,5 @@
-import { addRoute, binaryBodySchema, type Api } from "../../http/add-route.ts";
+import { addRoute, type Api } from "../../http/add-route.ts";
+import { runWithBodyFile } from "../../http/body-file.ts";
 import { LIMITS } from "../../limits.ts";
 import {
   createImportQuerySchema,
@@ -8,11 +9,6 @@ import {
 } from "./schemas.ts";
 import { createImport, previewImport } from "./service.ts";
 
-const FILE_BODY_FORMAT = { type: "binary", maxBytes: LIMITS.importMaxBytes } as const;
-
-/** Express gives no Buffer for a request without a body, which is an empty file. */
-const fileSchema = binaryBodySchema.default(() => Buffer.alloc(0));
-
 export function addImportRoutes(api: Api): void {
   addRoute(api, {
     method: "post",
@@ -21,10 +17,13 @@ export function addImportRoutes(api: Api): void {
     summary: "What importing a CSV, TSV or XLSX file, sent as the raw body, would save",
     access: "active",
     rateLimit: "bulk",
-    bodyFormat: FILE_BODY_FORMAT,
-    request: { query: importOptionsSchema, body: fileSchema },
+    bodyFormat: "binary",
+    request: { query: importOptionsSchema },
     response: importPreviewSchema,
-    handle: ({ context, user, query, body }) => previewImport(context, user, body, query),
+    handle: ({ context, user, query, httpRequest }) =>
+      runWithBodyFile(httpRequest, LIMITS.importMaxBytes, (filePath) =>
+        previewImport(context, user, filePath, query),
+      ),
   });
 
   addRoute(api, {
@@ -34,10 +33,13 @@ export function addImportRoutes(api: Api): void {
     summary: "Saves all of a previewed file, or none of it",
     access: "active",
     rateLimit: "bulk",
-    bodyFormat: FILE_BODY_FORMAT,
-    request: { query: createImportQuerySchema, body: fileSchema },
+    bodyFormat: "binary",
+    request: { query: createImportQuerySchema },
     status: 201,
     response: importSummarySchema,
-    handle: ({ context, user, query, body }) => createImport(context, user, body, query),
+    handle: ({ context, user, query, httpRequest }) =>
+      runWithBodyFile(httpRequest, LIMITS.importMaxBytes, (filePath) =>
+        createImport(context, user, filePath, query),
+      ),
   });
 }

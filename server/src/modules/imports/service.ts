@@ -1,5 +1,6 @@
 import { eq } from "drizzle-orm";
 import pLimit from "p-limit";
+import { createChildRunner } from "../../child-process/child-runner.ts";
 import type { Context } from "../../context.ts";
 import type { Transaction } from "../../db/database.ts";
 import { imports } from "../../db/schema/imports.ts";
@@ -12,7 +13,8 @@ import { emitGeckoChanged } from "../geckos/service.ts";
 import { createViewer } from "../visibility/viewer.ts";
 import { planImport } from "./planning/plan-import.ts";
 import { toPreview } from "./preview.ts";
-import { readTableInChildProcess } from "./reading/reader-pool.ts";
+import type { Table } from "./reading/read-table.ts";
+import type { ReadRequest } from "./reading/reader-process.ts";
 import { savePlan } from "./save-plan.ts";
 import {
   importSummarySchema,
@@ -26,17 +28,24 @@ import {
 const MAX_CONCURRENT_IMPORT_COUNT = 2;
 /** The part of an import's time that reading and planning take. */
 const PLANNING_FRACTION = 0.2;
+const MAX_RETAINED_HEAP_BYTES = 48 * 1024 * 1024;
 
 const runWhenSlotIsFree = pLimit(MAX_CONCURRENT_IMPORT_COUNT);
+
+/** The parsers are synchronous, and would stall the server's event loop. */
+const readTableInChildProcess = createChildRunner<ReadRequest, Table>(
+  new URL("reading/reader-process", import.meta.url),
+  { maxMemoryLimitBeforeRecycle: MAX_RETAINED_HEAP_BYTES },
+);
 
 export function previewImport(
   { database, clock }: Context,
   user: UserRow,
-  file: Buffer,
+  filePath: string,
   options: ImportOptions,
 ): Promise<ImportPreview> {
   return runWhenSlotIsFree(async () => {
-    const table = await readTableInChildProcess({ file, options });
+    const table = await readTableInChildProcess({ filePath, options });
     return toPreview(await planImport(database, user, table, options, clock.now()));
   });
 }
@@ -60,10 +69,10 @@ function assertNoBlockers({ blockers }: ImportPreview, skipErrors = false): void
 async function saveImport(
   context: Context,
   user: UserRow,
-  file: Buffer,
+  filePath: string,
   { id, skipErrors, ...options }: CreateImportQuery,
 ): Promise<ImportSummary> {
-  const table = await readTableInChildProcess({ file, options });
+  const table = await readTableInChildProcess({ filePath, options });
   const now = context.clock.now();
   function emitProgress(savedFraction: number) {
     const fraction = PLANNING_FRACTION + (1 - PLANNING_FRACTION) * savedFraction;
@@ -96,8 +105,8 @@ async function saveImport(
 export function createImport(
   context: Context,
   user: UserRow,
-  file: Buffer,
+  filePath: string,
   query: CreateImportQuery,
 ): Promise<ImportSummary> {
-  return runWhenSlotIsFree(() => saveImport(context, user, file, query));
+  return runWhenSlotIsFree(() => saveImport(context, user, filePath, query));
 }

@@ -1,3 +1,5 @@
+import { createReadStream } from "node:fs";
+import { text } from "node:stream/consumers";
 import sharp from "sharp";
 import { rgbaToThumbHash } from "thumbhash";
 import { ApiError } from "../../http/api-error.ts";
@@ -12,16 +14,18 @@ const JPEG_QUALITY = 82;
 // libvips also decodes SVG, TIFF and more. Only these three decoders ever see an upload.
 sharp.block({ operation: ["VipsForeignLoad"] });
 sharp.unblock({
-  operation: ["VipsForeignLoadJpegBuffer", "VipsForeignLoadPngBuffer", "VipsForeignLoadWebpBuffer"],
+  operation: ["VipsForeignLoadJpeg", "VipsForeignLoadPng", "VipsForeignLoadWebp"],
 });
 // No image is processed twice, so libvips's operation cache would only hold memory.
 sharp.cache(false);
+// More threads for one image would multiply its buffers.
+sharp.concurrency(1);
 
 export interface ProcessedImage {
   width: number;
   height: number;
   thumbhash: string;
-  files: Record<PhotoSize, Buffer>;
+  files: Record<PhotoSize, Uint8Array>;
 }
 
 function fitWithin(edgePixels: number) {
@@ -33,12 +37,14 @@ function fitWithin(edgePixels: number) {
   } as const;
 }
 
-function toDecodingError(upload: Buffer, error: unknown): ApiError {
+async function toDecodingError(filePath: string, error: unknown): Promise<ApiError> {
   const reason = error instanceof Error ? error.message : String(error);
   if (!reason.includes("unsupported image format")) {
-    return new ApiError("photo_unreadable", `Image cannot be decoded: ${reason}`);
+    const detail = `Image cannot be decoded: ${reason.replaceAll(filePath, "upload")}`;
+    return new ApiError("photo_unreadable", detail);
   }
-  const isHeic = /^ftyp(hei|hev|mif1)/.test(upload.toString("latin1", 4, 12));
+  const fileType = await text(createReadStream(filePath, { start: 4, end: 11 }));
+  const isHeic = /^ftyp(hei|hev|mif1)/.test(fileType);
   return new ApiError(
     "photo_format_unsupported",
     `${isHeic ? "HEIC" : "The file's format"} is not supported, expected JPEG, PNG or WebP`,
@@ -46,21 +52,13 @@ function toDecodingError(upload: Buffer, error: unknown): ApiError {
 }
 
 /** sharp streams the pixels, so the decoded image is never held whole. It writes no metadata. */
-async function encodeJpeg(upload: Buffer, size: PhotoSize) {
-  try {
-    return await sharp(upload, {
-      autoOrient: true,
-      limitInputPixels: MAX_INPUT_PIXELS,
-      failOn: "error",
-    })
-      .resize(fitWithin(LONG_EDGE_PIXELS[size]))
-      .flatten({ background: "#ffffff" })
-      .toColourspace("srgb")
-      .jpeg({ quality: JPEG_QUALITY })
-      .toBuffer({ resolveWithObject: true });
-  } catch (error) {
-    throw toDecodingError(upload, error);
-  }
+function encodeJpeg(source: string | Buffer, size: PhotoSize) {
+  return sharp(source, { autoOrient: true, limitInputPixels: MAX_INPUT_PIXELS, failOn: "error" })
+    .resize(fitWithin(LONG_EDGE_PIXELS[size]))
+    .flatten({ background: "#ffffff" })
+    .toColourspace("srgb")
+    .jpeg({ quality: JPEG_QUALITY })
+    .toBuffer({ resolveWithObject: true });
 }
 
 async function calculateThumbhash(image: Buffer): Promise<string> {
@@ -72,11 +70,13 @@ async function calculateThumbhash(image: Buffer): Promise<string> {
   return Buffer.from(rgbaToThumbHash(info.width, info.height, pixels)).toString("base64");
 }
 
-/** Upright sRGB JPEGs in three sizes. */
-export async function processImage(upload: Buffer): Promise<ProcessedImage> {
-  const large = await encodeJpeg(upload, "large");
-  const medium = await encodeJpeg(upload, "medium");
-  const small = await encodeJpeg(upload, "small");
+/** Upright sRGB JPEGs in three sizes. The upload, which can be far larger, is decoded once. */
+export async function processImage(filePath: string): Promise<ProcessedImage> {
+  const large = await encodeJpeg(filePath, "large").catch(async (error: unknown) => {
+    throw await toDecodingError(filePath, error);
+  });
+  const medium = await encodeJpeg(large.data, "medium");
+  const small = await encodeJpeg(medium.data, "small");
   return {
     width: large.info.width,
     height: large.info.height,

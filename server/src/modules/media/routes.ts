@@ -1,7 +1,8 @@
 import { z } from "zod";
 import { assertNotSuspended } from "../../http/access.ts";
-import { addRoute, binaryBodySchema, type Api } from "../../http/add-route.ts";
+import { addRoute, type Api } from "../../http/add-route.ts";
 import { createNotFoundError } from "../../http/api-error.ts";
+import { runWithBodyFile } from "../../http/body-file.ts";
 import { idSchema, noContentSchema } from "../../http/schemas.ts";
 import { LIMITS } from "../../limits.ts";
 import { PHOTO_SIZES, signedQuerySchema, uploadedMediaSchema } from "./schemas.ts";
@@ -18,13 +19,15 @@ export function addMediaRoutes(api: Api): void {
     // Not "active": Profile setup uploads the avatar before it completes.
     access: "authenticated",
     rateLimit: "upload",
-    bodyFormat: { type: "binary", maxBytes: LIMITS.photoMaxBytes },
-    request: { query: z.object({ id: idSchema }), body: binaryBodySchema },
+    bodyFormat: "binary",
+    request: { query: z.object({ id: idSchema }) },
     status: 201,
     response: uploadedMediaSchema,
-    handle({ context, user, query, body }) {
+    handle({ context, user, query, httpRequest }) {
       assertNotSuspended(user);
-      return uploadMedia(context, user.id, query.id, body);
+      return runWithBodyFile(httpRequest, LIMITS.photoMaxBytes, (filePath) =>
+        uploadMedia(context, user.id, query.id, filePath),
+      );
     },
   });
 

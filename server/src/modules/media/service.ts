@@ -1,15 +1,20 @@
 import { and, eq, type SQL } from "drizzle-orm";
-import pLimit from "p-limit";
+import { createChildRunner } from "../../child-process/child-runner.ts";
 import type { Context } from "../../context.ts";
 import { getFirstRow } from "../../db/database.ts";
 import { media } from "../../db/schema/media.ts";
 import { runTransaction } from "../../db/transaction.ts";
 import { createIdConflictError } from "../../http/api-error.ts";
-import { processImage, type ProcessedImage } from "./image-processing.ts";
+import type { ProcessedImage } from "./image-processing.ts";
 import { PHOTO_SIZES, type PhotoSize, type UploadedMedia } from "./schemas.ts";
 
 /** Each image being encoded takes tens of megabytes, so further uploads wait their turn. */
-const limitProcessing = pLimit(2);
+const MAX_CONCURRENT_IMAGE_COUNT = 2;
+
+const processImageInChildProcess = createChildRunner<string, ProcessedImage>(
+  new URL("encoder-process", import.meta.url),
+  { concurrentTasksPerWorker: MAX_CONCURRENT_IMAGE_COUNT },
+);
 
 export function getMediaFileName(key: string, size: PhotoSize): string {
   return `${key}-${size}.jpg`;
@@ -42,9 +47,9 @@ export async function uploadMedia(
   context: Context,
   ownerId: string,
   key: string,
-  upload: Buffer,
+  filePath: string,
 ): Promise<UploadedMedia> {
-  await storeImage(context, ownerId, key, await limitProcessing(() => processImage(upload)));
+  await storeImage(context, ownerId, key, await processImageInChildProcess(filePath));
   const row = getFirstRow(await context.database.select().from(media).where(eq(media.key, key)));
   if (row.ownerId !== ownerId) throw createIdConflictError("Media", key);
   return { key, width: row.width, height: row.height, thumbhash: row.thumbhash };
