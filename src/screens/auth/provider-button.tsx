@@ -74,7 +74,7 @@ export function ProviderButton({ provider, pendingProvider, onPress }: ProviderB
       aria-busy={isPending}
       disabled={pendingProvider !== null}
       style={[styles.button, frameColors]}
-      onPress={() => onPress(provider)}
+      onPress={() => void onPress(provider)}
     >
       <View aria-hidden>{isPending ? <ActivityIndicator color={color} /> : logo}</View>
       <Text variant="headline" align="center" style={[styles.label, { color }]}>
