@@ -1,10 +1,11 @@
 import { describe, expect, it } from "vitest";
-import { lockTable, waitUntilBlockedOrSettled } from "../support/locks.ts";
+import { lockPedigree } from "../../src/modules/lineage/pedigree-queries.ts";
+import { lockTable, runWhileLocked, waitUntilBlockedOrSettled } from "../support/locks.ts";
 import { createMessageInput, sendTestMessage } from "../support/messages.ts";
 import { arrangeDiscussion, createComment } from "../support/posts.ts";
 import { postReport, reportAsNewUsers } from "../support/safety.ts";
 import { startTestServer } from "../support/test-server.ts";
-import { blockUser } from "../support/users.ts";
+import { blockUser, followUser } from "../support/users.ts";
 
 const server = await startTestServer();
 
@@ -33,6 +34,24 @@ describe("a request that arrives while a block is uncommitted", () => {
 
     expect((await sendDuringBlock(blocker, blocked, request)).status).toBe(404);
   });
+});
+
+it("a block that waits for the pedigree lock holds no Activity row", async () => {
+  const [blocker, follower] = [await server.createUser(), await server.createUser()];
+  await followUser(follower, blocker);
+
+  const { pendingBlock, response } = await runWhileLocked(
+    server,
+    (transaction) => lockPedigree(transaction, follower.id),
+    async () => {
+      const pendingBlock = blockUser(blocker, follower);
+      await waitUntilBlockedOrSettled(server, pendingBlock);
+      return { pendingBlock, response: await blocker.post("/activity/read").timeout(15_000) };
+    },
+  );
+  await pendingBlock;
+
+  expect(response.status).toBe(204);
 });
 
 describe("a socket that had a post open before its author's block", () => {

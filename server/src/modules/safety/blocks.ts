@@ -66,9 +66,10 @@ export async function blockUser(context: Context, viewer: Viewer, blockedId: str
       .onConflictDoNothing();
     if (!rowCount) return;
 
+    // First, because the pedigree lock must be taken before any row lock.
+    await cancelRequestsBetweenUsers(context, transaction, viewer, blockedId);
     await deleteFollow(context, transaction, blockerId, blockedId);
     await deleteFollow(context, transaction, blockedId, blockerId);
-    await cancelRequestsBetweenUsers(context, transaction, viewer, blockedId);
     transaction.afterCommit(() => announceVisibility(context, blockerId, blockedId, false));
   });
 }
