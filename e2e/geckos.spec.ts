@@ -1,4 +1,4 @@
-import { createUser, PHOTO_PATHS } from "./support/api";
+import { createUser, PHOTO_PATHS, uploadPhoto } from "./support/api";
 import { createGecko, listGrams, logWeight } from "./support/gecko-records";
 import { expect, goOffline, goOnline, test } from "./support/test";
 
@@ -44,6 +44,29 @@ test("a keeper adds, edits and deletes a gecko", async ({ openApp }) => {
   await page.getByRole("button", { name: "Delete gecko" }).click();
   await page.getByRole("alertdialog").getByRole("button", { name: "Delete" }).click();
   await expect(page.getByRole("heading", { name: "Add your first gecko" })).toBeVisible();
+});
+
+test("an expired photo signature is renewed without downloading the gecko again", async ({
+  openApp,
+  advanceClock,
+}) => {
+  const user = await createUser();
+  const geckoId = await createGecko(user, { photoKeys: [await uploadPhoto(user)] });
+  const page = await openApp(user, "/geckos");
+  await expect(page.getByRole("button", { name: /^Ember/ })).toBeVisible();
+  await advanceClock(13 * 60 * 60 * 1000);
+  const geckoDownloads: string[] = [];
+  page.on("request", (request) => {
+    if (request.url().includes("/geckos?ids=")) geckoDownloads.push(request.url());
+  });
+
+  const photoResponse = page.waitForResponse(
+    (response) => /\/photos\/.+\/(medium|large)\?/.test(response.url()) && response.ok(),
+  );
+  await page.goto(`/geckos/${geckoId}`);
+
+  await photoResponse;
+  expect(geckoDownloads).toEqual([]);
 });
 
 test("check 6: 25 g a week after 30 g is plotted and flagged", async ({ openApp }) => {

@@ -125,30 +125,33 @@ test("share screen of an unsent gecko", async ({ openApp, capture }) => {
   await capture(page, "unsent");
 });
 
-test("page and documents with long Korean text, a full pedigree and no photo", async ({ page }) => {
-  const user = await createUser();
-  const getName = (slot: number) => `${slot} 달빛 아래 초콜릿 익스트림 할리퀸 Moonlit Cocoa`;
-  const traits = Array.from({ length: 20 }, (_, index) => `Custom line ${index}`).join(";");
-  const rows = Array.from({ length: 15 }, (_, index) => {
-    const slot = index + 1;
-    return [
-      getName(slot),
-      slot % 2 ? "F" : "M",
-      "6/2023",
-      "LW",
-      traits,
-      getName(slot * 2),
-      getName(slot * 2 + 1),
-    ];
+test.describe("in a Korean browser", () => {
+  test.use({ locale: "ko-KR" });
+
+  test("page and documents with long text, a full pedigree and no photo", async ({ page }) => {
+    const user = await createUser();
+    const getName = (slot: number) => `${slot} 달빛 아래 초콜릿 익스트림 할리퀸 Moonlit Cocoa`;
+    const traits = Array.from({ length: 20 }, (_, index) => `Custom line ${index}`).join(";");
+    const rows = Array.from({ length: 15 }, (_, index) => {
+      const slot = index + 1;
+      return [
+        getName(slot),
+        slot % 2 ? "F" : "M",
+        "6/2023",
+        "LW",
+        traits,
+        getName(slot * 2),
+        getName(slot * 2 + 1),
+      ];
+    });
+    const csv = ["Name,Sex,DOB,Morph,Traits,Sire,Dam", ...rows].join("\n");
+    const id = (await importGeckos(user, csv))(getName(1));
+    const { data } = await user.api.PUT("/geckos/{id}/share-link", { params: { path: { id } } });
+
+    await page.goto(data?.url ?? "");
+    await page.screenshot({ fullPage: true, path: "screenshots/sharing/page-long-korean.png" });
+    await saveDesktopPage(page, "page-long-desktop");
+
+    await saveDocuments(page, user, id, { language: "ko", paper: "letter" });
   });
-  const csv = ["Name,Sex,DOB,Morph,Traits,Sire,Dam", ...rows].join("\n");
-  const id = (await importGeckos(user, csv))(getName(1));
-  const { data } = await user.api.PUT("/geckos/{id}/share-link", { params: { path: { id } } });
-
-  await page.setExtraHTTPHeaders({ "Accept-Language": "ko" });
-  await page.goto(data?.url ?? "");
-  await page.screenshot({ fullPage: true, path: "screenshots/sharing/page-long-korean.png" });
-  await saveDesktopPage(page, "page-long-desktop");
-
-  await saveDocuments(page, user, id, { language: "ko", paper: "letter" });
 });

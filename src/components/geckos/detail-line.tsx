@@ -1,18 +1,20 @@
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Text, type TextProps } from "@/components/ui/text";
 import { spacing } from "@/constants/theme";
 
-type DetailPart = Pick<TextProps, "variant" | "weight"> & { text: string | undefined };
+type DetailLineProps = Pick<TextProps, "variant" | "weight"> & { parts: ReactNode[] };
 
 /** Joins parts with dots and wraps between them, so that an ID code never breaks at a hyphen. */
-export function DetailLine({ parts }: { parts: DetailPart[] }) {
-  const shownParts = parts.filter(({ text }) => text);
+export function DetailLine({ parts, ...props }: DetailLineProps) {
+  const shownParts = parts.filter(Boolean);
   return (
     <View style={styles.line}>
-      {shownParts.map(({ text, ...props }, index) => (
+      {shownParts.map((part, index) => (
         <Text key={index} {...props} color="textSecondary" style={styles.part}>
-          {index < shownParts.length - 1 ? `${text}\u00a0·` : text}
+          {part}
+          {index < shownParts.length - 1 && "\u00a0·"}
         </Text>
       ))}
     </View>

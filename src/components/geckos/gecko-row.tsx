@@ -38,7 +38,7 @@ export function GeckoRow({ gecko, subtitle, trailing, style, ...props }: GeckoRo
           </Text>
           <SexIcon sex={sex} />
         </View>
-        <DetailLine parts={details.map((text) => ({ text, variant: "caption" }))} />
+        <DetailLine variant="caption" parts={details} />
       </View>
       {trailing}
     </>

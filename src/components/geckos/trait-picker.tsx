@@ -68,6 +68,19 @@ function TraitList(props: TraitPickerProps) {
     toggleOption(createCustomOption(text), false);
   }
 
+  const canAddCustom = allowsCustom && text !== "" && !hasExactMatch;
+  const customRow = (
+    <ListRow
+      icon="add"
+      title={t("geckos.picker.addCustom", { text })}
+      subtitle={t("geckos.picker.customHint")}
+      error={isTooLong ? t("ui.tooLong", { limit: LIMITS.traitMaxLength }) : null}
+      isDisabled={isTooLong}
+      hasChevron={false}
+      onPress={addCustomValue}
+    />
+  );
+
   return (
     <>
       <SearchField
@@ -76,20 +89,10 @@ function TraitList(props: TraitPickerProps) {
         onChangeText={setQuery}
         style={styles.search}
       />
-      {allowsCustom && text !== "" && !hasExactMatch && (
-        <ListRow
-          icon="add"
-          title={t("geckos.picker.addCustom", { text })}
-          subtitle={t("geckos.picker.customHint")}
-          error={isTooLong ? t("ui.tooLong", { limit: LIMITS.traitMaxLength }) : null}
-          isDisabled={isTooLong}
-          hasChevron={false}
-          onPress={addCustomValue}
-        />
-      )}
       <BottomSheetList
         query={{ isPending, isPaused, error: catalog ? null : error, retry: () => void refetch() }}
         data={matches}
+        ListHeaderComponent={canAddCustom ? customRow : null}
         keyExtractor={({ group, name }) => `${group}:${name}`}
         empty={<EmptyState icon="search" title={t("geckos.picker.noMatch")} />}
         renderItem={({ item: option, index }) => {

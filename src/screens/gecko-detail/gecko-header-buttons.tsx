@@ -29,7 +29,8 @@ function useMenuItems({ gecko, isOwn, canEdit }: GeckoHeaderButtonsProps): Actio
     onBlocked: () => router.back(),
   });
   const canPair = gecko.sex !== "unsexed" && !isUnsent;
-  const canShareOrTransfer = canEdit && !isUnsent;
+  // A suspended owner can still turn a share link off.
+  const canShare = isOwn && !isUnsent;
 
   const items: (ActionSheetItem | false)[] = [
     canPair &&
@@ -41,9 +42,10 @@ function useMenuItems({ gecko, isOwn, canEdit }: GeckoHeaderButtonsProps): Actio
     canEdit &&
       createLinkItem(t("geckos.actions.addSibling"), "add", `/gecko-editor?siblingOfId=${id}`),
     canEdit && createLinkItem(t("geckos.actions.post"), "compose", `/compose?geckoId=${id}`),
-    canShareOrTransfer &&
+    canShare &&
       createLinkItem(t("geckos.actions.sharePedigree"), "certificate", `/geckos/${id}/share`),
-    canShareOrTransfer &&
+    canEdit &&
+      !isUnsent &&
       createLinkItem(t("geckos.actions.transfer"), "transfer", `/geckos/${id}/transfer`),
     canEdit && {
       label: t("geckos.actions.delete"),

@@ -40,6 +40,7 @@ function GeckoTitles({ gecko }: { gecko: DisplayedGecko }) {
   const { name, sex, status } = gecko;
   const morphLabel = useCatalog().getMorphLabel(gecko);
   const ageLabel = useAgeLabel(gecko);
+  const idCode = <Text variant="numeric">{gecko.idCode}</Text>;
 
   return (
     <View style={styles.titles}>
@@ -49,13 +50,7 @@ function GeckoTitles({ gecko }: { gecko: DisplayedGecko }) {
         </Text>
         <SexIcon sex={sex} size={22} />
       </View>
-      <DetailLine
-        parts={[
-          { text: morphLabel, variant: "label", weight: "regular" },
-          { text: gecko.idCode, variant: "numeric" },
-          { text: ageLabel, variant: "label", weight: "regular" },
-        ]}
-      />
+      <DetailLine variant="label" weight="regular" parts={[morphLabel, idCode, ageLabel]} />
       <View style={styles.badges}>
         {status !== "active" && (
           <Badge

@@ -53,6 +53,7 @@ function GeckoEditor(options: GeckoFormOptions) {
         render={({ field, fieldState }) => (
           <PhotoPickerStrip
             hasCover
+            draftKey={`gecko.${options.gecko?.id ?? "new"}`}
             size="compact"
             photos={field.value}
             onImportingChange={setIsImportingPhotos}

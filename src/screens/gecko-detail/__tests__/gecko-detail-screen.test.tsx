@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { openGeckoScreen } from "@/testing/gecko-screens";
+import { openGeckoScreen, pressButton } from "@/testing/gecko-screens";
 
 it("shows the hatch date unchanged in Los Angeles", async () => {
   await openGeckoScreen((id) => `/geckos/${id}`, { geckoFields: { hatchDate: "2024-03-01" } });
@@ -24,4 +24,12 @@ it("does not explain a male's weight drop with egg laying", async () => {
   });
 
   expect(await screen.findByText(/^Down 20%/)).not.toHaveTextContent(/lay/);
+});
+
+it("lets a suspended owner reach the share link, to turn it off", async () => {
+  await openGeckoScreen((id) => `/geckos/${id}`, { userFields: { status: "suspended" } });
+
+  await pressButton("More options");
+
+  expect(await screen.findByRole("button", { name: "Share pedigree" })).toBeOnTheScreen();
 });

@@ -39,7 +39,7 @@ h1.long { font-size: 1.5em; }
 .chart-heading { display: flex; align-items: center; justify-content: space-between; }
 .sheet > .chart { --ancestor-width: 16.4em; display: grid; flex: 1; min-height: 0; }
 .chart .parents { align-self: stretch; grid-template-rows: 1fr 1fr; }
-.chart .ancestor:has(+ .parents) .name .single-line { white-space: normal; overflow-wrap: anywhere; }
+.chart .ancestor:has(+ .parents) .name .single-line { white-space: normal; }
 .chart .ancestor { margin: 0; padding-block: 0.32em; }
 footer { display: flex; gap: 1.6em; padding-top: 1.1em; border-top: 1px solid var(--border); }
 footer > div { display: flex; flex: 1; flex-direction: column; justify-content: space-between; gap: 0.5em; min-width: 0; }

@@ -10,7 +10,7 @@ const SEX_SIGNS = { male: "♂\uFE0E", female: "♀\uFE0E" };
 
 /** Sizes are in em, so that the page and the printed documents scale the same parts. */
 export const PART_STYLES = `
-:lang(ko) { word-break: keep-all; }
+body { word-break: keep-all; overflow-wrap: anywhere; }
 h1, h2, p, dl, dd, ul { margin: 0; padding: 0; }
 ul { list-style: none; }
 .overline { color: var(--text-secondary); font: 600 0.72em/1.3 system-ui, sans-serif; letter-spacing: 0.11em; text-transform: uppercase; }

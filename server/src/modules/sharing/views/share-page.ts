@@ -28,11 +28,11 @@ section { display: grid; grid-template-columns: minmax(0, 1fr); gap: 10px; }
 .photos img { display: block; width: 100%; height: auto; aspect-ratio: 1; border-radius: 14px; background: var(--surface-muted); object-fit: cover; }
 .chart { --ancestor-width: 9em; overflow-x: auto; margin: 0 -16px; padding: 4px 16px; }
 .chart > .parents { width: max-content; }
-.chart .single-line { white-space: normal; overflow-wrap: anywhere; }
+.chart .single-line { white-space: normal; }
 .keeper { font-family: Solway, Georgia, serif; font-size: 1.15em; font-weight: 700; }
 .footnote { color: var(--text-secondary); font-size: 0.82em; text-align: center; }
 .notice { padding-top: 18vh; text-align: center; text-wrap: balance; }
-@media (min-width: 600px) { .hero { aspect-ratio: 3 / 2; } }
+@media (min-width: 600px) { .hero { aspect-ratio: 5 / 4; } .growth text { font-size: 7px; } }
 @media (min-width: 1000px) { .chart { margin: 0 -180px; } .chart > .parents { margin: 0 auto; } }
 `;
 
@@ -95,7 +95,7 @@ export function renderSharePage(pedigree: SharedPedigree, locale: Locale): strin
     styles: PART_STYLES + PEDIGREE_STYLES + GROWTH_STYLES + PAGE_STYLES,
     body: html`<main>
       ${BRAND}
-      ${gecko.coverPhoto && html`<img class="hero" src="${gecko.coverPhoto.urls.medium}" alt="${texts.formatPhotoLabel(gecko.name, 1)}" />`}
+      ${gecko.coverPhoto && html`<a href="${gecko.coverPhoto.urls.large}"><img class="hero" src="${gecko.coverPhoto.urls.medium}" alt="${texts.formatPhotoLabel(gecko.name, 1)}" /></a>`}
       <section>
         <div>
           <h1>${gecko.name} ${renderSexSign(gecko.sex, locale)}</h1>
