@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { createUser, PHOTO_PATHS } from "./support/api";
 import { signInWithProvider } from "./support/sign-in";
-import { expect, test } from "./support/test";
+import { expect, goOffline, goOnline, test } from "./support/test";
 
 test("a gecko link opens after a first sign-in and Profile setup", async ({ openApp }) => {
   const breeder = await createUser("breeder");
@@ -48,6 +48,20 @@ test("after sign-out, the next user sees nothing of the previous one", async ({ 
   await expect(page.getByText("Add your first gecko")).toBeVisible();
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(user.id);
   await expect(user.api.GET("/me")).rejects.toThrow("401");
+});
+
+test("a sign-out in airplane mode revokes the token once online", async ({ openApp }) => {
+  const user = await createUser();
+  const page = await openApp(user, "/settings");
+  await expect(page.getByRole("heading", { name: "Settings" })).toBeVisible();
+  await goOffline(page);
+  await page.getByRole("button", { name: "Sign out" }).click();
+  await page.getByRole("alertdialog").getByRole("button", { name: "Sign out" }).click();
+  await expect(page.getByRole("button", { name: "Continue with Apple" })).toBeVisible();
+
+  await goOnline(page);
+
+  await expect(() => expect(user.api.GET("/me")).rejects.toThrow("401")).toPass();
 });
 
 test("deleting the account returns to Sign-in with a confirmation", async ({ openApp }) => {

@@ -9,6 +9,7 @@ import { useSessionState } from "@/hooks/session/use-session-state";
 import { useUserSession } from "@/hooks/session/use-user-session";
 import { useConfirm } from "@/hooks/use-confirm";
 import { useErrorMessage } from "@/hooks/use-error-message";
+import { showToast } from "@/state/toast";
 
 export function useDeleteAccount() {
   const { t } = useTranslation();
@@ -22,6 +23,7 @@ export function useDeleteAccount() {
   const deletion = useMutation({
     mutationFn: () => unwrapResponse(session.api.DELETE("/me", { params: { query: { handle } } })),
     onSuccess: () => endSession(session, "accountDeleted"),
+    onError: (error) => showToast(getErrorMessage(error), { tone: "error" }),
   });
 
   async function confirmDeletion() {
@@ -40,7 +42,6 @@ export function useDeleteAccount() {
     setTypedHandle,
     canDelete: normalizeHandle(typedHandle).toLowerCase() === handle.toLowerCase(),
     isDeleting: deletion.isPending,
-    errorMessage: deletion.error && getErrorMessage(deletion.error),
     confirmDeletion,
   };
 }

@@ -50,7 +50,7 @@ export default {
     },
     licenses: {
       title: "Open-source licences",
-      hint: "Crestkin is built with these projects. Tap one to read its licence.",
+      hint: "Tap a project to read its licence.",
     },
     deleteAccount: {
       title: "Delete account",

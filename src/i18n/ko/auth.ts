@@ -19,7 +19,8 @@ export default {
     tagline: "모든 혈통을 한눈에.\n혈통을 이어 가는 사육자들을 만나 보세요.",
     apple: "Apple로 계속하기",
     google: "Google로 계속하기",
-    legal: "계속하면 <terms>이용약관</terms>과 <rules>커뮤니티 규칙</rules>에 동의하게 돼요.",
+    legal:
+      "계속하면 <terms>이용약관</terms>과 <rules>커뮤니티 규칙</rules>에 동의하는 것으로 간주돼요.",
     failed: "로그인하지 못했어요. 다시 시도해 주세요.",
     providerUnavailable: "지금은 이 방법으로 로그인할 수 없어요. 다른 방법을 이용해 주세요.",
     expired: "로그아웃되었어요. 다시 로그인하면 대기 중인 항목이 전송돼요.",

@@ -47,7 +47,7 @@ export default {
     },
     licenses: {
       title: "오픈 소스 라이선스",
-      hint: "Crestkin은 이 프로젝트들로 만들었어요. 누르면 라이선스를 볼 수 있어요.",
+      hint: "프로젝트를 누르면 라이선스를 볼 수 있어요.",
     },
     deleteAccount: {
       title: "계정 삭제",

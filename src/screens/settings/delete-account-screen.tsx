@@ -40,7 +40,6 @@ export function DeleteAccountScreen() {
         autoCorrect={false}
         keyboardType="ascii-capable"
         value={form.typedHandle}
-        error={form.errorMessage}
         onChangeText={form.setTypedHandle}
       />
       <Button

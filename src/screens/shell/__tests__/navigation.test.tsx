@@ -5,6 +5,12 @@ import * as userSession from "@/state/session/user-session";
 import { createFakeServices } from "@/testing/fake-services";
 import { renderApp, tapNotification, waitForPathname } from "@/testing/render-app";
 
+jest.mock("@/screens/settings/about-screen", () => ({
+  AboutScreen() {
+    throw new Error("AboutScreen failed");
+  },
+}));
+
 const pressButton = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
 
 describe("a notification's target", () => {
@@ -72,6 +78,16 @@ describe("a render error", () => {
     await renderCrashedApp();
 
     expect(sessionSpy.mock.results.at(-1).value.signal.aborted).toBe(true);
+  });
+
+  it("that a screen repeats every time is left behind by a retry", async () => {
+    const app = await renderApp("/settings");
+    await pressButton(/^About/);
+
+    await pressButton("Retry");
+
+    await waitForPathname(app, "/");
+    expect(await screen.findByRole("button", { name: /^Geckos/ })).toBeOnTheScreen();
   });
 
   it("can be retried, with the user still signed in", async () => {
