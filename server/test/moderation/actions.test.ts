@@ -1,8 +1,11 @@
+import { eq } from "drizzle-orm";
 import { describe, expect, it } from "vitest";
+import { posts } from "../../src/db/schema/posts.ts";
+import { users } from "../../src/db/schema/users.ts";
 import { eraseReportEvidenceJob } from "../../src/modules/moderation/jobs.ts";
-import { createPost } from "../support/posts.ts";
+import { runWhileLocked, waitUntilBlockedOrSettled } from "../support/locks.ts";
 import {
-  createDecision,
+  createReportedPost,
   getQueue,
   listActivity,
   listActivityKinds,
@@ -15,22 +18,9 @@ import { createModerator } from "../support/users.ts";
 
 const server = await startTestServer();
 
-async function createReportedPost(reportCount = 1) {
-  const author = await server.createUser();
-  const post = await createPost(author);
-  const reporters = await reportAsNewUsers(server, reportCount, "post", post.id);
-  const moderator = await server.createUser({ handle: "mod_ines", role: "moderator" });
-  const decideOnPost = (type, fields = {}) =>
-    createDecision(moderator, type, "post", post.id, fields);
-  return { author, post, reporters, reader: reporters[0], moderator, decideOnPost };
-}
-
-const postUndo = (moderator, action) => moderator.post(`/moderation/actions/${action.id}/undo`);
-const getStatus = async (user) => (await user.get("/me").expect(200)).body.status;
-
 describe("hide", () => {
   it("hides the target and takes it off the queue", async () => {
-    const { post, reader, moderator, decideOnPost } = await createReportedPost();
+    const { post, reader, moderator, decideOnPost } = await createReportedPost(server);
 
     await decideOnPost("hide");
 
@@ -39,7 +29,7 @@ describe("hide", () => {
   });
 
   it("gives the author the reason and the note, but not the moderator", async () => {
-    const { author, decideOnPost } = await createReportedPost();
+    const { author, decideOnPost } = await createReportedPost(server);
 
     await decideOnPost("hide", { reason: "fraud", note: "Not your photo" });
 
@@ -49,7 +39,7 @@ describe("hide", () => {
   });
 
   it("needs a reason", async () => {
-    const { post, moderator } = await createReportedPost();
+    const { post, moderator } = await createReportedPost(server);
 
     await postDecision(moderator, "hide", "post", post.id, { reason: undefined }).expect(422);
   });
@@ -57,7 +47,7 @@ describe("hide", () => {
 
 describe("dismiss", () => {
   it("restores a hidden target and tells its author", async () => {
-    const { author, post, reader, decideOnPost } = await createReportedPost(3);
+    const { author, post, reader, decideOnPost } = await createReportedPost(server, 3);
 
     await decideOnPost("dismiss");
 
@@ -66,7 +56,7 @@ describe("dismiss", () => {
   });
 
   it("keeps the moderator's note from the author", async () => {
-    const { author, decideOnPost } = await createReportedPost(3);
+    const { author, decideOnPost } = await createReportedPost(server, 3);
 
     await decideOnPost("dismiss", { note: "The reporters are rivals" });
 
@@ -74,7 +64,7 @@ describe("dismiss", () => {
   });
 
   it("stays silent when the target was never hidden", async () => {
-    const { author, decideOnPost } = await createReportedPost();
+    const { author, decideOnPost } = await createReportedPost(server);
 
     await decideOnPost("dismiss");
 
@@ -82,7 +72,7 @@ describe("dismiss", () => {
   });
 
   it("stops the same reporters from hiding the target again", async () => {
-    const { post, reporters, reader, decideOnPost } = await createReportedPost(3);
+    const { post, reporters, reader, decideOnPost } = await createReportedPost(server, 3);
     await decideOnPost("dismiss");
 
     for (const reporter of reporters) await postReport(reporter, "post", post.id).expect(201);
@@ -91,7 +81,7 @@ describe("dismiss", () => {
   });
 
   it("lets three other reporters hide it again", async () => {
-    const { post, reader, decideOnPost } = await createReportedPost(3);
+    const { post, reader, decideOnPost } = await createReportedPost(server, 3);
     await decideOnPost("dismiss");
 
     await reportAsNewUsers(server, 3, "post", post.id);
@@ -102,7 +92,7 @@ describe("dismiss", () => {
 
 describe("suspend", () => {
   it("hides the target", async () => {
-    const { post, reader, decideOnPost } = await createReportedPost();
+    const { post, reader, decideOnPost } = await createReportedPost(server);
 
     await decideOnPost("suspend");
 
@@ -110,15 +100,37 @@ describe("suspend", () => {
   });
 
   it("makes the author read-only at once", async () => {
-    const { author, reader, decideOnPost } = await createReportedPost();
+    const { author, reader, decideOnPost } = await createReportedPost(server);
 
     await decideOnPost("suspend");
 
     expect((await author.put(`/users/${reader.id}/follow`)).body.code).toBe("account_suspended");
   });
 
+  it("holds no post row while it waits for a profile change", async () => {
+    const { author, decideOnPost } = await createReportedPost(server);
+
+    const { pendingDecision, unlockedPosts } = await runWhileLocked(
+      server,
+      (transaction) =>
+        transaction.update(users).set({ bio: "Reds" }).where(eq(users.id, author.id)),
+      async (transaction) => {
+        const pendingDecision = decideOnPost("suspend");
+        await waitUntilBlockedOrSettled(server, pendingDecision);
+        const unlockedPosts = await transaction
+          .select()
+          .from(posts)
+          .for("no key update", { skipLocked: true });
+        return { pendingDecision, unlockedPosts };
+      },
+    );
+    await pendingDecision;
+
+    expect(unlockedPosts).toHaveLength(1);
+  });
+
   it("tells the author live", async () => {
-    const { author, decideOnPost } = await createReportedPost();
+    const { author, decideOnPost } = await createReportedPost(server);
     const socket = await author.connectSocket();
 
     await decideOnPost("suspend");
@@ -130,7 +142,7 @@ describe("suspend", () => {
 
 describe("a decision", () => {
   it("is logged once when it is replayed", async () => {
-    const { moderator, decideOnPost } = await createReportedPost();
+    const { moderator, decideOnPost } = await createReportedPost(server);
     const action = await decideOnPost("hide");
 
     await decideOnPost("hide", { id: action.id });
@@ -141,7 +153,7 @@ describe("a decision", () => {
   });
 
   it("succeeds for one of two concurrent moderators", async () => {
-    const { post, moderator } = await createReportedPost();
+    const { post, moderator } = await createReportedPost(server);
     const otherModerator = await createModerator(server);
 
     const responses = await Promise.all([
@@ -162,7 +174,7 @@ describe("a decision", () => {
   });
 
   it("loses its evidence, and a deleted post's files, after 90 days", async () => {
-    const { author, post, moderator, decideOnPost } = await createReportedPost();
+    const { author, post, moderator, decideOnPost } = await createReportedPost(server);
     await decideOnPost("hide");
     await author.delete(`/posts/${post.id}`).expect(204);
     await server.runJobs();
@@ -175,84 +187,5 @@ describe("a decision", () => {
 
     expect((await moderator.get("/moderation/actions")).body.items[0].evidence).toBeNull();
     expect(await server.listStoredFiles()).toEqual([]);
-  });
-});
-
-describe("undo", () => {
-  it("restores a hidden target", async () => {
-    const { post, reader, moderator, decideOnPost } = await createReportedPost();
-
-    await postUndo(moderator, await decideOnPost("hide")).expect(200);
-
-    expect((await reader.get(`/posts/${post.id}`)).status).toBe(200);
-  });
-
-  it("reopens the reports", async () => {
-    const { post, moderator, decideOnPost } = await createReportedPost();
-
-    await postUndo(moderator, await decideOnPost("hide")).expect(200);
-
-    expect((await getQueue(moderator)).items).toMatchObject([{ targetId: post.id }]);
-  });
-
-  it("is logged with its moderator", async () => {
-    const { moderator, decideOnPost } = await createReportedPost();
-
-    const { body } = await postUndo(moderator, await decideOnPost("hide")).expect(200);
-
-    expect(body.undoneByHandle).toBe("mod_ines");
-  });
-
-  it("is refused on the moderator's own content", async () => {
-    const [author, moderator] = [await createModerator(server), await createModerator(server)];
-    await reportAsNewUsers(server, 1, "user", author.id);
-    const action = await createDecision(moderator, "hide", "user", author.id);
-
-    const { body } = await postUndo(author, action);
-
-    expect(body.code).toBe("cannot_moderate_own_content");
-  });
-
-  it("puts a dismissed target with three reports back under review", async () => {
-    const { post, reader, moderator, decideOnPost } = await createReportedPost(3);
-    const action = await decideOnPost("dismiss");
-
-    await postUndo(moderator, action).expect(200);
-
-    await reader.get(`/posts/${post.id}`).expect(404);
-  });
-
-  it("lifts a suspension only when every other is undone", async () => {
-    const { author, moderator, decideOnPost } = await createReportedPost();
-    await reportAsNewUsers(server, 1, "user", author.id);
-    const postAction = await decideOnPost("suspend");
-    const profileAction = await createDecision(moderator, "suspend", "user", author.id);
-
-    await postUndo(moderator, postAction).expect(200);
-    expect(await getStatus(author)).toBe("suspended");
-    await postUndo(moderator, profileAction).expect(200);
-    expect(await getStatus(author)).toBe("active");
-  });
-
-  it("is refused while a newer action on the target is not undone", async () => {
-    const { post, moderator, decideOnPost } = await createReportedPost();
-    const dismissal = await decideOnPost("dismiss");
-    await reportAsNewUsers(server, 1, "post", post.id);
-    await decideOnPost("hide");
-
-    const { body } = await postUndo(moderator, dismissal).expect(409);
-
-    expect(body.code).toBe("newer_action_exists");
-  });
-
-  it("changes nothing when it is repeated after a new decision", async () => {
-    const { post, reader, moderator, decideOnPost } = await createReportedPost();
-    const firstAction = await decideOnPost("hide");
-    await postUndo(moderator, firstAction).expect(200);
-    await decideOnPost("hide");
-
-    await postUndo(moderator, firstAction).expect(200);
-
-    await reader.get(`/posts/${post.id}`).expect(404);
   });
 });

@@ -1,4 +1,6 @@
 import { randomUUID } from "node:crypto";
+import { createPost } from "./posts.ts";
+import { createModerator } from "./users.ts";
 
 export function postReport(reporter, targetType, targetId, fields = {}) {
   const report = { id: randomUUID(), targetType, targetId, reason: "spam", ...fields };
@@ -23,6 +25,17 @@ export function postDecision(moderator, type, targetType, targetId, fields = {})
 
 export async function createDecision(moderator, type, targetType, targetId, fields = {}) {
   return (await postDecision(moderator, type, targetType, targetId, fields).expect(201)).body;
+}
+
+/** A post with `reportCount` open reports, and a moderator who can decide on it. */
+export async function createReportedPost(server, reportCount = 1) {
+  const author = await server.createUser();
+  const post = await createPost(author);
+  const reporters = await reportAsNewUsers(server, reportCount, "post", post.id);
+  const moderator = await createModerator(server, { handle: "mod_ines" });
+  const decideOnPost = (type, fields = {}) =>
+    createDecision(moderator, type, "post", post.id, fields);
+  return { author, post, reporters, reader: reporters[0], moderator, decideOnPost };
 }
 
 export async function getQueue(moderator, query = {}) {

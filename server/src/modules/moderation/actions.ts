@@ -45,7 +45,10 @@ async function notifyAuthor(
   });
 }
 
-/** An account is suspended until every suspension of it is undone. Returns whether it is. */
+/**
+ * An account is suspended until every suspension of it is undone. Returns whether it is. Call it
+ * before `refreshTargetState`: a profile change locks the user and then their posts.
+ */
 async function refreshSuspension(context: Context, transaction: Transaction, userId: string) {
   const isLiveUser = and(eq(users.id, userId), ne(users.status, "deleted"));
   // Decisions on two different targets of one author must count each other.
@@ -78,10 +81,12 @@ async function applyAction(
     .update(reports)
     .set({ state: action.type === "dismiss" ? "dismissed" : "actioned", actionId: action.id })
     .where(and(hasTarget(reports, action), eq(reports.state, "open")));
-  const { isRestored } = await refreshTargetState(context, transaction, action);
-
   if (action.type === "suspend" && action.authorId) {
     await refreshSuspension(context, transaction, action.authorId);
+  }
+  const { isRestored } = await refreshTargetState(context, transaction, action);
+
+  if (action.type === "suspend") {
     await notifyAuthor(context, transaction, action, "accountSuspended");
   } else if (action.type === "hide") {
     await notifyAuthor(context, transaction, action, "contentHidden");
@@ -139,12 +144,11 @@ async function revertAction(
     .update(reports)
     .set({ state: "open", actionId: null })
     .where(eq(reports.actionId, action.id));
-  const { isRestored } = await refreshTargetState(context, transaction, action);
-
   if (action.type === "suspend" && action.authorId) {
     const isSuspended = await refreshSuspension(context, transaction, action.authorId);
     if (!isSuspended) await notifyAuthor(context, transaction, action, "accountRestored");
   }
+  const { isRestored } = await refreshTargetState(context, transaction, action);
   if (isRestored) await notifyAuthor(context, transaction, action, "contentRestored");
 }
 
