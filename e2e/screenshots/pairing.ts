@@ -50,7 +50,7 @@ test("matches", async ({ openApp, capture }) => {
 test("matches of an unsexed gecko", async ({ openApp, capture }) => {
   const user = await createUser();
   const page = await openApp(user, `/geckos/${await createGecko(user)}/matches`);
-  await expect(page.getByText("Sex needed first")).toBeVisible();
+  await expect(page.getByText("Male or female?")).toBeVisible();
   await capture(page, "matches-unsexed");
 });
 

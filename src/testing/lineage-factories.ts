@@ -74,3 +74,21 @@ export function createOffspring(
   const link = createParentLink({ id: `link-${child.id}` });
   return { child, mate: null, isMatePending: false, link, ...fields };
 }
+
+export function createHatchlings(count: number): Schemas["Offspring"][] {
+  return Array.from({ length: count }, (_, index) =>
+    createOffspring(createRelative(`Hatchling ${index}`)),
+  );
+}
+
+/** The cursor is the index of a page's first item. */
+export function serveOffspring(offspring: Schemas["Offspring"][]): void {
+  apiServer.use(
+    http.get("/geckos/{id}/offspring", ({ query, response }) => {
+      const start = Number(query.get("cursor"));
+      const end = start + Number(query.get("limit"));
+      const nextCursor = end < offspring.length ? String(end) : null;
+      return response(200).json({ items: offspring.slice(start, end), nextCursor });
+    }),
+  );
+}

@@ -6,7 +6,7 @@ import GorhomBottomSheet, {
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { KeyboardAvoidingView, useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { minTouchTarget, radii, screenPadding, spacing } from "@/constants/theme";
@@ -80,6 +80,8 @@ function ContentBody({ title, headerAction, footer, children }: BottomSheetProps
   const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
   // The sheet takes its height from the scroll content, which therefore reserves the footer's.
   const [footerHeight, setFooterHeight] = useState(0);
+  // While typing, the footer takes its own room, or the caret could scroll to beneath it.
+  const isFooterOverlaid = !useKeyboardState((state) => state.isVisible);
 
   return (
     <View style={styles.fill}>
@@ -96,7 +98,7 @@ function ContentBody({ title, headerAction, footer, children }: BottomSheetProps
       </BottomSheetScrollView>
       {footer ? (
         <View
-          style={[styles.footer, { paddingBottom }]}
+          style={[styles.footer, isFooterOverlaid && styles.overlaidFooter, { paddingBottom }]}
           onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
         >
           {footer}
@@ -110,7 +112,7 @@ function Sheet(props: BottomSheetProps) {
   const { isOpen, onClose, onDismiss, layout } = props;
   const { t } = useTranslation();
   const styles = useStyles();
-  const topInset = useSafeAreaInsets().top + (layout === "list" ? 0 : spacing.xl);
+  const topInset = useSafeAreaInsets().top;
   const sheetRef = useRef<GorhomBottomSheet>(null);
 
   // The modal keeps its children mounted until its exit animation has ended.
@@ -217,11 +219,8 @@ const useStyles = createStyles(({ colors, colorScheme }) => ({
   title: { flex: 1 },
   content: { gap: spacing.lg, paddingHorizontal: screenPadding, paddingTop: spacing.xs },
   listHeader: { paddingHorizontal: screenPadding, paddingBottom: spacing.md },
+  overlaidFooter: { position: "absolute", left: 0, right: 0, bottom: 0 },
   footer: {
-    position: "absolute",
-    left: 0,
-    right: 0,
-    bottom: 0,
     paddingHorizontal: screenPadding,
     paddingTop: spacing.sm,
     backgroundColor: colors.background,

@@ -1,5 +1,7 @@
+import { useIsFetching } from "@tanstack/react-query";
 import { useEffect } from "react";
 
+import { lineageKeys } from "@/api/query-keys/lineage";
 import { useUserSession } from "@/hooks/session/use-user-session";
 import { listOffspringRows, type OffspringListRow } from "@/utils/lineage/offspring-rows";
 
@@ -13,12 +15,14 @@ export function useOffspringRows(
   { isEnabled, canEdit }: OffspringRowsOptions,
 ): OffspringListRow[] {
   const { userId } = useUserSession();
-  const { items, hasNextPage, isFetchingNextPage, loadMore } = useOffspring(geckoId, isEnabled);
+  const { items, hasNextPage, loadMore } = useOffspring(geckoId, isEnabled);
+  // loadMore does nothing during a refetch, so it must run again after one.
+  const isFetching = useIsFetching({ queryKey: lineageKeys.offspring(geckoId) }) > 0;
 
   // Any page can add to any mate's group, so paging on scroll would insert rows above the reader.
   useEffect(() => {
-    if (isEnabled && hasNextPage && !isFetchingNextPage) loadMore();
-  }, [isEnabled, hasNextPage, isFetchingNextPage, loadMore]);
+    if (isEnabled && hasNextPage && !isFetching) loadMore();
+  }, [isEnabled, hasNextPage, isFetching, loadMore]);
 
   return isEnabled ? listOffspringRows(items, canEdit ? userId : null) : [];
 }

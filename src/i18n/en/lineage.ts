@@ -121,7 +121,7 @@ export default {
       emptyTitle: "No offspring yet",
       emptyMessage: "{{name}} has no public offspring on Crestkin.",
       ownEmptyMessage: "Choose {{name}} as a hatchling’s sire or dam, and it shows up here.",
-      unsexedEmptyMessage: "{{name}} can be a sire or dam once you record the sex.",
+      unsexedEmptyMessage: "{{name}} can be a parent once recorded as male or female.",
       withMate: "With {{name}}",
       mates: {
         unknown: "With an unknown mate",

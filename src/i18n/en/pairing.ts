@@ -90,7 +90,7 @@ export default {
       emptyTitle: "No matches yet",
       emptyMessage:
         "Matches come from your own geckos and from those that other keepers list for breeding.",
-      unsexedTitle: "Sex needed first",
+      unsexedTitle: "Male or female?",
       unsexedMessage: "Matches appear once {{name}} is recorded as male or female.",
       explanation:
         "Each match starts at 100 and loses 4 points for every 1% of inbreeding. A goal trait adds 10. A female under 40 g or 18 months takes off 20. Pairs that risk lethal genes or health defects are never suggested.",

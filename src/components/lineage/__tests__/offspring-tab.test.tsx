@@ -2,28 +2,20 @@ import { screen, userEvent } from "@testing-library/react-native";
 
 import { createCurrentUser } from "@/testing/factories";
 import { createGecko, serveCollection } from "@/testing/gecko-factories";
-import { createOffspring, createRelative } from "@/testing/lineage-factories";
-import { apiServer, http } from "@/testing/mock-api";
+import {
+  createHatchlings,
+  createOffspring,
+  createRelative,
+  serveOffspring,
+} from "@/testing/lineage-factories";
 import { renderApp } from "@/testing/render-app";
 
 async function openOffspringTab(offspring) {
   const user = createCurrentUser();
   serveCollection([createGecko({ id: "basalt", name: "Basalt", sex: "male", owner: user })]);
-  apiServer.use(
-    http.get("/geckos/{id}/offspring", ({ query, response }) => {
-      const start = Number(query.get("cursor"));
-      const end = start + Number(query.get("limit"));
-      const nextCursor = end < offspring.length ? String(end) : null;
-      return response(200).json({ items: offspring.slice(start, end), nextCursor });
-    }),
-  );
+  serveOffspring(offspring);
   return renderApp("/geckos/basalt?tab=offspring", { user });
 }
-
-const createHatchlings = (count) =>
-  Array.from({ length: count }, (_, index) =>
-    createOffspring(createRelative(`Hatchling ${index}`)),
-  );
 
 describe("the Offspring tab", () => {
   it("counts the offspring of every page without a press", async () => {
