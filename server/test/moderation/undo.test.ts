@@ -1,5 +1,4 @@
 import { describe, expect, it } from "vitest";
-import { posts } from "../../src/db/schema/posts.ts";
 import {
   createDecision,
   createReportedPost,

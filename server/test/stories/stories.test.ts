@@ -1,5 +1,4 @@
 import { describe, expect, it } from "vitest";
-import { posts } from "../../src/db/schema/posts.ts";
 import { deleteOldStoriesJob } from "../../src/modules/stories/jobs.ts";
 import { listTablesContaining } from "../support/accounts.ts";
 import { createPost } from "../support/posts.ts";
