@@ -46,7 +46,7 @@ export const users = pgTable(
     const isDiscoverable = sql`${table.discoverable} and ${table.status} = 'active' and not ${table.hidden}`;
     return [
       index("users_restricted_index")
-        .on(table.id)
+        .on(table.id, table.status, table.hidden)
         .where(sql`${table.hidden} or ${table.status} = 'deleted'`),
       uniqueIndex("users_handle_unique").on(sql`lower(${table.handle})`),
       index("users_search_index").using("gin", sql`text_bigrams(${table.searchText})`),

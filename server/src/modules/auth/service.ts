@@ -61,7 +61,11 @@ export async function startSignIn(context: Context, query: AuthorizeQuery): Prom
   }
 }
 
-async function createSignInCode(context: Context, userId: string, codeChallenge: string) {
+export async function createSignInCode(
+  context: Pick<Context, "database" | "clock">,
+  userId: string,
+  codeChallenge: string,
+) {
   const code = generateToken();
   await context.database.insert(signInCodes).values({
     codeHash: hashToken(code),

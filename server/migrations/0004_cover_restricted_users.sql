@@ -1,0 +1,2 @@
+DROP INDEX "users_restricted_index";--> statement-breakpoint
+CREATE INDEX "users_restricted_index" ON "users" USING btree ("id","status","hidden") WHERE "users"."hidden" or "users"."status" = 'deleted';
