@@ -1,14 +1,23 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { launchImageLibraryAsync } from "expo-image-picker";
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+} from "expo-image-picker";
 import { router } from "expo-router";
 
 import { openGeckoScreen, pressButton, typeText } from "@/testing/gecko-screens";
 import { apiServer, createProblemResponse, http } from "@/testing/mock-api";
+import { renderApp } from "@/testing/render-app";
 import { setOnline } from "@/testing/test-session";
 
 import catalog from "../../../../server/src/modules/catalog/trait-catalog.json";
 
-jest.mock("expo-image-picker", () => ({ launchImageLibraryAsync: jest.fn() }));
+jest.mock("expo-image-picker", () => ({
+  getPendingResultAsync: jest.fn(),
+  launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+}));
 
 it("saves one private gecko from a name, when Save is tapped twice", async () => {
   const { bodies, waitForClose } = await openGeckoScreen("/gecko-editor");
@@ -32,6 +41,21 @@ it("cannot be saved while a picked photo is still being read", async () => {
   await pressButton("Gallery");
 
   await waitFor(() => expect(screen.getByRole("button", { name: "Save" })).toBeDisabled());
+});
+
+it("imports the camera's photo after Android ended the app behind the camera", async () => {
+  const { user, unmount } = await openGeckoScreen("/gecko-editor");
+  launchCameraAsync.mockReturnValueOnce(Promise.withResolvers().promise);
+  await pressButton("Camera");
+  await unmount();
+  const assets = [{ uri: "file:///cache/camera.jpg" }];
+  getPendingResultAsync.mockResolvedValueOnce({ canceled: false, assets });
+
+  const { services } = await renderApp("/gecko-editor", { user });
+
+  await waitFor(() =>
+    expect(services.photoFiles.getByteCount).toHaveBeenCalledWith("file:///cache/camera.jpg"),
+  );
 });
 
 it("sends only the changed fields of an edit", async () => {
