@@ -51,6 +51,8 @@ test("check 12: without location the country filter works and the map says why",
   await getButton(page, "Choose a country").click();
   await page.getByRole("searchbox", { name: "Search countries" }).fill("caledonia");
   await page.getByRole("radio", { name: "New Caledonia" }).click();
+  // The previous search's markers stay until this one's have loaded.
+  await expect(getButton(page, /^\d+ keepers?$/)).toHaveCount(1);
   await expect(getButton(page, "1 keeper")).toBeInViewport();
 
   await page.getByRole("radio", { name: "Geckos" }).click();

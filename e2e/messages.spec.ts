@@ -128,8 +128,9 @@ test("check 8: a blocked keeper cannot send a message", async ({ openApp }) => {
   const [anna, ben] = await createUsers();
   await sendApiMessage(ben, anna, "Buy my geckos");
   const benPage = await openApp(ben, `/chat/${anna.id}`);
-  const annaPage = await openApp(anna, `/chat/${ben.id}`);
   await expect(getMessageInput(benPage)).toBeVisible();
+  const annaPage = await openApp(anna, `/chat/${ben.id}`);
+  await expect(getMessageInput(annaPage)).toBeVisible();
 
   await annaPage.getByRole("button", { name: "More options" }).click();
   await annaPage.getByRole("button", { name: `Block @${ben.handle}` }).click();

@@ -68,6 +68,7 @@ test("a message leaves the open chat when hidden and returns on undo", async ({ 
   await moderatorPage.getByRole("button", { name: "Hide", exact: true }).click();
   await expect(message).toBeHidden();
 
-  await moderatorPage.getByRole("button", { name: "Undo", exact: true }).click();
+  await moderatorPage.getByRole("radio", { name: "Resolved" }).click();
+  await moderatorPage.getByRole("button", { name: `Undo: Message from @${sender.handle}` }).click();
   await expect(message).toBeVisible();
 });
