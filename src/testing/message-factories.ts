@@ -12,6 +12,7 @@ export function createMessage(overrides: Partial<Schemas["Message"]> = {}): Sche
     senderId: "peer-1",
     recipientId: "user-1",
     text: "Hello",
+    mentions: [],
     photoKey: null,
     photo: null,
     subject: null,

@@ -1,5 +1,5 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
-import { useEffect, useEffectEvent } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 
 import { isNotFoundError } from "@/api/api-error";
 import { messageKeys } from "@/api/query-keys/messages";
@@ -14,7 +14,7 @@ import { CHAT_PAGE_SIZE, createChatQueryOptions, fetchMessages } from "./chat-qu
 
 /** The stored messages with `peerId`. It catches up after a reconnect or a skipped number. */
 export function useChatHistory(peerId: string) {
-  const { api, queryClient } = useUserSession();
+  const { api, socket, queryClient } = useUserSession();
   const options = createChatQueryOptions(api, peerId);
   const query = useInfiniteQuery(options);
   const firstPage = query.data?.pages[0];
@@ -45,6 +45,13 @@ export function useChatHistory(peerId: string) {
   useEffect(() => {
     if (gapStart !== null) void handleGap();
   }, [gapStart]);
+
+  // An event between the server's first read and the socket's connection reaches neither.
+  const [hasOpenedWithoutSocket] = useState(!socket.connected);
+  const hasInitialGap = hasOpenedWithoutSocket && query.isFetchedAfterMount;
+  useEffect(() => {
+    if (hasInitialGap && socket.connected) void handleGap();
+  }, [hasInitialGap, socket]);
 
   // A block that came while the socket was closed must also remove what the device has stored.
   const hasLostAccess = firstPage !== undefined && isNotFoundError(query.error);

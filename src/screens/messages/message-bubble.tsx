@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import type { Schemas } from "@/api/types";
 import { RichText } from "@/components/posts/rich-text";
 import { Pressable } from "@/components/ui/pressable";
 import { radii } from "@/constants/theme";
@@ -8,6 +9,7 @@ import { tokenizeText } from "@/utils/rich-text";
 
 type MessageBubbleProps = {
   text: string;
+  mentions?: Schemas["Mention"][];
   isOwn: boolean;
   spokenLabel: string;
   onPress: () => void;
@@ -16,6 +18,7 @@ type MessageBubbleProps = {
 
 export function MessageBubble({
   text,
+  mentions,
   isOwn,
   spokenLabel,
   onPress,
@@ -42,6 +45,7 @@ export function MessageBubble({
     >
       <RichText
         text={text}
+        mentions={mentions}
         color={color}
         linkProps={{ color, style: styles.link, onLongPress }}
         accessibilityActions={[{ name: "longpress", label: t("common.more") }]}

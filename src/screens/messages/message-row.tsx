@@ -20,6 +20,7 @@ import { SubjectQuote } from "./subject-quote";
 
 export type MessageContent = Pick<MessageRowModel, "id" | "sentAt" | "isOwn"> & {
   text: string;
+  mentions?: Schemas["Mention"][];
   photo?: PhotoSource | null;
   subject?: Schemas["MessageSubject"] | null;
 };
@@ -102,6 +103,7 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps) {
         <View style={styles.content}>
           <MessageBubble
             text={text}
+            mentions={content.mentions}
             isOwn={isOwn}
             spokenLabel={getSpokenLabel(text)}
             onPress={() => onOpenMenu(content)}

@@ -166,6 +166,15 @@ describe("chat", () => {
     expect(screen.getByRole("button", { name: "Report" })).toBeOnTheScreen();
   });
 
+  it("links a mention that the server has resolved", async () => {
+    const mentions = [{ handle: "nordgeck", userId: "user-2" }];
+    serveChat(() => createMessagePage([createMessage({ text: "Ask @nordgeck", mentions })]));
+
+    await renderScreen(<ChatScreen peerId={peer.id} />);
+
+    expect(await screen.findByRole("link", { name: "@nordgeck" })).toBeOnTheScreen();
+  });
+
   it("gives a suspended user no input", async () => {
     await renderChat({ user: { ...user, status: "suspended" } });
 
@@ -199,6 +208,20 @@ describe("chat after a reconnect", () => {
 
     expect(await screen.findByText("Missed")).toBeVisible();
     expect(screen.getByText(greeting.text)).toBeVisible();
+  });
+
+  it("shows a message that was sent between its first request and the connection", async () => {
+    const historyPage = Promise.withResolvers();
+    const missedPage = createMessagePage([createMessage({ sequenceNumber: 2, text: "Missed" })]);
+    serveChat((after) => (after === "1" ? missedPage : historyPage.promise));
+    const { socket, rerender } = await renderScreen(null);
+    await act(() => socket.close());
+    await rerender(<ChatScreen peerId={peer.id} />);
+    await act(() => socket.connect());
+
+    historyPage.resolve(createMessagePage([greeting]));
+
+    expect(await screen.findByText("Missed")).toBeVisible();
   });
 
   it("drops a message that a moderator hid", async () => {
