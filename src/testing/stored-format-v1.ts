@@ -82,5 +82,6 @@ export const V1_PAYLOADS: { [Type in OperationType]: Operation<Type>["payload"] 
     report: { id: "report", targetType: "post", targetId: "post", reason: "spam", detail: "" },
     owner: { id: "author", handle: "cheapcrests" },
   },
+  setFollow: { keeperId: "author", handle: "nordgeck", isFollowing: true },
   blockUser: { id: "author", handle: "cheapcrests" },
 };

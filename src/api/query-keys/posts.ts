@@ -15,5 +15,4 @@ export const postKeys = {
   detail: (postId: string) => [...details, postId],
   likers: (postId: string) => ["posts", "likers", postId],
   hashtagSuggestions: (prefix: string) => ["posts", "hashtag-suggestions", prefix],
-  toggleMutation: ["posts", "toggle"],
 } as const;

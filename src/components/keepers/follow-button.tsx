@@ -6,8 +6,14 @@ import { useIsReadOnly } from "@/hooks/session/use-is-read-only";
 import { useUserSession } from "@/hooks/session/use-user-session";
 
 type FollowButtonProps = {
-  /** Must come from a cached query, which a press updates in place. */
-  keeper: { id: string; displayName: string; isFollowing: boolean; followsViewer?: boolean };
+  /** Must come from a cached query, which a sent follow updates in place. */
+  keeper: {
+    id: string;
+    handle: string;
+    displayName: string;
+    isFollowing: boolean;
+    followsViewer?: boolean;
+  };
   /** `medium` is a screen's primary action; `small` fits in a row. */
   size?: "small" | "medium";
 };
@@ -17,21 +23,21 @@ export function FollowButton({ keeper, size = "small" }: FollowButtonProps) {
   const { t } = useTranslation();
   const { userId } = useUserSession();
   const isReadOnly = useIsReadOnly();
-  const changeFollow = useFollowToggle();
+  const { isFollowing, toggleFollow } = useFollowToggle(keeper);
   if (keeper.id === userId) return null;
 
   const followLabel = keeper.followsViewer ? t("keepers.followBack") : t("keepers.follow");
-  const label = keeper.isFollowing ? t("keepers.following") : followLabel;
+  const label = isFollowing ? t("keepers.following") : followLabel;
   const followVariant = size === "small" ? "tonal" : "primary";
 
   return (
     <Button
       size={size}
-      variant={keeper.isFollowing ? "secondary" : followVariant}
+      variant={isFollowing ? "secondary" : followVariant}
       label={label}
       aria-label={t("keepers.actionOnName", { action: label, name: keeper.displayName })}
       isDisabled={isReadOnly}
-      onPress={() => changeFollow({ userId: keeper.id, isFollowing: !keeper.isFollowing })}
+      onPress={toggleFollow}
     />
   );
 }

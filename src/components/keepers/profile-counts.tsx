@@ -6,6 +6,7 @@ import type { Schemas } from "@/api/types";
 import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
 import { minTouchTarget, spacing } from "@/constants/theme";
+import { useFollowToggle } from "@/hooks/keepers/use-follow-toggle";
 import { useFormatters } from "@/hooks/use-formatters";
 
 type CountProps = {
@@ -36,12 +37,14 @@ type ProfileCountsProps = { profile: Schemas["Profile"]; onShowGeckos: () => voi
 
 export function ProfileCounts({ profile, onShowGeckos }: ProfileCountsProps) {
   const { id, geckoCount, followerCount, followingCount } = profile;
+  const { isFollowing } = useFollowToggle(profile);
+  const unsentFollowerCount = Number(isFollowing) - Number(profile.isFollowing);
 
   return (
     <View style={styles.row}>
       <Count count={geckoCount} name="geckos" onPress={onShowGeckos} />
       <Count
-        count={followerCount}
+        count={followerCount + unsentFollowerCount}
         name="followers"
         onPress={() => router.push(`/keepers/${id}/followers`)}
       />

@@ -24,7 +24,7 @@ export function PostMenu({ post, isOpen, onClose, onRemoved }: PostMenuProps) {
   const { id, author, text } = post;
   const isOwn = useUserSession().userId === author.id;
   const canWrite = !useIsReadOnly();
-  const changeFollow = useFollowToggle();
+  const { isFollowing, toggleFollow } = useFollowToggle(author);
   const copyText = useCopyText();
   const { deletePost } = usePostActions(post);
   const safetyItems = useSafetyActions({
@@ -53,9 +53,9 @@ export function PostMenu({ post, isOpen, onClose, onRemoved }: PostMenuProps) {
     },
     canWrite &&
       !isOwn && {
-        label: t(author.isFollowing ? "posts.unfollow" : "posts.follow", { handle: author.handle }),
-        icon: author.isFollowing ? "personRemove" : "personAdd",
-        onPress: () => changeFollow({ userId: author.id, isFollowing: !author.isFollowing }),
+        label: t(isFollowing ? "posts.unfollow" : "posts.follow", { handle: author.handle }),
+        icon: isFollowing ? "personRemove" : "personAdd",
+        onPress: toggleFollow,
       },
     canWrite &&
       isOwn && {

@@ -12,10 +12,14 @@ export default {
     distance: "~{{distance}}\u00a0km",
     nearby: "Nearby",
     suggestionsTitle: "Keepers to follow",
+    outbox: {
+      follow: "Follow @{{handle}}",
+      unfollow: "Unfollow @{{handle}}",
+      profile: "Profile changes",
+    },
     profile: {
       editProfile: "Edit profile",
       shareProfile: "Share profile",
-      outboxTitle: "Profile changes",
       unsentChanges: "Changes not sent yet",
       counts: {
         geckos_one: "{{total}} gecko",

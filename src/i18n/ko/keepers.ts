@@ -11,10 +11,14 @@ export default {
     distance: "약 {{distance}}km",
     nearby: "근처",
     suggestionsTitle: "팔로우할 만한 사육자",
+    outbox: {
+      follow: "@{{handle}} 팔로우",
+      unfollow: "@{{handle}} 팔로우 취소",
+      profile: "프로필 변경",
+    },
     profile: {
       editProfile: "프로필 수정",
       shareProfile: "프로필 공유",
-      outboxTitle: "프로필 변경",
       unsentChanges: "변경 사항 전송 전",
       counts: {
         geckos_other: "게코 {{total}}",

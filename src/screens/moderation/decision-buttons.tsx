@@ -37,5 +37,5 @@ export function DecisionButtons({ subject, isDismissing, onSelect }: DecisionBut
 // At width 320, `ButtonRow` would wrap Suspend onto its own line and make it the largest button.
 const useStyles = createStyles(({ isLargeText }) => ({
   row: { flexDirection: isLargeText ? "column" : "row", gap: spacing.sm },
-  button: isLargeText ? {} : { flexGrow: 1, paddingHorizontal: spacing.sm },
+  button: isLargeText ? {} : { flex: 1, paddingHorizontal: spacing.xs },
 }));

@@ -2,6 +2,7 @@ import type { TFunction } from "i18next";
 
 import type { OperationHandlers, SendContext } from "./operation-handler";
 import { commentHandlers, type CommentPayloads } from "./operations/comments";
+import { followHandlers, type FollowPayloads } from "./operations/follows";
 import { geckoHandlers, type GeckoPayloads } from "./operations/geckos";
 import { messageHandlers, type MessagePayloads } from "./operations/messages";
 import { postHandlers, type PostPayloads } from "./operations/posts";
@@ -18,6 +19,7 @@ type Payloads = PostPayloads &
   WeightPayloads &
   MessagePayloads &
   ProfilePayloads &
+  FollowPayloads &
   SafetyPayloads;
 
 export type OperationType = keyof Payloads;
@@ -38,6 +40,7 @@ const handlers: OperationHandlers<Payloads> = {
   ...weightHandlers,
   ...messageHandlers,
   ...profileHandlers,
+  ...followHandlers,
   ...safetyHandlers,
 };
 

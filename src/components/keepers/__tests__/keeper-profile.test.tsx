@@ -5,6 +5,7 @@ import { createProfile } from "@/testing/discover-factories";
 import { createCurrentUser } from "@/testing/factories";
 import { apiServer, createProblemResponse, http } from "@/testing/mock-api";
 import { renderWithProviders } from "@/testing/render-with-providers";
+import { setOnline } from "@/testing/test-session";
 
 import { KeeperProfile } from "../keeper-profile";
 import { SuggestedKeepers } from "../suggested-keepers";
@@ -59,6 +60,19 @@ it("two fast taps are sent in order and end unfollowed", async () => {
 
   await waitFor(() => expect(methods).toEqual(["PUT", "DELETE"]));
   await findButton("4 followers");
+});
+
+it("a follow shows offline and is sent once online", async () => {
+  const methods = serveFollows();
+  await renderWithProviders(<KeeperProfile reference={profile.id} />);
+  await findButton("4 followers");
+  await act(() => setOnline(false));
+  await pressButton("Follow Fernhouse Geckos");
+  await findButton("5 followers");
+
+  await act(() => setOnline(true));
+
+  await waitFor(() => expect(methods).toEqual(["PUT"]));
 });
 
 it("a refused follow is undone", async () => {

@@ -45,6 +45,20 @@ it("hides a target with the most reported reason and a note", async () => {
   ]);
 });
 
+it("undoes a dismissal from its toast", async () => {
+  await openQueue();
+  apiServer.use(
+    http.post("/moderation/actions/{id}/undo", ({ response }) =>
+      response(200).json(createModerationAction()),
+    ),
+  );
+  await pressButton("Dismiss: Post by @cheapcrests");
+
+  await pressButton("Undo");
+
+  expect(await screen.findByText("Undone. The reports are open again.")).toBeOnTheScreen();
+});
+
 it("is counted on Me", async () => {
   await openQueue("/me");
 

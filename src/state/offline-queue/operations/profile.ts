@@ -21,7 +21,7 @@ export const profileHandlers: OperationHandlers<ProfilePayloads> = {
       storeOwnProfile(queryClient, await unwrapResponse(api.PATCH("/me", { body })));
     },
     summarize: ({ bio }, { t, itemId }) => ({
-      title: t("keepers.profile.outboxTitle"),
+      title: t("keepers.outbox.profile"),
       text: bio,
       draftHref: { pathname: "/edit-profile", params: { draftId: itemId } },
     }),
