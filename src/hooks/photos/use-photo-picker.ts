@@ -100,7 +100,7 @@ export function usePhotoPicker({
     recoverPick().catch(() => setProblem({ type: "unavailable" }));
   }, [draftKey, session.storage]);
 
-  return { pickPhotos, importingCount, problem, dismissProblem: () => setProblem(null) };
+  return { pickPhotos, importingCount, problem };
 }
 
 export type PhotoPicker = ReturnType<typeof usePhotoPicker>;

@@ -1,7 +1,7 @@
 export default {
   comments: {
-    placeholder: "Add a comment…",
-    replyPlaceholder: "Add a reply…",
+    placeholder: { comment: "Add a comment…", reply: "Add a reply…" },
+    shortPlaceholder: { comment: "Comment…", reply: "Reply…" },
     send: "Send comment",
     reply: "Reply",
     replyTo: "Reply to {{handle}}",

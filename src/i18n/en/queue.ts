@@ -22,7 +22,7 @@ export default {
     emptyTitle: "Everything is sent",
     emptyMessage: "Without signal, your posts, likes, weights and messages wait here.",
     discardTitle: "Discard this?",
-    discardMessage: "It was never sent, so its text and photos will be lost.",
+    discardMessage: "It won’t be sent, and any text or photos in it will be lost.",
     attentionCount_one: "{{count}} item wasn’t sent",
     attentionCount_other: "{{count}} items weren’t sent",
   },

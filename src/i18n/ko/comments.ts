@@ -1,7 +1,7 @@
 export default {
   comments: {
-    placeholder: "댓글 달기…",
-    replyPlaceholder: "답글 달기…",
+    placeholder: { comment: "댓글 달기…", reply: "답글 달기…" },
+    shortPlaceholder: { comment: "댓글…", reply: "답글…" },
     send: "댓글 보내기",
     reply: "답글",
     replyTo: "{{handle}}님에게 답글",

@@ -21,7 +21,7 @@ export default {
     emptyTitle: "모두 전송했어요",
     emptyMessage: "연결이 없을 때는 게시물, 좋아요, 체중, 메시지가 여기에서 기다려요.",
     discardTitle: "이 항목을 버릴까요?",
-    discardMessage: "아직 전송되지 않아 글과 사진이 사라져요.",
+    discardMessage: "전송이 취소되고, 담긴 글과 사진은 사라져요.",
     attentionCount_other: "전송하지 못한 항목 {{count}}개",
   },
   photoPicker: {

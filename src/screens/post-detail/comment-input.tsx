@@ -54,6 +54,7 @@ export function CommentInput({
     focus: () => inputRef.current?.focus(),
   }));
 
+  const inputKind = replyTarget ? "reply" : "comment";
   const replyText = replyTarget && t("comments.replyingTo", { handle: replyTarget.handle });
   const contextText = isEditing ? t("comments.editing") : replyText;
 
@@ -62,7 +63,8 @@ export function CommentInput({
       {...inputProps}
       ref={inputRef}
       autoFocus={autoFocus}
-      placeholder={t(replyTarget ? "comments.replyPlaceholder" : "comments.placeholder")}
+      aria-label={t(`comments.placeholder.${inputKind}`)}
+      placeholder={t(`comments.${isLargeText ? "shortPlaceholder" : "placeholder"}.${inputKind}`)}
       sendLabel={t(isEditing ? "common.save" : "comments.send")}
       maxCharacters={LIMITS.commentTextMaxLength}
       leading={!isLargeText && <Avatar user={user} size={34} />}

@@ -4,7 +4,6 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Schemas } from "@/api/types";
-import { PostCardSkeleton } from "@/components/posts/post-card";
 import { PostMenu } from "@/components/posts/post-menu";
 import { NotFoundState } from "@/components/ui/error-state";
 import { HeaderButton, HeaderButtons } from "@/components/ui/header-buttons";
@@ -13,6 +12,7 @@ import { ScrollScreen } from "@/components/ui/screen";
 import { usePostWithChanges } from "@/hooks/posts/use-pending-changes";
 import { usePostDetail } from "@/hooks/posts/use-post-detail";
 
+import { PostDetailSkeleton } from "./post-detail-skeleton";
 import { PostDiscussion } from "./post-discussion";
 
 type PostDetailScreenProps = { postId: string; linkedCommentId?: string; opensAtComments: boolean };
@@ -59,7 +59,7 @@ export function PostDetailScreen({
           <QueryFallback
             error={query.error}
             isPaused={query.isPaused}
-            skeleton={<PostCardSkeleton />}
+            skeleton={<PostDetailSkeleton />}
             notFound={
               <NotFoundState
                 title={t("posts.notFoundTitle")}

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import type { Schemas } from "@/api/types";
-import { EmptyState } from "@/components/ui/empty-state";
 import { Notice } from "@/components/ui/notice";
 import { OfflineBar } from "@/components/ui/offline-bar";
 import { PagedList } from "@/components/ui/paged-list";
@@ -20,6 +19,7 @@ import { CommentInput, type CommentInputHandle } from "./comment-input";
 import { CommentMenu } from "./comment-menu";
 import { CommentRow } from "./comment-row";
 import { MoreRepliesRow } from "./more-replies-row";
+import { NoComments } from "./no-comments";
 import { PostSummary } from "./post-summary";
 import { UnsentCommentRow } from "./unsent-comment-row";
 import { useRowReveal } from "./use-row-reveal";
@@ -122,14 +122,7 @@ export function PostDiscussion({
           </>
         }
         skeleton={<SkeletonRows count={Math.min(post.commentCount, 4)} avatarSize={34} />}
-        empty={
-          <EmptyState
-            icon="comment"
-            title={t("comments.emptyTitle")}
-            message={t("comments.emptyMessage")}
-            style={styles.empty}
-          />
-        }
+        empty={<NoComments />}
         endText={null}
         contentContainerStyle={styles.content}
         onLoad={onLoad}
@@ -159,5 +152,4 @@ export function PostDiscussion({
 const styles = StyleSheet.create({
   content: { paddingBottom: spacing.md },
   notice: { marginHorizontal: screenPadding, marginBottom: spacing.sm },
-  empty: { paddingTop: spacing.lg, paddingBottom: spacing.lg },
 });

@@ -3,7 +3,7 @@ import { Keyboard, StyleSheet, View } from "react-native";
 
 import { LightStatusBar } from "@/components/light-status-bar";
 import { QueryFallback } from "@/components/ui/query-state";
-import { Skeleton } from "@/components/ui/skeleton";
+import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { colorsByScheme, radii } from "@/constants/theme";
 import { useStoryGroups } from "@/hooks/stories/use-story-groups";
 import { useStoryViewer } from "@/hooks/stories/use-story-viewer";
@@ -76,7 +76,11 @@ export function StoryViewerScreen({ authorId }: { authorId: string }) {
                 error={query.error}
                 isPaused={query.isPaused}
                 onRetry={() => void query.refetch()}
-                skeleton={<Skeleton height="85%" radius={radii.card} />}
+                skeleton={
+                  <SkeletonGroup style={styles.screen}>
+                    <Skeleton height="90%" radius={radii.card} />
+                  </SkeletonGroup>
+                }
               />
             </StoryFallback>
           )}

@@ -65,14 +65,21 @@ async function pickPhotos(fileSizes) {
 }
 
 describe("photos", () => {
-  it("over 15 MB are reported, and the others are kept at 2048 px", async () => {
+  it("over 15 MB are reported, and the others are kept", async () => {
     await openComposer();
 
     await pickPhotos([15 * 1024 * 1024, 15 * 1024 * 1024 + 1, undefined]);
 
     expect(screen.getByText("2 of 10")).toBeOnTheScreen();
     expect(screen.getByText("1 photo is over 15 MB and wasn’t added.")).toBeOnTheScreen();
-    expect(ImageManipulator.manipulate).toHaveBeenLastCalledWith("file:///cache/2.heic", {
+  });
+
+  it("are resized to 2048 px", async () => {
+    await openComposer();
+
+    await pickPhotos([1]);
+
+    expect(ImageManipulator.manipulate).toHaveBeenLastCalledWith("file:///cache/0.heic", {
       maxWidth: 2048,
       maxHeight: 2048,
     });

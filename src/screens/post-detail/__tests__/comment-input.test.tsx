@@ -6,7 +6,7 @@ import { setOnline } from "@/testing/test-session";
 
 import { createComment, openPost, pressButton } from "./open-post";
 
-const getInput = () => screen.getByPlaceholderText(/^Add a/);
+const getInput = () => screen.getByLabelText(/^Add a/);
 
 describe("writing", () => {
   it("a reply mentions the commenter and joins the thread", async () => {
@@ -48,7 +48,7 @@ describe("writing", () => {
     await screen.findAllByText("Not sent: The comment you answered is no longer there.");
     await pressButton("Edit");
 
-    expect(screen.getByPlaceholderText("Add a comment…")).toHaveDisplayValue("A long answer");
+    expect(screen.getByLabelText("Add a comment…")).toHaveDisplayValue("A long answer");
   });
 
   it("mentions and hashtags are highlighted while typing", async () => {
@@ -72,7 +72,7 @@ describe("writing", () => {
   it("is replaced by a notice for a suspended user", async () => {
     await openPost([createComment()], { user: createCurrentUser({ status: "suspended" }) });
 
-    expect(screen.queryByPlaceholderText("Add a comment…")).toBeNull();
+    expect(screen.queryByLabelText("Add a comment…")).toBeNull();
     expect(screen.queryByRole("button", { name: "Reply to nordgeck" })).toBeNull();
   });
 });

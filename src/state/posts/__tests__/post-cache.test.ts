@@ -4,7 +4,7 @@ import { postKeys } from "@/api/query-keys/posts";
 import { createPost } from "@/testing/post-factories";
 import { applyLike } from "@/utils/posts/like-state";
 
-import { insertOwnPost, updateCachedPost } from "../post-cache";
+import { insertOwnPost, insertSavedPost, updateCachedPost } from "../post-cache";
 
 const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
 afterEach(() => queryClient.clear());
@@ -71,4 +71,15 @@ it("the user's own post is inserted once, at the top", () => {
   insertOwnPost(queryClient, ownPost);
 
   expect(getPosts(postKeys.feed).map(({ text }) => text)).toEqual(["Own", "Old"]);
+});
+
+it("a saved post is inserted once, at the top of the saved list", () => {
+  const [savedPost, feedPost] = [createPost({ text: "Earlier" }), createPost({ text: "New" })];
+  cachePages(postKeys.saved, [[savedPost]]);
+  cachePages(postKeys.feed, [[feedPost]]);
+
+  insertSavedPost(queryClient, feedPost.id);
+  insertSavedPost(queryClient, feedPost.id);
+
+  expect(getPosts(postKeys.saved).map(({ text }) => text)).toEqual(["New", "Earlier"]);
 });
