@@ -23,7 +23,7 @@ export function createRelative(name: string, fields: Partial<GeckoRelative> = {}
   };
 }
 
-export function createParentLink(fields: Partial<ParentLink> = {}): ParentLink {
+function createParentLink(fields: Partial<ParentLink> = {}): ParentLink {
   return {
     id: "link-1",
     role: "sire",

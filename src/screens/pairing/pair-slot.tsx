@@ -15,7 +15,7 @@ import { createStyles, useTheme } from "@/hooks/use-theme";
 import { playHaptic } from "@/utils/haptics";
 
 /** At large text sizes the slots stack, each as wide as the screen. */
-const getAspectRatio = (isLargeText: boolean) => (isLargeText ? 1.9 : 1.05);
+const getAspectRatio = (isLargeText: boolean) => (isLargeText ? 1.25 : 0.9);
 
 type SlotProps = { sex: "male" | "female"; onPress: () => void };
 
