@@ -17,14 +17,21 @@ export type QueryExecutor = Database | Connection | Transaction;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 
+const SESSION_SETTINGS = [
+  // JIT compilation and starting parallel workers each take longer than the queries here.
+  "jit=off",
+  "max_parallel_workers_per_gather=0",
+  // The default assumes spinning disks, and makes the planner scan small tables for every row.
+  "random_page_cost=1.1",
+  "timezone=UTC",
+];
+
 export function createPool(databaseUrl: string, poolSize: number, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    // JIT compilation costs more than any query here takes to run. The default page cost assumes
-    // spinning disks, and makes the planner scan small tables once for every row of a page.
-    options: "-c jit=off -c random_page_cost=1.1 -c timezone=UTC",
+    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(" "),
   });
   // An "error" event without a listener ends the process, on idle and checked-out clients alike.
   const logConnectionError = (error: Error) => logger.warn({ error }, "Database connection lost");

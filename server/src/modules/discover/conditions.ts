@@ -85,23 +85,38 @@ export function matchesGeckoSearch(
   ]);
 }
 
-/** True for a keeper of a gecko that meets `filters` and has a value from each of `extraGroups`. */
-function keepsGecko(filters: SearchFilters, extraGroups: string[][] = []): SQL {
+/** Selects the owners of geckos that meet `filters` and have a value from each of `extraGroups`. */
+function selectOwnerIds(filters: SearchFilters, extraGroups: string[][] = []): SQL {
   const groups = [...getFilterTraitGroups(filters), ...extraGroups];
   const [firstGroup = [ANY_TRAIT], ...otherGroups] = groups;
   const other = alias(keptTraits, "other_kept_traits");
   const hasOtherTrait = (group: string[]) => sql`exists (select from ${keptTraits} ${other}
     where ${other.ownerId} = ${keptTraits.ownerId} and ${other.geckoId} = ${keptTraits.geckoId}
       and ${equalsAny(other.trait, group)})`;
-  return sql`exists (select from ${keptTraits} where ${and(
-    eq(keptTraits.ownerId, users.id),
+  return sql`select ${keptTraits.ownerId} from ${keptTraits} where ${and(
     equalsAny(keptTraits.trait, firstGroup),
     matchesAttributes(keptTraits, filters),
     ...otherGroups.map(hasOtherTrait),
-  )})`;
+  )}`;
+}
+
+function matchesName(terms: SearchTerm[], method: AccessMethod): SQL | undefined {
+  return and(...terms.map(({ text }) => containsText(users.searchText, text, method)));
 }
 
 /** Terms that name traits match a keeper's name, or all together one gecko of that keeper. */
+function matchesTraitTerms(filters: SearchFilters, terms: SearchTerm[], method: AccessMethod) {
+  if (terms.length === 0) return undefined;
+  const ownerIds = selectOwnerIds(
+    filters,
+    terms.flatMap((term) => term.traitGroups),
+  );
+  const hasName = matchesName(terms, method);
+  return method === "scan"
+    ? or(hasName, sql`exists (${ownerIds} and ${keptTraits.ownerId} = ${users.id})`)
+    : sql`${users.id} in (${ownerIds} union all select ${users.id} from ${users} where ${hasName})`;
+}
+
 export function matchesKeeperSearch(
   viewer: Viewer,
   filters: SearchFilters,
@@ -110,18 +125,11 @@ export function matchesKeeperSearch(
   const terms = parseSearchTerms(filters.query);
   const nameTerms = terms.filter((term) => term.traitGroups.length === 0);
   const traitTerms = terms.filter((term) => term.traitGroups.length > 0);
-  const traitGroups = traitTerms.flatMap((term) => term.traitGroups);
-  const matchesName = (searchTerms: SearchTerm[], nameMethod: AccessMethod) =>
-    and(...searchTerms.map(({ text }) => containsText(users.searchText, text, nameMethod)));
-
   return joinConditions([
     canDiscoverUser(viewer),
     matchesLocation(filters),
     matchesName(nameTerms, method),
-    hasGeckoFilters(filters) ? keepsGecko(filters) : undefined,
-    // No index on names can serve one side of this OR.
-    traitTerms.length > 0
-      ? or(matchesName(traitTerms, "scan"), keepsGecko(filters, traitGroups))
-      : undefined,
+    hasGeckoFilters(filters) ? sql`${users.id} in (${selectOwnerIds(filters)})` : undefined,
+    matchesTraitTerms(filters, traitTerms, method),
   ]);
 }
