@@ -2,6 +2,7 @@ import { DrizzleQueryError } from "drizzle-orm";
 import pg from "pg";
 
 const FOREIGN_KEY_VIOLATION = "23503";
+const DEADLOCK_DETECTED = "40P01";
 
 /** The PostgreSQL error behind a failed query, if `error` is one. */
 export function getDatabaseError(error: unknown): pg.DatabaseError | undefined {
@@ -15,4 +16,8 @@ export function isConstraintViolation(error: unknown, constraintName: string): b
 
 export function isForeignKeyViolation(error: unknown): boolean {
   return getDatabaseError(error)?.code === FOREIGN_KEY_VIOLATION;
+}
+
+export function isDeadlock(error: unknown): boolean {
+  return getDatabaseError(error)?.code === DEADLOCK_DETECTED;
 }

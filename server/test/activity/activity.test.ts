@@ -1,9 +1,12 @@
+import { eq } from "drizzle-orm";
 import { describe, expect, it } from "vitest";
+import { activities } from "../../src/db/schema/activities.ts";
 import { runTransaction } from "../../src/db/transaction.ts";
 import { deleteExpiredActivityJob } from "../../src/modules/activity/jobs.ts";
 import { recordActivity } from "../../src/modules/activity/record-activity.ts";
 import { createGecko } from "../support/geckos.ts";
 import { verifyLinkRequests } from "../support/lineage.ts";
+import { runWhileLocked } from "../support/locks.ts";
 import { createComment, createPost } from "../support/posts.ts";
 import { countUnreadActivity, listActivity, listActivityKinds } from "../support/safety.ts";
 import { startTestServer } from "../support/test-server.ts";
@@ -166,6 +169,20 @@ describe("the unread count", () => {
     await followAsNewUser(user);
 
     expect(await countUnreadActivity(user)).toBe(1);
+  });
+
+  it("is cleared without waiting for an item that is being withdrawn", async () => {
+    const user = await server.createUser();
+    const follower = await followAsNewUser(user);
+    await followAsNewUser(user);
+
+    await runWhileLocked(
+      server,
+      (transaction) => transaction.delete(activities).where(eq(activities.actorId, follower.id)),
+      () => user.post("/activity/read").timeout(15_000).expect(204),
+    );
+
+    expect(await countUnreadActivity(user)).toBe(0);
   });
 
   it("counts a link request that the list leaves to its card", async () => {

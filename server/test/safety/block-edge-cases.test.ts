@@ -1,4 +1,5 @@
 import { describe, expect, it } from "vitest";
+import { activities } from "../../src/db/schema/activities.ts";
 import { lockPedigree } from "../../src/modules/lineage/pedigree-queries.ts";
 import { lockTable, runWhileLocked, waitUntilBlockedOrSettled } from "../support/locks.ts";
 import { createMessageInput, sendTestMessage } from "../support/messages.ts";
@@ -40,18 +41,22 @@ it("a block that waits for the pedigree lock holds no Activity row", async () =>
   const [blocker, follower] = [await server.createUser(), await server.createUser()];
   await followUser(follower, blocker);
 
-  const { pendingBlock, response } = await runWhileLocked(
+  const { pendingBlock, unlockedItems } = await runWhileLocked(
     server,
     (transaction) => lockPedigree(transaction, follower.id),
-    async () => {
+    async (transaction) => {
       const pendingBlock = blockUser(blocker, follower);
       await waitUntilBlockedOrSettled(server, pendingBlock);
-      return { pendingBlock, response: await blocker.post("/activity/read").timeout(15_000) };
+      const unlockedItems = await transaction
+        .select()
+        .from(activities)
+        .for("update", { skipLocked: true });
+      return { pendingBlock, unlockedItems };
     },
   );
   await pendingBlock;
 
-  expect(response.status).toBe(204);
+  expect(unlockedItems).toHaveLength(1);
 });
 
 describe("a socket that had a post open before its author's block", () => {

@@ -1,4 +1,4 @@
-import { and, eq, not } from "drizzle-orm";
+import { and, eq, inArray, not } from "drizzle-orm";
 import type { Context } from "../../context.ts";
 import { activities } from "../../db/schema/activities.ts";
 import {
@@ -66,10 +66,17 @@ export async function countUnreadActivity(context: Context, viewer: Viewer) {
   return { count: rows.length };
 }
 
+/** A locked item is being withdrawn or recorded again, and waiting for it could deadlock. */
 export async function markActivityRead(context: Context, userId: string): Promise<void> {
-  const { rowCount } = await context.database
+  const { database } = context;
+  const unreadIds = database
+    .select({ id: activities.id })
+    .from(activities)
+    .where(and(eq(activities.recipientId, userId), not(activities.isRead)))
+    .for("no key update", { skipLocked: true });
+  const { rowCount } = await database
     .update(activities)
     .set({ isRead: true })
-    .where(and(eq(activities.recipientId, userId), not(activities.isRead)));
+    .where(inArray(activities.id, unreadIds));
   if (rowCount) emitActivityChanged(context, userId);
 }
