@@ -93,13 +93,17 @@ export function StoryPage({ onClose, ...options }: StoryPlaybackOptions & { onCl
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, isLargeText }) => ({
   frame: { flex: 1, overflow: "hidden", borderRadius: radii.card, backgroundColor: colors.surface },
   tapAreas: { ...StyleSheet.absoluteFill, flexDirection: "row" },
   previousArea: { flex: 1 },
   nextArea: { flex: 2 },
   overlay: { ...StyleSheet.absoluteFill, pointerEvents: "box-none" },
   hidden: { opacity: 0 },
-  topScrim: { ...StyleSheet.absoluteFill, bottom: "75%", pointerEvents: "none" },
+  topScrim: {
+    ...StyleSheet.absoluteFill,
+    bottom: isLargeText ? "55%" : "75%",
+    pointerEvents: "none",
+  },
   header: { position: "absolute", left: 0, right: 0, top: 10, gap: spacing.xs },
 }));

@@ -1,4 +1,4 @@
-import { notifyManager } from "@tanstack/react-query";
+import { defaultScheduler, notifyManager } from "@tanstack/react-query";
 
 import { postKeys } from "@/api/query-keys/posts";
 import { apiServer, http } from "@/testing/mock-api";
@@ -6,6 +6,9 @@ import { createPost } from "@/testing/post-factories";
 import { startTestSession } from "@/testing/test-session";
 
 import { createSessionQueue } from "../session-queue";
+
+// Test sessions notify in a microtask, but the app does so in a later task.
+beforeAll(() => notifyManager.setScheduler(defaultScheduler));
 
 it("an item leaves the queue only after observers have received its response", async () => {
   apiServer.use(http.put("/posts/{id}/like", ({ response }) => response(204).empty()));
