@@ -90,14 +90,17 @@ export function usePhotoPicker({
     if (!result.canceled) await importAssets(result.assets);
   }
 
-  const recoverPick = useEffectEvent(async () => {
-    const result = await getPendingResultAsync();
-    if (result && "assets" in result && result.assets) await importAssets(result.assets);
-  });
+  const importRecoveredAssets = useEffectEvent(importAssets);
   useEffect(() => {
     if (!draftKey || session.storage.getString(OPEN_PICKER_KEY) !== draftKey) return;
     session.storage.remove(OPEN_PICKER_KEY);
-    recoverPick().catch(() => setProblem({ type: "unavailable" }));
+    getPendingResultAsync().then(
+      (result) => {
+        if (result && "assets" in result && result.assets)
+          void importRecoveredAssets(result.assets);
+      },
+      () => setProblem({ type: "unavailable" }),
+    );
   }, [draftKey, session.storage]);
 
   return { pickPhotos, importingCount, problem };
