@@ -115,6 +115,11 @@ test("licenses", async ({ openApp, capture }) => {
 test("suspended", async ({ openApp, capture }) => {
   const page = await openApp(await signIn("cheapcrests"), "/me");
   await expect(page.getByText("Your account is suspended")).toBeVisible();
+  // axe misreads the label of a card whose text the viewport's edge cuts in two.
+  await page
+    .getByText(/^Cappuccino/)
+    .first()
+    .scrollIntoViewIfNeeded();
   await capture(page, "me-suspended");
 
   await page.getByRole("button", { name: "Settings" }).click();
