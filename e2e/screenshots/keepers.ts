@@ -49,6 +49,7 @@ test("a profile loading, failing and offline", async ({ openApp, capture }) => {
 test("a suspended viewer", async ({ openApp, capture }) => {
   const page = await openApp(await signIn("cheapcrests"), "/keepers/@nordgeck");
   await expect(page.getByRole("button", { name: /^Follow.* Nordgeck/ })).toBeDisabled();
+  await expect(page.getByText("Your account is suspended").last()).toBeVisible();
   await capture(page, "profile-read-only");
 });
 

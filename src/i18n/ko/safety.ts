@@ -28,7 +28,7 @@ export default {
       sentMessage: "감사합니다. 운영자가 검토할 거예요. @{{handle}}님을 차단할 수도 있어요.",
       pendingTitle: "신고를 저장했어요",
       pendingMessage:
-        "보낼 편지함에서 기다렸다가 자동으로 전송돼요. @{{handle}}님을 차단할 수도 있어요.",
+        "보낼 항목에 있다가 자동으로 전송돼요. @{{handle}}님을 차단할 수도 있어요.",
       outboxTitle: "@{{handle}}님에 대한 신고",
     },
     block: {
@@ -39,7 +39,7 @@ export default {
       confirm: "차단",
       done: "@{{handle}}님을 차단했어요.",
       pending:
-        "@{{handle}}님 차단은 아직 적용되지 않았어요. 보낼 편지함에서 기다렸다가 자동으로 전송돼요.",
+        "@{{handle}}님 차단은 아직 적용되지 않았어요. 보낼 항목에 있다가 자동으로 전송돼요.",
     },
     unblock: {
       action: "@{{handle}} 차단 해제",

@@ -10,6 +10,7 @@ import { KeeperProfile } from "@/components/keepers/keeper-profile";
 import { useSafetyActions } from "@/components/safety/use-safety-actions";
 import { ActionSheet } from "@/components/ui/action-sheet";
 import { HeaderButton, HeaderButtons } from "@/components/ui/header-buttons";
+import { ReadOnlyNotice } from "@/components/ui/read-only-notice";
 import { useProfile } from "@/hooks/keepers/use-profile";
 import { useShareProfile } from "@/hooks/keepers/use-share-profile";
 import { useTheme } from "@/hooks/use-theme";
@@ -66,6 +67,7 @@ export function KeeperProfileScreen({ reference }: { reference: string }) {
     <>
       <KeeperProfile
         reference={reference}
+        header={profile && <ReadOnlyNotice />}
         coverHeight={top + COVER_HEIGHT_BELOW_STATUS_BAR}
         onScroll={({ nativeEvent }) =>
           setIsPastCover(nativeEvent.contentOffset.y > COVER_SCROLL_DISTANCE)
