@@ -160,6 +160,19 @@ describe("gene odds", () => {
     ]);
   });
 
+  it.each([
+    ["poss capp", "cappuccino", true],
+    ["Cappuccino?", "66% cappuccino", true],
+    ["Lilly White?", "lilly-white", true],
+    ["poss capp", "lilly-white", false],
+    ["non lilly", "lilly-white", false],
+    ["cappuccino", "cappuccino", false],
+  ])("flag a possible risk for %s × %s as %s", async (maleTrait, femaleTrait, isExpected) => {
+    const { reasons } = await checkNewPair({ traits: [maleTrait] }, { traits: [femaleTrait] });
+
+    expect(reasons.some(({ code }) => code === "possible_gene_risk")).toBe(isExpected);
+  });
+
   it("are absent for polygenic traits", async () => {
     const check = await checkNewPair({ morph: "harlequin" }, { traits: ["pinstripe", "red"] });
 

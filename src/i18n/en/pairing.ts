@@ -72,6 +72,8 @@ export default {
       verified_bloodline: "Verified bloodline",
       incomplete_pedigree: "Incomplete pedigree: {{known}} of {{total}} known",
       pending_links: "Includes pending links",
+      possible_gene_risk:
+        "If a gene noted as possible is there, some hatchlings could die or be sick.",
       female_underweight: "She weighs {{weight}}, under 40 g",
       female_underage: "She is under 18 months old",
       female_weight_unknown: "Her weight isn’t recorded",

@@ -65,6 +65,8 @@ export default {
       verified_bloodline: "인증된 혈통",
       incomplete_pedigree: "불완전한 혈통: {{total}}자리 중 {{known}}자리 확인",
       pending_links: "확인 대기 중인 연결 포함",
+      possible_gene_risk:
+        "가능성으로만 적힌 유전자가 실제로 있다면 일부 해츨링이 죽거나 아플 수 있어요.",
       female_underweight: "암컷 체중 {{weight}}, 40 g 미만",
       female_underage: "암컷이 18개월 미만",
       female_weight_unknown: "암컷의 체중 기록 없음",

@@ -74,7 +74,7 @@ function PairingResult({ maleId, femaleId }: { maleId: string; femaleId: string 
     <QueryState query={usePairingCheck(maleId, femaleId)} skeleton={<ResultSkeleton />}>
       {(check) => (
         <>
-          <WelfareWarning geneOdds={check.geneOdds} />
+          <WelfareWarning geneOdds={check.geneOdds} reasons={check.reasons} />
           <CoefficientCard check={check} />
           <SharedAncestors check={check} />
           <FemaleReadiness check={check} />

@@ -7,20 +7,24 @@ import { Text } from "@/components/ui/text";
 import { radii, spacing } from "@/constants/theme";
 import { usePairingTextContext } from "@/hooks/pairing/use-pairing-text-context";
 import { createStyles } from "@/hooks/use-theme";
-import { describeRisk } from "@/utils/pairing/pairing-text";
+import { describeReason, describeRisk } from "@/utils/pairing/pairing-text";
 
-/** A solid red banner for lethal and harmful genotypes, and a caution for unconfirmed risks. */
-export function WelfareWarning({ geneOdds }: { geneOdds: Schemas["LocusOdds"][] }) {
+type WelfareWarningProps = Pick<Schemas["PairingCheck"], "geneOdds" | "reasons">;
+
+/** A solid red banner for lethal and harmful genotypes, and a caution for uncertain risks. */
+export function WelfareWarning({ geneOdds, reasons }: WelfareWarningProps) {
   const styles = useStyles();
   const context = usePairingTextContext();
   const riskOutcomes = geneOdds.flatMap(({ outcomes }) => outcomes).filter(({ risk }) => risk);
   const describeRisks = (isUnconfirmed: boolean) =>
     riskOutcomes
       .filter(({ risk }) => (risk === "unconfirmed") === isUnconfirmed)
-      .map((outcome) => describeRisk(context, outcome))
-      .join(" ");
-  const dangerMessage = describeRisks(false);
-  const cautionMessage = describeRisks(true);
+      .map((outcome) => describeRisk(context, outcome));
+  const possibleRisks = reasons
+    .filter(({ code }) => code === "possible_gene_risk")
+    .map((reason) => describeReason(context, reason).text);
+  const dangerMessage = describeRisks(false).join(" ");
+  const cautionMessage = [...describeRisks(true), ...possibleRisks].join(" ");
 
   return (
     <>

@@ -69,7 +69,8 @@ export function resolveTraits(selection: TraitSelection, saved: TraitSelection):
   const newTexts = statedValues.filter(
     (value) => !findTrait(value) && !savedValues.includes(value),
   );
-  const values = [...statedValues, ...newTexts.flatMap(listNamedRiskGeneIds)];
+  const namedGeneIds = newTexts.flatMap((text) => listNamedRiskGeneIds(text, "stated"));
+  const values = [...statedValues, ...namedGeneIds];
   const primaryValue = morphValues.find((value) => findTrait(value)?.isMorph) ?? morphValues[0];
   const morph = primaryValue === undefined ? "" : getTwoCopyForm(primaryValue, values);
   const traits = removeDuplicates(values.map((value) => getTwoCopyForm(value, values))).filter(

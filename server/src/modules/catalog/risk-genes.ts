@@ -1,9 +1,14 @@
 import { catalog, findTrait, getTraitSearchTerms } from "./catalog.ts";
 import { matchTraitPhrases, UNSPACED_SCRIPT_PATTERN, type TraitPhrase } from "./match-traits.ts";
 
+const DOUBT_PATTERN = /^(pos|poss|possible|possibly|prob|probable|ph|\d{1,2}%)$/i;
+const NEGATION_PATTERN = /^(no|non|not|논|ノン)$/i;
+
 /** Negates or doubts the trait that follows: "poss Cappuccino" does not assert the gene. */
-export const UNCERTAINTY_PATTERN =
-  /^(pos|poss|possible|possibly|prob|probable|ph|no|non|not|논|ノン|\d{1,2}%)$/i;
+export const UNCERTAINTY_PATTERN = new RegExp(
+  `${DOUBT_PATTERN.source}|${NEGATION_PATTERN.source}`,
+  "i",
+);
 
 const riskAlleles = new Set(catalog.genotypeRisks.flatMap(({ alleles }) => alleles));
 
@@ -25,22 +30,29 @@ const unspacedNamePattern = new RegExp(
   "g",
 );
 
-/** "het" is skipped, so that "poss het Cappuccino" is uncertain and "het Cappuccino" is not. */
-function listCertainPhrases(clause: string): TraitPhrase[] {
+type Certainty = "stated" | "doubted" | "negated";
+
+function getCertainty(previousWord: string, isQuestioned: boolean): Certainty {
+  if (NEGATION_PATTERN.test(previousWord)) return "negated";
+  return isQuestioned || DOUBT_PATTERN.test(previousWord) ? "doubted" : "stated";
+}
+
+/** "het" is skipped, so that "poss het Cappuccino" is doubted and "het Cappuccino" is stated. */
+function listPhrases(clause: string, certainty: Certainty): TraitPhrase[] {
   const phrases = matchTraitPhrases(clause.replace(unspacedNamePattern, " $& ")).filter(
     ({ text }) => text.toLowerCase() !== "het",
   );
-  const unquestionedPhrases = clause.endsWith("?") ? phrases.slice(0, -1) : phrases;
-  return unquestionedPhrases.filter(
-    (_, index) => !UNCERTAINTY_PATTERN.test(phrases[index - 1]?.text ?? ""),
-  );
+  return phrases.filter((_, index) => {
+    const isQuestioned = clause.endsWith("?") && index === phrases.length - 1;
+    return getCertainty(phrases[index - 1]?.text ?? "", isQuestioned) === certainty;
+  });
 }
 
-/** Returns the ids of the genes with a genotype risk that custom `text` names without doubt. */
-export function listNamedRiskGeneIds(text: string): string[] {
+/** Returns the ids of the genes with a genotype risk that custom `text` names with `certainty`. */
+export function listNamedRiskGeneIds(text: string, certainty: Certainty): string[] {
   const clauses = text.normalize("NFKC").split(/(?<=\?)/);
   return clauses
-    .flatMap(listCertainPhrases)
+    .flatMap((clause) => listPhrases(clause, certainty))
     .flatMap(({ traitIds }) => traitIds)
     .filter(isRiskGene);
 }

@@ -4,7 +4,7 @@ import { assessInbreeding } from "../lineage/inbreeding.ts";
 import type { DetailedMember } from "../lineage/pedigree-queries.ts";
 import { getWindow, type Pedigree } from "../lineage/pedigree.ts";
 import { hasPendingLink } from "../lineage/pending-links.ts";
-import { calculateGeneOdds, listRiskOutcomes } from "./gene-odds.ts";
+import { calculateGeneOdds, hasPossibleGeneRisk, listRiskOutcomes } from "./gene-odds.ts";
 import { listMetCriteria, type GoalCriterion } from "./goals.ts";
 import { assessReadiness, getUtcDate, isUnready } from "./readiness.ts";
 import { listReasons } from "./reasons.ts";
@@ -56,6 +56,7 @@ export function assessPair(context: Context, input: PairInput) {
       hasVerifiedBloodline: mate.hasVerifiedBloodline,
       readiness,
       riskOutcomes: listRiskOutcomes(geneOdds),
+      hasPossibleGeneRisk: hasPossibleGeneRisk(male, female),
     }),
   };
   return { result, sharedAncestors, readiness, geneOdds };

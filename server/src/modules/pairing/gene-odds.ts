@@ -1,5 +1,6 @@
-import { catalog, type TraitSelection } from "../catalog/catalog.ts";
+import { catalog, findTrait, listTraitValues, type TraitSelection } from "../catalog/catalog.ts";
 import { findGenotypeRisk, getLocusAlleles } from "../catalog/genotype.ts";
+import { listNamedRiskGeneIds } from "../catalog/risk-genes.ts";
 import type { Locus } from "../catalog/schemas.ts";
 import type { GeneOutcome, LocusOdds } from "./schemas.ts";
 
@@ -39,14 +40,28 @@ export function listRiskOutcomes(geneOdds: LocusOdds[]): GeneOutcome[] {
   return geneOdds.flatMap(({ outcomes }) => outcomes).filter(({ risk }) => risk !== null);
 }
 
+function countHarmfulOutcomes(male: TraitSelection, female: TraitSelection): number {
+  const outcomes = listRiskOutcomes(calculateGeneOdds(male, female));
+  return outcomes.filter(({ risk }) => risk !== "unconfirmed").length;
+}
+
+function addDoubtedGenes(gecko: TraitSelection): TraitSelection {
+  const doubtedIds = listTraitValues(gecko)
+    .filter((value) => !findTrait(value))
+    .flatMap((text) => listNamedRiskGeneIds(text, "doubted"));
+  return { morph: gecko.morph, traits: [...gecko.traits, ...doubtedIds] };
+}
+
+/** Whether a gene that custom text only doubts, as in "poss capp", would add a harmful genotype. */
+export function hasPossibleGeneRisk(male: TraitSelection, female: TraitSelection): boolean {
+  const possibleCount = countHarmfulOutcomes(addDoubtedGenes(male), addDoubtedGenes(female));
+  return possibleCount > countHarmfulOutcomes(male, female);
+}
+
 /** Lists the catalog traits that give a mate of `gecko` a chance of lethal or sick offspring. */
 export function listHarmfulMateTraitIds(gecko: TraitSelection): string[] {
   return catalog.traits
     .filter(({ alleles }) => alleles.length > 0)
     .map(({ id }) => id)
-    .filter((traitId) =>
-      listRiskOutcomes(calculateGeneOdds(gecko, { morph: traitId, traits: [] })).some(
-        ({ risk }) => risk !== "unconfirmed",
-      ),
-    );
+    .filter((traitId) => countHarmfulOutcomes(gecko, { morph: traitId, traits: [] }) > 0);
 }

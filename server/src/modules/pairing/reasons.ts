@@ -9,6 +9,7 @@ export interface ReasonFacts {
   hasVerifiedBloodline: boolean;
   readiness: Readiness;
   riskOutcomes: GeneOutcome[];
+  hasPossibleGeneRisk: boolean;
 }
 
 function listGoalReasons(metCriteria: GoalCriterion[]): PairingReason[] {
@@ -40,6 +41,7 @@ export function listReasons(facts: ReasonFacts): PairingReason[] {
   ];
   if (facts.hasVerifiedBloodline) reasons.push({ code: "verified_bloodline", values: {} });
   for (const outcome of facts.riskOutcomes) reasons.push({ code: "gene_risk", values: outcome });
+  if (facts.hasPossibleGeneRisk) reasons.push({ code: "possible_gene_risk", values: {} });
   reasons.push(...listReadinessReasons(facts.readiness));
   if (isIncomplete) reasons.push({ code: "incomplete_pedigree", values: { knownSlotCount } });
   if (facts.hasPendingLinks) reasons.push({ code: "pending_links", values: {} });

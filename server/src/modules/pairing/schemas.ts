@@ -63,6 +63,7 @@ const reasonSchema = z
     createReasonSchema("female_weight_unknown", {}),
     createReasonSchema("female_age_unknown", {}),
     createReasonSchema("gene_risk", geneOutcomeSchema.shape),
+    createReasonSchema("possible_gene_risk", {}),
   ])
   .meta({ id: "PairingReason" });
 
