@@ -11,6 +11,7 @@ import { HeaderButton, HeaderButtons } from "@/components/ui/header-buttons";
 import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
 import { minTouchTarget } from "@/constants/theme";
+import { useTheme } from "@/hooks/use-theme";
 
 /** The width of the Back and menu buttons with their margins. */
 const HEADER_BUTTONS_WIDTH = 144;
@@ -21,6 +22,7 @@ const openProfile = (peer: Peer) => router.push(`/keepers/${peer.id}`);
 
 function PeerTitle({ peer }: { peer: Peer }) {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const width = useWindowDimensions().width - HEADER_BUTTONS_WIDTH;
 
   return (
@@ -29,15 +31,20 @@ function PeerTitle({ peer }: { peer: Peer }) {
       style={[styles.title, { width }]}
       onPress={() => openProfile(peer)}
     >
-      <Avatar user={peer} size={38} />
-      {/* A native header has a fixed height, so its text does not scale. */}
+      {!isLargeText && <Avatar user={peer} size={38} />}
       <View style={styles.names}>
-        <Text variant="headline" allowFontScaling={false} numberOfLines={1}>
+        <Text
+          variant={isLargeText ? "headerLabel" : "headline"}
+          weight="semibold"
+          numberOfLines={1}
+        >
           {peer.displayName}
         </Text>
-        <Text variant="caption" color="textSecondary" allowFontScaling={false} numberOfLines={1}>
-          @{peer.handle}
-        </Text>
+        {!isLargeText && (
+          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            @{peer.handle}
+          </Text>
+        )}
       </View>
     </Pressable>
   );

@@ -4,11 +4,9 @@ import type { Schemas } from "@/api/types";
 import { ReasonFields } from "@/components/safety/reason-fields";
 import { BottomSheet } from "@/components/ui/bottom-sheet";
 import { Button } from "@/components/ui/button";
-import { FieldError } from "@/components/ui/field-error";
 import { Text } from "@/components/ui/text";
 import { useCreateDecision } from "@/hooks/moderation/use-moderation-actions";
 import { useReasonForm, type ReasonFormResult } from "@/hooks/safety/use-reason-form";
-import { useErrorMessage } from "@/hooks/use-error-message";
 
 type DecisionSheetProps = {
   type: "hide" | "suspend";
@@ -19,7 +17,6 @@ type DecisionSheetProps = {
 
 export function DecisionSheet({ type, moderationCase, isOpen, onClose }: DecisionSheetProps) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const { targetType, targetId, author, reasonCounts } = moderationCase;
   const form = useReasonForm(reasonCounts[0]?.reason);
   const decision = useCreateDecision();
@@ -51,8 +48,6 @@ export function DecisionSheet({ type, moderationCase, isOpen, onClose }: Decisio
         reasonLabel={t("moderation.decision.reasonLabel")}
         textLabel={t("moderation.decision.noteLabel")}
       />
-      {/* The sheet's modal covers the toast. */}
-      <FieldError message={decision.error && getErrorMessage(decision.error)} />
     </BottomSheet>
   );
 }

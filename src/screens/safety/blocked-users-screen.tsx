@@ -6,6 +6,7 @@ import type { Schemas } from "@/api/types";
 import { KeeperRow } from "@/components/keepers/keeper-row";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
+import { OfflineBar } from "@/components/ui/offline-bar";
 import { PagedList } from "@/components/ui/paged-list";
 import { Text } from "@/components/ui/text";
 import { screenPadding, spacing } from "@/constants/theme";
@@ -46,6 +47,7 @@ export function BlockedUsersScreen() {
   return (
     <>
       <Stack.Screen options={{ title: t("safety.blockedList.title") }} />
+      <OfflineBar />
       <PagedList
         query={query}
         data={query.items}

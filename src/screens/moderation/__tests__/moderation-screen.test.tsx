@@ -45,6 +45,18 @@ it("hides a target with the most reported reason and a note", async () => {
   ]);
 });
 
+it("shows a failed decision and keeps its note", async () => {
+  await openQueue();
+  apiServer.use(http.untyped.post("*/moderation/actions", () => Response.error()));
+  await pressButton("Hide: Post by @cheapcrests");
+  await fireEvent.changeText(await screen.findByLabelText(/^Note to the author/), "Too crowded");
+
+  await pressButton("Hide");
+
+  expect(await screen.findByText(/^Can’t reach Crestkin/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Note to the author/)).toHaveDisplayValue("Too crowded");
+});
+
 it("undoes a dismissal from its toast", async () => {
   await openQueue();
   apiServer.use(
