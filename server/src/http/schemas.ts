@@ -41,9 +41,12 @@ export const calendarDateSchema = z.iso.date().refine((date) => date >= "1900-01
 
 export const booleanQuerySchema = z.enum(["true", "false"]).transform((value) => value === "true");
 
+const regionNames = new Intl.DisplayNames("en", { type: "region", fallback: "none" });
+
 export const countrySchema = z
   .string()
-  .regex(/^[A-Z]{2}$/)
+  .regex(/^[A-Z]{2}$/, { abort: true })
+  .refine((code) => regionNames.of(code) !== undefined, "country is not an assigned code")
   .meta({ description: "ISO 3166-1 alpha-2 code." });
 
 /** The response of a route that answers 204, or that writes its own non-JSON response. */

@@ -20,6 +20,14 @@ describe("Profile setup", () => {
     });
   });
 
+  it("is refused with a country code that is not assigned", async () => {
+    const user = await createPendingUser();
+
+    const response = await user.post("/me/setup", { ...setup, country: "XY" }).expect(422);
+
+    expect(response.body.errors[0].field).toBe("country");
+  });
+
   it("is refused without the terms", async () => {
     const user = await createPendingUser();
 
