@@ -76,6 +76,20 @@ test("settings", async ({ openApp, capture }) => {
   }
 });
 
+test("sign-out", async ({ openApp, capture }) => {
+  const page = await openApp(await createUser(), "/settings");
+  await page.getByRole("button", { name: "Sign out" }).click();
+  await expect(page.getByText("Sign out of Crestkin?")).toBeVisible();
+  await capture(page, "sign-out-confirmation");
+});
+
+test("location denied", async ({ openApp, capture }) => {
+  const page = await openApp(await createUser(), "/edit-profile");
+  await page.getByRole("switch", { name: "Approximate location" }).click();
+  await page.getByRole("button", { name: "Open Settings" }).scrollIntoViewIfNeeded();
+  await capture(page, "edit-profile-location-denied");
+});
+
 test("blocked notifications", async ({ openApp, capture }) => {
   const page = await openApp(await signIn("fernhouse"), "/settings/notifications");
   await page.getByRole("switch", { name: "Messages" }).click();

@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 
 import { apiUrl } from "../support/addresses";
 import { createUser, PHOTO_PATHS, signIn } from "../support/api";
+import { captureListStates } from "../support/list-states";
 import { createPost, pickGalleryPhotos } from "../support/posts";
 import { expect, goOffline, goOnline, test } from "../support/screenshot-test";
 
@@ -53,6 +54,20 @@ test("empty feed", async ({ openApp, capture }) => {
   await page.goto("/hashtags/newmorph");
   await expect(page.getByText("Be the first to use it.")).toBeVisible();
   await capture(page, "hashtag-empty");
+});
+
+test("likes states", async ({ openApp, capture }) => {
+  const user = await createUser();
+  const path = `/posts/${await createPost(user, "First shed.")}/likes`;
+  const page = await openApp(user, path);
+  await expect(page.getByText("No likes yet")).toBeVisible();
+  await capture(page, "likes-empty");
+
+  await captureListStates({
+    urlPattern: `${apiUrl}${path}*`,
+    openList: (prepare) => openApp(user, path, { prepare }),
+    capture: (page, state) => capture(page, `likes-${state}`),
+  });
 });
 
 test("loading and error", async ({ openApp, capture }) => {

@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 
 import { createUser, signIn, type TestUser } from "../support/api";
 import { apiUrl } from "../support/addresses";
+import { createGecko } from "../support/gecko-records";
 import { expect, goOffline, goOnline, test } from "../support/screenshot-test";
 
 const getButton = (page: Page, name: string | RegExp) =>
@@ -96,6 +97,21 @@ test("first gecko", async ({ openApp, capture }) => {
   await page.goto("/geckos");
   await expect(page.getByText("Couldn’t update your collection")).toBeVisible();
   await capture(page, "list-sync-failed");
+});
+
+test("confirmations", async ({ openApp, capture }) => {
+  const user = await createUser();
+  const geckoId = await createGecko(user);
+  const page = await openApp(user, `/geckos/${geckoId}`);
+  await getButton(page, "More options").click();
+  await getButton(page, "Delete gecko").click();
+  await expect(page.getByText("Delete Ember?")).toBeVisible();
+  await capture(page, "delete-confirmation");
+
+  await page.goto(`/gecko-editor?id=${geckoId}`);
+  await page.getByRole("radio", { name: "For breeding" }).click();
+  await expect(page.getByText("Make this gecko public?")).toBeVisible();
+  await capture(page, "make-public-confirmation");
 });
 
 test("tags", async ({ openApp, capture }) => {
