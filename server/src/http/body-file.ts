@@ -1,9 +1,14 @@
 import { randomUUID } from "node:crypto";
-import { rm, writeFile } from "node:fs/promises";
+import { statSync } from "node:fs";
+import { readdir, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import type { Request } from "express";
 import { ApiError } from "./api-error.ts";
+
+const FILE_NAME_PREFIX = "crestkin-upload-";
+/** Far longer than any request lasts. */
+const STALE_FILE_AGE_MS = 60 * 60 * 1000;
 
 function assertByteCount(byteCount: number, maxBytes: number): void {
   if (byteCount <= maxBytes) return;
@@ -41,11 +46,22 @@ export async function runWithBodyFile<Result>(
   action: (filePath: string) => Promise<Result>,
 ): Promise<Result> {
   assertByteCount(Number(request.get("Content-Length") ?? 0), maxBytes);
-  const filePath = path.join(tmpdir(), `crestkin-upload-${randomUUID()}`);
+  const filePath = path.join(tmpdir(), FILE_NAME_PREFIX + randomUUID());
   try {
     await writeFile(filePath, readChunks(request, maxBytes), { flag: "wx", mode: 0o600 });
     return await action(filePath);
   } finally {
     await rm(filePath, { force: true });
+  }
+}
+
+/** Deletes the files that a killed process left. A photo there still has its GPS metadata. */
+export async function deleteStaleBodyFiles(): Promise<void> {
+  const fileNames = (await readdir(tmpdir())).filter((name) => name.startsWith(FILE_NAME_PREFIX));
+  for (const fileName of fileNames) {
+    const filePath = path.join(tmpdir(), fileName);
+    const stats = statSync(filePath, { throwIfNoEntry: false });
+    if (stats && Date.now() - stats.mtimeMs > STALE_FILE_AGE_MS)
+      await rm(filePath, { force: true });
   }
 }

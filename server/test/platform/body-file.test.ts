@@ -1,11 +1,12 @@
 import { randomUUID } from "node:crypto";
-import { mkdtemp, readdir, rm } from "node:fs/promises";
+import { mkdtemp, readdir, rm, utimes, writeFile } from "node:fs/promises";
 import { request } from "node:http";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { once } from "node:events";
 import { json } from "node:stream/consumers";
 import { beforeEach, expect, it, onTestFinished, vi } from "vitest";
+import { deleteAbandonedUploadsJob } from "../../src/modules/media/jobs.ts";
 import { startTestServer } from "../support/test-server.ts";
 
 const server = await startTestServer();
@@ -81,3 +82,21 @@ it("deletes the file of an upload whose client disconnects", async () => {
 
   await waitForFileCount(0);
 });
+
+it.each([
+  { fileName: "crestkin-upload-stale", ageMinutes: 61, expectedCount: 0 },
+  { fileName: "crestkin-upload-running", ageMinutes: 5, expectedCount: 1 },
+  { fileName: "unrelated", ageMinutes: 61, expectedCount: 1 },
+])(
+  "leaves $expectedCount of $fileName, $ageMinutes minutes old, after the daily job",
+  async ({ fileName, ageMinutes, expectedCount }) => {
+    const filePath = path.join(temporaryDirectory, fileName);
+    const modifiedAt = new Date(Date.now() - ageMinutes * 60_000);
+    await writeFile(filePath, "");
+    await utimes(filePath, modifiedAt, modifiedAt);
+
+    await deleteAbandonedUploadsJob.run(server.context);
+
+    expect(await readdir(temporaryDirectory)).toHaveLength(expectedCount);
+  },
+);

@@ -5,6 +5,7 @@ import type { Context } from "../../context.ts";
 import type { QueryExecutor } from "../../db/database.ts";
 import { media } from "../../db/schema/media.ts";
 import { equalsAny } from "../../db/sql.ts";
+import { deleteStaleBodyFiles } from "../../http/body-file.ts";
 import { enqueueJob, type Job } from "../../jobs/job.ts";
 import { isMediaUnused } from "./references.ts";
 import { deleteMedia } from "./service.ts";
@@ -28,10 +29,11 @@ export const deleteAbandonedUploadsJob: Job = {
   name: "delete_abandoned_uploads",
   payload: z.unknown(),
   schedule: "20 3 * * *",
-  run(context) {
+  async run(context) {
     const cutoff = subDays(context.clock.now(), UNATTACHED_UPLOAD_DAYS);
     const windowStart = subDays(cutoff, SWEEP_WINDOW_DAYS);
-    return deleteUnusedMedia(context, between(media.createdAt, windowStart, cutoff));
+    await deleteUnusedMedia(context, between(media.createdAt, windowStart, cutoff));
+    await deleteStaleBodyFiles();
   },
 };
 
