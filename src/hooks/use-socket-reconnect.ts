@@ -5,30 +5,43 @@ import { useUserSession } from "./session/use-user-session";
 
 /**
  * Calls `handler` each time the socket connects after a gap in which events were lost: after a
- * disconnect, a failed attempt, a start without network, or a response that came before the socket.
+ * disconnect, a failed attempt, a start without network, or a request that preceded the socket.
  */
 export function useSocketReconnect(handler: () => void): void {
   const { socket, store, queryClient } = useUserSession();
   const handleReconnect = useEffectEvent(handler);
 
   useEffect(() => {
-    let hasGap = store.getState().isServerUnreachable || !onlineManager.isOnline();
+    const queryCache = queryClient.getQueryCache();
+    let isMounted = true;
+    let hasGap =
+      store.getState().isServerUnreachable ||
+      !onlineManager.isOnline() ||
+      (!socket.connected && queryClient.isFetching() > 0);
     const recordGap = () => {
       hasGap = true;
     };
     const handleConnect = () => {
-      if (hasGap) handleReconnect();
+      if (!hasGap) return;
       hasGap = false;
+      // A refetch restarts a reload in flight, but joins a first load and receives its old response.
+      const firstLoads = queryCache
+        .findAll({ fetchStatus: "fetching", predicate: ({ state }) => state.data === undefined })
+        .map(({ promise }) => promise);
+      if (firstLoads.length === 0) return handleReconnect();
+      void Promise.allSettled(firstLoads).then(() => {
+        if (isMounted) handleReconnect();
+      });
     };
-    const unsubscribeFromCache = queryClient.getQueryCache().subscribe((event) => {
-      const isResponse =
-        event.type === "updated" && event.action.type === "success" && !event.action.manual;
-      if (isResponse && !socket.connected) recordGap();
+    const unsubscribeFromCache = queryCache.subscribe((event) => {
+      const isRequest = event.type === "updated" && event.action.type === "fetch";
+      if (isRequest && !socket.connected) recordGap();
     });
     socket.on("disconnect", recordGap);
     socket.on("connect_error", recordGap);
     socket.on("connect", handleConnect);
     return () => {
+      isMounted = false;
       unsubscribeFromCache();
       socket.off("disconnect", recordGap);
       socket.off("connect_error", recordGap);

@@ -52,5 +52,8 @@ export function useLiveComments(postId: string): void {
   useSocketEvent("comment:new", reloadComment);
   useSocketEvent("comment:changed", reloadComment);
   useSocketEvent("comment:deleted", reloadComment);
-  useSocketReconnect(reloadPost);
+  // Unlike `reloadPost`, this restarts a request in flight, which may predate the lost events.
+  useSocketReconnect(
+    () => void queryClient.invalidateQueries({ queryKey: postKeys.detail(postId) }),
+  );
 }

@@ -1,5 +1,5 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useEffectEvent } from "react";
 
 import { isNotFoundError } from "@/api/api-error";
 import { messageKeys } from "@/api/query-keys/messages";
@@ -14,15 +14,17 @@ import { CHAT_PAGE_SIZE, createChatQueryOptions, fetchMessages } from "./chat-qu
 
 /** The stored messages with `peerId`. It catches up after a reconnect or a skipped number. */
 export function useChatHistory(peerId: string) {
-  const { api, socket, queryClient } = useUserSession();
+  const { api, queryClient } = useUserSession();
   const options = createChatQueryOptions(api, peerId);
   const query = useInfiniteQuery(options);
   const firstPage = query.data?.pages[0];
   const gapStart = firstPage && hasSequenceGap(firstPage) ? firstPage.lastSequenceNumber : null;
 
   async function catchUp() {
-    if (!firstPage) return;
-    await fetchMessages(api, peerId, { after: firstPage.lastSequenceNumber }).then(
+    // The cache can be ahead of the last render.
+    const after = queryClient.getQueryData(options.queryKey)?.pages[0]?.lastSequenceNumber;
+    if (after === undefined) return;
+    await fetchMessages(api, peerId, { after }).then(
       (page) => updateChat(queryClient, peerId, (chat) => addMissedMessages(chat, page)),
       // The query's own refetch retries, and reports a lasting failure.
       () => query.refetch(),
@@ -45,13 +47,6 @@ export function useChatHistory(peerId: string) {
   useEffect(() => {
     if (gapStart !== null) void handleGap();
   }, [gapStart]);
-
-  // An event between the server's first read and the socket's connection reaches neither.
-  const [hasOpenedWithoutSocket] = useState(!socket.connected);
-  const hasInitialGap = hasOpenedWithoutSocket && query.isFetchedAfterMount;
-  useEffect(() => {
-    if (hasInitialGap && socket.connected) void handleGap();
-  }, [hasInitialGap, socket]);
 
   // A block that came while the socket was closed must also remove what the device has stored.
   const hasLostAccess = firstPage !== undefined && isNotFoundError(query.error);
