@@ -2,11 +2,15 @@ import type { InfiniteData, Query, QueryClient } from "@tanstack/react-query";
 
 import type { Page } from "@/api/types";
 
-function containsId(value: unknown, id: string): boolean {
+import { updateQueries } from "./update-queries";
+
+export function containsId(value: unknown, id: string): boolean {
   return JSON.stringify(value ?? null).includes(id);
 }
 
-function isPagedData(data: unknown): data is InfiniteData<Page<{ id?: string }>> {
+type PagedData = InfiniteData<Page<{ id?: string }>>;
+
+function isPagedData(data: unknown): data is PagedData {
   if (typeof data !== "object" || data === null || !("pages" in data)) return false;
   return Array.isArray(data.pages) && data.pages.every((page) => Array.isArray(page?.items));
 }
@@ -28,11 +32,13 @@ export function evictFromCache(queryClient: QueryClient, id: string): void {
       void queryClient.resetQueries({ queryKey, exact: true });
       continue;
     }
-    const pages = state.data.pages.map((page) => ({
-      ...page,
-      items: page.items.filter((item) => !containsId(item, id)),
+    updateQueries<PagedData>(queryClient, { queryKey, exact: true }, (data) => ({
+      ...data,
+      pages: data.pages.map((page) => ({
+        ...page,
+        items: page.items.filter((item) => !containsId(item, id)),
+      })),
     }));
-    queryClient.setQueryData(queryKey, { ...state.data, pages });
 
     // A row that only mentioned the record, such as a post that tags it, returns without it.
     const hadOtherRows = state.data.pages.some((page) =>

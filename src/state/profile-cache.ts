@@ -6,8 +6,9 @@ import { keeperKeys } from "@/api/query-keys/keepers";
 import { postKeys } from "@/api/query-keys/posts";
 import type { Schemas } from "@/api/types";
 
-import { findQueriesWithId } from "./cache-eviction";
+import { containsId } from "./cache-eviction";
 import type { CurrentUser } from "./session/user-session";
+import { updateQueries } from "./update-queries";
 
 /** Copies `value`, with the current fields in each embedded `UserSummary` of `user`. */
 function replaceUserSummaries(value: unknown, user: CurrentUser): unknown {
@@ -25,17 +26,16 @@ function replaceUserSummaries(value: unknown, user: CurrentUser): unknown {
 /** Shows a saved profile in every cached post, comment and list, without reloading them. */
 export function storeOwnProfile(queryClient: QueryClient, user: CurrentUser): void {
   const previousUser = queryClient.getQueryData<CurrentUser>(accountKeys.currentUser);
-  for (const query of findQueriesWithId(queryClient, user.id)) {
-    const { data, dataUpdatedAt, isInvalidated } = query.state;
-    queryClient.setQueryData(query.queryKey, replaceUserSummaries(data, user), {
-      updatedAt: dataUpdatedAt,
-    });
-    if (isInvalidated) query.invalidate();
-  }
+  updateQueries(queryClient, {}, (data) =>
+    containsId(data, user.id) ? replaceUserSummaries(data, user) : data,
+  );
+  updateQueries(queryClient, { queryKey: accountKeys.currentUser, exact: true }, () => user);
+  // `updateQueries` skips a query that has not loaded, and the session mirrors this one.
   queryClient.setQueryData(accountKeys.currentUser, user);
-  queryClient.setQueryData<Schemas["Profile"]>(
-    keeperKeys.profile(user.id),
-    (profile) => profile && { ...profile, bio: user.bio },
+  updateQueries<Schemas["Profile"]>(
+    queryClient,
+    { queryKey: keeperKeys.profile(user.id), exact: true },
+    (profile) => ({ ...profile, bio: user.bio }),
   );
 
   const hasAudienceChanged =

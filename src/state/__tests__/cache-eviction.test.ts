@@ -22,6 +22,17 @@ describe("evictFromCache", () => {
     expect(queryClient.getQueryState(["feed"]).isInvalidated).toBe(false);
   });
 
+  it("removes the row from a response that was in flight", async () => {
+    const feed = createList({ id: "post-1" });
+    const queryClient = createClient({ feed });
+    const request = queryClient.fetchQuery({ queryKey: ["feed"], queryFn: async () => feed });
+
+    evictFromCache(queryClient, "post-1");
+    await request;
+
+    expect(queryClient.getQueryData(["feed"])).toEqual(createList());
+  });
+
   it("refetches a list whose row only mentioned the record", () => {
     const queryClient = createClient({ feed: createList({ id: "post-1", geckoIds: ["gecko-1"] }) });
 

@@ -49,3 +49,14 @@ it("a new location reloads Discover but not the feed", () => {
 
   expect([postKeys.feed, browseKey].map(isInvalidated)).toEqual([false, true]);
 });
+
+it("a saved profile survives a response that was requested before it", async () => {
+  const { queryClient } = createCache();
+  const queryKey = accountKeys.currentUser;
+  const request = queryClient.fetchQuery({ queryKey, queryFn: async () => user });
+
+  storeOwnProfile(queryClient, { ...user, bio: "Lilly Whites" });
+  await request;
+
+  expect(queryClient.getQueryData(queryKey).bio).toBe("Lilly Whites");
+});

@@ -1,7 +1,8 @@
-import type { QueryClient, QueryKey } from "@tanstack/react-query";
+import type { QueryClient } from "@tanstack/react-query";
 
 import { messageKeys } from "@/api/query-keys/messages";
 import type { Schemas } from "@/api/types";
+import { updateQueries } from "@/state/update-queries";
 
 import { addMessage, addReadReceipt, type ChatData } from "./chat-data";
 import {
@@ -10,39 +11,19 @@ import {
   type ConversationListData,
 } from "./conversation-list-data";
 
-/** A response in flight may predate the change, so the idempotent `update` runs again after it. */
-function updateQueryData<Data>(
-  queryClient: QueryClient,
-  queryKey: QueryKey,
-  update: (data: Data) => Data,
-) {
-  const query = queryClient.getQueryCache().find({ queryKey });
-  if (!query) return;
-
-  function applyUpdate() {
-    const { isInvalidated } = queryClient.getQueryState(queryKey) ?? {};
-    queryClient.setQueryData<Data>(queryKey, (data) => data && update(data));
-    // Writing marks a query as fresh, but one that has missed earlier events still needs its refetch.
-    if (isInvalidated) query?.invalidate();
-  }
-
-  applyUpdate();
-  if (query.state.fetchStatus !== "idle") query.promise?.then(applyUpdate, () => undefined);
-}
-
 export function updateChat(
   queryClient: QueryClient,
   peerId: string,
   update: (chat: ChatData) => ChatData,
 ) {
-  updateQueryData(queryClient, messageKeys.chat(peerId), update);
+  updateQueries(queryClient, { queryKey: messageKeys.chat(peerId), exact: true }, update);
 }
 
 function updateConversationList(
   queryClient: QueryClient,
   update: (list: ConversationListData) => ConversationListData,
 ) {
-  updateQueryData(queryClient, messageKeys.conversations(""), update);
+  updateQueries(queryClient, { queryKey: messageKeys.conversations(""), exact: true }, update);
   void queryClient.invalidateQueries({
     queryKey: messageKeys.conversationLists,
     // Only the server knows which searches match.

@@ -1,29 +1,17 @@
 import type { InfiniteData, QueryClient, QueryKey } from "@tanstack/react-query";
 
-/**
- * Rewrites the pages of every cached infinite query under `queryKey`. `updatePages` must be
- * idempotent: a fetch in flight started from the old pages, so it runs again when that fetch ends.
- */
+import { updateQueries } from "@/state/update-queries";
+
+/** Rewrites each infinite query under `queryKey`. `updatePages` must be idempotent. */
 export function updateCachedPages<Page>(
   queryClient: QueryClient,
   queryKey: QueryKey,
   updatePages: (pages: Page[]) => Page[],
 ) {
-  for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
-    const applyUpdate = () => {
-      const data = queryClient.getQueryData<InfiniteData<Page>>(query.queryKey);
-      if (!data) return;
-      const pages = updatePages(data.pages);
-      if (pages.every((page, index) => page === data.pages[index])) return;
-
-      // A local change says nothing about the age of the rest of the list.
-      const { dataUpdatedAt, isInvalidated } = query.state;
-      queryClient.setQueryData(query.queryKey, { ...data, pages }, { updatedAt: dataUpdatedAt });
-      if (isInvalidated) query.invalidate();
-    };
-    applyUpdate();
-    if (query.state.fetchStatus !== "idle") query.promise?.then(applyUpdate, () => undefined);
-  }
+  updateQueries<InfiniteData<Page>>(queryClient, { queryKey }, (data) => {
+    const pages = updatePages(data.pages);
+    return pages.every((page, index) => page === data.pages[index]) ? data : { ...data, pages };
+  });
 }
 
 /** Replaces the item with `itemId`, or removes it when `updateItem` returns null. */

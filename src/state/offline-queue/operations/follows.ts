@@ -1,9 +1,8 @@
-import type { QueryClient } from "@tanstack/react-query";
-
 import { unwrapResponse } from "@/api/client";
 import { keeperKeys } from "@/api/query-keys/keepers";
 import { postKeys } from "@/api/query-keys/posts";
 import { storyKeys } from "@/api/query-keys/stories";
+import { updateQueries } from "@/state/update-queries";
 import { applyFollowState } from "@/utils/apply-follow-state";
 
 import type { OperationHandlers } from "../operation-handler";
@@ -11,16 +10,6 @@ import type { OperationHandlers } from "../operation-handler";
 export type FollowPayloads = {
   setFollow: { keeperId: string; handle: string; isFollowing: boolean };
 };
-
-function cacheFollowState(queryClient: QueryClient, keeperId: string, isFollowing: boolean) {
-  for (const query of queryClient.getQueryCache().getAll()) {
-    const { data, dataUpdatedAt, isInvalidated } = query.state;
-    const updatedData = applyFollowState(data, keeperId, isFollowing);
-    if (updatedData === data) continue;
-    queryClient.setQueryData(query.queryKey, updatedData, { updatedAt: dataUpdatedAt });
-    if (isInvalidated) query.invalidate();
-  }
-}
 
 export const followHandlers: OperationHandlers<FollowPayloads> = {
   setFollow: {
@@ -37,7 +26,7 @@ export const followHandlers: OperationHandlers<FollowPayloads> = {
           ? api.PUT("/users/{id}/follow", request)
           : api.DELETE("/users/{id}/follow", request),
       );
-      cacheFollowState(queryClient, keeperId, isFollowing);
+      updateQueries(queryClient, {}, (data) => applyFollowState(data, keeperId, isFollowing));
       for (const queryKey of [keeperKeys.profile(userId), postKeys.feedHead, storyKeys.all]) {
         void queryClient.invalidateQueries({ queryKey });
       }
