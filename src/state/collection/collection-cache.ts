@@ -12,7 +12,7 @@ import {
 } from "./collection-storage";
 import { toStoredGecko, type StoredGecko } from "./own-gecko";
 
-export type CollectionCache = Pick<UserSession, "queryClient" | "storage">;
+export type CollectionCache = Pick<UserSession, "queryClient" | "storage" | "signal">;
 
 /** Matches no server version, so the next sync fetches the gecko together with its weights. */
 const UNCONFIRMED_VERSION = "";
@@ -27,6 +27,8 @@ export function writeGeckos(
   saved: StoredGecko[],
   removedIds: string[] = [],
 ) {
+  // A response can arrive after a sign-out has erased `storage`.
+  if (cache.signal.aborted) return;
   const geckosById = new Map(getCachedGeckos(cache).map((gecko) => [gecko.id, gecko]));
   for (const gecko of saved) {
     geckosById.set(gecko.id, gecko);

@@ -7,7 +7,7 @@ import { toStoredGecko, type StoredGecko } from "./own-gecko";
 
 const BATCH_SIZE = 100;
 
-type SyncContext = CollectionCache & { api: ApiClient; signal: AbortSignal };
+type SyncContext = CollectionCache & { api: ApiClient };
 
 type GeckosById = Map<string, StoredGecko>;
 

@@ -134,18 +134,18 @@ export function createOfflineQueue<TOperation>(options: OfflineQueueOptions<TOpe
     }
     const { code, values } = error.fieldErrors[0] ?? error;
     const reason = { code, values };
-    if (options.canBecomeDraft(item.operation)) keepAsDraft(item, reason);
-    else releaseItem(item);
+    keepAsDraftOrRelease(item, reason);
     onReject?.({ operation: item.operation, reason });
   }
 
   function rejectDependants(parent: Item) {
     for (const dependant of findDependantItems(getItems(), parent, getDependencies)) {
-      keepAsDraft(dependant, { code: "dependency_not_sent" });
+      keepAsDraftOrRelease(dependant, { code: "dependency_not_sent" });
     }
   }
 
-  function keepAsDraft(item: Item, rejectionReason: RejectionReason) {
+  function keepAsDraftOrRelease(item: Item, rejectionReason: RejectionReason) {
+    if (!options.canBecomeDraft(item.operation)) return releaseItem(item);
     replaceItem({ ...item, status: "rejected", rejectionReason });
   }
 

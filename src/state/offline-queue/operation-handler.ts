@@ -8,7 +8,7 @@ import type { OperationDependencies } from "./queue-item";
 
 export type SendContext = Pick<
   UserSession,
-  "userId" | "api" | "socket" | "storage" | "queryClient"
+  "userId" | "api" | "socket" | "storage" | "queryClient" | "signal"
 > & {
   /** The media key of a photo that `getPhotos` returned. All are uploaded before `send` runs. */
   getPhotoKey: (photo: LocalPhoto) => string;

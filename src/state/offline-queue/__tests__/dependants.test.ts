@@ -156,3 +156,15 @@ describe("enqueueAndWait", () => {
     expect(queue.getStatuses()).toEqual(["sire: rejected"]);
   });
 });
+
+it("a dependant that cannot become a draft is dropped with its refused parent", async () => {
+  const like = createOperation("like", { requiredIds: ["sire"] });
+  const queue = startTestQueue({
+    errorsByName: { sire: [notFoundError] },
+    canBecomeDraft: ({ name }) => name !== "like",
+  });
+
+  await enqueueAll(queue, [sire, like]);
+
+  expect(queue.getStatuses()).toEqual(["sire: rejected"]);
+});

@@ -11,15 +11,9 @@ export type SafetyPayloads = {
   blockUser: UserReference;
 };
 
-/** A block hides the reported content from the reporter, so it must not overtake the report. */
-const getUserOrderingKey = ({ id }: UserReference) => `user:${id}`;
-
 export const safetyHandlers: OperationHandlers<SafetyPayloads> = {
   createReport: {
-    getDependencies: ({ report, owner }) => ({
-      orderingKey: getUserOrderingKey(owner),
-      createdId: report.id,
-    }),
+    getDependencies: ({ report }) => ({ orderingKey: report.id, createdId: report.id }),
     async send({ report }, { api }) {
       await unwrapResponse(api.POST("/reports", { body: report }));
     },
@@ -30,7 +24,7 @@ export const safetyHandlers: OperationHandlers<SafetyPayloads> = {
   },
 
   blockUser: {
-    getDependencies: (user) => ({ orderingKey: getUserOrderingKey(user) }),
+    getDependencies: ({ id }) => ({ orderingKey: `block:${id}` }),
     async send({ id }, { api, queryClient }) {
       await unwrapResponse(api.PUT("/users/{id}/block", { params: { path: { id } } }));
       applyUserVisibility(queryClient, id, false);
