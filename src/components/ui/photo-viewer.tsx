@@ -1,6 +1,6 @@
 import { use, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 
 import { getPhotoKey, type PhotoSource } from "@/api/photo-source";
 import { LightStatusBar } from "@/components/light-status-bar";
@@ -90,9 +90,11 @@ export function PhotoViewer({ photos, initialIndex = 0, onClose }: PhotoViewerPr
         {!isZoomed && (
           <View style={[styles.bottomControls, { marginBottom: insets.bottom }]}>
             {description ? (
-              <Text variant="caption" color="onPhoto" numberOfLines={6} style={styles.description}>
-                {description}
-              </Text>
+              <ScrollView key={pageIndex} indicatorStyle="white" style={styles.descriptionFrame}>
+                <Text variant="caption" color="onPhoto" style={styles.description}>
+                  {description}
+                </Text>
+              </ScrollView>
             ) : null}
             {total > 1 && (
               <PageControls pageIndex={pageIndex} total={total} onChange={setPageIndex} />
@@ -116,8 +118,9 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: "center",
     gap: spacing.md,
   },
-  description: {
-    padding: spacing.md,
+  description: { padding: spacing.md },
+  descriptionFrame: {
+    maxHeight: 148,
     borderRadius: radii.medium,
     backgroundColor: colors.photoOverlay,
   },
