@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 
 import { CountryPicker } from "@/components/ui/country-picker";
 import { ListRow } from "@/components/ui/list-row";
-import { Notice } from "@/components/ui/notice";
 import { ListSection } from "@/components/ui/section";
 import { SwitchRow } from "@/components/ui/switch-row";
 import type { ProfileFormValues } from "@/hooks/profile/profile-form-values";
@@ -28,6 +27,11 @@ export function LocationFields({ control }: { control: Control<ProfileFormValues
     if (result.status === "located") geoCell.onChange(result.geoCell);
   }
 
+  function getLocationError() {
+    if (isDenied) return t("profileForm.locationDenied");
+    return locationStatus === "unavailable" ? t("profileForm.locationUnavailable") : null;
+  }
+
   return (
     <>
       <ListSection title={t("profileForm.whereabouts")}>
@@ -42,9 +46,12 @@ export function LocationFields({ control }: { control: Control<ProfileFormValues
           subtitle={t(isLocating ? "profileForm.locating" : "profileForm.locationHint")}
           value={geoCell.value !== null}
           isDisabled={isLocating}
-          error={locationStatus === "unavailable" ? t("profileForm.locationUnavailable") : null}
+          error={getLocationError()}
           onValueChange={(isOn) => (isOn ? updateLocation() : geoCell.onChange(null))}
         />
+        {isDenied && (
+          <ListRow icon="settings" title={t("common.openSettings")} onPress={openSystemSettings} />
+        )}
         {geoCell.value !== null && locationStatus !== "located" && (
           <ListRow
             icon="locate"
@@ -61,14 +68,6 @@ export function LocationFields({ control }: { control: Control<ProfileFormValues
           onValueChange={discoverable.onChange}
         />
       </ListSection>
-      {isDenied && (
-        <Notice
-          tone="warning"
-          icon="locationOff"
-          message={t("profileForm.locationDenied")}
-          action={{ label: t("common.openSettings"), onPress: openSystemSettings }}
-        />
-      )}
       <CountryPicker
         isOpen={isCountryPickerOpen}
         value={country.value}

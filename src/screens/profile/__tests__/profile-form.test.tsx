@@ -93,6 +93,7 @@ describe("Profile setup", () => {
     await pressButton("Open Settings");
 
     expect(screen.getByRole("switch", { name: "Approximate location" })).not.toBeChecked();
+    expect(screen.getByRole("alert", { name: /Location access is off/ })).toBeVisible();
     expect(services.openSystemSettings).toHaveBeenCalled();
   });
 });
