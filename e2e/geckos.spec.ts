@@ -109,3 +109,22 @@ test("check 11: a weight logged offline is pending, survives a restart, and sync
   await expect(page.getByRole("button", { name: /\d, \+0\.5, 12\.5 g$/ })).toBeVisible();
   expect(await listGrams(user, geckoId)).toEqual([12, 12.5]);
 });
+
+test("a sibling is saved after its sire was deleted on another device", async ({ openApp }) => {
+  const user = await createUser();
+  const sireId = await createGecko(user, { name: "Basalt", sex: "male" });
+  const damId = await createGecko(user, { name: "Mochi", sex: "female" });
+  const page = await openApp(user, `/geckos/${await createGecko(user, { sireId, damId })}`);
+  await expect(page.getByRole("button", { name: "Edit gecko" })).toBeVisible();
+  await user.api.DELETE("/geckos/{id}", { params: { path: { id: sireId } } });
+
+  await page.getByRole("button", { name: "More options" }).click();
+  await page.getByRole("button", { name: "Add sibling" }).click();
+  await expect(page.getByText("Ember’s sire can’t be linked")).toBeVisible();
+  await page.getByRole("textbox", { name: "Name" }).fill("Pip");
+  await page.getByRole("button", { name: "Save" }).click();
+
+  await expect(page.getByText("Pip added")).toBeVisible();
+  const { data } = await user.api.GET("/geckos");
+  expect(data?.items[0]).toMatchObject({ name: "Pip", sireId: null, damId });
+});

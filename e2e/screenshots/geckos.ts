@@ -114,6 +114,21 @@ test("confirmations", async ({ openApp, capture }) => {
   await capture(page, "make-public-confirmation");
 });
 
+test("sibling with a deleted sire", async ({ openApp, capture }) => {
+  const user = await createUser();
+  const sireId = await createGecko(user, { name: "Basalt", sex: "male" });
+  const damId = await createGecko(user, { name: "Mochi", sex: "female" });
+  const geckoId = await createGecko(user, { sireId, damId });
+  await user.api.DELETE("/geckos/{id}", { params: { path: { id: sireId } } });
+  const page = await openApp(user, `/gecko-editor?siblingOfId=${geckoId}`);
+  await expect(page.getByText("Ember’s sire can’t be linked")).toBeVisible();
+  await capture(page, "editor-sibling");
+
+  await page.goto(`/gecko-editor?sireId=${sireId}&damId=${damId}`);
+  await getButton(page, "Sire, No longer available").scrollIntoViewIfNeeded();
+  await capture(page, "editor-parent-unavailable");
+});
+
 test("tags", async ({ openApp, capture }) => {
   const user = await signIn("fernhouse");
   const page = await openApp(user, "/compose");

@@ -104,6 +104,16 @@ test("offspring and transfers", async ({ openApp, capture }) => {
   await capture(page, "requests");
 });
 
+test("link menu", async ({ openApp, capture }) => {
+  const [breeder, buyer] = await Promise.all([createUser(), createUser()]);
+  const sireId = await createGecko(breeder, { name: "Basalt", sex: "male", visibility: "public" });
+  await createGecko(buyer, { name: "Pumpkin", visibility: "public", sireId });
+  const page = await openApp(breeder, `/geckos/${sireId}?tab=offspring`);
+  await getButton(page, "Options for the link to Pumpkin").click();
+  await expect(getButton(page, "Cancel")).toBeInViewport();
+  await capture(page, "link-menu");
+});
+
 test("states", async ({ openApp, capture }) => {
   const user = await createUser();
   const geckoId = await createGecko(user, { name: "Fig" });

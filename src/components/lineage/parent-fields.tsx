@@ -8,7 +8,7 @@ import { useLineage } from "@/hooks/lineage/use-lineage-queries";
 import { useLinkActions } from "@/hooks/lineage/use-link-actions";
 import { useParentField } from "@/hooks/lineage/use-parent-field";
 import { joinLabels } from "@/utils/join-labels";
-import { PARENT_ROLES, type ParentRole } from "@/utils/lineage/relatives";
+import { findParentNode, PARENT_ROLES, type ParentRole } from "@/utils/lineage/relatives";
 
 import { ParentPicker } from "./parent-picker";
 import { RelativePhoto } from "./relative-photo";
@@ -81,12 +81,10 @@ type ParentFieldsProps = {
 
 export function ParentFields({ geckoId, sireId, damId, onChange, errors }: ParentFieldsProps) {
   const { t } = useTranslation();
-  const savedNodes = useLineage(geckoId ?? null).data?.nodes;
-  const findSavedNode = (role: ParentRole) =>
-    savedNodes?.find(({ slot, link }) => slot <= 3 && link?.role === role);
+  const savedNodes = useLineage(geckoId ?? null).data?.nodes ?? [];
   const fields = {
-    sire: useParentField(sireId, findSavedNode("sire")),
-    dam: useParentField(damId, findSavedNode("dam")),
+    sire: useParentField(sireId, findParentNode(savedNodes, "sire")),
+    dam: useParentField(damId, findParentNode(savedNodes, "dam")),
   };
   const hasPendingLink = fields.sire.isPending || fields.dam.isPending;
 

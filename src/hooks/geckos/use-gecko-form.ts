@@ -61,7 +61,7 @@ export function useGeckoForm({ collection, gecko, clutch, draft }: GeckoFormOpti
   }
 
   // Fixed when the form opens, so that a change from another device is not sent back as an edit.
-  const [initialFields] = useState(() => {
+  const [initialFields, setInitialFields] = useState(() => {
     if (gecko) return toGeckoFields(gecko);
     const fields = createNewGeckoFields(storage, clutch);
     return { ...fields, idCode: suggestIdCode(fields.hatchDate) };
@@ -72,10 +72,16 @@ export function useGeckoForm({ collection, gecko, clutch, draft }: GeckoFormOpti
   });
   const { control, getValues, setValue, setError, handleSubmit } = form;
   const { isSubmitting } = useFormState({ control });
-  const hasChanges = useWatch({
+  // `compute` does not rerun when `initialFields` changes, so the parents are compared on render.
+  const { sireId, damId, hasOtherChanges } = useWatch({
     control,
-    compute: (fields) => Object.keys(pickChangedFields(initialFields, fields)).length > 0,
+    compute: ({ sireId, damId, ...otherFields }) => {
+      const changes = pickChangedFields(initialFields, { ...initialFields, ...otherFields });
+      return { sireId, damId, hasOtherChanges: Object.keys(changes).length > 0 };
+    },
   });
+  const hasChanges =
+    hasOtherChanges || sireId !== initialFields.sireId || damId !== initialFields.damId;
   const { closeScreen } = useDiscardConfirmation(hasChanges);
 
   /** A generated ID code follows the hatch year until the keeper edits it. */
@@ -85,6 +91,14 @@ export function useGeckoForm({ collection, gecko, clutch, draft }: GeckoFormOpti
     const idCode = suggestIdCode(hatchDate);
     setGeneratedIdCode(idCode);
     setValue("idCode", idCode);
+  }
+
+  /** Corrects a prefilled parent without counting it as an edit. The keeper's own choice stays. */
+  function setInitialParent(field: "sireId" | "damId", parentId: string | null) {
+    if (getValues(field) === initialFields[field]) {
+      setValue(field, parentId, { shouldValidate: true });
+    }
+    setInitialFields((fields) => ({ ...fields, [field]: parentId }));
   }
 
   function validateIdCode(text: string) {
@@ -142,5 +156,14 @@ export function useGeckoForm({ collection, gecko, clutch, draft }: GeckoFormOpti
   }
 
   const save = useSingleFlight(handleSubmit(submitFields, reportInvalidFields));
-  return { control, getValues, setValue, setHatchDate, validateIdCode, isSubmitting, save };
+  return {
+    control,
+    getValues,
+    setValue,
+    setHatchDate,
+    setInitialParent,
+    validateIdCode,
+    isSubmitting,
+    save,
+  };
 }

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { isNotFoundError } from "@/api/api-error";
 import type { PhotoSource } from "@/api/photo-source";
 import type { Schemas } from "@/api/types";
 import { useOwnGeckos } from "@/hooks/geckos/use-own-geckos";
@@ -31,6 +32,8 @@ export function useParentField(
   function getParent(): ShownParent | null {
     if (ownGecko) return { ...ownGecko, kind: "gecko" };
     if (option) return { ...option, kind: option.source === "external" ? "external" : "gecko" };
+    if (isNotFoundError(lookup.error))
+      return { kind: "removed", name: t("lineage.unavailableParent") };
     const relative = (currentNode ?? lookup.data?.nodes[0])?.relative;
     if (relative) return { ...relative, name: getAncestorName(t, relative) };
     return parentId === null ? null : { kind: "gecko", name: t("lineage.chosenParent") };

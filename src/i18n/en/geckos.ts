@@ -84,6 +84,14 @@ export default {
       makePublic: "Make public",
       keepPrivate: "Keep private",
       checkFields: "Not saved. Check the highlighted field.",
+      unlinkableParent: {
+        sire: "{{name}}’s sire can’t be linked",
+        dam: "{{name}}’s dam can’t be linked",
+        private:
+          "Its keeper keeps that gecko private. You can save without it, but pairing checks won’t count it as a shared parent.",
+        removed:
+          "That gecko’s record was deleted. You can save without it, but pairing checks won’t count it as a shared parent.",
+      },
     },
     picker: {
       search: "Search morphs and traits",

@@ -44,6 +44,7 @@ export default {
     moreAncestors_other: "{{count}} more ancestors",
     choose: "Choose",
     chosenParent: "Chosen",
+    unavailableParent: "No longer available",
     notNow: "Not now",
     parentAdded: "Parent added",
     parentQueued: "Parent saved. The tree updates once it’s sent.",

@@ -82,6 +82,14 @@ export default {
       makePublic: "공개하기",
       keepPrivate: "비공개 유지",
       checkFields: "저장하지 못했어요. 표시된 항목을 확인해 주세요.",
+      unlinkableParent: {
+        sire: "{{name}}의 부 개체를 연결할 수 없어요",
+        dam: "{{name}}의 모 개체를 연결할 수 없어요",
+        private:
+          "사육자가 비공개로 둔 게코예요. 비워 둔 채 저장할 수 있지만 근친 계수에 공통 부모로 반영되지 않아요.",
+        removed:
+          "기록이 삭제된 게코예요. 비워 둔 채 저장할 수 있지만 근친 계수에 공통 부모로 반영되지 않아요.",
+      },
     },
     picker: {
       search: "모프와 형질 검색",

@@ -42,6 +42,7 @@ export default {
     moreAncestors_other: "윗대 조상 {{count}}마리",
     choose: "선택",
     chosenParent: "선택됨",
+    unavailableParent: "찾을 수 없음",
     notNow: "나중에",
     parentAdded: "부모를 추가했어요",
     parentQueued: "부모를 저장했어요. 전송되면 혈통도에 반영돼요.",

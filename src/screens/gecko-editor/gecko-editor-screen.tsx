@@ -14,9 +14,11 @@ import { useGeckoForm, type GeckoForm, type GeckoFormOptions } from "@/hooks/gec
 import { useOwnGeckos } from "@/hooks/geckos/use-own-geckos";
 import { useRejectedOperation } from "@/hooks/offline-queue/use-queue-items";
 import { useLengthValidator } from "@/hooks/use-length-validator";
+import type { OwnGecko } from "@/state/collection/own-gecko";
 
 import { IdentityFields } from "./identity-fields";
 import { ListingFields } from "./listing-fields";
+import { SiblingParentNotices } from "./sibling-parent-notices";
 import { TraitFields } from "./trait-fields";
 
 function ParentSection({ form, geckoId }: { form: GeckoForm; geckoId?: string }) {
@@ -33,7 +35,7 @@ function ParentSection({ form, geckoId }: { form: GeckoForm; geckoId?: string })
   );
 }
 
-function GeckoEditor(options: GeckoFormOptions) {
+function GeckoEditor({ sibling, ...options }: GeckoFormOptions & { sibling?: OwnGecko }) {
   const { t } = useTranslation();
   const form = useGeckoForm(options);
   const createLengthValidator = useLengthValidator();
@@ -47,6 +49,7 @@ function GeckoEditor(options: GeckoFormOptions) {
         onSave={form.save}
         rejectionReason={options.draft?.rejectionReason}
       />
+      {sibling && <SiblingParentNotices form={form} sibling={sibling} />}
       <Controller
         control={form.control}
         name="photos"
@@ -115,7 +118,13 @@ export function GeckoEditorScreen(props: GeckoEditorScreenProps) {
       {isRecordMissing || isLoading ? (
         <CollectionFallback collection={collection} />
       ) : (
-        <GeckoEditor collection={collection.geckos} gecko={gecko} clutch={clutch} draft={draft} />
+        <GeckoEditor
+          collection={collection.geckos}
+          gecko={gecko}
+          clutch={clutch}
+          sibling={sibling}
+          draft={draft}
+        />
       )}
     </>
   );

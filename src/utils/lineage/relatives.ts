@@ -15,6 +15,10 @@ export function isNamedRelative(relative: Relative): relative is NamedRelative {
   return "id" in relative;
 }
 
+export function findParentNode(nodes: readonly Schemas["LineageNode"][], role: ParentRole) {
+  return nodes.find(({ slot, link }) => slot <= 3 && link?.role === role);
+}
+
 export function getAncestorName(t: TFunction, relative: Relative): string {
   return isNamedRelative(relative) ? relative.name : t(`lineage.ancestors.${relative.kind}`);
 }

@@ -30,6 +30,13 @@ describe("ParentFields", () => {
     expect(screen.getByText(/even if it’s private/)).toBeOnTheScreen();
   });
 
+  it("marks a parent that the server no longer shows, and announces no request", async () => {
+    await renderFields("deleted-sire");
+
+    expect(await screen.findByLabelText("Sire, No longer available")).toBeOnTheScreen();
+    expect(screen.queryByText(/even if it’s private/)).toBeNull();
+  });
+
   it("marks the current parent in the picker", async () => {
     serveCollection([
       createGecko({ name: "Atlas", sex: "male" }),
