@@ -55,9 +55,9 @@ describe("unwrapResponse", () => {
     const fetchSpy = jest
       .spyOn(globalThis, "fetch")
       .mockImplementation(async (_url, { signal }) => {
-        const start = (stream) =>
+        const startStream = (stream) =>
           signal.addEventListener("abort", () => stream.error(signal.reason));
-        return new Response(new ReadableStream({ start }));
+        return new Response(new ReadableStream({ start: startStream }));
       });
 
     const request = unwrapResponse(createApiClient({ timeoutMs: 1 }).GET("/me"));

@@ -27,8 +27,7 @@ export default {
       sentTitle: "신고를 보냈어요",
       sentMessage: "감사합니다. 운영자가 검토할 거예요. @{{handle}}님을 차단할 수도 있어요.",
       pendingTitle: "신고를 저장했어요",
-      pendingMessage:
-        "보낼 항목에 있다가 자동으로 전송돼요. @{{handle}}님을 차단할 수도 있어요.",
+      pendingMessage: "보낼 항목에 있다가 자동으로 전송돼요. @{{handle}}님을 차단할 수도 있어요.",
       outboxTitle: "@{{handle}}님에 대한 신고",
     },
     block: {
@@ -38,8 +37,7 @@ export default {
         "서로의 게시물, 댓글, 프로필, 메시지가 보이지 않아요. 팔로우와 대기 중인 요청은 취소되고, 이미 연결된 부모 정보는 유지돼요.",
       confirm: "차단",
       done: "@{{handle}}님을 차단했어요.",
-      pending:
-        "@{{handle}}님 차단은 아직 적용되지 않았어요. 보낼 항목에 있다가 자동으로 전송돼요.",
+      pending: "@{{handle}}님 차단은 아직 적용되지 않았어요. 보낼 항목에 있다가 자동으로 전송돼요.",
     },
     unblock: {
       action: "@{{handle}} 차단 해제",
