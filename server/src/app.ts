@@ -12,6 +12,7 @@ import { createSocketServer } from "./realtime/socket-server.ts";
 
 /** Above the usual 60 s idle timeout of proxies, so that the proxy closes a connection first. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+const IDLE_CHECK_INTERVAL_MS = 100;
 
 export interface App {
   context: Context;
@@ -35,7 +36,9 @@ export function createApp(dependencies: Dependencies, api: Api = buildApi()): Ap
   acceptConnections(context, socketServer, api.socketEvents);
 
   async function closeApp() {
-    await socketServer.close();
+    // `close` ends only the connections that are idle now, and the others would stay alive.
+    const interval = setInterval(() => httpServer.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+    await socketServer.close().finally(() => clearInterval(interval));
     await Promise.all([adapterPool.end(), dependencies.database.$client.end()]);
   }
   return { context, httpServer, close: closeApp };
