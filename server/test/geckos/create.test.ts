@@ -48,6 +48,15 @@ describe("POST /geckos", () => {
     expect([body.code, body.errors[0].field]).toEqual([expectedCode, expectedField]);
   });
 
+  it("refuses a trait of 60 graphemes whose bytes exceed an index entry", async () => {
+    const owner = await server.createUser();
+    const trait = `가${"\u20d0".repeat(15)}`.repeat(60);
+
+    const { body } = await postGecko(owner, { traits: [trait] }).expect(422);
+
+    expect(body.errors).toMatchObject([{ field: "traits.0", code: "too_big" }]);
+  });
+
   it("keeps the photos in order, with the first as the cover", async () => {
     const owner = await server.createUser();
     const photoKeys = [await owner.uploadPhoto(), await owner.uploadPhoto()].reverse();

@@ -88,7 +88,11 @@ export const idListQuerySchema = z
 
 export const geckoNameSchema = createTextSchema(LIMITS.geckoNameMaxLength).min(1);
 export const idCodeSchema = createTextSchema(LIMITS.idCodeMaxLength).min(1);
-export const traitValueSchema = createTextSchema(LIMITS.traitMaxLength);
+/** At 3 bytes a UTF-16 code unit, a trait fits PostgreSQL's index entry of about 2,700 bytes. */
+const MAX_TRAIT_CODE_UNIT_COUNT = 800;
+export const traitValueSchema = createTextSchema(LIMITS.traitMaxLength).max(
+  MAX_TRAIT_CODE_UNIT_COUNT,
+);
 
 export const geckoChangesSchema = z
   .object({
