@@ -1,7 +1,7 @@
 import { fireEvent, screen, userEvent } from "@testing-library/react-native";
-import { Dimensions } from "react-native";
 
 import { createFakeServices } from "@/testing/fake-services";
+import { setFontScale } from "@/testing/font-scale";
 import { createLineageNode, createRelative, serveLineage } from "@/testing/lineage-factories";
 import { renderApp } from "@/testing/render-app";
 
@@ -15,8 +15,15 @@ const NODES = [
   { ...createLineageNode(6, atlas), occurrenceCount: 2 },
 ];
 
-// Jest's default font scale is 2, at which the screen opens as a list anyway.
-beforeAll(() => Dimensions.set({ window: { width: 393, height: 852, scale: 3, fontScale: 1 } }));
+it("opens as a list at a large font scale", async () => {
+  setFontScale(2);
+  serveLineage(NODES);
+
+  await renderApp("/geckos/ember/lineage");
+
+  expect(await screen.findByRole("heading", { name: "Grandparents" })).toBeOnTheScreen();
+  expect(screen.queryByTestId("tree-canvas")).toBeNull();
+});
 
 describe("with a screen reader", () => {
   function openLineage() {
