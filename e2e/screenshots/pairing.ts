@@ -31,6 +31,22 @@ test("pairing check", async ({ openApp, capture }) => {
   await capture(page, "lethal-end");
 });
 
+test("possible gene risk", async ({ openApp, capture }) => {
+  const user = await createUser();
+  const maleId = await createGecko(user, { name: "Mocha", sex: "male", traits: ["poss capp"] });
+  const femaleId = await createGecko(user, { name: "Latte", sex: "female", morph: "cappuccino" });
+  const page = await openApp(user, `/pairing?maleId=${maleId}&femaleId=${femaleId}`);
+  await expect(page.getByText("Possible health risk")).toBeVisible();
+  await capture(page, "possible-risk");
+
+  await page.getByRole("button", { name: "Open Latte" }).scrollIntoViewIfNeeded();
+  await capture(page, "possible-risk-end");
+
+  await page.goto(`/geckos/${femaleId}/matches`);
+  await page.getByText(/unconfirmed gene/).scrollIntoViewIfNeeded();
+  await capture(page, "possible-risk-match");
+});
+
 test("matches", async ({ openApp, capture }) => {
   const { user, getGeckoId } = await signInWithGeckos("fernhouse");
   const page = await openApp(user, `/geckos/${getGeckoId("Ember")}/matches`);

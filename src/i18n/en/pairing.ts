@@ -48,12 +48,15 @@ export default {
       wildType: "No {{names}} gene",
       disputed: "Keepers disagree on whether this is a single gene.",
       footer: "Only single genes have odds. Colour and pattern come from many genes.",
+      possibleGene: "These odds leave out the gene that is only noted as possible.",
       none: "Neither gecko has a recorded gene with known odds.",
     },
     risks: { lethal: "Lethal", healthDefects: "Health defects", unconfirmed: "Possible risk" },
     dangerTitle: "Don’t breed this pair",
     cautionTitle: "Possible health risk",
     warnings: {
+      possibleGene:
+        "A trait is only noted as possible. If that gene is there, some hatchlings could die or be sick. Confirm it before you pair them.",
       lethal: "{{percent}} of their eggs would be {{genotype}}, which is lethal.",
       healthDefects:
         "{{percent}} of their hatchlings would be {{genotype}}, which comes with serious health defects.",
@@ -72,8 +75,7 @@ export default {
       verified_bloodline: "Verified bloodline",
       incomplete_pedigree: "Incomplete pedigree: {{known}} of {{total}} known",
       pending_links: "Includes pending links",
-      possible_gene_risk:
-        "If a gene noted as possible is there, some hatchlings could die or be sick.",
+      possible_gene_risk: "Health risk from an unconfirmed gene",
       female_underweight: "She weighs {{weight}}, under 40 g",
       female_underage: "She is under 18 months old",
       female_weight_unknown: "Her weight isn’t recorded",

@@ -43,12 +43,15 @@ export default {
       wildType: "{{names}} 유전자 없음",
       disputed: "단일 유전자인지는 사육자들 사이에 의견이 갈려요.",
       footer: "확률은 단일 유전자에만 있어요. 색과 무늬는 여러 유전자가 함께 결정해요.",
+      possibleGene: "가능성으로만 적힌 유전자는 이 확률에 반영되지 않았어요.",
       none: "두 게코 모두 확률을 알 수 있는 유전자가 기록돼 있지 않아요.",
     },
     risks: { lethal: "치사", healthDefects: "건강 이상", unconfirmed: "위험 가능성" },
     dangerTitle: "이 둘은 번식시키지 마세요",
     cautionTitle: "건강 위험 가능성",
     warnings: {
+      possibleGene:
+        "가능성으로만 적힌 형질이 있어요. 그 유전자가 실제로 있다면 일부 해츨링이 죽거나 아플 수 있으니 페어링 전에 확인하세요.",
       lethal: "알의 {{percent}}가 살아남지 못하는 {{genotype}} 개체가 돼요.",
       healthDefects: "해츨링의 {{percent}}가 심각한 건강 이상이 따르는 {{genotype}} 개체가 돼요.",
       unconfirmed: "{{percent}}가 {{genotype}} 개체가 돼요. 건강이 나쁘다는 미확인 보고가 있어요.",
@@ -65,8 +68,7 @@ export default {
       verified_bloodline: "인증된 혈통",
       incomplete_pedigree: "불완전한 혈통: {{total}}자리 중 {{known}}자리 확인",
       pending_links: "확인 대기 중인 연결 포함",
-      possible_gene_risk:
-        "가능성으로만 적힌 유전자가 실제로 있다면 일부 해츨링이 죽거나 아플 수 있어요.",
+      possible_gene_risk: "미확인 유전자로 인한 건강 위험",
       female_underweight: "암컷 체중 {{weight}}, 40 g 미만",
       female_underage: "암컷이 18개월 미만",
       female_weight_unknown: "암컷의 체중 기록 없음",

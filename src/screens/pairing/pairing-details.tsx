@@ -5,6 +5,7 @@ import { RelativePhoto } from "@/components/lineage/relative-photo";
 import { useOpenRelative } from "@/components/lineage/use-open-relative";
 import { Badge } from "@/components/ui/badge";
 import { ListRow } from "@/components/ui/list-row";
+import { Notice } from "@/components/ui/notice";
 import { ListSection, Section } from "@/components/ui/section";
 import { StatCard, StatCardRow } from "@/components/ui/stat-card";
 import { Text } from "@/components/ui/text";
@@ -12,7 +13,11 @@ import { usePairingTextContext } from "@/hooks/pairing/use-pairing-text-context"
 import { useFormatters } from "@/hooks/use-formatters";
 import { joinLabels } from "@/utils/join-labels";
 import { getAncestorName } from "@/utils/lineage/relatives";
-import { describeOutcome, describeRelation } from "@/utils/pairing/pairing-text";
+import {
+  describeOutcome,
+  describeRelation,
+  hasPossibleGeneRisk,
+} from "@/utils/pairing/pairing-text";
 
 type DetailsProps = { check: Schemas["PairingCheck"] };
 
@@ -112,10 +117,13 @@ function LocusOdds({ locus }: { locus: Schemas["LocusOdds"] }) {
   );
 }
 
-export function GeneOdds({ check: { geneOdds } }: DetailsProps) {
+export function GeneOdds({ check: { geneOdds, reasons } }: DetailsProps) {
   const { t } = useTranslation();
   return (
     <Section title={t("pairing.odds.title")} footer={t("pairing.odds.footer")}>
+      {hasPossibleGeneRisk(reasons) && (
+        <Notice tone="warning" message={t("pairing.odds.possibleGene")} />
+      )}
       {geneOdds.length === 0 && (
         <ListSection>
           <ListRow title={t("pairing.odds.none")} />

@@ -7,7 +7,7 @@ import { Text } from "@/components/ui/text";
 import { radii, spacing } from "@/constants/theme";
 import { usePairingTextContext } from "@/hooks/pairing/use-pairing-text-context";
 import { createStyles } from "@/hooks/use-theme";
-import { describeReason, describeRisk } from "@/utils/pairing/pairing-text";
+import { describeRisk, hasPossibleGeneRisk } from "@/utils/pairing/pairing-text";
 
 type WelfareWarningProps = Pick<Schemas["PairingCheck"], "geneOdds" | "reasons">;
 
@@ -20,9 +20,9 @@ export function WelfareWarning({ geneOdds, reasons }: WelfareWarningProps) {
     riskOutcomes
       .filter(({ risk }) => (risk === "unconfirmed") === isUnconfirmed)
       .map((outcome) => describeRisk(context, outcome));
-  const possibleRisks = reasons
-    .filter(({ code }) => code === "possible_gene_risk")
-    .map((reason) => describeReason(context, reason).text);
+  const possibleRisks = hasPossibleGeneRisk(reasons)
+    ? [context.t("pairing.warnings.possibleGene")]
+    : [];
   const dangerMessage = describeRisks(false).join(" ");
   const cautionMessage = [...describeRisks(true), ...possibleRisks].join(" ");
 

@@ -45,6 +45,10 @@ export function describeRisk(context: PairingTextContext, outcome: Schemas["Gene
   });
 }
 
+export function hasPossibleGeneRisk(reasons: Schemas["PairingReason"][]): boolean {
+  return reasons.some(({ code }) => code === "possible_gene_risk");
+}
+
 export function describeReason(
   context: PairingTextContext,
   { code, values }: Schemas["PairingReason"],
