@@ -72,11 +72,36 @@ test("parents", async ({ openApp, capture }) => {
   await capture(page, "picker-external");
 
   await getButton(page, "Back").click();
+  await getButton(page, "Discard").click();
   await page.getByRole("searchbox").fill("Mochi");
   await getButton(page, /^Mochi, /).click();
   await getButton(page, "Save").click();
   await page.getByText("Mochi is female").scrollIntoViewIfNeeded();
   await capture(page, "fields-refused");
+});
+
+test("unused external ancestor", async ({ openApp, capture }) => {
+  const user = await createUser();
+  for (const name of ["Kanak", "Thunderstorm Harlequin"]) {
+    await user.api.POST("/external-ancestors", {
+      body: { id: crypto.randomUUID(), name, sex: "male", breederName: "Island Exotics" },
+    });
+  }
+  const page = await openApp(user, `/gecko-editor?id=${await createGecko(user)}`);
+  await getButton(page, /^Sire, /).click();
+  await getButton(page, /^Kanak, /).click();
+  await expect(page.getByRole("searchbox")).toBeHidden();
+  await getButton(page, /^Sire, Kanak/).click();
+  await expect(getButton(page, "Edit Kanak")).toBeInViewport();
+  await capture(page, "picker-edit");
+
+  await getButton(page, "Edit Kanak").click();
+  await getButton(page, "Delete ancestor").click();
+  await getButton(page, "Delete").click();
+  await expect(getButton(page, "Delete ancestor")).toBeHidden();
+  await getButton(page, "Save").click();
+  await page.getByText("That gecko is no longer available").scrollIntoViewIfNeeded();
+  await capture(page, "fields-deleted-parent");
 });
 
 test("offspring and transfers", async ({ openApp, capture }) => {

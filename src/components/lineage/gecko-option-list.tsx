@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { GeckoRow } from "@/components/geckos/gecko-row";
 import { BottomSheetList } from "@/components/ui/bottom-sheet";
 import { Icon } from "@/components/ui/icon";
+import { IconButton } from "@/components/ui/icon-button";
 import { Notice } from "@/components/ui/notice";
 import { SearchField } from "@/components/ui/search-field";
 import { SectionTitle } from "@/components/ui/section";
@@ -70,9 +71,14 @@ function SectionHeader({ section: { title, note } }: { section: OptionSection })
   );
 }
 
-type OptionRowProps = { option: PickerOption; isSelected: boolean; onPress: () => void };
+type OptionRowProps = {
+  option: PickerOption;
+  isSelected: boolean;
+  onPress: () => void;
+  onEdit?: (id: string) => void;
+};
 
-function OptionRow({ option, isSelected, onPress }: OptionRowProps) {
+function OptionRow({ option, isSelected, onPress, onEdit }: OptionRowProps) {
   const { t } = useTranslation();
   const { getMorphLabel } = useCatalog();
   const { sex, morph = "", traits = [], detail, ownerHandle, inactiveStatus } = option;
@@ -84,13 +90,26 @@ function OptionRow({ option, isSelected, onPress }: OptionRowProps) {
     inactiveStatus && t(`geckos.statuses.${inactiveStatus}`),
   ]);
   return (
-    <GeckoRow
-      gecko={option}
-      subtitle={subtitle}
-      accessibilityState={{ selected: isSelected }}
-      trailing={isSelected && <Icon name="check" color="accent" />}
-      onPress={onPress}
-    />
+    <View style={styles.option}>
+      <View style={styles.optionBody}>
+        <GeckoRow
+          gecko={option}
+          subtitle={subtitle}
+          accessibilityState={{ selected: isSelected }}
+          trailing={isSelected && <Icon name="check" color="accent" />}
+          onPress={onPress}
+        />
+      </View>
+      {onEdit && (
+        <IconButton
+          icon="edit"
+          color="accent"
+          label={t("lineage.picker.editExternal", { name: option.name })}
+          style={styles.editButton}
+          onPress={() => onEdit(option.id)}
+        />
+      )}
+    </View>
   );
 }
 
@@ -98,13 +117,15 @@ type GeckoOptionListProps = {
   selectedId?: string | null;
   sections: OptionSection[];
   onSelect: (option: PickerOption) => void;
+  /** Adds an edit button to each external ancestor's row. */
+  onEditExternal?: (ancestorId: string) => void;
   /** Rows above the options, given the search text. */
   renderActions?: (query: string) => ReactNode;
 };
 
 /** The searchable body of a gecko picker, for a bottom sheet with `layout="list"`. */
 export function GeckoOptionList(props: GeckoOptionListProps) {
-  const { sections, selectedId, onSelect, renderActions } = props;
+  const { sections, selectedId, onSelect, onEditExternal, renderActions } = props;
   const { t } = useTranslation();
   const [query, setQuery] = useState("");
   const { options, search } = usePickerOptions(query);
@@ -128,6 +149,7 @@ export function GeckoOptionList(props: GeckoOptionListProps) {
               option={item.option}
               isSelected={item.option.id === selectedId}
               onPress={() => onSelect(item.option)}
+              onEdit={item.option.source === "external" ? onEditExternal : undefined}
             />
           ) : (
             <SectionHeader section={item.section} />
@@ -162,5 +184,8 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xs,
   },
   sectionTitle: { paddingHorizontal: 0 },
+  option: { flexDirection: "row", alignItems: "center" },
+  optionBody: { flex: 1 },
+  editButton: { marginRight: spacing.sm },
   status: { padding: spacing.xl },
 });

@@ -1,20 +1,19 @@
-import { useState } from "react";
-import { useFormState } from "react-hook-form";
+import { router } from "expo-router";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { BottomSheet } from "@/components/ui/bottom-sheet";
-import { Button, ButtonRow } from "@/components/ui/button";
 import { ListRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/section";
 import { screenPadding, spacing } from "@/constants/theme";
-import { useExternalAncestorForm } from "@/hooks/lineage/use-external-ancestor-form";
-import { toExternalOption, type PickerOption } from "@/hooks/lineage/use-picker-options";
+import type { PickerOption } from "@/hooks/lineage/use-picker-options";
+import { useConfirmDiscard } from "@/hooks/use-discard-confirmation";
 import { playHaptic } from "@/utils/haptics";
 import { PARENT_SEXES, type ParentRole } from "@/utils/lineage/relatives";
 
-import { ExternalAncestorFields } from "./external-ancestor-fields";
 import { GeckoOptionList, type OptionSection } from "./gecko-option-list";
+import { NewExternalAncestor } from "./new-external-ancestor";
 
 type ParentPickerProps = {
   role: ParentRole;
@@ -25,32 +24,6 @@ type ParentPickerProps = {
   /** Adds a row that empties the slot. */
   onRemove?: () => void;
 };
-
-type NewAncestorProps = Pick<ParentPickerProps, "role" | "onSelect"> & {
-  name: string;
-  onBack: () => void;
-};
-
-function NewExternalAncestor({ role, name, onSelect, onBack }: NewAncestorProps) {
-  const { t } = useTranslation();
-  const values = { name, breederName: "", sex: PARENT_SEXES[role], sireId: null, damId: null };
-  const form = useExternalAncestorForm(null, values);
-  const { isSubmitting } = useFormState({ control: form.control });
-
-  return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.form}>
-      <ExternalAncestorFields form={form} />
-      <ButtonRow>
-        <Button variant="secondary" label={t("common.back")} onPress={onBack} />
-        <Button
-          label={t(`lineage.addParent.${role}`)}
-          isLoading={isSubmitting}
-          onPress={() => form.saveAncestor((ancestor) => onSelect(toExternalOption(ancestor)))}
-        />
-      </ButtonRow>
-    </ScrollView>
-  );
-}
 
 /** The matching sex comes first, but nothing is hidden: the save explains a wrong choice. */
 function useSections(role: ParentRole): OptionSection[] {
@@ -80,7 +53,16 @@ function useSections(role: ParentRole): OptionSection[] {
   ];
 }
 
-function PickerBody({ role, selectedId, onClose, onSelect, onRemove }: ParentPickerProps) {
+type PickerBodyProps = ParentPickerProps & {
+  onEditExternal: (ancestorId: string) => void;
+  onHasTextChange: (hasText: boolean) => void;
+  /** Runs `leaveForm`, after a question when the new ancestor's form holds text. */
+  requestLeave: (leaveForm: () => void) => void;
+};
+
+function PickerBody(props: PickerBodyProps) {
+  const { role, selectedId, onClose, onSelect, onRemove } = props;
+  const { onEditExternal, onHasTextChange, requestLeave } = props;
   const { t } = useTranslation();
   const sections = useSections(role);
   const [newAncestorName, setNewAncestorName] = useState<string | null>(null);
@@ -97,7 +79,8 @@ function PickerBody({ role, selectedId, onClose, onSelect, onRemove }: ParentPic
         role={role}
         name={newAncestorName}
         onSelect={selectParent}
-        onBack={() => setNewAncestorName(null)}
+        onHasTextChange={onHasTextChange}
+        onBack={() => requestLeave(() => setNewAncestorName(null))}
       />
     );
   }
@@ -123,6 +106,7 @@ function PickerBody({ role, selectedId, onClose, onSelect, onRemove }: ParentPic
       selectedId={selectedId}
       sections={sections}
       onSelect={selectParent}
+      onEditExternal={onEditExternal}
       renderActions={renderActions}
     />
   );
@@ -131,19 +115,45 @@ function PickerBody({ role, selectedId, onClose, onSelect, onRemove }: ParentPic
 export function ParentPicker(props: ParentPickerProps) {
   const { t } = useTranslation();
   const { role, isOpen, onClose } = props;
+  const confirmDiscard = useConfirmDiscard();
+  const [hasText, setHasText] = useState(false);
+  const editedAncestorIdRef = useRef<string | null>(null);
+
+  async function requestLeave(leaveForm: () => void) {
+    if (!hasText || (await confirmDiscard())) leaveForm();
+  }
+
+  function closeForEditor(ancestorId: string) {
+    editedAncestorIdRef.current = ancestorId;
+    onClose();
+  }
+
+  // iOS cannot present the editor until the sheet's modal is gone.
+  function openRequestedEditor() {
+    const id = editedAncestorIdRef.current;
+    editedAncestorIdRef.current = null;
+    if (id !== null) router.push({ pathname: "/external-ancestor", params: { id } });
+  }
+
   return (
     <BottomSheet
       layout="list"
       title={t(`lineage.picker.title.${role}`)}
       isOpen={isOpen}
-      onClose={onClose}
+      canSwipeToClose={!hasText}
+      onClose={() => void requestLeave(onClose)}
+      onDismiss={openRequestedEditor}
     >
-      <PickerBody {...props} />
+      <PickerBody
+        {...props}
+        onEditExternal={closeForEditor}
+        onHasTextChange={setHasText}
+        requestLeave={(leaveForm) => void requestLeave(leaveForm)}
+      />
     </BottomSheet>
   );
 }
 
 const styles = StyleSheet.create({
   actions: { marginHorizontal: screenPadding, marginTop: spacing.md },
-  form: { gap: spacing.lg, paddingHorizontal: screenPadding, paddingBottom: spacing.xl },
 });

@@ -25,6 +25,8 @@ export type BottomSheetProps = {
   onClose: () => void;
   /** The sheet has left the screen, so another modal can be presented. */
   onDismiss?: () => void;
+  /** A swipe moves the sheet away before `onClose`, so turn it off while `onClose` can refuse. */
+  canSwipeToClose?: boolean;
   title?: string;
   /** A button opposite the title. A `list` sheet has Cancel there by default. */
   headerAction?: ReactNode;
@@ -109,7 +111,7 @@ function ContentBody({ title, headerAction, footer, children }: BottomSheetProps
 }
 
 function Sheet(props: BottomSheetProps) {
-  const { isOpen, onClose, onDismiss, layout } = props;
+  const { isOpen, onClose, onDismiss, canSwipeToClose = true, layout } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const topInset = useSafeAreaInsets().top;
@@ -139,7 +141,7 @@ function Sheet(props: BottomSheetProps) {
             accessible={false}
             accessibilityRole={null}
             accessibilityLabel={null}
-            enablePanDownToClose
+            enablePanDownToClose={canSwipeToClose}
             enableDynamicSizing={layout !== "list"}
             snapPoints={layout === "list" ? FULL_HEIGHT_SNAP_POINTS : undefined}
             topInset={topInset}

@@ -7,7 +7,7 @@ import type { Schemas } from "@/api/types";
 import { useOwnGeckos } from "@/hooks/geckos/use-own-geckos";
 import { getAncestorName, isNamedRelative, type Relative } from "@/utils/lineage/relatives";
 
-import { useLineage } from "./use-lineage-queries";
+import { useExternalAncestors, useLineage } from "./use-lineage-queries";
 import type { PickerOption } from "./use-picker-options";
 
 type ShownParent = { kind: Relative["kind"]; name: string; coverPhoto?: PhotoSource | null };
@@ -23,14 +23,19 @@ export function useParentField(
   const { t } = useTranslation();
   const [pickedOption, setPickedOption] = useState<PickerOption>();
   const ownGecko = useOwnGeckos().geckos.find(({ id }) => id === parentId);
+  // The picker can rename an external ancestor after it was picked.
+  const externalAncestor = useExternalAncestors().data?.items.find(({ id }) => id === parentId);
   const savedId = savedNode && isNamedRelative(savedNode.relative) ? savedNode.relative.id : null;
   const currentNode = savedId === parentId ? savedNode : undefined;
   const option = pickedOption?.id === parentId ? pickedOption : undefined;
   // A sibling's or a draft's parent can belong to another keeper, and is the root of its own tree.
-  const lookup = useLineage((ownGecko ?? option ?? currentNode) ? null : parentId);
+  const lookup = useLineage(
+    (ownGecko ?? externalAncestor ?? option ?? currentNode) ? null : parentId,
+  );
 
   function getParent(): ShownParent | null {
     if (ownGecko) return { ...ownGecko, kind: "gecko" };
+    if (externalAncestor) return { ...externalAncestor, kind: "external" };
     if (option) return { ...option, kind: option.source === "external" ? "external" : "gecko" };
     if (isNotFoundError(lookup.error))
       return { kind: "removed", name: t("lineage.unavailableParent") };

@@ -73,6 +73,7 @@ export default {
         sire: "Add a sire who isn’t on Crestkin",
         dam: "Add a dam who isn’t on Crestkin",
       },
+      editExternal: "Edit {{name}}",
       remove: { sire: "Remove the sire", dam: "Remove the dam" },
       noMatch: "Nothing matches.",
       hint: "Find another keeper’s public gecko by its ID code. Add their @handle to narrow it down.",

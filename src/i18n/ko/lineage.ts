@@ -65,6 +65,7 @@ export default {
       otherKeepers: "다른 사육자",
       external: "Crestkin에 없는 개체",
       addExternal: { sire: "Crestkin에 없는 부 개체 추가", dam: "Crestkin에 없는 모 개체 추가" },
+      editExternal: "{{name}} 수정",
       remove: { sire: "부 개체 지우기", dam: "모 개체 지우기" },
       noMatch: "일치하는 게코가 없어요.",
       hint: "다른 사육자의 공개 게코는 개체 번호로 찾을 수 있어요. @아이디를 덧붙이면 범위가 좁아져요.",
