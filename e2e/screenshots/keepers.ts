@@ -22,6 +22,13 @@ test("a breeder's profile", async ({ openApp, capture }) => {
   await capture(page, "followers");
 });
 
+test("the Following list", async ({ openApp, capture }) => {
+  const page = await openApp(await signIn("nordgeck"), "/keepers/@fernhouse");
+  await page.getByRole("button", { name: /\d following$/ }).click();
+  await expect(page.getByRole("button", { name: /@mossy/ }).first()).toBeVisible();
+  await capture(page, "following");
+});
+
 test("a new keeper's profile", async ({ openApp, capture }) => {
   const keeper = await createUser("longest_names");
   const page = await openApp(await signIn("nordgeck"), `/keepers/${keeper.id}`);

@@ -28,6 +28,24 @@ test("conversations and chat", async ({ openApp, capture }) => {
   await capture(page, "message-menu");
 });
 
+test("chat menus and camera denied", async ({ openApp, capture }) => {
+  const peer = await signIn("fernhouse");
+  const page = await openApp(await signIn("tom_k"), `/chat/${peer.id}`);
+  await expect(page.getByText("Iris is ready whenever you are.")).toBeVisible();
+  await page.getByRole("button", { name: "More options" }).click();
+  await expect(page.getByRole("button", { name: "Block @fernhouse" })).toBeVisible();
+  await capture(page, "chat-menu");
+
+  await page.getByRole("button", { name: "Cancel" }).click();
+  await page.getByRole("button", { name: "Add a photo" }).click();
+  await expect(page.getByRole("button", { name: "Gallery" })).toBeVisible();
+  await capture(page, "chat-photo-menu");
+
+  await page.getByRole("button", { name: "Camera" }).click();
+  await expect(page.getByText("Crestkin can’t use the camera.")).toBeVisible();
+  await capture(page, "chat-camera-denied");
+});
+
 test("photos and offline", async ({ openApp, capture }) => {
   const [hobbyist, breeder] = [await signIn("tom_k"), await signIn("fernhouse")];
   const page = await openApp(hobbyist, `/chat/${breeder.id}`);

@@ -61,6 +61,11 @@ test("blocked keepers", async ({ openApp, capture }) => {
   await expect(page.getByText("@rare_morphs")).toBeVisible();
   await capture(page, "blocked");
 
+  await page.getByRole("button", { name: "Unblock @rare_morphs" }).click();
+  await expect(page.getByRole("alertdialog")).toBeVisible();
+  await capture(page, "unblock-confirmation");
+  await page.getByRole("alertdialog").getByRole("button", { name: "Cancel" }).click();
+
   for (const { id } of blockedUsers) {
     await user.api.DELETE("/users/{id}/block", { params: { path: { id } } });
   }
