@@ -172,3 +172,21 @@ test("check 11: a weight and a message are pending offline, then sync", async ({
     "Just weighed her: 12.5 g",
   ]);
 });
+
+test("typing dismisses the camera-denied notice until the next denial", async ({ openApp }) => {
+  const [user, peer] = await createUsers();
+  const page = await openApp(user, `/chat/${peer.id}`);
+  const notice = page.getByText("Crestkin can’t use the camera.");
+  async function requestCamera() {
+    await page.getByRole("button", { name: "Add a photo" }).click();
+    await page.getByRole("button", { name: "Camera" }).click();
+  }
+  await requestCamera();
+  await expect(notice).toBeVisible();
+
+  await getMessageInput(page).fill("Hello");
+  await expect(notice).toBeHidden();
+
+  await requestCamera();
+  await expect(notice).toBeVisible();
+});

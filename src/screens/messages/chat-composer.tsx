@@ -59,12 +59,19 @@ export function ChatComposer({ recipient, ...subjectParams }: ChatComposerProps)
   const composer = useChatComposer(recipient);
   const { subject, clearSubject } = useChatSubject(subjectParams);
   const [isPhotoMenuOpen, setIsPhotoMenuOpen] = useState(false);
-  const { pickPhotos } = composer.photoPicker;
+  const { pickPhotos, problem } = composer.photoPicker;
+  const [dismissedProblem, setDismissedProblem] = useState<typeof problem>(null);
+
+  function handleChangeText(text: string) {
+    composer.setText(text);
+    setDismissedProblem(problem);
+  }
 
   function handleSend() {
     playHaptic("light");
     composer.sendDraft(subject);
     clearSubject();
+    setDismissedProblem(problem);
   }
 
   const removeSubjectButton = (
@@ -81,7 +88,7 @@ export function ChatComposer({ recipient, ...subjectParams }: ChatComposerProps)
     <>
       <InputBar
         value={composer.text}
-        onChangeText={composer.setText}
+        onChangeText={handleChangeText}
         placeholder={t("messages.chat.placeholder")}
         maxCharacters={LIMITS.messageTextMaxLength}
         hasAttachment={composer.photos.length > 0}
@@ -90,7 +97,7 @@ export function ChatComposer({ recipient, ...subjectParams }: ChatComposerProps)
           <>
             {subject && <SubjectQuote subject={subject} trailing={removeSubjectButton} />}
             <AttachedPhotos {...composer} />
-            <PhotoPickerNotice picker={composer.photoPicker} />
+            {problem !== dismissedProblem && <PhotoPickerNotice picker={composer.photoPicker} />}
           </>
         }
         leading={
