@@ -1,6 +1,10 @@
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import { ScrollView, StyleSheet, type ScrollViewProps } from "react-native";
-import { KeyboardAvoidingView, KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { screenPadding, spacing } from "@/constants/theme";
@@ -28,8 +32,11 @@ export function ScrollScreen(props: ScreenProps) {
 }
 
 /** A `ScrollScreen` that keeps the focused field and its error above the keyboard. */
-export function FormScreen(props: ScreenProps) {
-  return <KeyboardAwareScrollView bottomOffset={72} {...useScreenProps(props)} />;
+export function FormScreen({
+  ref,
+  ...props
+}: ScreenProps & { ref?: Ref<KeyboardAwareScrollViewRef> }) {
+  return <KeyboardAwareScrollView ref={ref} bottomOffset={72} {...useScreenProps(props)} />;
 }
 
 /** A list above an `InputBar`. The list shrinks as the keyboard opens. */

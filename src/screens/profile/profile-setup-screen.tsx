@@ -1,11 +1,17 @@
 import { Stack } from "expo-router/stack";
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Button } from "@/components/ui/button";
 import { FormScreen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
+import { screenPadding, spacing } from "@/constants/theme";
 import { useSignOut } from "@/hooks/auth/use-sign-out";
 import { useProfileForm } from "@/hooks/profile/use-profile-form";
+import { createStyles } from "@/hooks/use-theme";
 
 import { AvatarField } from "./avatar-field";
 import { LocationFields } from "./location-fields";
@@ -14,27 +20,46 @@ import { DisplayNameField, HandleField } from "./text-fields";
 
 export function ProfileSetupScreen() {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const { control, isSaving, saveProfile } = useProfileForm();
   const { signOut } = useSignOut();
 
   return (
-    <FormScreen>
+    <View style={styles.screen}>
       <Stack.Screen options={{ title: t("profileForm.welcome") }} />
-      <Text color="textSecondary" align="center">
-        {t("profileForm.intro")}
-      </Text>
-      <AvatarField control={control} />
-      <DisplayNameField control={control} />
-      <HandleField control={control} />
-      <LocationFields control={control} />
-      <TermsField control={control} />
-      <Button
-        size="large"
-        label={t("profileForm.start")}
-        isLoading={isSaving}
-        onPress={() => saveProfile()}
-      />
-      <Button variant="plain" label={t("profileForm.otherAccount")} onPress={signOut} />
-    </FormScreen>
+      <FormScreen ref={scrollViewRef}>
+        <Text color="textSecondary" align="center">
+          {t("profileForm.intro")}
+        </Text>
+        <AvatarField control={control} />
+        <DisplayNameField control={control} />
+        <HandleField control={control} />
+        <LocationFields control={control} />
+        <TermsField control={control} onFocusRequest={() => scrollViewRef.current?.scrollToEnd()} />
+        <Button variant="plain" label={t("profileForm.otherAccount")} onPress={signOut} />
+      </FormScreen>
+      {/* The keyboard overlays the footer, so the footer never covers the focused field. */}
+      <View style={[styles.footer, { paddingBottom }]}>
+        <Button
+          size="large"
+          label={t("profileForm.start")}
+          isLoading={isSaving}
+          onPress={() => saveProfile()}
+        />
+      </View>
+    </View>
   );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  screen: { flex: 1 },
+  footer: {
+    paddingHorizontal: screenPadding,
+    paddingTop: 10,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
+  },
+}));

@@ -1,3 +1,4 @@
+import { useImperativeHandle } from "react";
 import { useController, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -6,13 +7,20 @@ import { ListSection } from "@/components/ui/section";
 import { SwitchRow } from "@/components/ui/switch-row";
 import type { ProfileFormValues } from "@/hooks/profile/profile-form-values";
 
-export function TermsField({ control }: { control: Control<ProfileFormValues> }) {
+type TermsFieldProps = {
+  control: Control<ProfileFormValues>;
+  /** Called on submit when this is the first invalid field. */
+  onFocusRequest: () => void;
+};
+
+export function TermsField({ control, onFocusRequest }: TermsFieldProps) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({
     control,
     name: "hasAcceptedTerms",
-    rules: { required: t("profileForm.termsRequired") },
+    rules: { required: true },
   });
+  useImperativeHandle(field.ref, () => ({ focus: onFocusRequest }));
 
   return (
     <ListSection>
@@ -21,7 +29,7 @@ export function TermsField({ control }: { control: Control<ProfileFormValues> })
       <SwitchRow
         title={t("profileForm.acceptTerms")}
         value={field.value}
-        error={fieldState.error?.message}
+        error={fieldState.error && t("profileForm.termsRequired")}
         onValueChange={field.onChange}
       />
     </ListSection>
