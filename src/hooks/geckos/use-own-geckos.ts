@@ -28,7 +28,7 @@ export function createCollectionQueryOptions({ api, queryClient, storage }: User
 export function useOwnGeckos() {
   const session = useUserSession();
   const { photoFiles } = usePlatformServices();
-  const { data, error, isPending, isPaused, refetch } = useQuery(
+  const { data, error, isPending, isPaused, isFetched, refetch } = useQuery(
     createCollectionQueryOptions(session),
   );
   const [photoQuery = ""] = useMMKVString(PHOTO_QUERY_KEY, session.storage);
@@ -54,6 +54,8 @@ export function useOwnGeckos() {
     geckos,
     isPending,
     isPaused,
+    /** True once a sync has ended. `isPending` is true again while a failed first sync is retried. */
+    isFetched,
     /** Null whenever there is a stored collection to show. */
     error: data ? null : error,
     /** True when the stored collection is shown although the last sync failed. */

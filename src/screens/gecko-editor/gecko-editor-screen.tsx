@@ -108,7 +108,7 @@ export function GeckoEditorScreen(props: GeckoEditorScreenProps) {
   const clutch = sibling ?? ((sireId ?? damId) ? { sireId, damId } : undefined);
   const isRecordMissing = geckoId ? !gecko : Boolean(siblingOfId) && !sibling;
   // A new gecko's ID code continues the collection's series, unless that cannot be fetched.
-  const isLoading = collection.isPending && !collection.isPaused;
+  const isLoading = collection.isPending && !collection.isPaused && !collection.isFetched;
 
   return (
     <>

@@ -165,3 +165,11 @@ describe("an impossible genotype, offline", () => {
     expect(getPathname()).toBe("/gecko-editor");
   });
 });
+
+it("shows a new gecko's form when the first sync of the collection fails", async () => {
+  await renderApp("/gecko-editor");
+
+  await typeText("Name", "Pip");
+
+  expect(screen.getByDisplayValue("Pip")).toBeVisible();
+});
