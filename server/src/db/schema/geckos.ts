@@ -64,6 +64,9 @@ export const geckos = pgTable(
       .on(table.ownerId, sql`lower(${table.idCode})`)
       .where(sql`${table.deletedAt} is null and not ${table.isExternal}`),
     index("geckos_owner_index").on(table.ownerId, table.createdAt, table.id),
+    index("geckos_breeding_owner_index")
+      .on(table.ownerId)
+      .where(sql`${table.status} = 'forBreeding'`),
     index("geckos_public_morph_index").on(table.ownerId, table.morph).where(isPublic(table)),
     index("geckos_public_id_code_index")
       .on(sql`(lower(${table.idCode}) collate "C")`)

@@ -19,27 +19,30 @@ import type { Comment } from "./schemas.ts";
 const viewer = VIEWER_PLACEHOLDERS;
 const postAuthors = alias(users, "post_authors");
 
+const isLikeOfComment = eq(commentLikes.commentId, comments.id);
+
+/** The fields of a `CommentRow` but its author, for a prepared query. */
+export const commentFields = {
+  id: comments.id,
+  postId: comments.postId,
+  parentId: comments.parentId,
+  authorId: comments.authorId,
+  text: comments.text,
+  mentions: selectVisibleMentions(viewer, comments.mentions),
+  likeCount: countLikes(viewer, commentLikes, isLikeOfComment),
+  isLiked: hasViewerRow(viewer, commentLikes, isLikeOfComment),
+  replyCount: countReplies(viewer, comments.id),
+  hidden: comments.hidden,
+  underReview: comments.underReview,
+  editedAt: comments.editedAt,
+  deletedAt: comments.deletedAt,
+  createdAt: comments.createdAt,
+};
+
 /** The start of a prepared query for comments, with their authors in `users`. */
 export function selectComments(executor: QueryExecutor) {
-  const isLikeOfComment = eq(commentLikes.commentId, comments.id);
   return executor
-    .select({
-      id: comments.id,
-      postId: comments.postId,
-      parentId: comments.parentId,
-      authorId: comments.authorId,
-      author: selectUserSummary(),
-      text: comments.text,
-      mentions: selectVisibleMentions(viewer, comments.mentions),
-      likeCount: countLikes(viewer, commentLikes, isLikeOfComment),
-      isLiked: hasViewerRow(viewer, commentLikes, isLikeOfComment),
-      replyCount: countReplies(viewer, comments.id),
-      hidden: comments.hidden,
-      underReview: comments.underReview,
-      editedAt: comments.editedAt,
-      deletedAt: comments.deletedAt,
-      createdAt: comments.createdAt,
-    })
+    .select({ ...commentFields, author: selectUserSummary() })
     .from(comments)
     .innerJoin(users, eq(users.id, comments.authorId));
 }

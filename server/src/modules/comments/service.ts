@@ -4,6 +4,8 @@ import type { Transaction } from "../../db/database.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
 import { comments } from "../../db/schema/comments.ts";
 import { posts } from "../../db/schema/posts.ts";
+import { users } from "../../db/schema/users.ts";
+import { selectSubquery } from "../../db/sql.ts";
 import { runTransaction } from "../../db/transaction.ts";
 import { ApiError, createIdConflictError, createNotFoundError } from "../../http/api-error.ts";
 import { getPostRoom } from "../../realtime/rooms.ts";
@@ -12,9 +14,16 @@ import type { Mention } from "../mentions/schemas.ts";
 import { recordMentions, resolveEditedMentions, resolveMentions } from "../mentions/service.ts";
 import { listPostRooms } from "../posts/audience.ts";
 import { getPostReference, postReferenceFields, type PostReference } from "../posts/queries.ts";
+import { selectUserSummary, type UserSummaryRow } from "../users/summary.ts";
 import type { Viewer } from "../visibility/viewer.ts";
 import type { COMMENT_EVENTS } from "./events.ts";
-import { findCommentReference, findCommentRow, getCommentReference, toComment } from "./queries.ts";
+import {
+  commentFields,
+  findCommentReference,
+  findCommentRow,
+  getCommentReference,
+  toComment,
+} from "./queries.ts";
 import type { Comment, CreateComment, CreatedComment } from "./schemas.ts";
 
 /** An edit matters only inside the post; the other events change the count that feeds show. */
@@ -81,9 +90,16 @@ const getInsertCommentQuery = definePreparedQuery((database) =>
       createdAt: sql.placeholder("createdAt"),
     })
     .onConflictDoNothing()
+    .returning({
+      ...commentFields,
+      author: selectSubquery<UserSummaryRow>(
+        sql`select ${selectUserSummary()} from ${users} where ${users.id} = ${comments.authorId}`,
+      ),
+    })
     .prepare("insert_comment"),
 );
 
+/** Resolves to the new row, or to undefined when a comment with its id exists already. */
 async function publishComment(
   context: Context,
   viewer: Viewer,
@@ -104,13 +120,17 @@ async function publishComment(
     createdAt: viewer.now,
   };
 
-  const isInserted = await runTransaction(context.database, async (transaction) => {
-    const { rowCount } = await getInsertCommentQuery(transaction.connection).execute(comment);
-    if (rowCount === 0) return false;
+  const insertedRow = await runTransaction(context.database, async (transaction) => {
+    const [row] = await getInsertCommentQuery(transaction.connection).execute({
+      ...viewer,
+      ...comment,
+    });
+    if (!row) return undefined;
     await recordCommentActivity(context, transaction, comment, post.authorId, answered?.authorId);
-    return true;
+    return row;
   });
-  if (isInserted) emitCommentEvent(context, "comment:new", comment, post);
+  if (insertedRow) emitCommentEvent(context, "comment:new", comment, post);
+  return insertedRow;
 }
 
 export async function createComment(
@@ -119,14 +139,15 @@ export async function createComment(
   postId: string,
   input: CreateComment,
 ): Promise<CreatedComment> {
-  try {
-    await publishComment(context, viewer, postId, input);
-  } catch (error) {
-    // A replay succeeds even when its post or its parent has gone since.
-    const isReplay = error instanceof ApiError && (await findCommentRow(context, viewer, input.id));
-    if (!isReplay) throw error;
-  }
-  const row = await findCommentRow(context, viewer, input.id);
+  const insertedRow = await publishComment(context, viewer, postId, input).catch(
+    async (error: unknown) => {
+      // A replay succeeds even when its post or its parent has gone since.
+      const isReplay =
+        error instanceof ApiError && (await findCommentRow(context, viewer, input.id));
+      if (!isReplay) throw error;
+    },
+  );
+  const row = insertedRow ?? (await findCommentRow(context, viewer, input.id));
   if (row?.authorId !== viewer.viewerId || row.postId !== postId) {
     throw createIdConflictError("Comment", input.id);
   }

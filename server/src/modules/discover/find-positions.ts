@@ -28,6 +28,8 @@ export interface SearchSource {
   userId?: SQLWrapper;
   /** The predicate of the table's index on `(created_at, id)`. */
   isInNewestIndex: SQL;
+  /** The predicate of a partial index on `userId` that holds every match. */
+  isInUserIndex?: SQL;
   getCondition: (method: AccessMethod) => SQL;
   /** For a search with few possible forms, whose best plan does not depend on its values. */
   isPrepared?: boolean;
@@ -64,7 +66,7 @@ function orderByNewest(
 }
 
 function orderByNearest(
-  { table, userId }: SearchSource,
+  { table, userId, isInUserIndex }: SearchSource,
   page: SearchPage,
   viewer: Viewer,
 ): Ordering {
@@ -83,13 +85,16 @@ function orderByNearest(
       typeof cursor?.sortValue === "number"
         ? sql`(${distance}, ${table.id}) > (${cursor.sortValue}::float8, ${cursor.id}::uuid)`
         : sql`true`,
-    windowTables: userId ? sql`${window}, ${selectJoinedRows(table, userId)}` : window,
+    windowTables: userId
+      ? sql`${window}, ${selectJoinedRows(table, userId, isInUserIndex)}`
+      : window,
   };
 }
 
 /** OFFSET 0 keeps the subquery apart, which makes the join one index lookup per outer row. */
-function selectJoinedRows(table: PgTable, userId: SQLWrapper): SQL {
-  return sql`lateral (select * from ${table} where ${users.id} = ${userId} offset 0) ${table}`;
+function selectJoinedRows(table: PgTable, userId: SQLWrapper, isInIndex = sql`true`): SQL {
+  return sql`lateral (select * from ${table}
+    where ${users.id} = ${userId} and ${isInIndex} offset 0) ${table}`;
 }
 
 /** Text and traits are found through GIN indexes, each search of which is expensive. */
@@ -99,14 +104,14 @@ function hasTextOrTraits({ query, morph, traits = [] }: SearchFilters): boolean 
 
 /** With text or traits the join order is fixed: the planner would search GIN once for each user. */
 function getAllTables(
-  { table, userId }: SearchSource,
+  { table, userId, isInUserIndex }: SearchSource,
   search: SortedSearch,
   method: AccessMethod,
 ): SQL {
   if (!userId) return sql`${table}`;
   if (!hasTextOrTraits(search)) return sql`${table} join ${users} on ${users.id} = ${userId}`;
   return method === "scan"
-    ? sql`${users}, ${selectJoinedRows(table, userId)}`
+    ? sql`${users}, ${selectJoinedRows(table, userId, isInUserIndex)}`
     : sql`${table}, ${selectJoinedRows(users, userId)}`;
 }
 

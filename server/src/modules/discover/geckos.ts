@@ -40,6 +40,7 @@ function createGeckoSource(viewer: Viewer, filters: SearchFilters): SearchSource
     table: geckos,
     userId: geckos.ownerId,
     isInNewestIndex: sql`${geckos.visibility} = 'public'`,
+    isInUserIndex: filters.forBreeding ? sql`${geckos.status} = 'forBreeding'` : undefined,
     getCondition: (method) => matchesGeckoSearch(viewer, filters, method),
   };
 }

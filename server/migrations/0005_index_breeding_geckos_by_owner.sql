@@ -1,0 +1,1 @@
+CREATE INDEX "geckos_breeding_owner_index" ON "geckos" USING btree ("owner_id") WHERE "geckos"."status" = 'forBreeding';
