@@ -1,7 +1,7 @@
 import { onlineManager } from "@tanstack/react-query";
 import { Image, type ImageProps } from "expo-image";
 import { LinearGradient } from "expo-linear-gradient";
-import { useEffect, useState, type ReactNode } from "react";
+import { useEffect, useRef, useState, type ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { getPhotoKey, toImageSource, type PhotoSize, type PhotoSource } from "@/api/photo-source";
@@ -24,16 +24,22 @@ type PhotoProps = Pick<ImageProps, "contentFit" | "priority" | "onLoad" | "onErr
 /** expo-image does not repeat a failed request, so `imageKey` changes when the network returns. */
 function useReloadOnReconnect() {
   const [imageKey, setImageKey] = useState(0);
-  const [failedKey, setFailedKey] = useState<number>();
+  const hasFailedRef = useRef(false);
 
-  useEffect(() => {
-    if (failedKey !== imageKey) return;
-    return onlineManager.subscribe((isOnline) => {
-      if (isOnline) setImageKey(imageKey + 1);
-    });
-  }, [failedKey, imageKey]);
+  useEffect(
+    () =>
+      onlineManager.subscribe((isOnline) => {
+        if (!isOnline || !hasFailedRef.current) return;
+        hasFailedRef.current = false;
+        setImageKey((previousKey) => previousKey + 1);
+      }),
+    [],
+  );
 
-  return { imageKey, recordFailure: () => setFailedKey(imageKey) };
+  function recordFailure() {
+    hasFailedRef.current = true;
+  }
+  return { imageKey, recordFailure };
 }
 
 export function Photo({ photo, size = "small", label, style, children, ...props }: PhotoProps) {

@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from "react";
-import { ScrollView, StyleSheet, type ScrollViewProps } from "react-native";
+import { ScrollView, StyleSheet, View, type ScrollViewProps } from "react-native";
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { screenPadding, spacing } from "@/constants/theme";
 import { useScrollBottomPadding } from "@/hooks/use-scroll-bottom-padding";
+import { useTheme } from "@/hooks/use-theme";
 
 type ScreenProps = ScrollViewProps & {
   /** False removes the top and side padding and the gap between children. */
@@ -55,7 +56,17 @@ export function InputBarScreen({ children }: { children: ReactNode }) {
   );
 }
 
+/** Holds a screen's main button below its scrolling content, clear of the home indicator. */
+export function ScreenFooter({ children }: { children: ReactNode }) {
+  const { border: borderColor, background: backgroundColor } = useTheme().colors;
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
+  return (
+    <View style={[styles.footer, { borderColor, backgroundColor, paddingBottom }]}>{children}</View>
+  );
+}
+
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  footer: { gap: spacing.sm, paddingHorizontal: screenPadding, paddingTop: 10, borderTopWidth: 1 },
   padded: { gap: spacing.lg, paddingHorizontal: screenPadding, paddingTop: spacing.sm },
 });

@@ -1,17 +1,14 @@
 import { Stack } from "expo-router/stack";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Button } from "@/components/ui/button";
-import { FormScreen } from "@/components/ui/screen";
+import { FormScreen, ScreenFooter } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
-import { screenPadding, spacing } from "@/constants/theme";
 import { useSignOut } from "@/hooks/auth/use-sign-out";
 import { useProfileForm } from "@/hooks/profile/use-profile-form";
-import { createStyles } from "@/hooks/use-theme";
 
 import { AvatarField } from "./avatar-field";
 import { LocationFields } from "./location-fields";
@@ -20,8 +17,6 @@ import { DisplayNameField, HandleField } from "./text-fields";
 
 export function ProfileSetupScreen() {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const { control, isSaving, saveProfile } = useProfileForm();
   const { signOut } = useSignOut();
@@ -41,25 +36,16 @@ export function ProfileSetupScreen() {
         <Button variant="plain" label={t("profileForm.otherAccount")} onPress={signOut} />
       </FormScreen>
       {/* The keyboard overlays the footer, so the footer never covers the focused field. */}
-      <View style={[styles.footer, { paddingBottom }]}>
+      <ScreenFooter>
         <Button
           size="large"
           label={t("profileForm.start")}
           isLoading={isSaving}
           onPress={() => saveProfile()}
         />
-      </View>
+      </ScreenFooter>
     </View>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  screen: { flex: 1 },
-  footer: {
-    paddingHorizontal: screenPadding,
-    paddingTop: 10,
-    borderTopWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.background,
-  },
-}));
+const styles = StyleSheet.create({ screen: { flex: 1 } });
