@@ -1,7 +1,7 @@
 import { writeFile } from "node:fs/promises";
 import openapiTypescript, { astToString, COMMENT_HEADER } from "openapi-typescript";
 import { buildApi } from "../src/api.ts";
-import { buildOpenApiDocument } from "../src/http/openapi.ts";
+import { buildOpenApiDocument } from "./build-openapi.ts";
 
 const documentJson = `${JSON.stringify(buildOpenApiDocument(buildApi()), null, 2)}\n`;
 await writeFile(new URL("../openapi.json", import.meta.url), documentJson);

@@ -79,6 +79,12 @@ describe("the write rate limit", () => {
   });
 });
 
+it("serves the OpenAPI document", async () => {
+  const response = await server.anonymous.get("/openapi.json").expect(200);
+
+  expect(response.body.paths["/feed"].get.operationId).toBe("getFeed");
+});
+
 describe("GET /health", () => {
   it("answers ok", async () => {
     const response = await server.anonymous.get("/health");

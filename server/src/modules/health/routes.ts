@@ -1,8 +1,10 @@
+import { readFile } from "node:fs/promises";
 import { sql } from "drizzle-orm";
 import { z } from "zod";
 import { addRoute, type Api } from "../../http/add-route.ts";
 import { ApiError } from "../../http/api-error.ts";
-import { buildOpenApiDocument } from "../../http/openapi.ts";
+
+const OPENAPI_FILE_URL = new URL("../../../openapi.json", import.meta.url);
 
 export function addHealthRoutes(api: Api): void {
   addRoute(api, {
@@ -21,7 +23,6 @@ export function addHealthRoutes(api: Api): void {
     },
   });
 
-  let openApiDocument: object | undefined;
   addRoute(api, {
     method: "get",
     path: "/openapi.json",
@@ -30,6 +31,8 @@ export function addHealthRoutes(api: Api): void {
     access: "anonymous",
     request: {},
     response: z.unknown(),
-    handle: () => (openApiDocument ??= buildOpenApiDocument(api)),
+    async handle({ httpResponse }) {
+      httpResponse.type("json").send(await readFile(OPENAPI_FILE_URL));
+    },
   });
 }

@@ -4,11 +4,11 @@ import {
   type RouteConfig,
 } from "@asteasolutions/zod-to-openapi";
 import { z } from "zod";
-import { LIMITS } from "../limits.ts";
-import { serverEventsSchema } from "../realtime/server-events.ts";
-import type { Api, Route } from "./add-route.ts";
-import { problemSchema } from "./problem.ts";
-import { noContentSchema } from "./schemas.ts";
+import { LIMITS } from "../src/limits.ts";
+import { serverEventsSchema } from "../src/realtime/server-events.ts";
+import type { Api, Route } from "../src/http/add-route.ts";
+import { problemSchema } from "../src/http/problem.ts";
+import { noContentSchema } from "../src/http/schemas.ts";
 
 const BINARY_SCHEMA = { type: "string", format: "binary" } as const;
 
