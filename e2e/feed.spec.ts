@@ -103,6 +103,8 @@ test("a cold start offline shows the feed and an opened post, and a comment send
   await page.getByRole("button", { name: "1 comment" }).click();
   await waitForStoredText(page, "Any ideas?");
   await page.getByRole("button", { name: "Back" }).click();
+  // The browser goes back asynchronously, which would abort the reload.
+  await expect(page).not.toHaveURL(/posts/);
 
   await goOffline(page);
   await page.reload();

@@ -12,6 +12,8 @@ import { useState } from "react";
 import type { Page } from "@/api/types";
 import { limitPages } from "@/state/query-persistence";
 
+import { loadNextPage } from "./load-next-page";
+
 type PagedQueryOptions<Result> = {
   queryKey: QueryKey;
   fetchPage: (request: { cursor: string | undefined; signal: AbortSignal }) => Promise<Result>;
@@ -62,12 +64,6 @@ export function usePagedQuery<Result extends Page<unknown>>(
   });
   const pages = query.data?.pages;
 
-  function loadMore() {
-    if (query.hasNextPage && !query.isFetchNextPageError && !query.isPlaceholderData) {
-      void query.fetchNextPage({ cancelRefetch: false });
-    }
-  }
-
   async function refreshList() {
     if (!onlineManager.isOnline()) return;
     setIsRefreshing(true);
@@ -86,7 +82,7 @@ export function usePagedQuery<Result extends Page<unknown>>(
     isFetchingNextPage: query.isFetchingNextPage,
     isFetchNextPageError: query.isFetchNextPageError,
     isRefreshing,
-    loadMore,
+    loadMore: () => void loadNextPage(query),
     refreshList,
     retry: () => void (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch()),
   };

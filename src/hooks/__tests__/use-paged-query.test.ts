@@ -27,6 +27,18 @@ it("a failed page keeps the earlier items, and retry loads it", async () => {
   await waitFor(() => expect(result.current.items).toEqual(["a", "b"]));
 });
 
+it("loads a page that was asked for during a refetch", async () => {
+  const { result, fetchPage } = await renderPagedQuery();
+  const refetch = Promise.withResolvers();
+  fetchPage.mockReturnValueOnce(refetch.promise);
+  await act(async () => result.current.retry());
+
+  await act(async () => result.current.loadMore());
+  await act(async () => refetch.resolve({ items: ["a"], nextCursor: "second" }));
+
+  await waitFor(() => expect(result.current.items).toEqual(["a", "b"]));
+});
+
 it("refresh requests only the first page", async () => {
   const { result, fetchPage } = await renderPagedQuery();
   await act(async () => result.current.loadMore());

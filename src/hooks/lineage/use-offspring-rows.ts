@@ -16,7 +16,6 @@ export function useOffspringRows(
 ): OffspringListRow[] {
   const { userId } = useUserSession();
   const { items, hasNextPage, loadMore } = useOffspring(geckoId, isEnabled);
-  // loadMore does nothing during a refetch, so it must run again after one.
   const isFetching = useIsFetching({ queryKey: lineageKeys.offspring(geckoId) }) > 0;
 
   // Any page can add to any mate's group, so paging on scroll would insert rows above the reader.

@@ -4,6 +4,7 @@ import { isNotFoundError } from "@/api/api-error";
 import { keeperKeys } from "@/api/query-keys/keepers";
 import { messageKeys } from "@/api/query-keys/messages";
 import type { Schemas } from "@/api/types";
+import { loadNextPage } from "@/hooks/load-next-page";
 import { useQueueItems } from "@/hooks/offline-queue/use-queue-items";
 import { useUserSession } from "@/hooks/session/use-user-session";
 import {
@@ -58,11 +59,7 @@ export function useChat(peerId: string) {
       hasNextPage: history.hasNextPage,
       isFetchingNextPage: history.isFetchingNextPage,
       isFetchNextPageError: history.isFetchNextPageError,
-      loadMore: () => {
-        if (history.hasNextPage && !history.isFetchNextPageError) {
-          void history.fetchNextPage({ cancelRefetch: false });
-        }
-      },
+      loadMore: () => void loadNextPage(history),
       retry: () =>
         void (history.isFetchNextPageError ? history.fetchNextPage() : history.refetch()),
     },

@@ -72,6 +72,8 @@ export function MessageList({ rows, query, peer, onBlocked }: MessageListProps) 
     else if (contentOffset.y < scrollOffsetRef.current) isAtEndRef.current = false;
     scrollOffsetRef.current = contentOffset.y;
     setIsFarFromEnd(endDistance > layoutMeasurement.height);
+    // FlashList reports the start once, and not again when a fast scroll stays there as a page arrives.
+    if (contentOffset.y <= 0) query.loadMore();
   };
 
   // The keyboard shrinks the list by more than `autoscrollToBottomThreshold`.
