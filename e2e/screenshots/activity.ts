@@ -25,18 +25,20 @@ test("a suspended keeper", async ({ openApp, capture }) => {
 });
 
 test("loading, error and empty", async ({ openApp, capture }) => {
-  const heldRoutes = [];
+  const { promise: isReleased, resolve: releaseRequests } = Promise.withResolvers();
+  const failure = { status: 400, headers: { "Access-Control-Allow-Origin": "*" } };
   const page = await openApp(await createUser(), "/activity", {
     prepare: (newPage) =>
-      newPage.route(`${apiUrl}/activity`, (route) => heldRoutes.push(route), { times: 1 }),
+      newPage.route(`${apiUrl}/activity`, (route) => isReleased.then(() => route.fulfill(failure))),
   });
-  await expect.poll(() => heldRoutes.length).toBe(1);
+  await expect(page.getByRole("progressbar").first()).toBeVisible();
   await capture(page, "loading");
 
-  await heldRoutes[0].fulfill({ status: 400, headers: { "Access-Control-Allow-Origin": "*" } });
+  releaseRequests();
   await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();
   await capture(page, "error");
 
+  await page.unroute(`${apiUrl}/activity`);
   await page.getByRole("button", { name: "Retry" }).click();
   await expect(page.getByText("Nothing yet")).toBeVisible();
   await capture(page, "empty");
