@@ -151,13 +151,11 @@ test("crash", async ({ openApp, capture }) => {
   const user = await signIn("tom_k");
   const { data: currentUser } = await user.api.GET("/me");
   // A name that is not a string makes the first row of Settings throw.
-  const json = { ...currentUser, displayName: {} };
+  const json = { ...currentUser, displayName: { deliberateCrash: true } };
   const page = await openApp(user, "/settings", {
     prepare: (newPage) => newPage.route(`${apiUrl}/me`, (route) => route.fulfill({ json })),
   });
   await expect(page.getByRole("heading", { name: "Something went wrong" })).toBeVisible();
-  // React and `reportError` have logged the error that this test caused.
-  await page.clearConsoleMessages();
   await capture(page, "crash");
 });
 

@@ -10,9 +10,9 @@ export { expect, goOffline, goOnline } from "./test";
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, "../../screenshots");
 const MAX_SCREENSHOT_ATTEMPTS = 8;
-/** The run causes these itself: failed requests in the error and offline states, and Reduce Motion. */
+/** The run causes these itself: failed requests, Reduce Motion, and the crash screen's error. */
 const EXPECTED_LOG_PATTERN =
-  /^(Failed to load resource|WebSocket connection to|\[Reanimated\] Reduced motion)/;
+  /^(Failed to load resource|WebSocket connection to|\[Reanimated\] Reduced motion)|deliberateCrash/;
 
 type Fixtures = {
   /**
